@@ -1,0 +1,28 @@
+import type { Camera } from './Camera';
+import type { Connectivity } from './Connectivity';
+import type { DateTimePicker } from './DateTimePicker';
+import type { DocumentPicker } from './DocumentPicker';
+import type { ExternalApps } from './ExternalApps';
+import type { FileSharing } from './FileSharing';
+import type { Haptics } from './Haptics';
+import type { KeyValueStorage } from './KeyValueStorage';
+import type { PdfRenderer } from './PdfRenderer';
+import type { PhotoLibrary } from './PhotoLibrary';
+import type { TokenStorage } from './TokenStorage';
+
+/** The app's dependencies on the device. The entry point passes the implementations to `App`. */
+export interface Services {
+  /** Base URL of the API, without a trailing slash. */
+  serverUrl: string;
+  camera: Camera;
+  connectivity: Connectivity;
+  dateTimePicker: DateTimePicker;
+  documentPicker: DocumentPicker;
+  externalApps: ExternalApps;
+  fileSharing: FileSharing;
+  haptics: Haptics;
+  keyValueStorage: KeyValueStorage;
+  pdfRenderer: PdfRenderer;
+  photoLibrary: PhotoLibrary;
+  tokenStorage: TokenStorage;
+}

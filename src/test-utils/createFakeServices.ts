@@ -1,0 +1,110 @@
+import type {
+  AuthTokens,
+  Connectivity,
+  KeyValueStorage,
+  PdfRequest,
+  Services,
+  TokenStorage,
+} from '../services';
+
+export interface FakeConnectivity extends Connectivity {
+  setOnline(isOnline: boolean): void;
+}
+
+export interface FakeServices extends Services {
+  connectivity: FakeConnectivity;
+}
+
+function createFakeConnectivity(): FakeConnectivity {
+  const listeners = new Set<(isOnline: boolean) => void>();
+  let isCurrentlyOnline = true;
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      listener(isCurrentlyOnline);
+      return () => listeners.delete(listener);
+    },
+    setOnline(isOnline) {
+      isCurrentlyOnline = isOnline;
+      listeners.forEach(listener => listener(isOnline));
+    },
+  };
+}
+
+function createFakeKeyValueStorage(): KeyValueStorage {
+  const items = new Map<string, string>();
+  return {
+    getItem: async key => items.get(key) ?? null,
+    setItem: async (key, value) => {
+      items.set(key, value);
+    },
+    removeItem: async key => {
+      items.delete(key);
+    },
+    getMany: async keys =>
+      Object.fromEntries(keys.map(key => [key, items.get(key) ?? null])),
+    setMany: async entries =>
+      Object.entries(entries).forEach(([key, value]) => items.set(key, value)),
+    removeMany: async keys => keys.forEach(key => items.delete(key)),
+    getAllKeys: async () => [...items.keys()],
+  };
+}
+
+function createFakeTokenStorage(): TokenStorage {
+  let storedTokens: AuthTokens | null = null;
+  return {
+    loadTokens: async () => storedTokens,
+    saveTokens: async tokens => {
+      storedTokens = tokens;
+    },
+    clearTokens: async () => {
+      storedTokens = null;
+    },
+  };
+}
+
+function createAsyncMock(): jest.Mock {
+  return jest.fn().mockResolvedValue(undefined);
+}
+
+/**
+ * Storage and connectivity work in memory; every other method is a Jest mock. `CaptureModal` and
+ * `Dialog` render nothing: read their props from `mock.lastCall` and call the callbacks.
+ */
+export function createFakeServices(
+  overrides: Partial<FakeServices> = {},
+): FakeServices {
+  return {
+    serverUrl: 'https://api.frontrack.test',
+    camera: {
+      requestPermission: jest.fn().mockResolvedValue(true),
+      CaptureModal: jest.fn(() => null),
+    },
+    connectivity: createFakeConnectivity(),
+    dateTimePicker: { Dialog: jest.fn(() => null) },
+    documentPicker: { pickSpreadsheet: jest.fn().mockResolvedValue(null) },
+    externalApps: {
+      openDialer: createAsyncMock(),
+      openSms: createAsyncMock(),
+      openWhatsApp: createAsyncMock(),
+      openAppSettings: createAsyncMock(),
+    },
+    fileSharing: {
+      shareFile: createAsyncMock(),
+      shareTextFile: createAsyncMock(),
+      shareRemoteFile: createAsyncMock(),
+    },
+    haptics: { trigger: jest.fn() },
+    keyValueStorage: createFakeKeyValueStorage(),
+    pdfRenderer: {
+      renderPdf: jest.fn(async ({ baseName }: PdfRequest) => ({
+        uri: `file:///cache/${baseName}.pdf`,
+        fileName: `${baseName}.pdf`,
+        mimeType: 'application/pdf',
+      })),
+    },
+    photoLibrary: { pickPhoto: jest.fn().mockResolvedValue(null) },
+    tokenStorage: createFakeTokenStorage(),
+    ...overrides,
+  };
+}
