@@ -1,11 +1,23 @@
+const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const IGNORED_DIRECTORIES = ['server', 'build', 'screenshots', 'test-results'];
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+function createDirectoryPattern(directory) {
+  const prefix = path.join(__dirname, directory, path.sep);
+  return new RegExp(`^${prefix.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')}`);
+}
+
+const defaultConfig = getDefaultConfig(__dirname);
+
+/** @type {import('@react-native/metro-config').MetroConfig} */
+const config = {
+  resolver: {
+    // Keeps Metro from crawling and watching build output such as server/target.
+    blockList: IGNORED_DIRECTORIES.map(createDirectoryPattern).concat(
+      defaultConfig.resolver.blockList,
+    ),
+  },
+};
+
+module.exports = mergeConfig(defaultConfig, config);
