@@ -3,6 +3,7 @@ module.exports = {
   plugins: [
     // zod uses `export * as`, which the React Native preset does not transform.
     '@babel/plugin-transform-export-namespace-from',
+    './config/inlineApiUrl.js',
     // Must be the last plugin.
     'react-native-worklets/plugin',
   ],

@@ -12,6 +12,8 @@ const defaultConfig = getDefaultConfig(__dirname);
 
 /** @type {import('@react-native/metro-config').MetroConfig} */
 const config = {
+  // Babel inlines API_URL, so output cached for one value is invalid for another.
+  cacheVersion: `API_URL=${process.env.API_URL ?? ''}`,
   resolver: {
     // Keeps Metro from crawling and watching build output such as server/target.
     blockList: IGNORED_DIRECTORIES.map(createDirectoryPattern).concat(

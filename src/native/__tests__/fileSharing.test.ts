@@ -1,0 +1,100 @@
+import {
+  downloadFile,
+  exists,
+  moveFile,
+  unlink,
+  writeFile,
+} from '@dr.pogodin/react-native-fs';
+import Share from 'react-native-share';
+import { DownloadError } from '../../services';
+import { fileSharing } from '../fileSharing';
+import { pdfRenderer } from '../pdfRenderer';
+
+jest.mock('@dr.pogodin/react-native-fs', () => ({
+  CachesDirectoryPath: '/cache',
+  downloadFile: jest.fn(),
+  exists: jest.fn(),
+  mkdir: jest.fn(),
+  moveFile: jest.fn(),
+  unlink: jest.fn(),
+  writeFile: jest.fn(),
+}));
+jest.mock('react-native-share', () => ({ open: jest.fn() }));
+jest.mock('react-native-html-to-pdf', () => ({
+  generatePDF: async () => ({ filePath: '/cache/PDF_8431.pdf' }),
+}));
+
+const csvFile = { fileName: 'revenue.csv', mimeType: 'text/csv' };
+const remoteFile = {
+  ...csvFile,
+  url: 'https://api.frontrack.test/revenue.csv',
+  accessToken: 'access',
+};
+
+function mockDownloadStatus(statusCode: number) {
+  const promise = Promise.resolve({ jobId: 1, statusCode, bytesWritten: 0 });
+  jest.mocked(downloadFile).mockReturnValue({ jobId: 1, promise });
+}
+
+beforeEach(() => jest.resetAllMocks());
+
+it('shares text as a UTF-8 file without failing on cancellation', async () => {
+  await fileSharing.shareTextFile({ ...csvFile, content: 'Söhne' });
+
+  expect(writeFile).toHaveBeenCalledWith(
+    '/cache/shared/revenue.csv',
+    'Söhne',
+    'utf8',
+  );
+  expect(Share.open).toHaveBeenCalledWith(
+    expect.objectContaining({
+      url: 'file:///cache/shared/revenue.csv',
+      type: 'text/csv',
+      failOnCancel: false,
+    }),
+  );
+});
+
+it('downloads with the bearer token before sharing', async () => {
+  mockDownloadStatus(200);
+
+  await fileSharing.shareRemoteFile(remoteFile);
+
+  expect(downloadFile).toHaveBeenCalledWith(
+    expect.objectContaining({
+      fromUrl: remoteFile.url,
+      headers: { Authorization: 'Bearer access' },
+    }),
+  );
+  expect(Share.open).toHaveBeenCalledTimes(1);
+});
+
+it('shares nothing when the download is refused', async () => {
+  mockDownloadStatus(401);
+
+  await expect(fileSharing.shareRemoteFile(remoteFile)).rejects.toEqual(
+    new DownloadError(401),
+  );
+  expect(Share.open).not.toHaveBeenCalled();
+});
+
+it('moves a rendered PDF to a path without separators from its name', async () => {
+  const file = await pdfRenderer.renderPdf({
+    html: '<p>',
+    baseName: 'Receipt GYM/27-000001',
+  });
+
+  expect(moveFile).toHaveBeenCalledWith(
+    '/cache/PDF_8431.pdf',
+    '/cache/shared/Receipt-GYM-27-000001.pdf',
+  );
+  expect(file.uri).toBe('file:///cache/shared/Receipt-GYM-27-000001.pdf');
+});
+
+it('replaces an earlier PDF of the same name', async () => {
+  jest.mocked(exists).mockResolvedValue(true);
+
+  await pdfRenderer.renderPdf({ html: '<p>', baseName: 'Receipt' });
+
+  expect(unlink).toHaveBeenCalledWith('/cache/shared/Receipt.pdf');
+});

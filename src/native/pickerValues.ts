@@ -1,0 +1,35 @@
+import moment from 'moment';
+import type { DateTimeDialogProps } from '../services';
+
+type PickerMode = DateTimeDialogProps['mode'];
+
+// Native pickers exchange instants in the phone's time zone. A date is anchored at noon and a time
+// on a day without a clock change, so that the wall-clock value exists in every zone.
+const TIME_ANCHOR_DATE = '2020-01-15';
+
+export function parsePickerValue(mode: PickerMode, value: string): Date {
+  return moment(
+    mode === 'date' ? `${value}T12:00` : `${TIME_ANCHOR_DATE}T${value}`,
+  ).toDate();
+}
+
+export function formatPickerValue(mode: PickerMode, date: Date): string {
+  return moment(date).format(mode === 'date' ? 'YYYY-MM-DD' : 'HH:mm');
+}
+
+export function parseDateBounds({
+  minimumDate,
+  maximumDate,
+}: DateTimeDialogProps): {
+  minimumDate?: Date;
+  maximumDate?: Date;
+} {
+  return {
+    minimumDate: minimumDate
+      ? parsePickerValue('date', minimumDate)
+      : undefined,
+    maximumDate: maximumDate
+      ? parsePickerValue('date', maximumDate)
+      : undefined,
+  };
+}
