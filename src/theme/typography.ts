@@ -31,6 +31,7 @@ export const typography = {
   body: { fontSize: 15, lineHeight: 20, fontWeight: '400' },
   captionStrong: { fontSize: 13, lineHeight: 18, fontWeight: '600' },
   caption: { fontSize: 13, lineHeight: 18, fontWeight: '400' },
+  label: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
   microStrong: { fontSize: 11, lineHeight: 16, fontWeight: '600' },
   micro: { fontSize: 11, lineHeight: 16, fontWeight: '400' },
   overline: {

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { colors, spacing } from '../../theme';
+import { Stack } from '../base/Stack';
+import { Text } from '../base/Text';
+import { Card } from './Card';
+import { Figure } from './Figure';
+
+export interface Stat {
+  label: string;
+  value: string;
+}
+
+/** Two to four secondary figures side by side. */
+export function StatsStrip({
+  stats,
+}: {
+  stats: readonly Stat[];
+}): ReactElement {
+  return (
+    <Card style={styles.strip}>
+      {stats.map(({ label, value }, index) => (
+        <Stack
+          key={label}
+          accessible
+          fill
+          gap="xxs"
+          align="center"
+          style={[styles.stat, index > 0 && styles.divided]}
+        >
+          <Figure variant="heading" fitLength={8}>
+            {value}
+          </Figure>
+          <Text
+            variant="overline"
+            color="textMuted"
+            align="center"
+            maxFontSizeMultiplier={1.1}
+          >
+            {label}
+          </Text>
+        </Stack>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: {
+    flexDirection: 'row',
+    gap: 0,
+    paddingHorizontal: 0,
+    paddingVertical: spacing.md,
+  },
+  stat: { paddingHorizontal: spacing.xs },
+  divided: { borderLeftWidth: 1, borderLeftColor: colors.border },
+});

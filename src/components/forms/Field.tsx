@@ -1,0 +1,78 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactElement, ReactNode } from 'react';
+import type { Control, FieldPath, FieldValues } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { colors, sizes, spacing } from '../../theme';
+import { Text } from '../base/Text';
+
+export interface FieldLayoutProps {
+  label: string;
+  /** Keeps `label` as the accessible name only. */
+  isLabelHidden?: boolean;
+  /** Shown under the control while there is no error. */
+  hint?: string;
+  /** Shares the width of a `Row` equally with its siblings. */
+  fill?: boolean;
+}
+
+/** The props that bind a field to react-hook-form. */
+export interface FormFieldProps<
+  Values extends FieldValues,
+  Output,
+> extends FieldLayoutProps {
+  control: Control<Values, unknown, Output>;
+  name: FieldPath<Values>;
+}
+
+interface FieldProps extends FieldLayoutProps {
+  errorMessage?: string;
+  children: ReactNode;
+}
+
+/** A label above a control, and its hint or error below. The control carries the accessible name. */
+export function Field({
+  label,
+  isLabelHidden,
+  hint,
+  fill,
+  errorMessage,
+  children,
+}: FieldProps): ReactElement {
+  return (
+    <View style={[styles.field, fill && styles.fill]}>
+      {!isLabelHidden && (
+        <Text aria-hidden variant="caption" color="textMuted">
+          {label}
+        </Text>
+      )}
+      {children}
+      {errorMessage ? <FieldError message={errorMessage} /> : null}
+      {hint && !errorMessage ? (
+        <Text variant="caption" color="textMuted">
+          {hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+export function FieldError({ message }: { message: string }): ReactElement {
+  return (
+    <View accessible role="alert" aria-live="polite" style={styles.error}>
+      <View style={styles.errorIcon}>
+        <CircleAlert size={sizes.iconSmall} color={colors.danger} />
+      </View>
+      <Text variant="caption" color="danger" style={styles.errorText}>
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  fill: { flex: 1, alignSelf: 'flex-start' },
+  error: { flexDirection: 'row', gap: 6 },
+  errorIcon: { paddingTop: spacing.xxs / 2 },
+  errorText: { flexShrink: 1 },
+});

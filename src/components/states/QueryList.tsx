@@ -1,0 +1,235 @@
+import { FlashList } from '@shopify/flash-list';
+import { useContext } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
+import { colors, radii, sizes, spacing } from '../../theme';
+import { Divider } from '../base/Divider';
+import { CARD_PADDING } from '../display/Card';
+import { useBottomInset } from '../layout/useBottomInset';
+import { useRefreshControl } from '../layout/useRefreshControl';
+import {
+  ErrorDescriberContext,
+  ErrorState,
+  StaleDataBanner,
+} from './ErrorState';
+import type { QueryState } from './QueryView';
+import { ListSkeleton } from './Skeleton';
+
+export interface ListState<Item> {
+  items: readonly Item[];
+  /** True until the first page has arrived. */
+  isLoading: boolean;
+  error?: unknown;
+  isRefreshing?: boolean;
+  isLoadingMore?: boolean;
+  refresh: () => unknown;
+  loadMore?: () => unknown;
+}
+
+/** Adapts a query without paging to `QueryList`. */
+export function convertQueryToList<Data, Item>(
+  query: QueryState<Data>,
+  getItems: (data: Data) => readonly Item[],
+): ListState<Item> {
+  const { currentData, error, isFetching, refetch } = query;
+  return {
+    items: currentData === undefined ? [] : getItems(currentData),
+    isLoading: currentData === undefined && (isFetching || !error),
+    error,
+    refresh: refetch,
+  };
+}
+
+interface QueryListProps<Item> {
+  list: ListState<Item>;
+  renderItem: (item: Item, index: number) => ReactElement;
+  getKey: (item: Item) => string;
+  /** Shown when the list has loaded and has no items. */
+  empty: ReactNode;
+  /** Scrolls with the rows, inside the screen margin. */
+  header?: ReactNode;
+  footer?: ReactNode;
+  skeleton?: ReactNode;
+  /** `grouped` draws the rows as one card; `separate` only spaces items that draw their own. */
+  layout?: 'grouped' | 'separate';
+  /** Returns the heading of the section that `item` belongs to. Items must be sorted by section. */
+  renderSectionHeader?: (item: Item) => ReactNode;
+  getSectionKey?: (item: Item) => string;
+  /** Leaves room under the last row for a `Fab`. */
+  hasFab?: boolean;
+  testID?: string;
+}
+
+const NO_SCROLL_ANCHORING = { disabled: true };
+
+/** A virtualized list with loading, error and empty states, pull to refresh and paging. */
+export function QueryList<Item>({
+  list,
+  renderItem,
+  getKey,
+  empty,
+  header,
+  footer,
+  skeleton = <ListSkeleton />,
+  layout = 'grouped',
+  renderSectionHeader,
+  getSectionKey,
+  hasFab,
+  testID,
+}: QueryListProps<Item>): ReactElement {
+  const {
+    items,
+    isLoading,
+    error,
+    isRefreshing,
+    isLoadingMore,
+    refresh,
+    loadMore,
+  } = list;
+  const describeError = useContext(ErrorDescriberContext);
+  const refreshControl = useRefreshControl(refresh, isRefreshing);
+  const paddingBottom =
+    useBottomInset() + spacing.base + (hasFab ? sizes.fab + spacing.base : 0);
+  const scrollProps = {
+    refreshControl,
+    keyboardShouldPersistTaps: 'handled',
+    keyboardDismissMode: 'on-drag',
+    indicatorStyle: 'white',
+    testID,
+  } as const;
+
+  function renderPlaceholder(): ReactNode {
+    if (isLoading) {
+      return skeleton;
+    }
+    return error ? (
+      <ErrorState error={error} onRetry={refresh} isCompact={Boolean(header)} />
+    ) : (
+      empty
+    );
+  }
+
+  function isSectionBoundary(index: number, neighborIndex: number): boolean {
+    const item = items[index];
+    const neighbor = items[neighborIndex];
+    return (
+      item === undefined ||
+      neighbor === undefined ||
+      getSectionKey?.(item) !== getSectionKey?.(neighbor)
+    );
+  }
+
+  if (items.length === 0 && !header) {
+    return (
+      <ScrollView
+        {...scrollProps}
+        contentContainerStyle={[styles.content, styles.placeholder]}
+      >
+        {renderPlaceholder()}
+      </ScrollView>
+    );
+  }
+
+  const isStale =
+    Boolean(error) &&
+    items.length > 0 &&
+    describeError(error).kind !== 'offline';
+  return (
+    <FlashList
+      {...scrollProps}
+      data={items}
+      keyExtractor={getKey}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+      contentContainerStyle={{ ...styles.content, paddingBottom }}
+      onEndReached={loadMore}
+      onEndReachedThreshold={1}
+      ListHeaderComponent={
+        header || isStale ? (
+          <View style={styles.header}>
+            {isStale && <StaleDataBanner onRetry={refresh} />}
+            {header}
+          </View>
+        ) : null
+      }
+      ListEmptyComponent={<View>{renderPlaceholder()}</View>}
+      ListFooterComponent={
+        <View style={styles.footer}>
+          {isLoadingMore && (
+            <ActivityIndicator
+              aria-label="Loading more"
+              color={colors.accent}
+            />
+          )}
+          {footer}
+        </View>
+      }
+      renderItem={({ item, index }) => {
+        const isFirst = isSectionBoundary(index, index - 1);
+        return (
+          <View
+            style={
+              index > 0 && (isFirst || layout === 'separate') && styles.spaced
+            }
+          >
+            {isFirst && renderSectionHeader && (
+              <View style={styles.header}>{renderSectionHeader(item)}</View>
+            )}
+            {layout === 'grouped' ? (
+              <GroupedCell
+                isFirst={isFirst}
+                isLast={isSectionBoundary(index, index + 1)}
+              >
+                {renderItem(item, index)}
+              </GroupedCell>
+            ) : (
+              renderItem(item, index)
+            )}
+          </View>
+        );
+      }}
+    />
+  );
+}
+
+function GroupedCell({
+  isFirst,
+  isLast,
+  children,
+}: PropsWithChildren<{ isFirst: boolean; isLast: boolean }>): ReactElement {
+  return (
+    <View
+      style={[
+        styles.cell,
+        isFirst && styles.firstCell,
+        isLast && styles.lastCell,
+      ]}
+    >
+      {!isFirst && <Divider inset={CARD_PADDING} />}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: sizes.screenMargin },
+  placeholder: { flexGrow: 1 },
+  header: { gap: spacing.md, paddingBottom: spacing.md },
+  footer: { gap: spacing.md, paddingTop: spacing.md },
+  spaced: { paddingTop: spacing.md },
+  cell: {
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  firstCell: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+  },
+  lastCell: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
+  },
+});
