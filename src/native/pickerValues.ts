@@ -1,5 +1,5 @@
-import moment from 'moment';
 import type { DateTimeDialogProps } from '../services';
+import { moment } from '../utils';
 
 type PickerMode = DateTimeDialogProps['mode'];
 

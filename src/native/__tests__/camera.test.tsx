@@ -1,0 +1,55 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Camera, usePhotoOutput } from 'react-native-vision-camera';
+import { camera } from '../camera';
+
+jest.mock('react-native-vision-camera', () => ({
+  Camera: jest.fn(() => null),
+  CommonResolutions: {},
+  usePhotoOutput: jest.fn(),
+}));
+jest.mock('../jpegEncoding', () => ({
+  encodeJpegBase64: async () => '/9j/captured',
+}));
+
+function renderCaptureModal(capturePhoto: jest.Mock) {
+  (usePhotoOutput as jest.Mock).mockReturnValue({ capturePhoto });
+  const callbacks = {
+    onCapture: jest.fn(),
+    onCancel: jest.fn(),
+    onError: jest.fn(),
+  };
+  render(<camera.CaptureModal {...callbacks} />);
+  return callbacks;
+}
+
+async function takePhoto() {
+  act(() => jest.mocked(Camera).mock.lastCall?.[0].onStarted?.());
+  await act(async () =>
+    fireEvent.press(screen.getByRole('button', { name: 'Take photo' })),
+  );
+}
+
+it('disables the shutter until the session has started', () => {
+  renderCaptureModal(jest.fn());
+
+  expect(screen.getByRole('button', { name: 'Take photo' })).toBeDisabled();
+});
+
+it('returns the JPEG and releases the photo buffer', async () => {
+  const photo = { toImageAsync: jest.fn(), dispose: jest.fn() };
+  const { onCapture } = renderCaptureModal(jest.fn().mockResolvedValue(photo));
+
+  await takePhoto();
+
+  expect(onCapture).toHaveBeenCalledWith('/9j/captured');
+  expect(photo.dispose).toHaveBeenCalledTimes(1);
+});
+
+it('reports a capture failure', async () => {
+  const error = new Error('Camera is closed');
+  const { onError } = renderCaptureModal(jest.fn().mockRejectedValue(error));
+
+  await takePhoto();
+
+  expect(onError).toHaveBeenCalledWith(error);
+});

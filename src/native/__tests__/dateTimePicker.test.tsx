@@ -1,0 +1,87 @@
+import NativePicker from '@react-native-community/datetimepicker';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { OverlayProvider } from '../../components';
+import { ServicesProvider } from '../../services';
+import type { DateTimeDialogProps } from '../../services';
+import { createFakeServices } from '../../test-utils/createFakeServices';
+import { AndroidDateTimeDialog } from '../AndroidDateTimeDialog';
+import { IosDateTimeDialog } from '../IosDateTimeDialog';
+
+jest.mock('@react-native-community/datetimepicker', () => jest.fn(() => null));
+
+const nativePicker = NativePicker as jest.Mock;
+
+function createProps(
+  overrides: Partial<DateTimeDialogProps> = {},
+): DateTimeDialogProps {
+  return {
+    mode: 'date',
+    title: 'Starts',
+    initialValue: '2027-01-31',
+    onConfirm: jest.fn(),
+    onCancel: jest.fn(),
+    ...overrides,
+  };
+}
+
+function pickDate(date: Date) {
+  act(() => nativePicker.mock.lastCall[0].onValueChange({}, date));
+}
+
+beforeEach(() => nativePicker.mockClear());
+
+describe('AndroidDateTimeDialog', () => {
+  it.each([
+    ['date', '2027-01-31', '2027-02-28'],
+    ['time', '09:00', '23:45'],
+  ] as const)(
+    'confirms the wall-clock %s',
+    (mode, initialValue, expectedValue) => {
+      const props = createProps({ mode, initialValue });
+      render(<AndroidDateTimeDialog {...props} />);
+
+      pickDate(new Date(2027, 1, 28, 23, 45));
+
+      expect(props.onConfirm).toHaveBeenCalledWith(expectedValue);
+    },
+  );
+
+  it('does not reset the open dialog when its parent renders', () => {
+    render(<AndroidDateTimeDialog {...createProps()} />);
+
+    screen.rerender(<AndroidDateTimeDialog {...createProps()} />);
+
+    expect(nativePicker).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('IosDateTimeDialog', () => {
+  function renderDialog(props: DateTimeDialogProps) {
+    render(
+      <ServicesProvider services={createFakeServices()}>
+        <OverlayProvider>
+          <IosDateTimeDialog {...props} />
+        </OverlayProvider>
+      </ServicesProvider>,
+    );
+  }
+
+  it('confirms the picked date on Done', () => {
+    const props = createProps();
+    renderDialog(props);
+
+    pickDate(new Date(2027, 1, 28));
+    fireEvent.press(screen.getByRole('button', { name: 'Done' }));
+
+    expect(props.onConfirm).toHaveBeenCalledWith('2027-02-28');
+  });
+
+  it('confirms the bound when the initial value is out of range', () => {
+    const props = createProps({ minimumDate: '2027-03-01' });
+    renderDialog(props);
+
+    fireEvent.press(screen.getByRole('button', { name: 'Done' }));
+
+    expect(props.onConfirm).toHaveBeenCalledWith('2027-03-01');
+  });
+});
