@@ -9,7 +9,6 @@ const INDICATOR_COLORS = [colors.accent];
 /** Returns a pull-to-refresh control that spins until the result of `onRefresh` settles. */
 export function useRefreshControl(
   onRefresh: (() => unknown) | undefined,
-  isRefreshing = false,
 ): ReactElement<RefreshControlProps> | undefined {
   const [isPending, setIsPending] = useState(false);
   if (!onRefresh) {
@@ -27,7 +26,7 @@ export function useRefreshControl(
 
   return (
     <RefreshControl
-      refreshing={isPending || isRefreshing}
+      refreshing={isPending}
       onRefresh={handleRefresh}
       tintColor={colors.accent}
       colors={INDICATOR_COLORS}

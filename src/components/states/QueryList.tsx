@@ -16,13 +16,12 @@ import type { QueryState } from './QueryView';
 import { ListSkeleton } from './Skeleton';
 
 export interface ListState<Item> {
-  items: readonly Item[];
-  /** True until the first page has arrived. */
-  isLoading: boolean;
+  /** Undefined until the first page has arrived. */
+  items: readonly Item[] | undefined;
   error?: unknown;
-  isRefreshing?: boolean;
+  isFetching: boolean;
   isLoadingMore?: boolean;
-  refresh: () => unknown;
+  refetch: () => unknown;
   loadMore?: () => unknown;
 }
 
@@ -32,12 +31,8 @@ export function convertQueryToList<Data, Item>(
   getItems: (data: Data) => readonly Item[],
 ): ListState<Item> {
   const { currentData, error, isFetching, refetch } = query;
-  return {
-    items: currentData === undefined ? [] : getItems(currentData),
-    isLoading: currentData === undefined && (isFetching || !error),
-    error,
-    refresh: refetch,
-  };
+  const items = currentData === undefined ? undefined : getItems(currentData);
+  return { items, error, isFetching, refetch };
 }
 
 interface QueryListProps<Item> {
@@ -77,17 +72,10 @@ export function QueryList<Item>({
   hasFab,
   testID,
 }: QueryListProps<Item>): ReactElement {
-  const {
-    items,
-    isLoading,
-    error,
-    isRefreshing,
-    isLoadingMore,
-    refresh,
-    loadMore,
-  } = list;
+  const { items = [], isLoadingMore, refetch, loadMore } = list;
+  const error = list.isFetching ? undefined : list.error;
   const describeError = useContext(ErrorDescriberContext);
-  const refreshControl = useRefreshControl(refresh, isRefreshing);
+  const refreshControl = useRefreshControl(refetch);
   const paddingBottom =
     useBottomInset() + spacing.base + (hasFab ? sizes.fab + spacing.base : 0);
   const scrollProps = {
@@ -99,14 +87,16 @@ export function QueryList<Item>({
   } as const;
 
   function renderPlaceholder(): ReactNode {
-    if (isLoading) {
-      return skeleton;
+    if (error) {
+      return (
+        <ErrorState
+          error={error}
+          onRetry={refetch}
+          isCompact={Boolean(header)}
+        />
+      );
     }
-    return error ? (
-      <ErrorState error={error} onRetry={refresh} isCompact={Boolean(header)} />
-    ) : (
-      empty
-    );
+    return list.items === undefined ? skeleton : empty;
   }
 
   function isSectionBoundary(index: number, neighborIndex: number): boolean {
@@ -146,7 +136,7 @@ export function QueryList<Item>({
       ListHeaderComponent={
         header || isStale ? (
           <View style={styles.header}>
-            {isStale && <StaleDataBanner onRetry={refresh} />}
+            {isStale && <StaleDataBanner onRetry={refetch} />}
             {header}
           </View>
         ) : null
