@@ -4,6 +4,9 @@ import type {
   NavigatorScreenParams,
 } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { LucideIcon } from 'lucide-react-native';
+import type { ComponentType } from 'react';
+import type { CurrentUser } from '../store';
 
 /** Params of the stack routes. Each area's `routes.ts` adds its own by module augmentation. */
 export interface StackParams {
@@ -11,7 +14,9 @@ export interface StackParams {
 }
 
 /** Params of the tab routes of every role, augmented like `StackParams`. */
-export interface TabParams {}
+export interface TabParams {
+  Dashboard: undefined;
+}
 
 // React Navigation requires type aliases: an interface has no index signature.
 export type RootStackParamList = Pick<StackParams, keyof StackParams>;
@@ -31,3 +36,23 @@ declare global {
     interface RootParamList extends StackParams {}
   }
 }
+
+export type Role = CurrentUser['role'];
+
+/** The stack screens of one area, each with the roles that may open it. */
+export type StackRoutes = {
+  [Name in keyof RootStackParamList]?: {
+    component: ComponentType<RootScreenProps<Name>>;
+    roles: readonly Role[];
+  };
+};
+
+/** A tab, declared in its area's `routes.ts` and listed in `tabs.ts`. */
+export type TabRoute = {
+  [Name in keyof TabParamList]: {
+    name: Name;
+    label: string;
+    icon: LucideIcon;
+    component: ComponentType<TabScreenProps<Name>>;
+  };
+}[keyof TabParamList];

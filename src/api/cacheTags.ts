@@ -1,0 +1,21 @@
+import { operations } from './generated/operations';
+
+/** A query is cached under the OpenAPI tag of its operation. */
+export type CacheTag = (typeof operations)[keyof typeof operations]['tag'];
+
+export const ALL_TAGS: readonly CacheTag[] = [
+  ...new Set(Object.values(operations).map(operation => operation.tag)),
+];
+
+/**
+ * A write invalidates every tag, because most change a member's status or
+ * balance, which most screens show. List a tag here only when its writes are
+ * known to affect nothing but the given tags.
+ */
+const LIMITED_INVALIDATIONS: Partial<Record<CacheTag, readonly CacheTag[]>> = {
+  auth: [],
+};
+
+export function getInvalidatedTags(writeTag: CacheTag): readonly CacheTag[] {
+  return LIMITED_INVALIDATIONS[writeTag] ?? ALL_TAGS;
+}

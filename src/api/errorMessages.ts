@@ -1,0 +1,57 @@
+import { isApiError } from './apiError';
+import type { ApiErrorCode } from './apiError';
+
+const UNEXPECTED_ERROR = 'Something went wrong. Try again.';
+
+/** The user's words for every code. A code added to the API fails to compile until it is listed. */
+const ERROR_MESSAGES: Record<ApiErrorCode, string> = {
+  // Detected by the app
+  network_unreachable: 'No connection. Check your internet and try again.',
+  request_timeout: 'The connection is too slow. Try again.',
+  invalid_response:
+    'We can’t reach your gym’s data right now. Try again in a moment.',
+  client_failure: UNEXPECTED_ERROR,
+
+  // Any request
+  unauthenticated: 'You were signed out. Sign in again to continue.',
+  forbidden: 'Your role doesn’t allow this. Ask the gym’s owner.',
+  not_found: 'We can’t find this. It may have been removed.',
+  payload_too_large: 'This file is too large. Choose a smaller one.',
+  invalid_field: 'Some details aren’t right. Check them and try again.',
+  rate_limited: 'Too many attempts. Wait a moment and try again.',
+  idempotency_conflict:
+    'This was already saved with different details. Go back and check it.',
+  internal: 'Something went wrong on our side. Try again.',
+  database_unavailable: 'The service is briefly unavailable. Try again soon.',
+
+  // Sign-in
+  account_not_found: 'No account linked; ask your gym.',
+  invalid_code: 'That code is wrong or has expired.',
+  account_locked: 'Too many wrong codes. Try again in 15 minutes.',
+  mail_unavailable: 'We couldn’t send the e-mail. Try again in a moment.',
+
+  // Gym and staff
+  gym_not_set_up: 'The owner needs to set up the gym first.',
+  gym_already_set_up: 'This gym is already set up.',
+  user_already_exists: 'Someone at this gym already uses this e-mail address.',
+  last_admin: 'The gym needs at least one active owner.',
+
+  // Memberships
+  plan_inactive: 'This plan is no longer on sale. Choose another.',
+  membership_overlap:
+    'These dates overlap another plan. Choose a later start date.',
+
+  // Attendance
+  no_active_plan: 'No active plan',
+  not_checked_in: 'This member isn’t checked in.',
+
+  // Classes
+  class_full: 'Class full',
+  weekly_limit_reached: 'The plan’s bookings for this week are used up.',
+  already_booked: 'This class is already booked.',
+};
+
+/** Returns the text to show for any error, also for a code of a newer server. */
+export function getErrorMessage(error: unknown): string {
+  return (isApiError(error) && ERROR_MESSAGES[error.code]) || UNEXPECTED_ERROR;
+}

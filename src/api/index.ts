@@ -1,0 +1,7 @@
+export * from './api';
+export * from './apiError';
+export * from './cacheTags';
+export * from './errorMessages';
+export * from './fieldErrors';
+export * from './generated/endpoints';
+export * from './usePagedList';

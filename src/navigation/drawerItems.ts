@@ -1,0 +1,22 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ComponentType } from 'react';
+import type { RootStackParamList, TabParamList } from './types';
+
+/** A drawer row opens a tab or a stack route. It is hidden from the roles that lack it. */
+export type DrawerItem = {
+  label: string;
+  icon: LucideIcon;
+  /** Rendered at the end of the row, such as a count. */
+  Badge?: ComponentType;
+} & ({ tab: keyof TabParamList } | { route: keyof RootStackParamList });
+
+interface DrawerSection {
+  title: string;
+  items: readonly DrawerItem[];
+}
+
+export const DRAWER_SECTIONS: readonly DrawerSection[] = [
+  { title: 'Front desk', items: [] },
+  { title: 'Classes', items: [] },
+  { title: 'Manage', items: [] },
+];

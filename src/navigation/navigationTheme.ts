@@ -1,0 +1,15 @@
+import { DarkTheme } from '@react-navigation/native';
+import type { Theme } from '@react-navigation/native';
+import { colors } from '../theme';
+
+export const navigationTheme: Theme = {
+  ...DarkTheme,
+  colors: {
+    primary: colors.accent,
+    background: colors.background,
+    card: colors.background,
+    text: colors.text,
+    border: colors.border,
+    notification: colors.danger,
+  },
+};

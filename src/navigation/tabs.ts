@@ -1,0 +1,11 @@
+import type { Role, TabRoute } from './types';
+
+const DESK_TABS: readonly TabRoute[] = [];
+
+/** Each role's tabs from left to right. The first is its home. */
+export const TABS_BY_ROLE: Record<Role, readonly TabRoute[]> = {
+  admin: DESK_TABS,
+  staff: DESK_TABS,
+  trainer: [],
+  member: [],
+};

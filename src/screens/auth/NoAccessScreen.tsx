@@ -1,0 +1,24 @@
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactElement } from 'react';
+import { useGetMeQuery } from '../../api';
+import { EmptyState, Screen } from '../../components';
+import { SignOutButton } from './SignOutButton';
+
+export function NoAccessScreen(): ReactElement {
+  const { isFetching, refetch } = useGetMeQuery();
+  return (
+    <Screen footer={<SignOutButton />}>
+      <EmptyState
+        icon={Lock}
+        tone="neutral"
+        title="No access yet"
+        message="Ask your gym to add you to a branch."
+        action={{
+          label: 'Check again',
+          isLoading: isFetching,
+          onPress: refetch,
+        }}
+      />
+    </Screen>
+  );
+}

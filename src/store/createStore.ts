@@ -1,0 +1,62 @@
+import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import type {
+  Store,
+  ThunkAction,
+  ThunkDispatch,
+  UnknownAction,
+} from '@reduxjs/toolkit';
+import type { AxiosAdapter } from 'axios';
+import { api } from '../api';
+import { HttpClient } from '../api/HttpClient';
+import type { Services } from '../services';
+import { authSlice } from './authSlice';
+import { endSession } from './authThunks';
+import { createProfileMiddleware } from './profileListeners';
+
+const rootReducer = combineSlices(api, authSlice);
+
+export interface ThunkDependencies {
+  httpClient: HttpClient;
+  services: Services;
+}
+
+export type RootState = ReturnType<typeof rootReducer>;
+export type AppDispatch = ThunkDispatch<
+  RootState,
+  ThunkDependencies,
+  UnknownAction
+>;
+export type AppThunk<Result = void> = ThunkAction<
+  Result,
+  RootState,
+  ThunkDependencies,
+  UnknownAction
+>;
+export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+
+/** `adapter` replaces the network in tests. */
+export function createStore(
+  services: Services,
+  adapter?: AxiosAdapter,
+): AppStore {
+  const httpClient = new HttpClient({
+    serverUrl: services.serverUrl,
+    tokenStorage: services.tokenStorage,
+    onSessionExpired: () => store.dispatch(endSession({ hasExpired: true })),
+    adapter,
+  });
+
+  const store: AppStore = configureStore({
+    reducer: rootReducer,
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: { httpClient, services } },
+        // Both checks traverse the whole API cache after every action.
+        immutableCheck: false,
+        serializableCheck: false,
+      })
+        .prepend(createProfileMiddleware(services.keyValueStorage))
+        .concat(api.middleware),
+  });
+  return store;
+}

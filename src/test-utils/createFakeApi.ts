@@ -1,0 +1,118 @@
+import { AxiosError } from 'axios';
+import type { AxiosAdapter, InternalAxiosRequestConfig } from 'axios';
+import type { ApiErrorCode, EndpointName, EndpointResult } from '../api';
+import { operations } from '../api/generated/operations';
+
+export interface FakeRequest {
+  endpointName: EndpointName;
+  url: string;
+  params: Record<string, unknown>;
+  body: unknown;
+  authorization: unknown;
+}
+
+/** A response that is not a success. Without `status`, no response arrives. */
+class FakeFailure {
+  constructor(
+    readonly status?: number,
+    readonly body?: unknown,
+  ) {}
+}
+
+type Reply<Name extends EndpointName> = EndpointResult<Name> | FakeFailure;
+
+/** By endpoint name: a reply, or a function of the request that returns one. */
+export type FakeHandlers = {
+  [Name in EndpointName]?:
+    | Reply<Name>
+    | ((request: FakeRequest) => Reply<Name> | Promise<Reply<Name>>);
+};
+
+export interface FakeApi {
+  adapter: AxiosAdapter;
+  /** Adds or replaces handlers. */
+  setHandlers(handlers: FakeHandlers): void;
+  /** The requests that `endpointName` has received, oldest first. */
+  getRequests(endpointName: EndpointName): FakeRequest[];
+}
+
+export const NETWORK_FAILURE = new FakeFailure();
+
+export function createErrorReply(
+  status: number,
+  code: ApiErrorCode,
+  fields?: Record<string, string>,
+): FakeFailure {
+  return new FakeFailure(status, { code, message: code, fields });
+}
+
+/** A reply that does not come from the API, such as a proxy's error page. */
+export function createHtmlReply(status: number): FakeFailure {
+  return new FakeFailure(status, '<html></html>');
+}
+
+function findEndpointName(config: InternalAxiosRequestConfig): EndpointName {
+  const candidates = (Object.keys(operations) as EndpointName[]).filter(
+    name => {
+      const { method, path } = operations[name];
+      const pattern = new RegExp(`^${path.replace(/\{\w+\}/g, '[^/]+')}$`);
+      return (
+        method === config.method?.toUpperCase() &&
+        pattern.test(config.url ?? '')
+      );
+    },
+  );
+  // A literal path wins over a path with a parameter.
+  return (
+    candidates.find(name => operations[name].path === config.url) ??
+    candidates[0]
+  );
+}
+
+/** Replaces the network, so tests run the real client, validation and cache. */
+export function createFakeApi(initialHandlers: FakeHandlers = {}): FakeApi {
+  const handlers = { ...initialHandlers };
+  const requests: FakeRequest[] = [];
+
+  const adapter: AxiosAdapter = async config => {
+    const endpointName = findEndpointName(config);
+    const request: FakeRequest = {
+      endpointName,
+      url: config.url ?? '',
+      params: config.params ?? {},
+      body:
+        typeof config.data === 'string' ? JSON.parse(config.data) : config.data,
+      authorization: config.headers.Authorization,
+    };
+    requests.push(request);
+
+    if (!(endpointName in handlers)) {
+      const message = `The fake API has no handler for ${endpointName}`;
+      console.error(message);
+      throw new Error(message);
+    }
+    const handler: unknown = handlers[endpointName];
+    const reply =
+      typeof handler === 'function' ? await handler(request) : handler;
+    const response = { statusText: '', headers: {}, config };
+    if (!(reply instanceof FakeFailure)) {
+      return { ...response, status: 200, data: reply ?? '' };
+    }
+    throw reply.status === undefined
+      ? new AxiosError('Network Error', AxiosError.ERR_NETWORK, config)
+      : new AxiosError('Request failed', undefined, config, undefined, {
+          ...response,
+          status: reply.status,
+          data: reply.body,
+        });
+  };
+
+  return {
+    adapter,
+    setHandlers: newHandlers => {
+      Object.assign(handlers, newHandlers);
+    },
+    getRequests: endpointName =>
+      requests.filter(request => request.endpointName === endpointName),
+  };
+}

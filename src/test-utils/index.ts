@@ -1,0 +1,5 @@
+export * from './createFakeApi';
+export * from './createFakeServices';
+export * from './createTestStore';
+export * from './renderWithProviders';
+export * from './sessionFixtures';
