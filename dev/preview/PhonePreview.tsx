@@ -1,0 +1,21 @@
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { App } from '../../src/App';
+import { createBrowserServices } from '../stand-ins';
+
+export function PhonePreview({
+  serverUrl,
+}: {
+  serverUrl: string;
+}): ReactElement {
+  const [services] = useState(() => createBrowserServices(serverUrl));
+  return (
+    <>
+      <App services={services} />
+      <div className="status-bar" aria-hidden>
+        9:41
+        <span className="battery" />
+      </div>
+    </>
+  );
+}
