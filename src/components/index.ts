@@ -80,6 +80,7 @@ export { ErrorDescriberContext, ErrorState } from './states/ErrorState';
 export type { ErrorDescription } from './states/ErrorState';
 export { convertQueryToList, QueryList } from './states/QueryList';
 export type { ListState } from './states/QueryList';
+export { QueryScreen } from './states/QueryScreen';
 export { QueryView } from './states/QueryView';
 export type { QueryState } from './states/QueryView';
 export {
