@@ -1,0 +1,23 @@
+//! The demo gym, made through the real services with a clock set to the past.
+
+mod gym;
+mod history;
+mod people;
+
+use diesel_async::SimpleAsyncConnection;
+use frontrack_server::services::member_summary::refresh_expired_summaries;
+use frontrack_server::services::state::AppState;
+use frontrack_server::services::users::create_owner;
+
+use crate::accounts::find_demo_account;
+
+pub async fn seed_demo_data(state: &AppState) -> anyhow::Result<()> {
+    let demo = gym::create_demo_gym(state).await?;
+    history::simulate_history(&demo).await?;
+    refresh_expired_summaries(state, demo.gym()).await?;
+
+    let mut connection = state.get_connection().await?;
+    let new_owner = find_demo_account("newOwner")?;
+    create_owner(&connection, &new_owner.email, state.clock.now()).await?;
+    Ok(connection.batch_execute("ANALYZE").await?)
+}

@@ -1,0 +1,8 @@
+//! Development and test support. The production binary contains none of it.
+
+pub mod accounts;
+pub mod clock;
+pub mod database;
+pub mod demo;
+pub mod mailer;
+pub mod routes;

@@ -1,0 +1,72 @@
+//! Settings, read from environment variables.
+
+use std::env::{self, VarError};
+use std::fmt::Display;
+use std::net::SocketAddr;
+use std::num::NonZeroUsize;
+use std::str::FromStr;
+
+use anyhow::{Context, anyhow, ensure};
+use lettre::message::Mailbox;
+use secrecy::SecretString;
+
+use crate::db::connection::DatabaseUrl;
+
+const MIN_JWT_SECRET_BYTES: usize = 32;
+const DEFAULT_BIND_ADDRESS: &str = "127.0.0.1:8080";
+pub const DEFAULT_POOL_SIZE: usize = 16;
+
+pub struct Config {
+    pub database_url: DatabaseUrl,
+    pub database_pool_size: usize,
+    pub bind_address: SocketAddr,
+    pub jwt_secret: SecretString,
+    pub smtp_url: SecretString,
+    pub mail_from: Mailbox,
+}
+
+impl Config {
+    pub fn from_env() -> anyhow::Result<Self> {
+        Ok(Self {
+            database_url: read_required("DATABASE_URL")?,
+            database_pool_size: read_optional("DATABASE_POOL_SIZE")?
+                .map_or(DEFAULT_POOL_SIZE, NonZeroUsize::get),
+            bind_address: read_bind_address()?,
+            jwt_secret: validate_jwt_secret(read_required("JWT_SECRET")?)?,
+            smtp_url: read_required::<String>("SMTP_URL")?.into(),
+            mail_from: read_required("MAIL_FROM")?,
+        })
+    }
+}
+
+pub fn read_bind_address() -> anyhow::Result<SocketAddr> {
+    match read_optional("BIND_ADDRESS")? {
+        Some(address) => Ok(address),
+        None => Ok(DEFAULT_BIND_ADDRESS.parse()?),
+    }
+}
+
+pub fn read_required<T: FromStr<Err: Display>>(name: &str) -> anyhow::Result<T> {
+    read_optional(name)?.with_context(|| format!("{name} must be set"))
+}
+
+/// The error names the variable but not its value, which may be a secret.
+pub fn read_optional<T: FromStr<Err: Display>>(name: &str) -> anyhow::Result<Option<T>> {
+    match env::var(name) {
+        Ok(value) => value
+            .parse()
+            .map(Some)
+            .map_err(|error| anyhow!("{name} is invalid: {error}")),
+        Err(VarError::NotPresent) => Ok(None),
+        Err(VarError::NotUnicode(_)) => Err(anyhow!("{name} must be UTF-8")),
+    }
+}
+
+fn validate_jwt_secret(secret: String) -> anyhow::Result<SecretString> {
+    ensure!(
+        secret.len() >= MIN_JWT_SECRET_BYTES,
+        "JWT_SECRET must be at least {MIN_JWT_SECRET_BYTES} bytes, got {}",
+        secret.len()
+    );
+    Ok(secret.into())
+}

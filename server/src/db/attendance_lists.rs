@@ -1,0 +1,142 @@
+//! Lists and counts of attendance. Undone records are left out.
+
+use jiff::Timestamp;
+use jiff::civil::Date;
+use serde::Deserialize;
+use utoipa::IntoParams;
+
+use super::attendance::{Attendance, join_attendance_tables};
+use super::members::find_member;
+use super::prelude::*;
+use super::schema::attendance;
+use crate::domain::access::AccessScope;
+use crate::domain::ids::{AttendanceId, BranchId, GymId, MemberId};
+use crate::domain::pagination::{Page, PageRequest};
+use crate::domain::time::InputDate;
+
+#[derive(Debug, Deserialize, IntoParams)]
+#[into_params(parameter_in = Query)]
+#[serde(rename_all = "camelCase")]
+pub struct AttendanceFilter {
+    /// Required for a caller who is not an admin or staff.
+    pub member_id: Option<MemberId>,
+    pub branch_id: Option<BranchId>,
+    /// Defaults to every date with `memberId`, and to today without it.
+    pub date: Option<InputDate>,
+}
+
+/// Lists attendance, newest first.
+pub async fn list_attendance(
+    mut connection: &AsyncPgConnection,
+    scope: &AccessScope,
+    filter: &AttendanceFilter,
+    today: Date,
+    page: &PageRequest,
+) -> AppResult<Page<Attendance>> {
+    let mut query = join_attendance_tables()
+        .filter(attendance::gym_id.eq(scope.gym.id))
+        .filter(attendance::undone_at.is_null())
+        .select(Attendance::as_select())
+        .into_boxed();
+    if let Some(member_id) = filter.member_id {
+        find_member(connection, scope, member_id).await?;
+        query = query.filter(attendance::member_id.eq(member_id));
+    }
+    if filter.member_id.is_none() || filter.branch_id.is_some() {
+        query = match scope.select_branches(filter.branch_id)?[..] {
+            [branch_id] => query.filter(attendance::branch_id.eq(branch_id)),
+            ref branch_ids => query.filter(attendance::branch_id.eq_any(branch_ids.to_vec())),
+        };
+    }
+    if filter.member_id.is_none() || filter.date.is_some() {
+        query = query.filter(attendance::local_date.eq(filter.date.map_or(today, InputDate::get)));
+    }
+    if let Some((time, id)) = page.decode_cursor::<(Timestamp, AttendanceId)>()? {
+        query = query
+            .filter(attendance::check_in.le(time))
+            .filter(attendance::check_in.lt(time).or(attendance::id.lt(id)));
+    }
+    let rows = query
+        .order((attendance::check_in.desc(), attendance::id.desc()))
+        .limit(page.fetch_limit())
+        .load(&mut connection)
+        .await?;
+    page.build_page(rows, |row| (row.check_in, row.id))
+}
+
+/// Lists who is inside at `now`: flagged records first, then newest first.
+pub async fn list_open_attendance(
+    mut connection: &AsyncPgConnection,
+    gym_id: GymId,
+    branch_ids: &[BranchId],
+    now: Timestamp,
+    page: &PageRequest,
+) -> AppResult<Page<Attendance>> {
+    use attendance::{check_in, id, is_flagged};
+    let mut query = join_attendance_tables()
+        .filter(attendance::gym_id.eq(gym_id))
+        .filter(attendance::branch_id.eq_any(branch_ids))
+        .filter(attendance::check_out.is_null())
+        .filter(attendance::undone_at.is_null())
+        .filter(attendance::auto_close_at.gt(now))
+        .select(Attendance::as_select())
+        .into_boxed();
+    if let Some((last_flag, last_time, last_id)) =
+        page.decode_cursor::<(bool, Timestamp, AttendanceId)>()?
+    {
+        let is_earlier = check_in
+            .lt(last_time)
+            .or(check_in.eq(last_time).and(id.lt(last_id)));
+        query = query.filter(
+            is_flagged
+                .lt(last_flag)
+                .or(is_flagged.eq(last_flag).and(is_earlier)),
+        );
+    }
+    let rows = query
+        .order((is_flagged.desc(), check_in.desc(), id.desc()))
+        .limit(page.fetch_limit())
+        .load(&mut connection)
+        .await?;
+    page.build_page(rows, |row| (row.is_flagged, row.check_in, row.id))
+}
+
+pub async fn count_open_attendance(
+    mut connection: &AsyncPgConnection,
+    gym_id: GymId,
+    branch_ids: &[BranchId],
+    now: Timestamp,
+) -> AppResult<i64> {
+    Ok(attendance::table
+        .filter(attendance::gym_id.eq(gym_id))
+        .filter(attendance::branch_id.eq_any(branch_ids))
+        .filter(attendance::check_out.is_null())
+        .filter(attendance::undone_at.is_null())
+        .filter(attendance::auto_close_at.gt(now))
+        .count()
+        .get_result(&mut connection)
+        .await?)
+}
+
+/// Returns 24 counts of the check-ins on `date`, indexed by local hour.
+pub async fn count_check_ins_by_hour(
+    mut connection: &AsyncPgConnection,
+    gym_id: GymId,
+    branch_ids: &[BranchId],
+    date: Date,
+) -> AppResult<Vec<i64>> {
+    let rows: Vec<(i16, i64)> = attendance::table
+        .filter(attendance::gym_id.eq(gym_id))
+        .filter(attendance::branch_id.eq_any(branch_ids))
+        .filter(attendance::local_date.eq(date))
+        .filter(attendance::undone_at.is_null())
+        .group_by(attendance::local_hour)
+        .select((attendance::local_hour, diesel::dsl::count_star()))
+        .load(&mut connection)
+        .await?;
+    let mut counts = vec![0; 24];
+    for (hour, count) in rows {
+        counts[hour as usize] = count;
+    }
+    Ok(counts)
+}

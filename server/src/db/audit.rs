@@ -1,0 +1,31 @@
+use jiff::Timestamp;
+
+use super::prelude::*;
+use super::schema::audit_entries;
+use crate::domain::access::AccessScope;
+use crate::domain::audit::{AuditAction, AuditDetails};
+use crate::domain::ids::AuditEntryId;
+
+pub async fn insert_audit_entry(
+    mut connection: &AsyncPgConnection,
+    scope: &AccessScope,
+    action: AuditAction,
+    details: &AuditDetails<'_>,
+    now: Timestamp,
+) -> AppResult<()> {
+    diesel::insert_into(audit_entries::table)
+        .values((
+            audit_entries::gym_id.eq(scope.gym.id),
+            audit_entries::id.eq(AuditEntryId::generate()),
+            audit_entries::user_id.eq(scope.user_id),
+            audit_entries::action.eq(action),
+            audit_entries::member_id.eq(details.member_id),
+            audit_entries::subject.eq(details.subject),
+            audit_entries::amount.eq(details.amount),
+            audit_entries::reason.eq(details.reason),
+            audit_entries::created_at.eq(now),
+        ))
+        .execute(&mut connection)
+        .await?;
+    Ok(())
+}

@@ -1,0 +1,31 @@
+//! Queries: one module per group of tables.
+//!
+//! Functions take `&AsyncPgConnection`, so that queries joined with `try_join!` are pipelined.
+//! Structs derive `Insertable` with `treat_none_as_default_value = false`, because Diesel does not
+//! cache an insert that may contain `DEFAULT`.
+
+pub mod accounts;
+pub mod attendance;
+pub mod attendance_lists;
+pub mod audit;
+pub mod branches;
+pub mod connection;
+pub mod dashboard;
+pub mod dues;
+pub mod gyms;
+pub mod idempotency;
+pub mod ledger;
+pub mod member_search;
+pub mod member_totals;
+pub mod members;
+pub mod memberships;
+pub mod migrations;
+pub mod payments;
+pub mod photos;
+pub mod plans;
+pub mod prelude;
+pub mod receipts;
+#[rustfmt::skip]
+pub mod schema;
+pub mod sessions;
+pub mod users;

@@ -1,0 +1,321 @@
+// @generated automatically by Diesel CLI.
+
+diesel::table! {
+    accounts (id) {
+        id -> Uuid,
+        email -> Text,
+        code_hash -> Nullable<Bytea>,
+        code_expires_at -> Nullable<Timestamptz>,
+        failure_count -> Int4,
+        locked_until -> Nullable<Timestamptz>,
+    }
+}
+
+diesel::table! {
+    adjustments (gym_id, id) {
+        gym_id -> Uuid,
+        id -> Uuid,
+        member_id -> Uuid,
+        branch_id -> Uuid,
+        membership_id -> Nullable<Uuid>,
+        kind -> Text,
+        amount -> Numeric,
+        reason -> Text,
+        local_date -> Date,
+        created_by -> Uuid,
+        created_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
+    attendance (gym_id, id) {
+        gym_id -> Uuid,
+        id -> Uuid,
+        member_id -> Uuid,
+        branch_id -> Uuid,
+        membership_id -> Nullable<Uuid>,
+        source -> Text,
+        check_in -> Timestamptz,
+        check_out -> Nullable<Timestamptz>,
+        auto_close_at -> Timestamptz,
+        local_date -> Date,
+        local_hour -> Int2,
+        is_flagged -> Bool,
+        override_reason -> Nullable<Text>,
+        recorded_by -> Nullable<Uuid>,
+        created_at -> Timestamptz,
+        undone_at -> Nullable<Timestamptz>,
+    }
+}
+
+diesel::table! {
+    audit_entries (gym_id, id) {
+        gym_id -> Uuid,
+        id -> Uuid,
+        user_id -> Uuid,
+        action -> Text,
+        member_id -> Nullable<Uuid>,
+        subject -> Nullable<Text>,
+        amount -> Nullable<Numeric>,
+        reason -> Nullable<Text>,
+        created_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
+    branches (gym_id, id) {
+        gym_id -> Uuid,
+        id -> Uuid,
+        name -> Text,
+        created_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
+    freezes (gym_id, id) {
+        gym_id -> Uuid,
+        id -> Uuid,
+        member_id -> Uuid,
+        membership_id -> Uuid,
+        start_date -> Date,
+        end_date -> Date,
+        created_by -> Uuid,
+        created_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
+    gyms (id) {
+        id -> Uuid,
+        name -> Text,
+        currency -> Text,
+        timezone -> Text,
+        country_code -> Text,
+        address -> Nullable<Text>,
+        tax_id -> Nullable<Text>,
+        tax_rate -> Nullable<Numeric>,
+        receipt_prefix -> Text,
+        reminder_lead_days -> Int4,
+        cancel_cutoff_hours -> Int4,
+        auto_check_out_hours -> Int4,
+        created_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
+    idempotency_keys (gym_id, id) {
+        gym_id -> Uuid,
+        id -> Uuid,
+        request_hash -> Bytea,
+        result_id -> Uuid,
+    }
+}
+
+diesel::table! {
+    member_photos (gym_id, id) {
+        gym_id -> Uuid,
+        id -> Uuid,
+        member_id -> Uuid,
+        jpeg -> Bytea,
+    }
+}
+
+diesel::table! {
+    member_totals (gym_id, branch_id, status) {
+        gym_id -> Uuid,
+        branch_id -> Uuid,
+        status -> Text,
+        member_count -> Int4,
+        debtor_count -> Int4,
+        due_amount -> Numeric,
+    }
+}
+
+diesel::table! {
+    members (gym_id, id) {
+        gym_id -> Uuid,
+        id -> Uuid,
+        branch_id -> Uuid,
+        user_id -> Nullable<Uuid>,
+        name -> Text,
+        search_name -> Text,
+        phone -> Text,
+        email -> Nullable<Text>,
+        gender -> Nullable<Text>,
+        birth_date -> Nullable<Date>,
+        emergency_contact -> Nullable<Text>,
+        biometric_id -> Nullable<Text>,
+        photo_id -> Nullable<Uuid>,
+        joined_on -> Date,
+        created_by -> Uuid,
+        created_at -> Timestamptz,
+        deleted_at -> Nullable<Timestamptz>,
+        status -> Text,
+        plan_phase -> Text,
+        plan_name -> Nullable<Text>,
+        start_date -> Nullable<Date>,
+        end_date -> Nullable<Date>,
+        sessions_left -> Nullable<Int4>,
+        frozen_until -> Nullable<Date>,
+        balance -> Numeric,
+        due_since -> Nullable<Date>,
+        summary_expires_on -> Nullable<Date>,
+    }
+}
+
+diesel::table! {
+    memberships (gym_id, id) {
+        gym_id -> Uuid,
+        id -> Uuid,
+        member_id -> Uuid,
+        branch_id -> Uuid,
+        plan_id -> Uuid,
+        plan_name -> Text,
+        plan_type -> Text,
+        duration_value -> Int4,
+        max_bookings_per_week -> Nullable<Int4>,
+        start_date -> Date,
+        end_date -> Date,
+        sessions_left -> Nullable<Int4>,
+        price -> Numeric,
+        discount -> Numeric,
+        sold_on -> Date,
+        created_by -> Uuid,
+        created_at -> Timestamptz,
+        cancelled_at -> Nullable<Timestamptz>,
+    }
+}
+
+diesel::table! {
+    payments (gym_id, id) {
+        gym_id -> Uuid,
+        id -> Uuid,
+        member_id -> Uuid,
+        branch_id -> Uuid,
+        membership_id -> Nullable<Uuid>,
+        amount -> Numeric,
+        refunded_amount -> Numeric,
+        tax_rate -> Nullable<Numeric>,
+        method -> Text,
+        status -> Text,
+        external_ref -> Nullable<Text>,
+        note -> Nullable<Text>,
+        collected_by -> Uuid,
+        paid_at -> Timestamptz,
+        local_date -> Date,
+        created_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
+    plans (gym_id, id) {
+        gym_id -> Uuid,
+        id -> Uuid,
+        name -> Text,
+        plan_type -> Text,
+        duration_value -> Int4,
+        price -> Numeric,
+        max_bookings_per_week -> Nullable<Int4>,
+        active -> Bool,
+    }
+}
+
+diesel::table! {
+    receipt_counters (gym_id) {
+        gym_id -> Uuid,
+        next_number -> Int8,
+    }
+}
+
+diesel::table! {
+    receipts (gym_id, payment_id) {
+        gym_id -> Uuid,
+        payment_id -> Uuid,
+        receipt_no -> Text,
+        gym_name -> Text,
+        gym_address -> Nullable<Text>,
+        gym_tax_id -> Nullable<Text>,
+        branch_name -> Text,
+        member_name -> Text,
+        collector_name -> Text,
+        plan_name -> Nullable<Text>,
+        start_date -> Nullable<Date>,
+        end_date -> Nullable<Date>,
+        balance -> Numeric,
+    }
+}
+
+diesel::table! {
+    refunds (gym_id, id) {
+        gym_id -> Uuid,
+        id -> Uuid,
+        payment_id -> Uuid,
+        branch_id -> Uuid,
+        amount -> Numeric,
+        reason -> Text,
+        refunded_by -> Uuid,
+        refunded_at -> Timestamptz,
+        local_date -> Date,
+    }
+}
+
+diesel::table! {
+    sessions (id) {
+        id -> Uuid,
+        user_id -> Uuid,
+        used_generation -> Int4,
+        used_token_hash -> Nullable<Bytea>,
+        created_at -> Timestamptz,
+        expires_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
+    user_branches (user_id, branch_id) {
+        gym_id -> Uuid,
+        user_id -> Uuid,
+        branch_id -> Uuid,
+    }
+}
+
+diesel::table! {
+    users (id) {
+        id -> Uuid,
+        gym_id -> Nullable<Uuid>,
+        account_id -> Uuid,
+        name -> Text,
+        role -> Text,
+        active -> Bool,
+        created_at -> Timestamptz,
+    }
+}
+
+diesel::joinable!(branches -> gyms (gym_id));
+diesel::joinable!(plans -> gyms (gym_id));
+diesel::joinable!(receipt_counters -> gyms (gym_id));
+diesel::joinable!(sessions -> users (user_id));
+diesel::joinable!(users -> accounts (account_id));
+diesel::joinable!(users -> gyms (gym_id));
+
+diesel::allow_tables_to_appear_in_same_query!(
+    accounts,
+    adjustments,
+    attendance,
+    audit_entries,
+    branches,
+    freezes,
+    gyms,
+    idempotency_keys,
+    member_photos,
+    member_totals,
+    members,
+    memberships,
+    payments,
+    plans,
+    receipt_counters,
+    receipts,
+    refunds,
+    sessions,
+    user_branches,
+    users,
+);

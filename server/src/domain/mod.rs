@@ -1,0 +1,24 @@
+//! Pure rules and value types. No I/O.
+
+pub mod access;
+pub mod attendance;
+pub mod audit;
+pub mod contact;
+pub mod gyms;
+pub mod ids;
+pub mod ledger;
+pub mod live_events;
+pub mod macros;
+pub mod member_summary;
+pub mod members;
+pub mod memberships;
+pub mod money;
+pub mod pagination;
+pub mod payments;
+pub mod photos;
+pub mod plans;
+pub mod text;
+pub mod time;
+
+#[cfg(test)]
+pub mod test_support;

@@ -1,0 +1,145 @@
+//! The error type of every layer and its stable codes.
+
+use diesel::pg::sql_state;
+use diesel::result::{DatabaseErrorKind, Error as DieselError, SqlState};
+use serde::Serialize;
+use utoipa::ToSchema;
+
+pub type AppResult<T> = Result<T, AppError>;
+
+/// The machine-readable cause of a failed request. Clients match on it, never on the message.
+#[derive(Debug, Clone, Copy, PartialEq, Eq, Serialize, ToSchema)]
+#[serde(rename_all = "snake_case")]
+pub enum ErrorCode {
+    // Any request
+    Unauthenticated,
+    Forbidden,
+    NotFound,
+    RequestIncomplete,
+    PayloadTooLarge,
+    InvalidField,
+    RateLimited,
+    IdempotencyConflict,
+    Internal,
+    DatabaseUnavailable,
+
+    // Sign-in
+    AccountNotFound,
+    InvalidCode,
+    AccountLocked,
+    MailUnavailable,
+
+    // Gym and staff
+    GymNotSetUp,
+    GymAlreadySetUp,
+    UserAlreadyExists,
+    LastAdmin,
+
+    // Memberships
+    PlanInactive,
+    MembershipOverlap,
+
+    // Attendance
+    NoActivePlan,
+    NotCheckedIn,
+
+    // Classes
+    ClassFull,
+    WeeklyLimitReached,
+    AlreadyBooked,
+}
+
+#[derive(Debug, thiserror::Error)]
+pub enum AppError {
+    /// The request is well formed, but a rule refuses it.
+    #[error("{message}")]
+    Refused { code: ErrorCode, message: String },
+    /// `field` is the camelCase path of the request field.
+    #[error("{field}: {message}")]
+    InvalidField { field: String, message: String },
+    #[error("database unavailable: {0}")]
+    DatabaseUnavailable(String),
+    #[error("database error: {0}")]
+    Database(DieselError),
+    #[error("{0:#}")]
+    Internal(#[from] anyhow::Error),
+}
+
+impl AppError {
+    pub fn refused(code: ErrorCode, message: impl Into<String>) -> Self {
+        let message = message.into();
+        Self::Refused { code, message }
+    }
+
+    pub fn invalid_field(field: impl Into<String>, message: impl Into<String>) -> Self {
+        let (field, message) = (field.into(), message.into());
+        Self::InvalidField { field, message }
+    }
+
+    /// Also the error for a record outside the caller's scope.
+    pub fn not_found(resource: &str, id: impl std::fmt::Display) -> Self {
+        Self::refused(ErrorCode::NotFound, format!("{resource} {id} not found"))
+    }
+
+    pub fn code(&self) -> ErrorCode {
+        match self {
+            Self::Refused { code, .. } => *code,
+            Self::InvalidField { .. } => ErrorCode::InvalidField,
+            Self::DatabaseUnavailable(_) => ErrorCode::DatabaseUnavailable,
+            Self::Database(_) | Self::Internal(_) => ErrorCode::Internal,
+        }
+    }
+
+    pub fn is_deadlock(&self) -> bool {
+        matches!(self, Self::Database(error)
+            if get_sql_state(error) == Some(sql_state::T_R_DEADLOCK_DETECTED))
+    }
+
+    /// Reports a violation of the database constraint `constraint_name` as an invalid `field`.
+    pub fn map_constraint(self, constraint_name: &str, field: &str, message: &str) -> Self {
+        match &self {
+            Self::Database(DieselError::DatabaseError(_, details))
+                if details.constraint_name() == Some(constraint_name) =>
+            {
+                Self::invalid_field(field, message)
+            }
+            _ => self,
+        }
+    }
+}
+
+impl From<DieselError> for AppError {
+    fn from(error: DieselError) -> Self {
+        if is_connection_failure(&error) {
+            Self::DatabaseUnavailable(error.to_string())
+        } else {
+            Self::Database(error)
+        }
+    }
+}
+
+impl From<jiff::Error> for AppError {
+    fn from(error: jiff::Error) -> Self {
+        Self::Internal(error.into())
+    }
+}
+
+fn get_sql_state(error: &DieselError) -> Option<SqlState> {
+    match error {
+        DieselError::DatabaseError(_, details) => details.sqlstate(),
+        _ => None,
+    }
+}
+
+fn is_connection_failure(error: &DieselError) -> bool {
+    use DatabaseErrorKind::{ClosedConnection, UnableToSendCommand};
+    let is_cut = matches!(
+        error,
+        DieselError::DatabaseError(ClosedConnection | UnableToSendCommand, _)
+    );
+    let is_shutdown = matches!(
+        get_sql_state(error),
+        Some(sql_state::ADMIN_SHUTDOWN | sql_state::CRASH_SHUTDOWN | sql_state::CANNOT_CONNECT_NOW)
+    );
+    is_cut || is_shutdown
+}

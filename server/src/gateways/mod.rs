@@ -1,0 +1,4 @@
+//! Traits for the world outside the database, with their production implementations.
+
+pub mod clock;
+pub mod mailer;

@@ -1,0 +1,34 @@
+use actix_web::body::MessageBody;
+use actix_web::dev::{ServiceFactory, ServiceRequest, ServiceResponse};
+use actix_web::{App, Error, HttpRequest, web};
+use tracing_actix_web::TracingLogger;
+
+use super::prelude::*;
+use crate::services::state::AppState;
+
+pub fn build_app(
+    state: AppState,
+) -> App<
+    impl ServiceFactory<
+        ServiceRequest,
+        Config = (),
+        Response = ServiceResponse<impl MessageBody>,
+        Error = Error,
+        InitError = (),
+    >,
+> {
+    let path_config =
+        web::PathConfig::default().error_handler(|_, request| build_route_error(request).into());
+    App::new()
+        .app_data(State::new(state))
+        .app_data(path_config)
+        .wrap(TracingLogger::default())
+        .configure(|config| super::configure_routes(&mut ServiceConfig::new(config)))
+        .default_service(web::to(async |request: HttpRequest| {
+            HttpResponse::from_error(build_route_error(&request))
+        }))
+}
+
+fn build_route_error(request: &HttpRequest) -> AppError {
+    AppError::not_found("route", format!("{} {}", request.method(), request.path()))
+}

@@ -1,0 +1,122 @@
+//! The check-in rules, shared by every source of attendance.
+
+use futures_util::try_join;
+use jiff::{SignedDuration, Timestamp};
+
+use super::member_summary::refresh_member_summary;
+use super::transaction::Transaction;
+use crate::db;
+use crate::db::attendance::{AttendanceChanges, NewAttendance};
+use crate::db::members::Member;
+use crate::domain::attendance::{AttendanceSource, calculate_auto_close, find_duplicate};
+use crate::domain::gyms::Gym;
+use crate::domain::ids::{AttendanceId, BranchId, GymId, MemberId, UserId};
+use crate::domain::live_events::Change;
+use crate::error::{AppError, AppResult, ErrorCode};
+
+/// What to do when no membership covers the check-in.
+#[derive(Debug, Clone, Copy, PartialEq, Eq)]
+pub enum NoPlanPolicy<'a> {
+    Refuse,
+    Override {
+        reason: &'a str,
+    },
+    /// The member is already inside, so record the attendance for staff to resolve.
+    Flag,
+}
+
+pub struct CheckIn<'a> {
+    pub id: AttendanceId,
+    pub branch_id: BranchId,
+    pub time: Timestamp,
+    pub source: AttendanceSource,
+    pub recorded_by: Option<UserId>,
+    pub no_plan_policy: NoPlanPolicy<'a>,
+}
+
+#[derive(Debug, Clone, Copy, PartialEq, Eq)]
+pub enum CheckInOutcome {
+    Recorded,
+    RecordedWithoutPlan,
+    Duplicate(AttendanceId),
+}
+
+/// Checks in the locked `member`. Every rule is judged at `check_in.time`, not at arrival.
+pub async fn check_in_member(
+    transaction: &Transaction,
+    gym: &Gym,
+    member: &Member,
+    check_in: &CheckIn<'_>,
+) -> AppResult<CheckInOutcome> {
+    let time = check_in.time;
+    let (intervals, history) = try_join!(
+        db::attendance::list_intervals_near(transaction, gym.id, member.id, time),
+        db::memberships::load_history(transaction, gym.id, member.id),
+    )?;
+    if let Some(duplicate) = find_duplicate(&intervals, check_in.branch_id, time) {
+        return Ok(CheckInOutcome::Duplicate(duplicate.id));
+    }
+
+    let local_time = gym.time_zone().to_datetime(time);
+    let membership = history.find_usable_membership(local_time.date(), time);
+    let (is_flagged, override_reason) = match (membership, check_in.no_plan_policy) {
+        (Some(_), _) => (false, None),
+        (None, NoPlanPolicy::Override { reason }) => (false, Some(reason)),
+        (None, NoPlanPolicy::Flag) => (true, None),
+        (None, NoPlanPolicy::Refuse) => {
+            let message = format!("member {} has no active plan at {time}", member.id);
+            return Err(AppError::refused(ErrorCode::NoActivePlan, message));
+        }
+    };
+
+    // An attendance that contains `time` and is no duplicate was left open at another branch.
+    if let Some(previous) = intervals.iter().find(|interval| interval.contains(time)) {
+        let changes = AttendanceChanges {
+            auto_close_at: Some(time),
+            ..AttendanceChanges::default()
+        };
+        db::attendance::update_attendance(transaction, gym.id, previous.id, &changes).await?;
+        publish_attendance_change(transaction, gym.id, previous.branch_id, member.id);
+    }
+    let max_duration = SignedDuration::from_hours(gym.auto_check_out_hours.into());
+    let attendance = NewAttendance {
+        gym_id: gym.id,
+        id: check_in.id,
+        member_id: member.id,
+        branch_id: check_in.branch_id,
+        membership_id: membership.map(|membership| membership.id),
+        source: check_in.source,
+        check_in: time,
+        auto_close_at: calculate_auto_close(&intervals, time, max_duration),
+        local_date: local_time.date(),
+        local_hour: local_time.hour().into(),
+        is_flagged,
+        override_reason,
+        recorded_by: check_in.recorded_by,
+        created_at: transaction.now,
+    };
+    db::attendance::insert_attendance(transaction, &attendance).await?;
+    publish_attendance_change(transaction, gym.id, check_in.branch_id, member.id);
+
+    let Some(membership) = membership else {
+        return Ok(CheckInOutcome::RecordedWithoutPlan);
+    };
+    if !membership.is_time_based() {
+        db::memberships::add_sessions(transaction, gym.id, membership.id, -1).await?;
+        refresh_member_summary(transaction, gym, member).await?;
+    }
+    Ok(CheckInOutcome::Recorded)
+}
+
+pub fn publish_attendance_change(
+    transaction: &Transaction,
+    gym_id: GymId,
+    branch_id: BranchId,
+    member_id: MemberId,
+) {
+    let change = Change::Attendance {
+        branch_id,
+        member_id,
+    };
+    transaction.publish(gym_id, change);
+}

@@ -1,0 +1,18 @@
+//! Use cases. Each runs as one transaction and declares the request that it takes.
+
+pub mod attendance;
+pub mod auth;
+pub mod check_in;
+pub mod gyms;
+pub mod idempotency;
+pub mod member_summary;
+pub mod members;
+pub mod memberships;
+pub mod payments;
+pub mod photos;
+pub mod plans;
+pub mod sessions;
+pub mod state;
+pub mod tokens;
+pub mod transaction;
+pub mod users;

@@ -1,0 +1,97 @@
+//! Starting, refreshing and ending a session.
+
+use serde::Deserialize;
+use sha2::{Digest, Sha256};
+use utoipa::ToSchema;
+
+use super::state::AppState;
+use super::tokens::{REFRESH_TOKEN_LIFETIME, TokenKind, TokenPair, build_unauthenticated_error};
+use super::transaction::Transaction;
+use crate::db;
+use crate::db::sessions::{Caller, Session};
+use crate::domain::ids::{SessionId, UserId};
+use crate::error::AppResult;
+
+#[derive(Deserialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct RefreshRequest {
+    pub refresh_token: String,
+}
+
+pub async fn start_session(
+    state: &AppState,
+    transaction: &Transaction,
+    user_id: UserId,
+) -> AppResult<TokenPair> {
+    let session = Session {
+        id: SessionId::generate(),
+        user_id,
+        used_generation: 0,
+        used_token_hash: None,
+        created_at: transaction.now,
+        expires_at: transaction.now + REFRESH_TOKEN_LIFETIME,
+    };
+    db::sessions::insert_session(transaction, &session).await?;
+    Ok(state
+        .token_keys
+        .issue_tokens(session.id, 1, transaction.now)?)
+}
+
+pub async fn authenticate_caller(state: &AppState, access_token: &str) -> AppResult<Caller> {
+    let claims =
+        state
+            .token_keys
+            .verify_token(access_token, TokenKind::Access, state.clock.now())?;
+    let connection = state.get_connection().await?;
+    db::sessions::find_caller(&connection, claims.session_id)
+        .await?
+        .ok_or_else(|| build_unauthenticated_error("session has ended"))
+}
+
+/// Rotates the refresh token. The last one used stays valid until its successor is used, because
+/// the reply may have been lost. Any older token revokes the session.
+pub async fn refresh_session(state: &AppState, request: &RefreshRequest) -> AppResult<TokenPair> {
+    let keys = &state.token_keys;
+    let claims = keys.verify_token(
+        &request.refresh_token,
+        TokenKind::Refresh,
+        state.clock.now(),
+    )?;
+    let token_hash = Some(Sha256::digest(&request.refresh_token).to_vec());
+
+    // A refusal is `Ok(None)` inside the transaction, so that the revocation commits.
+    let tokens = state
+        .run_transaction(async |transaction| {
+            let session = db::sessions::lock_session(transaction, claims.session_id).await?;
+            let Some(mut session) = session else {
+                return Ok(None);
+            };
+            let is_current = claims.generation > session.used_generation
+                || session.used_token_hash == token_hash;
+            let caller = db::sessions::find_caller(transaction, session.id).await?;
+            if !is_current || caller.is_none() {
+                db::sessions::delete_session(transaction, session.id).await?;
+                return Ok(None);
+            }
+            session.used_generation = claims.generation;
+            session.used_token_hash = token_hash.clone();
+            session.expires_at = transaction.now + REFRESH_TOKEN_LIFETIME;
+            db::sessions::update_session(transaction, &session).await?;
+            let tokens = keys.issue_tokens(session.id, claims.generation + 1, transaction.now)?;
+            Ok(Some(tokens))
+        })
+        .await?;
+    tokens.ok_or_else(|| build_unauthenticated_error("session has ended"))
+}
+
+/// Ends the session of `refresh_token`, which revokes its access tokens too.
+pub async fn end_session(state: &AppState, request: &RefreshRequest) -> AppResult<()> {
+    let keys = &state.token_keys;
+    let claims = keys.verify_token(
+        &request.refresh_token,
+        TokenKind::Refresh,
+        state.clock.now(),
+    )?;
+    let connection = state.get_connection().await?;
+    db::sessions::delete_session(&connection, claims.session_id).await
+}

@@ -1,0 +1,116 @@
+//! Creating the users of a gym.
+
+use diesel_async::AsyncPgConnection;
+use jiff::Timestamp;
+use serde::Deserialize;
+use utoipa::ToSchema;
+
+use super::state::AppState;
+use crate::db;
+use crate::db::users::{NewUser, User};
+use crate::domain::access::{AccessScope, Role};
+use crate::domain::audit::{AuditAction, AuditDetails};
+use crate::domain::contact::Email;
+use crate::domain::ids::{BranchId, GymId, UserId};
+use crate::domain::live_events::Change;
+use crate::domain::text::Name;
+use crate::error::{AppError, AppResult, ErrorCode};
+
+/// An owner's name until they give their own during gym setup.
+const DEFAULT_OWNER_NAME: &str = "Owner";
+
+#[derive(Debug, Deserialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct CreateUserRequest {
+    pub email: Email,
+    pub name: Name,
+    pub role: Role,
+    pub branch_ids: Vec<BranchId>,
+}
+
+/// Adds an admin with no gym. Does nothing if `email` already has one.
+pub async fn create_owner(
+    connection: &AsyncPgConnection,
+    email: &Email,
+    now: Timestamp,
+) -> AppResult<UserId> {
+    let name = DEFAULT_OWNER_NAME;
+    let (user_id, _) = find_or_create_user(connection, None, email, name, Role::Admin, now).await?;
+    Ok(user_id)
+}
+
+/// Adds an admin, a staff user or a trainer. A member's address keeps its member profiles.
+pub async fn create_user(
+    state: &AppState,
+    scope: &AccessScope,
+    request: &CreateUserRequest,
+) -> AppResult<User> {
+    let branch_ids = validate_assignment(scope, request.role, &request.branch_ids)?;
+    let (gym_id, name) = (scope.gym.id, request.name.as_str());
+    state
+        .run_transaction(async |transaction| {
+            let (email, now) = (&request.email, transaction.now);
+            let (user_id, role) =
+                find_or_create_user(transaction, Some(gym_id), email, name, Role::Member, now)
+                    .await?;
+            if role != Role::Member {
+                let message = format!("email already belongs to user {user_id}");
+                return Err(AppError::refused(ErrorCode::UserAlreadyExists, message));
+            }
+            db::users::update_name_and_role(transaction, user_id, name, request.role).await?;
+            db::users::replace_user_branches(transaction, gym_id, user_id, branch_ids).await?;
+            let details = AuditDetails {
+                subject: Some(name),
+                ..AuditDetails::default()
+            };
+            transaction
+                .record_audit(scope, AuditAction::UserInvited, details)
+                .await?;
+            transaction.publish(gym_id, Change::Access { user_id });
+            db::users::find_employee(transaction, gym_id, user_id).await
+        })
+        .await
+}
+
+/// Returns the user of `email` in the gym and their role. `name` and `role` apply to a new user only.
+pub async fn find_or_create_user(
+    connection: &AsyncPgConnection,
+    gym_id: Option<GymId>,
+    email: &Email,
+    name: &str,
+    role: Role,
+    now: Timestamp,
+) -> AppResult<(UserId, Role)> {
+    let user = NewUser {
+        id: UserId::generate(),
+        gym_id,
+        account_id: db::accounts::find_or_insert_account(connection, email).await?,
+        name,
+        role,
+        created_at: now,
+    };
+    db::users::find_or_insert_user(connection, &user).await
+}
+
+/// Returns the branches to store for `role`: none for an admin, who has them all.
+fn validate_assignment<'a>(
+    scope: &AccessScope,
+    role: Role,
+    branch_ids: &'a [BranchId],
+) -> AppResult<&'a [BranchId]> {
+    for branch_id in branch_ids {
+        scope.require_branch(*branch_id)?;
+    }
+    match role {
+        Role::Admin => Ok(&[]),
+        Role::Member => Err(AppError::invalid_field(
+            "role",
+            "must be admin, staff or trainer",
+        )),
+        _ if branch_ids.is_empty() => Err(AppError::invalid_field(
+            "branchIds",
+            "must not be empty for staff or a trainer",
+        )),
+        _ => Ok(branch_ids),
+    }
+}

@@ -1,0 +1,37 @@
+//! Assembles the production server from its configuration.
+
+use std::net::TcpListener;
+use std::sync::Arc;
+
+use actix_web::HttpServer;
+use actix_web::dev::Server;
+use anyhow::Context;
+
+use crate::config::Config;
+use crate::db::connection::build_pool;
+use crate::gateways::clock::SystemClock;
+use crate::gateways::mailer::SmtpMailer;
+use crate::http::build_app;
+use crate::services::state::AppState;
+
+const SHUTDOWN_TIMEOUT_SECONDS: u64 = 20;
+
+pub fn build_state(config: &Config) -> anyhow::Result<AppState> {
+    let pool = build_pool(&config.database_url, config.database_pool_size)?;
+    let mailer = SmtpMailer::new(&config.smtp_url, config.mail_from.clone())
+        .context("SMTP_URL is invalid")?;
+    AppState::new(
+        pool,
+        &config.jwt_secret,
+        Arc::new(SystemClock),
+        Arc::new(mailer),
+    )
+}
+
+/// On SIGTERM the returned server stops accepting and finishes the requests in progress.
+pub fn build_server(listener: TcpListener, state: AppState) -> anyhow::Result<Server> {
+    Ok(HttpServer::new(move || build_app(state.clone()))
+        .shutdown_timeout(SHUTDOWN_TIMEOUT_SECONDS)
+        .listen(listener)?
+        .run())
+}

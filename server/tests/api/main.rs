@@ -1,0 +1,17 @@
+//! HTTP tests. Each runs its own server on its own PostgreSQL database.
+
+// Clippy exempts only `#[test]` functions, not the helpers that they call.
+#![allow(clippy::unwrap_used)]
+
+mod support;
+
+mod attendance;
+mod auth;
+mod dashboard;
+mod gyms;
+mod members;
+mod memberships;
+mod payments;
+mod photos;
+mod plans;
+mod requests;

@@ -1,0 +1,33 @@
+pub mod client;
+pub mod database;
+pub mod gym;
+pub mod server;
+
+pub use client::{Client, Reply};
+pub use futures_util::future::join_all;
+pub use gym::TestGym;
+pub use jiff::SignedDuration;
+pub use serde_json::{Value, json};
+pub use server::TestServer;
+
+pub fn generate_id() -> String {
+    uuid::Uuid::new_v4().to_string()
+}
+
+/// Returns the `id` of a record, for use in a path.
+pub fn get_id(record: &Value) -> &str {
+    record["id"].as_str().unwrap()
+}
+
+/// Returns `field` of each item.
+pub fn pluck_field(items: &[Value], field: &str) -> Vec<Value> {
+    items.iter().map(|item| item[field].clone()).collect()
+}
+
+/// Returns `defaults` with the top-level fields of `overrides`.
+pub fn merge_json(mut defaults: Value, overrides: Value) -> Value {
+    for (name, value) in overrides.as_object().unwrap() {
+        defaults[name] = value.clone();
+    }
+    defaults
+}
