@@ -7,6 +7,9 @@ export const ALL_TAGS: readonly CacheTag[] = [
   ...new Set(Object.values(operations).map(operation => operation.tag)),
 ];
 
+// A photo never changes: a replacement has a new id.
+const MUTABLE_TAGS = ALL_TAGS.filter(tag => tag !== 'photos');
+
 /**
  * A write invalidates every tag, because most change a member's status or
  * balance, which most screens show. List a tag here only when its writes are
@@ -17,5 +20,5 @@ const LIMITED_INVALIDATIONS: Partial<Record<CacheTag, readonly CacheTag[]>> = {
 };
 
 export function getInvalidatedTags(writeTag: CacheTag): readonly CacheTag[] {
-  return LIMITED_INVALIDATIONS[writeTag] ?? ALL_TAGS;
+  return LIMITED_INVALIDATIONS[writeTag] ?? MUTABLE_TAGS;
 }

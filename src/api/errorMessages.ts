@@ -16,6 +16,7 @@ const ERROR_MESSAGES: Record<ApiErrorCode, string> = {
   unauthenticated: 'You were signed out. Sign in again to continue.',
   forbidden: 'Your role doesn’t allow this. Ask the gym’s owner.',
   not_found: 'We can’t find this. It may have been removed.',
+  request_incomplete: 'The connection dropped. Try again.',
   payload_too_large: 'This file is too large. Choose a smaller one.',
   invalid_field: 'Some details aren’t right. Check them and try again.',
   rate_limited: 'Too many attempts. Wait a moment and try again.',

@@ -8,18 +8,18 @@ import { useAppDispatch, useAppSelector } from './hooks';
 export type { CurrentUser };
 export type CurrentGym = NonNullable<CurrentUser['gym']>;
 export type CurrentBranch = CurrentUser['branches'][number];
-export type GymUser = CurrentUser & { gym: CurrentGym };
+export type SessionUser = CurrentUser & { gym: CurrentGym };
 
 // A context, not a selector: at sign-out the store's user becomes null while the
 // screens that need it are still mounted.
-const UserContext = createContext<GymUser | null>(null);
+const UserContext = createContext<SessionUser | null>(null);
 
-export function hasGym(user: CurrentUser): user is GymUser {
+export function hasGym(user: CurrentUser): user is SessionUser {
   return user.gym !== null;
 }
 
 interface SessionProviderProps {
-  user: GymUser;
+  user: SessionUser;
   children: ReactNode;
 }
 
@@ -42,7 +42,7 @@ export function SessionProvider({
   );
 }
 
-export function useCurrentUser(): GymUser {
+export function useCurrentUser(): SessionUser {
   const user = useContext(UserContext);
   if (user === null) {
     throw new Error('useCurrentUser must be called inside a SessionProvider');

@@ -19,6 +19,14 @@ export function buildGym(overrides: Partial<CurrentGym> = {}): CurrentGym {
     currency: 'USD',
     timezone: 'America/New_York',
     countryCode: 'US',
+    address: null,
+    taxId: null,
+    taxRate: null,
+    receiptPrefix: 'IRON',
+    reminderLeadDays: 3,
+    cancelCutoffHours: 2,
+    autoCheckOutHours: 4,
+    createdAt: '2026-01-05T14:00:00Z',
     ...overrides,
   };
 }
@@ -30,6 +38,9 @@ export function buildUser(overrides: Partial<CurrentUser> = {}): CurrentUser {
     role: 'admin',
     gym: buildGym(),
     branches: [TEST_BRANCH],
+    email: 'nadia@example.com',
+    members: [],
+    gymUsers: [],
     ...overrides,
   };
 }

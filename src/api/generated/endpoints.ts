@@ -1,18 +1,76 @@
 import { baseApi as api } from "../baseApi";
 const injectedRtkApi = api.injectEndpoints({
   endpoints: (build) => ({
+    listAttendance: build.query<
+      ListAttendanceApiResponse,
+      ListAttendanceApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/attendance`,
+        params: {
+          memberId: queryArg.memberId,
+          branchId: queryArg.branchId,
+          date: queryArg.date,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    recordCheckIn: build.mutation<
+      RecordCheckInApiResponse,
+      RecordCheckInApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/attendance`,
+        method: "POST",
+        body: queryArg.checkInRequest,
+      }),
+    }),
+    recordCheckOut: build.mutation<
+      RecordCheckOutApiResponse,
+      RecordCheckOutApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/attendance/check-outs`,
+        method: "POST",
+        body: queryArg.checkOutRequest,
+      }),
+    }),
+    getAttendanceCounts: build.query<
+      GetAttendanceCountsApiResponse,
+      GetAttendanceCountsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/attendance/counts`,
+        params: {
+          branchId: queryArg.branchId,
+        },
+      }),
+    }),
+    listOpenAttendance: build.query<
+      ListOpenAttendanceApiResponse,
+      ListOpenAttendanceApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/attendance/open`,
+        params: {
+          branchId: queryArg.branchId,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    undoCheckIn: build.mutation<UndoCheckInApiResponse, UndoCheckInApiArg>({
+      query: (queryArg) => ({
+        url: `/attendance/${encodeURIComponent(String(queryArg.id))}/undo`,
+        method: "POST",
+      }),
+    }),
     requestCode: build.mutation<RequestCodeApiResponse, RequestCodeApiArg>({
       query: (queryArg) => ({
         url: `/auth/code`,
         method: "POST",
-        body: queryArg.requestCodeRequest,
-      }),
-    }),
-    verifyCode: build.mutation<VerifyCodeApiResponse, VerifyCodeApiArg>({
-      query: (queryArg) => ({
-        url: `/auth/verify`,
-        method: "POST",
-        body: queryArg.verifyCodeRequest,
+        body: queryArg.codeRequest,
       }),
     }),
     refreshTokens: build.mutation<
@@ -32,25 +90,212 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.refreshRequest,
       }),
     }),
-    getMe: build.query<GetMeApiResponse, GetMeApiArg>({
-      query: () => ({ url: `/me` }),
+    verifyCode: build.mutation<VerifyCodeApiResponse, VerifyCodeApiArg>({
+      query: (queryArg) => ({
+        url: `/auth/verify`,
+        method: "POST",
+        body: queryArg.verifyRequest,
+      }),
     }),
-    getE: build.query<GetEApiResponse, GetEApiArg>({
-      query: () => ({ url: `/e` }),
+    createBranch: build.mutation<CreateBranchApiResponse, CreateBranchApiArg>({
+      query: (queryArg) => ({
+        url: `/branches`,
+        method: "POST",
+        body: queryArg.branchRequest,
+      }),
+    }),
+    getDashboard: build.query<GetDashboardApiResponse, GetDashboardApiArg>({
+      query: (queryArg) => ({
+        url: `/dashboard`,
+        params: {
+          branchId: queryArg.branchId,
+        },
+      }),
+    }),
+    listDues: build.query<ListDuesApiResponse, ListDuesApiArg>({
+      query: (queryArg) => ({
+        url: `/dues`,
+        params: {
+          branchId: queryArg.branchId,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
     }),
     createGym: build.mutation<CreateGymApiResponse, CreateGymApiArg>({
       query: (queryArg) => ({
         url: `/gym`,
         method: "POST",
-        body: queryArg.createGymRequest,
+        body: queryArg.gymSetupRequest,
       }),
+    }),
+    checkHealth: build.query<CheckHealthApiResponse, CheckHealthApiArg>({
+      query: () => ({ url: `/health` }),
+    }),
+    getMe: build.query<GetMeApiResponse, GetMeApiArg>({
+      query: () => ({ url: `/me` }),
     }),
     listMembers: build.query<ListMembersApiResponse, ListMembersApiArg>({
       query: (queryArg) => ({
         url: `/members`,
         params: {
-          cursor: queryArg.cursor,
           search: queryArg.search,
+          status: queryArg.status,
+          branchId: queryArg.branchId,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    createMember: build.mutation<CreateMemberApiResponse, CreateMemberApiArg>({
+      query: (queryArg) => ({
+        url: `/members`,
+        method: "POST",
+        body: queryArg.memberRequest,
+      }),
+    }),
+    getMemberTotals: build.query<
+      GetMemberTotalsApiResponse,
+      GetMemberTotalsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/members/totals`,
+        params: {
+          branchId: queryArg.branchId,
+        },
+      }),
+    }),
+    getMember: build.query<GetMemberApiResponse, GetMemberApiArg>({
+      query: (queryArg) => ({
+        url: `/members/${encodeURIComponent(String(queryArg.id))}`,
+      }),
+    }),
+    updateMember: build.mutation<UpdateMemberApiResponse, UpdateMemberApiArg>({
+      query: (queryArg) => ({
+        url: `/members/${encodeURIComponent(String(queryArg.id))}`,
+        method: "PUT",
+        body: queryArg.memberRequest,
+      }),
+    }),
+    listMemberships: build.query<
+      ListMembershipsApiResponse,
+      ListMembershipsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/members/${encodeURIComponent(String(queryArg.id))}/memberships`,
+      }),
+    }),
+    replaceMemberPhoto: build.mutation<
+      ReplaceMemberPhotoApiResponse,
+      ReplaceMemberPhotoApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/members/${encodeURIComponent(String(queryArg.id))}/photo`,
+        method: "PUT",
+        body: queryArg.photo,
+      }),
+    }),
+    deleteMemberPhoto: build.mutation<
+      DeleteMemberPhotoApiResponse,
+      DeleteMemberPhotoApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/members/${encodeURIComponent(String(queryArg.id))}/photo`,
+        method: "DELETE",
+      }),
+    }),
+    sellMembership: build.mutation<
+      SellMembershipApiResponse,
+      SellMembershipApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/memberships`,
+        method: "POST",
+        body: queryArg.saleRequest,
+      }),
+    }),
+    quoteMembership: build.query<
+      QuoteMembershipApiResponse,
+      QuoteMembershipApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/memberships/quote`,
+        method: "POST",
+        body: queryArg.quoteRequest,
+      }),
+    }),
+    listPayments: build.query<ListPaymentsApiResponse, ListPaymentsApiArg>({
+      query: (queryArg) => ({
+        url: `/payments`,
+        params: {
+          memberId: queryArg.memberId,
+          branchId: queryArg.branchId,
+          method: queryArg.method,
+          status: queryArg.status,
+          from: queryArg["from"],
+          to: queryArg.to,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    recordPayment: build.mutation<
+      RecordPaymentApiResponse,
+      RecordPaymentApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/payments`,
+        method: "POST",
+        body: queryArg.paymentRequest,
+      }),
+    }),
+    getPayment: build.query<GetPaymentApiResponse, GetPaymentApiArg>({
+      query: (queryArg) => ({
+        url: `/payments/${encodeURIComponent(String(queryArg.id))}`,
+      }),
+    }),
+    getReceipt: build.query<GetReceiptApiResponse, GetReceiptApiArg>({
+      query: (queryArg) => ({
+        url: `/payments/${encodeURIComponent(String(queryArg.id))}/receipt`,
+      }),
+    }),
+    getPhoto: build.query<GetPhotoApiResponse, GetPhotoApiArg>({
+      query: (queryArg) => ({
+        url: `/photos/${encodeURIComponent(String(queryArg.id))}`,
+      }),
+    }),
+    listPlans: build.query<ListPlansApiResponse, ListPlansApiArg>({
+      query: () => ({ url: `/plans` }),
+    }),
+    createPlan: build.mutation<CreatePlanApiResponse, CreatePlanApiArg>({
+      query: (queryArg) => ({
+        url: `/plans`,
+        method: "POST",
+        body: queryArg.planRequest,
+      }),
+    }),
+    updatePlan: build.mutation<UpdatePlanApiResponse, UpdatePlanApiArg>({
+      query: (queryArg) => ({
+        url: `/plans/${encodeURIComponent(String(queryArg.id))}`,
+        method: "PUT",
+        body: queryArg.planRequest,
+      }),
+    }),
+    listUsers: build.query<ListUsersApiResponse, ListUsersApiArg>({
+      query: () => ({ url: `/users` }),
+    }),
+    createUser: build.mutation<CreateUserApiResponse, CreateUserApiArg>({
+      query: (queryArg) => ({
+        url: `/users`,
+        method: "POST",
+        body: queryArg.createUserRequest,
+      }),
+    }),
+    listVisitors: build.query<ListVisitorsApiResponse, ListVisitorsApiArg>({
+      query: (queryArg) => ({
+        url: `/visitors`,
+        params: {
+          phone: queryArg.phone,
         },
       }),
     }),
@@ -58,15 +303,54 @@ const injectedRtkApi = api.injectEndpoints({
   overrideExisting: false,
 });
 export { injectedRtkApi as generatedApi };
+export type ListAttendanceApiResponse =
+  /** status 200 Attendance, newest first */ AttendancePage;
+export type ListAttendanceApiArg = {
+  /** Required for a caller who is not an admin or staff. */
+  memberId?: MemberId;
+  branchId?: BranchId;
+  /** Defaults to every date with `memberId`, and to today without it. */
+  date?: InputDate;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  limit?: number;
+};
+export type RecordCheckInApiResponse =
+  /** status 200 The attendance; for a duplicate, the existing one with its own id */ Attendance;
+export type RecordCheckInApiArg = {
+  checkInRequest: CheckInRequest;
+};
+export type RecordCheckOutApiResponse =
+  /** status 200 The closed attendance */ Attendance;
+export type RecordCheckOutApiArg = {
+  checkOutRequest: CheckOutRequest;
+};
+export type GetAttendanceCountsApiResponse =
+  /** status 200 Who is inside and who came today */ AttendanceCounts;
+export type GetAttendanceCountsApiArg = {
+  /** Defaults to all of the caller's branches. */
+  branchId?: BranchId;
+};
+export type ListOpenAttendanceApiResponse =
+  /** status 200 Who is inside, flagged first */ AttendancePage;
+export type ListOpenAttendanceApiArg = {
+  /** Defaults to all of the caller's branches. */
+  branchId?: BranchId;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  limit?: number;
+};
+export type UndoCheckInApiResponse =
+  /** status 200 The undone attendance */ Attendance;
+export type UndoCheckInApiArg = {
+  id: AttendanceId;
+};
 export type RequestCodeApiResponse = unknown;
 export type RequestCodeApiArg = {
-  requestCodeRequest: RequestCodeRequest;
+  codeRequest: CodeRequest;
 };
-export type VerifyCodeApiResponse = /** status 200 x */ Tokens;
-export type VerifyCodeApiArg = {
-  verifyCodeRequest: VerifyCodeRequest;
-};
-export type RefreshTokensApiResponse = /** status 200 x */ Tokens;
+export type RefreshTokensApiResponse =
+  /** status 200 The next tokens of the session */ TokenPair;
 export type RefreshTokensApiArg = {
   refreshRequest: RefreshRequest;
 };
@@ -74,54 +358,186 @@ export type SignOutApiResponse = unknown;
 export type SignOutApiArg = {
   refreshRequest: RefreshRequest;
 };
-export type GetMeApiResponse = /** status 200 x */ Me;
-export type GetMeApiArg = void;
-export type GetEApiResponse = /** status 200 x */ ErrorCode;
-export type GetEApiArg = void;
-export type CreateGymApiResponse = /** status 200 x */ Gym;
-export type CreateGymApiArg = {
-  createGymRequest: CreateGymRequest;
+export type VerifyCodeApiResponse =
+  /** status 200 The tokens of a new session */ TokenPair;
+export type VerifyCodeApiArg = {
+  verifyRequest: VerifyRequest;
 };
-export type ListMembersApiResponse = /** status 200 x */ MemberPage;
-export type ListMembersApiArg = {
+export type CreateBranchApiResponse = /** status 200 The new branch */ Branch;
+export type CreateBranchApiArg = {
+  branchRequest: BranchRequest;
+};
+export type GetDashboardApiResponse =
+  /** status 200 Today's figures */ Dashboard;
+export type GetDashboardApiArg = {
+  /** Defaults to all of the caller's branches. */
+  branchId?: BranchId;
+};
+export type ListDuesApiResponse =
+  /** status 200 Balances above 0, longest overdue first */ DuePage;
+export type ListDuesApiArg = {
+  /** Defaults to all of the caller's branches. */
+  branchId?: BranchId;
+  /** The `nextCursor` of the previous page. */
   cursor?: string;
+  limit?: number;
+};
+export type CreateGymApiResponse =
+  /** status 200 The new gym; the caller's tokens stay valid */ Gym;
+export type CreateGymApiArg = {
+  gymSetupRequest: GymSetupRequest;
+};
+export type CheckHealthApiResponse = unknown;
+export type CheckHealthApiArg = void;
+export type GetMeApiResponse = /** status 200 The signed-in user */ Me;
+export type GetMeApiArg = void;
+export type ListMembersApiResponse =
+  /** status 200 Members ordered by name */ MemberPage;
+export type ListMembersApiArg = {
+  /** Words of a name, or digits of a phone number. */
   search?: string;
+  status?: MemberStatus;
+  branchId?: BranchId;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  limit?: number;
 };
-export type RequestCodeRequest = {
-  email: string;
+export type CreateMemberApiResponse = /** status 200 The new member */ Member;
+export type CreateMemberApiArg = {
+  memberRequest: MemberRequest;
 };
-export type Tokens = {
-  accessToken: string;
-  refreshToken: string;
+export type GetMemberTotalsApiResponse =
+  /** status 200 Counts by status, and dues */ MemberTotals;
+export type GetMemberTotalsApiArg = {
+  /** Defaults to all of the caller's branches. */
+  branchId?: BranchId;
 };
-export type VerifyCodeRequest = {
-  email: string;
-  code: string;
+export type GetMemberApiResponse = /** status 200 The member */ Member;
+export type GetMemberApiArg = {
+  id: MemberId;
 };
-export type RefreshRequest = {
-  refreshToken: string;
+export type UpdateMemberApiResponse = /** status 200 The member */ Member;
+export type UpdateMemberApiArg = {
+  id: MemberId;
+  memberRequest: MemberRequest;
 };
-export type Gym = {
-  id: string;
-  name: string;
-  currency: string;
-  timezone: string;
-  countryCode: string;
+export type ListMembershipsApiResponse =
+  /** status 200 The plan history, newest first */ MembershipPage;
+export type ListMembershipsApiArg = {
+  id: MemberId;
 };
-export type Me = {
-  id: string;
-  name: string;
-  role: "admin" | "staff" | "trainer" | "member";
-  gym: null | Gym;
-  branches: {
-    id: string;
-    name: string;
-  }[];
+export type ReplaceMemberPhotoApiResponse =
+  /** status 200 The member with a new photoId */ Member;
+export type ReplaceMemberPhotoApiArg = {
+  id: MemberId;
+  photo: Photo;
+};
+export type DeleteMemberPhotoApiResponse =
+  /** status 200 The member without a photo */ Member;
+export type DeleteMemberPhotoApiArg = {
+  id: MemberId;
+};
+export type SellMembershipApiResponse =
+  /** status 200 The new membership and its payment */ Sale;
+export type SellMembershipApiArg = {
+  saleRequest: SaleRequest;
+};
+export type QuoteMembershipApiResponse =
+  /** status 200 What the sale would give; nothing is saved */ Quote;
+export type QuoteMembershipApiArg = {
+  quoteRequest: QuoteRequest;
+};
+export type ListPaymentsApiResponse =
+  /** status 200 Payments, newest first */ PaymentPage;
+export type ListPaymentsApiArg = {
+  /** Required for a caller who is not an admin or staff. */
+  memberId?: MemberId;
+  branchId?: BranchId;
+  method?: PaymentMethod;
+  status?: PaymentStatus;
+  from?: InputDate;
+  to?: InputDate;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  limit?: number;
+};
+export type RecordPaymentApiResponse =
+  /** status 200 The payment, saved once per id */ Payment;
+export type RecordPaymentApiArg = {
+  paymentRequest: PaymentRequest;
+};
+export type GetPaymentApiResponse = /** status 200 The payment */ Payment;
+export type GetPaymentApiArg = {
+  id: PaymentId;
+};
+export type GetReceiptApiResponse =
+  /** status 200 The receipt as it was issued */ Receipt;
+export type GetReceiptApiArg = {
+  id: PaymentId;
+};
+export type GetPhotoApiResponse =
+  /** status 200 The photo, which never changes */ Photo;
+export type GetPhotoApiArg = {
+  id: PhotoId;
+};
+export type ListPlansApiResponse =
+  /** status 200 Every plan, active ones first */ PlanPage;
+export type ListPlansApiArg = void;
+export type CreatePlanApiResponse = /** status 200 The new plan */ Plan;
+export type CreatePlanApiArg = {
+  planRequest: PlanRequest;
+};
+export type UpdatePlanApiResponse =
+  /** status 200 The plan; past sales keep their terms */ Plan;
+export type UpdatePlanApiArg = {
+  id: PlanId;
+  planRequest: PlanRequest;
+};
+export type ListUsersApiResponse =
+  /** status 200 The gym's admins, staff and trainers */ UserPage;
+export type ListUsersApiArg = void;
+export type CreateUserApiResponse = /** status 200 The new user */ User;
+export type CreateUserApiArg = {
+  createUserRequest: CreateUserRequest;
+};
+export type ListVisitorsApiResponse =
+  /** status 200 Members of any branch with this number */ VisitorPage;
+export type ListVisitorsApiArg = {
+  /** The whole number, in national or international form. */
+  phone: string;
+};
+export type BranchId = string;
+export type AttendanceId = string;
+export type MemberId = string;
+export type PhotoId = string;
+export type AttendanceSource = "manual" | "biometric" | "pass" | "roster";
+export type Attendance = {
+  /** With no `checkOut`, the member counts as inside until this instant. */
+  autoCloseAt: string;
+  branchId: BranchId;
+  checkIn: string;
+  checkOut: string | null;
+  id: AttendanceId;
+  /** A device admitted the member with no active plan, and staff have not resolved it. */
+  isFlagged: boolean;
+  /** The member's own branch; differs from `branchId` for a visitor. */
+  memberBranchId: BranchId;
+  memberId: MemberId;
+  memberName: string;
+  overrideReason: string | null;
+  photoId: PhotoId | null;
+  source: AttendanceSource;
+  undoneAt: string | null;
+};
+export type AttendancePage = {
+  items: Attendance[];
+  nextCursor: string | null;
 };
 export type ErrorCode =
   | "unauthenticated"
   | "forbidden"
   | "not_found"
+  | "request_incomplete"
   | "payload_too_large"
   | "invalid_field"
   | "rate_limited"
@@ -143,25 +559,455 @@ export type ErrorCode =
   | "class_full"
   | "weekly_limit_reached"
   | "already_booked";
-export type CreateGymRequest = {
+export type ErrorResponse = {
+  code: ErrorCode;
+  /** For `invalid_field`: the path of the request field, such as `payment.amount`, and its fault. */
+  fields?: {
+    [key: string]: string;
+  };
+  /** Technical English. Clients map `code` to their own words. */
+  message: string;
+};
+export type InputDate = string;
+export type Note = string;
+export type ShortText = string;
+export type CheckInRequest = {
+  branchId: BranchId;
+  /** At most 30 days old. Absent or in the future means now. */
+  checkIn?: string | null;
+  id: AttendanceId;
+  memberId: MemberId;
+  overrideReason?: Note | null;
+  visitorPhone?: ShortText | null;
+};
+export type CheckOutRequest = {
+  /** At most 30 days old. Absent or in the future means now. */
+  checkOut?: string | null;
+  /** Identifies this request, not the attendance. */
+  id: string;
+  memberId: MemberId;
+};
+export type AttendanceCounts = {
+  openCount: number;
+  todayCount: number;
+};
+export type Email = string;
+export type CodeRequest = {
+  email: Email;
+};
+export type TokenPair = {
+  accessToken: string;
+  refreshToken: string;
+};
+export type RefreshRequest = {
+  refreshToken: string;
+};
+export type VerifyRequest = {
+  code: ShortText;
+  email: Email;
+};
+export type Branch = {
+  id: BranchId;
   name: string;
 };
+export type Name = string;
+export type BranchRequest = {
+  name: Name;
+};
+export type Money = string;
+export type MemberTotals = {
+  activeCount: number;
+  /** Members whose balance is above 0. */
+  debtorCount: number;
+  dueAmount: Money;
+  expiredCount: number;
+  expiringCount: number;
+  frozenCount: number;
+  totalCount: number;
+};
+export type Dashboard = {
+  checkInCount: number;
+  /** 24 counts, indexed by local hour. */
+  checkInsByHour: number[];
+  /** Today in the gym's time zone. */
+  date: string;
+  endingTodayCount: number;
+  /** Members who joined on each of the last 30 days, today last. */
+  joinsByDay: number[];
+  members: MemberTotals;
+  openAttendanceCount: number;
+  overdueAmount: Money;
+  /** Members whose oldest uncleared charge was due yesterday or earlier. */
+  overdueCount: number;
+  paymentCount: number;
+  /** Today's payments minus today's refunds. */
+  revenue: Money;
+  /** The last 14 days, today last. */
+  revenueByDay: Money[];
+};
+export type PlanPhase = "none" | "upcoming" | "current" | "used_up" | "ended";
+export type MemberStatus = "active" | "expiring" | "expired" | "frozen";
+export type MemberSummary = {
+  /** Positive when the member owes money, negative when they are in credit. */
+  balance: Money;
+  /** The due date of the oldest charge that is not cleared. */
+  dueSince: string | null;
+  /** The latest end date of the memberships that are neither cancelled nor used up. */
+  endDate: string | null;
+  /** The last frozen day, while the status is `frozen`. */
+  frozenUntil: string | null;
+  planName: string | null;
+  planPhase: PlanPhase;
+  /** The sessions left in total, when the plan named by `planName` is measured in sessions. */
+  sessionsLeft: number | null;
+  startDate: string | null;
+  status: MemberStatus;
+};
+export type Gender = "female" | "male" | "other";
+export type Member = MemberSummary & {
+  biometricId: string | null;
+  birthDate: string | null;
+  branchId: BranchId;
+  deletedAt: string | null;
+  email: string | null;
+  emergencyContact: string | null;
+  gender: Gender | null;
+  id: MemberId;
+  joinedOn: string;
+  name: string;
+  phone: string;
+  photoId: PhotoId | null;
+};
+export type Due = {
+  balance: Money;
+  /** 0 when the oldest charge that is not cleared is due today or later. */
+  daysOverdue: number;
+  member: Member;
+  memberId: MemberId;
+};
+export type DuePage = {
+  items: Due[];
+  nextCursor: string | null;
+  /** The sum over all pages. */
+  totalAmount: Money;
+  /** The count over all pages. */
+  totalCount: number;
+};
+export type CountryCode = string;
+export type Currency = string;
+export type GymId = string;
+export type TaxRate = string;
+export type GymTimeZone = string;
+export type Gym = {
+  address: string | null;
+  autoCheckOutHours: number;
+  cancelCutoffHours: number;
+  countryCode: CountryCode;
+  createdAt: string;
+  currency: Currency;
+  id: GymId;
+  name: string;
+  receiptPrefix: string;
+  reminderLeadDays: number;
+  taxId: string | null;
+  taxRate: TaxRate | null;
+  timezone: GymTimeZone;
+};
+export type GymSetupRequest = {
+  branchName: Name;
+  countryCode: CountryCode;
+  currency: Currency;
+  name: Name;
+  ownerName?: Name | null;
+  timezone: GymTimeZone;
+};
+export type Role = "admin" | "staff" | "trainer" | "member";
+export type UserId = string;
+export type GymUser = {
+  gymId: GymId | null;
+  gymName: string | null;
+  role: Role;
+  userId: UserId;
+};
+export type Me = {
+  /** An employee's branches, or the branches of a member's profiles. */
+  branches: Branch[];
+  email: string;
+  gym: Gym | null;
+  /** Every user of the caller's account, this one included. */
+  gymUsers: GymUser[];
+  id: UserId;
+  /** The caller's own member profiles. */
+  members: Member[];
+  name: string;
+  role: Role;
+};
 export type MemberPage = {
-  items: {
-    id: string;
-  }[];
+  items: Member[];
+  nextCursor: string | null;
+};
+export type BiometricId = string;
+export type MemberRequest = {
+  biometricId?: BiometricId | null;
+  birthDate?: InputDate | null;
+  branchId: BranchId;
+  email?: Email | null;
+  emergencyContact?: ShortText | null;
+  gender?: Gender | null;
+  id?: MemberId | null;
+  name: Name;
+  /** In the national form of the gym's country, or with + and a country code. */
+  phone: ShortText;
+};
+export type MembershipId = string;
+export type PlanId = string;
+export type PlanType = "days" | "calendar_month" | "sessions";
+export type Membership = {
+  cancelledAt: string | null;
+  createdAt: string;
+  discount: Money;
+  durationValue: number;
+  /** The last day covered, frozen days included. */
+  endDate: string;
+  id: MembershipId;
+  maxBookingsPerWeek: number | null;
+  memberId: MemberId;
+  planId: PlanId;
+  planName: string;
+  planType: PlanType;
+  price: Money;
+  sessionsLeft: number | null;
+  startDate: string;
+};
+export type FreezeId = string;
+export type Freeze = {
+  /** The last frozen day. */
+  endDate: string;
+  id: FreezeId;
+  memberId: MemberId;
+  membershipId: MembershipId;
+  startDate: string;
+};
+export type MembershipState = "upcoming" | "active" | "expired" | "cancelled";
+export type MembershipDetails = Membership & {
+  freezes: Freeze[];
+  state: MembershipState;
+};
+export type MembershipPage = {
+  items: MembershipDetails[];
+  nextCursor: string | null;
+};
+export type Photo = {
+  /** A JPEG, PNG or WebP image in a request; a JPEG in a reply. */
+  base64: string;
+};
+export type PaymentId = string;
+export type PaymentMethod = "cash" | "card" | "bank" | "online";
+export type PaymentStatus = "pending" | "paid" | "failed" | "refunded";
+export type Payment = {
+  amount: Money;
+  branchId: BranchId;
+  collectedBy: UserId;
+  externalRef: string | null;
+  id: PaymentId;
+  memberId: MemberId;
+  memberName: string;
+  membershipId: MembershipId | null;
+  method: PaymentMethod;
+  note: string | null;
+  paidAt: string;
+  /** `null` until the payment is paid. */
+  receiptNo: string | null;
+  refundedAmount: Money;
+  status: PaymentStatus;
+  taxRate: TaxRate | null;
+};
+export type Sale = Membership & {
+  payment: Payment | null;
+};
+export type NonNegativeAmount = string;
+export type SalePayment = {
+  /** 0 records no payment. */
+  amount: NonNegativeAmount;
+  externalRef?: ShortText | null;
+  id: PaymentId;
+  isPending?: boolean | null;
+  method: PaymentMethod;
+  note?: Note | null;
+};
+export type SaleRequest = {
+  branchId?: BranchId | null;
+  discount?: NonNegativeAmount | null;
+  id: MembershipId;
+  memberId: MemberId;
+  payment?: SalePayment | null;
+  planId: PlanId;
+  startDate?: InputDate | null;
+};
+export type Quote = {
+  /** The balance after the sale and before any payment. */
+  balance: Money;
+  discount: Money;
+  endDate: string;
+  /** `price` minus `discount`. */
+  netPrice: Money;
+  previousBalance: Money;
+  price: Money;
+  startDate: string;
+};
+export type QuoteRequest = {
+  discount?: NonNegativeAmount | null;
+  memberId: MemberId;
+  planId: PlanId;
+  startDate?: InputDate | null;
+};
+export type PaymentPage = {
+  items: Payment[];
+  nextCursor: string | null;
+};
+export type PositiveAmount = string;
+export type PaymentRequest = {
+  amount: PositiveAmount;
+  branchId: BranchId;
+  externalRef?: ShortText | null;
+  id: PaymentId;
+  /** Saves a bank or online payment that has not arrived yet. */
+  isPending?: boolean | null;
+  memberId: MemberId;
+  method: PaymentMethod;
+  note?: Note | null;
+  /** At most 30 days old. Absent or in the future means now. */
+  paidAt?: string | null;
+};
+export type ReceiptSnapshot = {
+  /** The member's balance after the payment. */
+  balance: Money;
+  branchName: string;
+  collectorName: string;
+  endDate: string | null;
+  gymAddress: string | null;
+  gymName: string;
+  gymTaxId: string | null;
+  memberName: string;
+  planName: string | null;
+  receiptNo: string;
+  startDate: string | null;
+};
+export type Receipt = ReceiptSnapshot & {
+  payment: Payment;
+  taxAmount: Money | null;
+};
+export type Plan = {
+  active: boolean;
+  durationValue: number;
+  id: PlanId;
+  /** `null` means unlimited. */
+  maxBookingsPerWeek: number | null;
+  name: string;
+  price: Money;
+  type: PlanType;
+};
+export type PlanPage = {
+  items: Plan[];
+  nextCursor: string | null;
+};
+export type DurationValue = number;
+export type WeeklyBookingLimit = number;
+export type PlanRequest = {
+  /** Defaults to `true`. */
+  active?: boolean | null;
+  durationValue: DurationValue;
+  id?: PlanId | null;
+  maxBookingsPerWeek?: WeeklyBookingLimit | null;
+  name: Name;
+  price: NonNegativeAmount;
+  type: PlanType;
+};
+export type User = {
+  active: boolean;
+  /** Empty for an admin, who has every branch. */
+  branchIds: BranchId[];
+  email: string;
+  id: UserId;
+  name: string;
+  role: Role;
+};
+export type UserPage = {
+  items: User[];
+  nextCursor: string | null;
+};
+export type CreateUserRequest = {
+  branchIds: BranchId[];
+  email: Email;
+  name: Name;
+  role: Role;
+};
+export type Visitor = {
+  id: MemberId;
+  name: string;
+  photoId: PhotoId | null;
+  planPhase: PlanPhase;
+  status: MemberStatus;
+};
+export type VisitorPage = {
+  items: Visitor[];
   nextCursor: string | null;
 };
 export const {
+  useListAttendanceQuery,
+  useLazyListAttendanceQuery,
+  useRecordCheckInMutation,
+  useRecordCheckOutMutation,
+  useGetAttendanceCountsQuery,
+  useLazyGetAttendanceCountsQuery,
+  useListOpenAttendanceQuery,
+  useLazyListOpenAttendanceQuery,
+  useUndoCheckInMutation,
   useRequestCodeMutation,
-  useVerifyCodeMutation,
   useRefreshTokensMutation,
   useSignOutMutation,
+  useVerifyCodeMutation,
+  useCreateBranchMutation,
+  useGetDashboardQuery,
+  useLazyGetDashboardQuery,
+  useListDuesQuery,
+  useLazyListDuesQuery,
+  useCreateGymMutation,
+  useCheckHealthQuery,
+  useLazyCheckHealthQuery,
   useGetMeQuery,
   useLazyGetMeQuery,
-  useGetEQuery,
-  useLazyGetEQuery,
-  useCreateGymMutation,
   useListMembersQuery,
   useLazyListMembersQuery,
+  useCreateMemberMutation,
+  useGetMemberTotalsQuery,
+  useLazyGetMemberTotalsQuery,
+  useGetMemberQuery,
+  useLazyGetMemberQuery,
+  useUpdateMemberMutation,
+  useListMembershipsQuery,
+  useLazyListMembershipsQuery,
+  useReplaceMemberPhotoMutation,
+  useDeleteMemberPhotoMutation,
+  useSellMembershipMutation,
+  useQuoteMembershipQuery,
+  useLazyQuoteMembershipQuery,
+  useListPaymentsQuery,
+  useLazyListPaymentsQuery,
+  useRecordPaymentMutation,
+  useGetPaymentQuery,
+  useLazyGetPaymentQuery,
+  useGetReceiptQuery,
+  useLazyGetReceiptQuery,
+  useGetPhotoQuery,
+  useLazyGetPhotoQuery,
+  useListPlansQuery,
+  useLazyListPlansQuery,
+  useCreatePlanMutation,
+  useUpdatePlanMutation,
+  useListUsersQuery,
+  useLazyListUsersQuery,
+  useCreateUserMutation,
+  useListVisitorsQuery,
+  useLazyListVisitorsQuery,
 } = injectedRtkApi;

@@ -38,7 +38,7 @@ export function CodeEntryScreen({
     setError(null);
     try {
       const tokens = await verifyCode({
-        verifyCodeRequest: { email, code: digits },
+        verifyRequest: { email, code: digits },
       }).unwrap();
       await dispatch(startSession(tokens));
     } catch (submitError) {

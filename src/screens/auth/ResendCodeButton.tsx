@@ -32,7 +32,7 @@ export function ResendCodeButton({
   }, [isWaiting]);
 
   async function resendCode(): Promise<void> {
-    const { error } = await requestCode({ requestCodeRequest: { email } });
+    const { error } = await requestCode({ codeRequest: { email } });
     if (error) {
       toast.showError(getErrorMessage(error));
       return;

@@ -38,7 +38,7 @@ export function SignInScreen({
   const { isSubmitting } = form.formState;
 
   const submit = form.handleSubmit(async ({ email }) => {
-    const { error } = await requestCode({ requestCodeRequest: { email } });
+    const { error } = await requestCode({ codeRequest: { email } });
     if (!error) {
       navigation.navigate('CodeEntry', { email });
     } else if (!applyFieldErrors(error, form)) {

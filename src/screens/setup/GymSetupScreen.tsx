@@ -33,6 +33,7 @@ import type { Region } from './regions';
 const MAX_NAME_LENGTH = 100;
 
 const gymSchema = z.object({
+  ownerName: createTextInputSchema(MAX_NAME_LENGTH, 'Enter your name.'),
   name: createTextInputSchema(MAX_NAME_LENGTH, 'Enter your gym’s name.'),
   branchName: createTextInputSchema(
     MAX_NAME_LENGTH,
@@ -53,7 +54,7 @@ export function GymSetupScreen(): ReactElement {
   );
   const form = useForm({
     resolver: zodResolver(gymSchema),
-    defaultValues: { name: '', branchName: '', ...deviceRegion },
+    defaultValues: { ownerName: '', name: '', branchName: '', ...deviceRegion },
   });
   const { control, formState } = form;
 
@@ -73,8 +74,8 @@ export function GymSetupScreen(): ReactElement {
     }
   }
 
-  const submit = form.handleSubmit(async createGymRequest => {
-    const { error } = await createGym({ createGymRequest });
+  const submit = form.handleSubmit(async gymSetupRequest => {
+    const { error } = await createGym({ gymSetupRequest });
     if (error && !applyFieldErrors(error, form)) {
       form.setError('root', { message: getErrorMessage(error) });
     }
@@ -107,6 +108,14 @@ export function GymSetupScreen(): ReactElement {
           A few details, and you’re ready for your first member.
         </Text>
       </Stack>
+      <TextField
+        control={control}
+        name="ownerName"
+        label="Your name"
+        autoCapitalize="words"
+        autoComplete="name"
+        onNext={() => form.setFocus('name')}
+      />
       <TextField
         control={control}
         name="name"

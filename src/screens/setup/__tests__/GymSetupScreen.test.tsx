@@ -11,11 +11,9 @@ import type { FakeHandlers } from '../../../test-utils';
 import { GymSetupScreen } from '../GymSetupScreen';
 
 beforeEach(() => {
-  jest
-    .spyOn(Intl.DateTimeFormat.prototype, 'resolvedOptions')
-    .mockReturnValue({
-      timeZone: 'America/Chicago',
-    } as Intl.ResolvedDateTimeFormatOptions);
+  jest.spyOn(Intl.DateTimeFormat.prototype, 'resolvedOptions').mockReturnValue({
+    timeZone: 'America/Chicago',
+  } as Intl.ResolvedDateTimeFormatOptions);
 });
 
 function renderSetup(createGym: FakeHandlers['createGym'] = buildGym()) {
@@ -30,6 +28,7 @@ const pressButton = (name: string | RegExp) =>
   userEvent.press(screen.getByRole('button', { name }));
 
 async function submitNames() {
+  fireEvent.changeText(screen.getByLabelText('Your name'), 'Nadia Silva');
   fireEvent.changeText(screen.getByLabelText('Gym name'), ' Ironworks ');
   fireEvent.changeText(screen.getByLabelText('First branch'), 'Riverside');
   await pressButton('Create my gym');
@@ -41,6 +40,7 @@ it('creates the gym in the region of the phone', async () => {
   await submitNames();
 
   expect(api.getRequests('createGym')[0].body).toEqual({
+    ownerName: 'Nadia Silva',
     name: 'Ironworks',
     branchName: 'Riverside',
     countryCode: 'US',
