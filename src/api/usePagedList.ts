@@ -26,7 +26,8 @@ interface ListRequest {
 }
 
 export interface PagedList<Result extends Page> {
-  items: Result['items'];
+  /** Undefined until the first page has arrived. */
+  items: Result['items'] | undefined;
   /** The first response, for the totals that some lists return with their items. */
   firstPage: Result | undefined;
   error: unknown;
@@ -37,7 +38,7 @@ export interface PagedList<Result extends Page> {
   hasMore: boolean;
   loadMore: () => void;
   /** Reloads the list from its first page. Resolves when the request has settled. */
-  refresh: () => Promise<unknown>;
+  refetch: () => Promise<unknown>;
 }
 
 // The generator writes no infinite queries, so this one pages through any
@@ -82,22 +83,19 @@ export function usePagedList<Name extends PagedEndpointName>(
   const { error, isFetching, hasNextPage, fetchNextPage, refetch } = query;
   const data = isFetching ? query.data : query.currentData;
 
-  const items = useMemo(
-    () => data?.pages.flatMap(page => page.items) ?? [],
-    [data],
-  );
+  const items = useMemo(() => data?.pages.flatMap(page => page.items), [data]);
   const loadMore = useCallback(() => {
     if (hasNextPage && !isFetching) {
       fetchNextPage();
     }
   }, [hasNextPage, isFetching, fetchNextPage]);
-  const refresh = useCallback(
+  const refetchFirstPage = useCallback(
     async () => refetch({ refetchCachedPages: false }),
     [refetch],
   );
 
   return {
-    items: items as ListPage<Name>['items'],
+    items: items as ListPage<Name>['items'] | undefined,
     firstPage: data?.pages[0] as ListPage<Name> | undefined,
     error,
     isLoading: isFetching && data === undefined,
@@ -105,6 +103,6 @@ export function usePagedList<Name extends PagedEndpointName>(
     isLoadingMore: query.isFetchingNextPage,
     hasMore: hasNextPage,
     loadMore,
-    refresh,
+    refetch: refetchFirstPage,
   };
 }

@@ -1,4 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
+import Tags from 'lucide-react-native/icons/tags';
+import Users from 'lucide-react-native/icons/users';
 import type { ComponentType } from 'react';
 import type { RootStackParamList, TabParamList } from './types';
 
@@ -16,7 +18,10 @@ interface DrawerSection {
 }
 
 export const DRAWER_SECTIONS: readonly DrawerSection[] = [
-  { title: 'Front desk', items: [] },
+  {
+    title: 'Front desk',
+    items: [{ label: 'Members', icon: Users, tab: 'Members' }],
+  },
   { title: 'Classes', items: [] },
-  { title: 'Manage', items: [] },
+  { title: 'Manage', items: [{ label: 'Plans', icon: Tags, route: 'Plans' }] },
 ];

@@ -1,6 +1,7 @@
+import { MEMBERS_TAB } from '../screens/members/routes';
 import type { Role, TabRoute } from './types';
 
-const DESK_TABS: readonly TabRoute[] = [];
+const DESK_TABS: readonly TabRoute[] = [MEMBERS_TAB];
 
 /** Each role's tabs from left to right. The first is its home. */
 export const TABS_BY_ROLE: Record<Role, readonly TabRoute[]> = {

@@ -1,0 +1,54 @@
+import { z } from 'zod';
+import type { Member } from '../../../api';
+import {
+  allowBlankInput,
+  createPhoneInputSchema,
+  createTextInputSchema,
+  emailInputSchema,
+  formatPhone,
+} from '../../../utils';
+
+const photoSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('none') }),
+  z.object({ kind: z.literal('saved'), photoId: z.string() }),
+  z.object({ kind: z.literal('new'), base64: z.string() }),
+]);
+
+const baseSchema = z.object({
+  name: createTextInputSchema(100, 'Enter the member’s name.'),
+  phone: z.string() as z.ZodType<string, string>,
+  email: allowBlankInput(emailInputSchema),
+  gender: z.enum(['female', 'male', 'other']).nullable(),
+  birthDate: allowBlankInput(z.string()),
+  emergencyContact: allowBlankInput(createTextInputSchema(100)),
+  biometricId: allowBlankInput(createTextInputSchema(32)),
+  branchId: z.string(),
+  photo: photoSchema,
+});
+
+export type PhotoValue = z.output<typeof photoSchema>;
+export type MemberFormInput = z.input<typeof baseSchema>;
+export type MemberFormOutput = z.output<typeof baseSchema>;
+
+export function createMemberFormSchema(countryCode: string): typeof baseSchema {
+  return baseSchema.extend({ phone: createPhoneInputSchema(countryCode) });
+}
+
+export function buildMemberFormInput(
+  member: Member | undefined,
+  defaultBranchId: string,
+): MemberFormInput {
+  return {
+    name: member?.name ?? '',
+    phone: member ? formatPhone(member.phone) : '',
+    email: member?.email ?? '',
+    gender: member?.gender ?? null,
+    birthDate: member?.birthDate ?? '',
+    emergencyContact: member?.emergencyContact ?? '',
+    biometricId: member?.biometricId ?? '',
+    branchId: member?.branchId ?? defaultBranchId,
+    photo: member?.photoId
+      ? { kind: 'saved', photoId: member.photoId }
+      : { kind: 'none' },
+  };
+}

@@ -1,0 +1,159 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import {
+  applyFieldErrors,
+  getErrorMessage,
+  hasErrorCode,
+  useCreatePlanMutation,
+  useListPlansQuery,
+  useUpdatePlanMutation,
+} from '../../api';
+import type { Plan, PlanType } from '../../api';
+import {
+  Button,
+  ChoiceField,
+  FormScreen,
+  ListGroup,
+  MoneyField,
+  NumberField,
+  QueryScreen,
+  Row,
+  ScreenHeader,
+  SwitchField,
+  TextField,
+  useDiscardGuard,
+  useToast,
+} from '../../components';
+import type { RootScreenProps } from '../../navigation/types';
+import { createUuid } from '../../utils';
+import { buildPlanFormInput, planFormSchema } from './planFormSchema';
+import type { PlanFormOutput } from './planFormSchema';
+import { PLAN_TYPES } from './planTypes';
+
+const TYPE_OPTIONS = Object.entries(PLAN_TYPES).map(([type, { label }]) => ({
+  value: type as PlanType,
+  label,
+}));
+
+export function PlanFormScreen({
+  route,
+}: RootScreenProps<'PlanForm'>): ReactElement {
+  const planId = route.params?.planId;
+  return planId === undefined ? <PlanForm /> : <EditPlanForm planId={planId} />;
+}
+
+function EditPlanForm({ planId }: { planId: string }): ReactElement {
+  const query = useListPlansQuery();
+  const plan = query.currentData?.items.find(({ id }) => id === planId);
+  return (
+    <QueryScreen
+      query={{ ...query, currentData: plan }}
+      header={<ScreenHeader title="Edit plan" leading="close" />}
+    >
+      {loadedPlan => <PlanForm plan={loadedPlan} />}
+    </QueryScreen>
+  );
+}
+
+function PlanForm({ plan }: { plan?: Plan }): ReactElement {
+  const navigation = useNavigation();
+  const toast = useToast();
+  const [id] = useState(() => plan?.id ?? createUuid());
+  const [createPlan] = useCreatePlanMutation();
+  const [updatePlan] = useUpdatePlanMutation();
+  const form = useForm({
+    resolver: zodResolver(planFormSchema),
+    defaultValues: buildPlanFormInput(plan),
+  });
+  const { control, formState } = form;
+  const guard = useDiscardGuard(formState.isDirty);
+  const { unit, explanation } = PLAN_TYPES[useWatch({ control, name: 'type' })];
+
+  async function savePlan(values: PlanFormOutput): Promise<void> {
+    const planRequest = { ...values, id };
+    let result = plan ? undefined : await createPlan({ planRequest });
+    // A conflict means that an earlier attempt was saved and the form was edited since.
+    if (!result || hasErrorCode(result.error, 'idempotency_conflict')) {
+      result = await updatePlan({ id, planRequest });
+    }
+    if (result.error) {
+      if (!applyFieldErrors(result.error, form)) {
+        form.setError('root', { message: getErrorMessage(result.error) });
+      }
+      return;
+    }
+    toast.showSuccess(plan ? 'Plan saved' : 'Plan added');
+    guard.allowLeave();
+    navigation.goBack();
+  }
+
+  return (
+    <FormScreen
+      header={
+        <ScreenHeader title={plan ? 'Edit plan' : 'New plan'} leading="close" />
+      }
+      errorMessage={formState.errors.root?.message}
+      footer={
+        <Button
+          label={plan ? 'Save changes' : 'Save plan'}
+          isLoading={formState.isSubmitting}
+          onPress={form.handleSubmit(savePlan)}
+        />
+      }
+    >
+      <TextField
+        control={control}
+        name="name"
+        label="Name"
+        placeholder="Monthly"
+        autoCapitalize="words"
+        autoComplete="off"
+        maxLength={100}
+        onNext={() => form.setFocus('durationValue')}
+      />
+      <ChoiceField
+        control={control}
+        name="type"
+        label="Measured in"
+        options={TYPE_OPTIONS}
+        hint={explanation}
+      />
+      <Row>
+        <NumberField
+          fill
+          control={control}
+          name="durationValue"
+          label="Duration"
+          unit={unit}
+          onNext={() => form.setFocus('price')}
+        />
+        <MoneyField
+          fill
+          control={control}
+          name="price"
+          label="Price"
+          onNext={() => form.setFocus('maxBookingsPerWeek')}
+        />
+      </Row>
+      <NumberField
+        control={control}
+        name="maxBookingsPerWeek"
+        label="Class bookings per week"
+        placeholder="Unlimited"
+        hint="Leave empty for no limit, or enter 0 for no classes."
+      />
+      <ListGroup>
+        <SwitchField
+          control={control}
+          name="active"
+          label="On sale"
+          hint="The desk can sell this plan. Changes never affect plans already sold."
+        />
+      </ListGroup>
+      {guard.sheet}
+    </FormScreen>
+  );
+}
