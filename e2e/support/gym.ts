@@ -1,0 +1,115 @@
+import { randomUUID } from 'node:crypto';
+import type {
+  Me,
+  Member,
+  MemberRequest,
+  Plan,
+  PlanRequest,
+  Role,
+  Sale,
+  SaleRequest,
+} from '../../src/api/generated/endpoints';
+import { createApiClient, createApiClientFor } from './apiClient';
+import type { ApiClient } from './apiClient';
+
+const TIME_ZONE = 'America/New_York';
+
+export interface TestGym {
+  /** Acts as the owner. */
+  api: ApiClient;
+  ownerEmail: string;
+  branchId: string;
+}
+
+export function createUniqueEmail(): string {
+  return `${randomUUID().slice(0, 13)}@example.com`;
+}
+
+/** Returns the date `dayOffset` days from today in the test gyms' time zone, as `YYYY-MM-DD`. */
+export function getLocalDate(dayOffset = 0): string {
+  const today = new Date().toLocaleDateString('en-CA', { timeZone: TIME_ZONE });
+  const date = new Date(today);
+  date.setUTCDate(date.getUTCDate() + dayOffset);
+  return date.toISOString().slice(0, 10);
+}
+
+/** Creates an owner whose gym is not set up, and returns their address. */
+export async function createOwner(): Promise<string> {
+  const email = createUniqueEmail();
+  await createApiClient().post('/dev/owners', { email });
+  return email;
+}
+
+export async function createGym(): Promise<TestGym> {
+  const ownerEmail = await createOwner();
+  const api = await createApiClientFor(ownerEmail);
+  await api.post('/gym', {
+    name: 'Ironworks Gym',
+    branchName: 'Riverside',
+    countryCode: 'US',
+    currency: 'USD',
+    timezone: TIME_ZONE,
+  });
+  const { branches } = await api.get<Me>('/me');
+  return { api, ownerEmail, branchId: branches[0].id };
+}
+
+/** Adds a staff user or trainer to the gym's branch. */
+export function createUser(
+  gym: TestGym,
+  role: Role,
+  name = 'Sam Rivera',
+): Promise<{ id: string; email: string }> {
+  const email = createUniqueEmail();
+  return gym.api.post('/users', {
+    email,
+    name,
+    role,
+    branchIds: [gym.branchId],
+  });
+}
+
+export function createPlan(
+  gym: TestGym,
+  overrides: Partial<PlanRequest> = {},
+): Promise<Plan> {
+  return gym.api.post('/plans', {
+    name: 'Monthly',
+    type: 'calendar_month',
+    durationValue: 1,
+    price: '60.00',
+    ...overrides,
+  });
+}
+
+export function createMember(
+  gym: TestGym,
+  overrides: Partial<MemberRequest> = {},
+): Promise<Member> {
+  return gym.api.post('/members', {
+    id: randomUUID(),
+    branchId: gym.branchId,
+    name: 'Ben Okafor',
+    phone: '+14155550132',
+    ...overrides,
+  });
+}
+
+type SaleOptions = Omit<SaleRequest, 'id' | 'payment'> & {
+  paidAmount?: string;
+};
+
+export function sellPlan(
+  gym: TestGym,
+  { paidAmount, ...sale }: SaleOptions,
+): Promise<Sale> {
+  return gym.api.post('/memberships', {
+    id: randomUUID(),
+    ...sale,
+    payment: paidAmount && {
+      id: randomUUID(),
+      amount: paidAmount,
+      method: 'cash',
+    },
+  });
+}
