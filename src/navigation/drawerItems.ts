@@ -1,7 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
+import ScanLine from 'lucide-react-native/icons/scan-line';
 import Tags from 'lucide-react-native/icons/tags';
 import Users from 'lucide-react-native/icons/users';
+import Wallet from 'lucide-react-native/icons/wallet';
 import type { ComponentType } from 'react';
+import { DuesBadge } from '../screens/dues/DuesBadge';
 import type { RootStackParamList, TabParamList } from './types';
 
 /** A drawer row opens a tab or a stack route. It is hidden from the roles that lack it. */
@@ -20,7 +23,11 @@ interface DrawerSection {
 export const DRAWER_SECTIONS: readonly DrawerSection[] = [
   {
     title: 'Front desk',
-    items: [{ label: 'Members', icon: Users, tab: 'Members' }],
+    items: [
+      { label: 'Members', icon: Users, tab: 'Members' },
+      { label: 'Attendance', icon: ScanLine, tab: 'Attendance' },
+      { label: 'Dues', icon: Wallet, tab: 'Dues', Badge: DuesBadge },
+    ],
   },
   { title: 'Classes', items: [] },
   { title: 'Manage', items: [{ label: 'Plans', icon: Tags, route: 'Plans' }] },

@@ -1,6 +1,7 @@
 export * from './createFakeApi';
 export * from './createFakeServices';
 export * from './createTestStore';
+export * from './deskFixtures';
 export * from './memberFixtures';
 export * from './renderWithProviders';
 export * from './sessionFixtures';

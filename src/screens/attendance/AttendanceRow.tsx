@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import type { Attendance } from '../../api';
+import { ListRow, Text } from '../../components';
+import { useBranches } from '../../store/session';
+import { joinDetails, useFormatters } from '../../utils';
+import { MemberAvatar } from '../members/MemberAvatar';
+import { ATTENDANCE_SOURCE_LABELS } from './attendanceSources';
+
+interface AttendanceRowProps {
+  attendance: Attendance;
+  action: ReactNode;
+}
+
+export function AttendanceRow({
+  attendance,
+  action,
+}: AttendanceRowProps): ReactElement {
+  const navigation = useNavigation();
+  const { formatTime } = useFormatters();
+  const { memberId, memberName, memberBranchId, photoId, checkIn, checkOut } =
+    attendance;
+  const canOpenProfile = useBranches().some(
+    branch => branch.id === memberBranchId,
+  );
+
+  return (
+    <ListRow
+      title={memberName}
+      leading={<MemberAvatar member={{ name: memberName, photoId }} />}
+      subtitle={
+        <>
+          {joinDetails(
+            checkOut
+              ? `${formatTime(checkIn)} – ${formatTime(checkOut)}`
+              : formatTime(checkIn),
+            ATTENDANCE_SOURCE_LABELS[attendance.source],
+            memberBranchId !== attendance.branchId && 'visitor',
+          )}
+          {attendance.isFlagged && (
+            <>
+              {' '}
+              · <Text color="danger">No active plan</Text>
+            </>
+          )}
+          {attendance.overrideReason && (
+            <>
+              {' '}
+              ·{' '}
+              <Text color="warning">Override: {attendance.overrideReason}</Text>
+            </>
+          )}
+        </>
+      }
+      action={action}
+      onPress={
+        canOpenProfile
+          ? () => navigation.navigate('MemberProfile', { memberId })
+          : undefined
+      }
+    />
+  );
+}

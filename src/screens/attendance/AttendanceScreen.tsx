@@ -1,0 +1,99 @@
+import { useEffect, useRef, useState } from 'react';
+import type { ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+import type { TextInput } from 'react-native';
+import { useGetAttendanceCountsQuery } from '../../api';
+import {
+  Screen,
+  ScreenHeader,
+  SearchField,
+  SegmentedControl,
+} from '../../components';
+import type { TabScreenProps } from '../../navigation/types';
+import { useBranches, useSelectedBranch } from '../../store/session';
+import { CheckInSearchResults } from './CheckInSearchResults';
+import { OpenAttendanceList } from './OpenAttendanceList';
+import { TodayAttendanceList } from './TodayAttendanceList';
+import { useCheckIn } from './useCheckIn';
+
+const SEGMENT_LISTS = { open: OpenAttendanceList, today: TodayAttendanceList };
+
+type Segment = keyof typeof SEGMENT_LISTS;
+
+export function AttendanceScreen({
+  navigation,
+  route,
+}: TabScreenProps<'Attendance'>): ReactElement {
+  const branch = useSelectedBranch();
+  const hasManyBranches = useBranches().length > 1;
+  const counts = useGetAttendanceCountsQuery({
+    branchId: branch.id,
+  }).currentData;
+  const [segment, setSegment] = useState<Segment>('open');
+  const [searchText, setSearchText] = useState('');
+  const searchInput = useRef<TextInput>(null);
+  const { checkIn, pendingMemberId, refusalSheet } = useCheckIn(() => {
+    setSearchText('');
+    // The keyboard would cover the toast and its Undo.
+    Keyboard.dismiss();
+  });
+
+  const shouldFocusSearch = route.params?.shouldFocusSearch;
+  useEffect(() => {
+    if (shouldFocusSearch) {
+      searchInput.current?.focus();
+      navigation.setParams({ shouldFocusSearch: false });
+    }
+  }, [navigation, shouldFocusSearch]);
+
+  const search = searchText.trim();
+  const SegmentList = SEGMENT_LISTS[segment];
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title="Check-in"
+          subtitle={hasManyBranches ? branch.name : undefined}
+          leading="drawer"
+        />
+      }
+      toolbar={
+        <>
+          <SearchField
+            ref={searchInput}
+            placeholder="Find a member to check in"
+            value={searchText}
+            onChangeText={setSearchText}
+          />
+          {search === '' && (
+            <SegmentedControl<Segment>
+              label="Visits"
+              options={[
+                {
+                  value: 'open',
+                  label: 'Inside now',
+                  count: counts?.openCount,
+                },
+                { value: 'today', label: 'Today', count: counts?.todayCount },
+              ]}
+              value={segment}
+              onChange={setSegment}
+            />
+          )}
+        </>
+      }
+    >
+      {search === '' ? (
+        <SegmentList />
+      ) : (
+        <CheckInSearchResults
+          search={search}
+          pendingMemberId={pendingMemberId}
+          onCheckIn={checkIn}
+        />
+      )}
+      {refusalSheet}
+    </Screen>
+  );
+}

@@ -1,0 +1,69 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import type { ReactElement } from 'react';
+import { useListVisitorsQuery, usePagedList } from '../../api';
+import { NoResultsState, QueryList, SectionLabel } from '../../components';
+import { parsePhoneInput, useDebouncedValue, useFormatters } from '../../utils';
+import { isVisitor } from './checkInCandidate';
+import type { CheckInCandidate } from './checkInCandidate';
+import { CheckInCandidateRow } from './CheckInCandidateRow';
+
+interface CheckInSearchResultsProps {
+  search: string;
+  pendingMemberId: string | undefined;
+  onCheckIn: (candidate: CheckInCandidate) => void;
+}
+
+/** Searches the user's branches, and every branch when `search` is a complete phone number. */
+export function CheckInSearchResults({
+  search,
+  pendingMemberId,
+  onCheckIn,
+}: CheckInSearchResultsProps): ReactElement {
+  const debouncedSearch = useDebouncedValue(search);
+  const phone = parsePhoneInput(debouncedSearch, useFormatters().countryCode);
+  const members = usePagedList('listMembers', { search: debouncedSearch });
+  const visitorsQuery = useListVisitorsQuery(phone ? { phone } : skipToken);
+  const isFetching = members.isFetching || visitorsQuery.isFetching;
+
+  // Until `members` has loaded, a member of the user's own branch would be listed as a visitor.
+  const visitors =
+    phone && !members.isFetching
+      ? (visitorsQuery.currentData?.items ?? [])
+          .filter(
+            visitor => !members.items?.some(member => member.id === visitor.id),
+          )
+          .map(visitor => ({ ...visitor, visitorPhone: phone }))
+      : [];
+  const candidates = members.items && [...members.items, ...visitors];
+
+  return (
+    <QueryList<CheckInCandidate>
+      list={{
+        ...members,
+        // "No matches" waits for both requests.
+        items: isFetching && candidates?.length === 0 ? undefined : candidates,
+        isFetching,
+        error: members.error ?? visitorsQuery.error,
+        refetch: () =>
+          Promise.all([members.refetch(), phone && visitorsQuery.refetch()]),
+      }}
+      getKey={candidate => candidate.id}
+      getSectionKey={candidate =>
+        isVisitor(candidate) ? 'visitors' : 'members'
+      }
+      renderSectionHeader={candidate => (
+        <SectionLabel
+          title={isVisitor(candidate) ? 'From another branch' : 'Members'}
+        />
+      )}
+      renderItem={candidate => (
+        <CheckInCandidateRow
+          candidate={candidate}
+          isPending={candidate.id === pendingMemberId}
+          onCheckIn={() => onCheckIn(candidate)}
+        />
+      )}
+      empty={<NoResultsState search={debouncedSearch} />}
+    />
+  );
+}

@@ -1,0 +1,69 @@
+import Sunrise from 'lucide-react-native/icons/sunrise';
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { usePagedList } from '../../api';
+import type { Attendance } from '../../api';
+import { Button, ConfirmSheet, EmptyState, QueryList } from '../../components';
+import { useSelectedBranch } from '../../store/session';
+import { useFormatters } from '../../utils';
+import { AttendanceRow } from './AttendanceRow';
+import { useUndoCheckIn } from './useUndoCheckIn';
+
+export function TodayAttendanceList(): ReactElement {
+  const branch = useSelectedBranch();
+  const { formatTime } = useFormatters();
+  const list = usePagedList('listAttendance', { branchId: branch.id });
+  const undoCheckIn = useUndoCheckIn();
+  const [undoTarget, setUndoTarget] = useState<Attendance | null>(null);
+
+  function confirmUndo(): void {
+    if (undoTarget) {
+      undoCheckIn(undoTarget);
+    }
+    setUndoTarget(null);
+  }
+
+  return (
+    <>
+      <QueryList
+        list={list}
+        getKey={attendance => attendance.id}
+        renderItem={attendance => (
+          <AttendanceRow
+            attendance={attendance}
+            action={
+              <Button
+                size="small"
+                variant="secondary"
+                label="Undo"
+                accessibilityLabel={`Undo check-in of ${attendance.memberName}`}
+                onPress={() => setUndoTarget(attendance)}
+              />
+            }
+          />
+        )}
+        empty={
+          <EmptyState
+            icon={Sunrise}
+            title="No visits yet today"
+            message="Search by name or phone to check a member in."
+          />
+        }
+      />
+      <ConfirmSheet
+        isVisible={undoTarget !== null}
+        isDestructive
+        title="Undo this check-in?"
+        message={
+          undoTarget
+            ? `${undoTarget.memberName}’s ${formatTime(undoTarget.checkIn)} visit will be removed. If it used a session, they get it back.`
+            : undefined
+        }
+        confirmLabel="Undo check-in"
+        cancelLabel="Keep it"
+        onConfirm={confirmUndo}
+        onClose={() => setUndoTarget(null)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,190 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { FormProvider, useForm, useWatch } from 'react-hook-form';
+import { z } from 'zod';
+import { applyFieldErrors, getErrorMessage, hasErrorCode } from '../../api';
+import type { Member } from '../../api';
+import {
+  AmountField,
+  Button,
+  Sheet,
+  TextField,
+  useToast,
+} from '../../components';
+import { useServices } from '../../services';
+import {
+  createUuid,
+  formatMoneyInput,
+  isNegativeMoney,
+  isPositiveMoney,
+  parseMoneyInput,
+  positiveMoneyInputSchema,
+  subtractMoney,
+  useFormatters,
+} from '../../utils';
+import type { Formatters, Money } from '../../utils';
+import { MemberAvatar } from '../members/MemberAvatar';
+import { formatBalance } from './formatBalance';
+import {
+  buildPaymentMethodRequest,
+  DEFAULT_PAYMENT_METHOD_VALUES,
+  PaymentMethodFields,
+  paymentMethodSchema,
+} from './PaymentMethodFields';
+import { useOverpaymentPrompt } from './useOverpaymentPrompt';
+import { useRecordPayment } from './useRecordPayment';
+
+const MAX_NOTE_LENGTH = 500;
+
+const paymentSchema = paymentMethodSchema.extend({
+  amount: positiveMoneyInputSchema,
+  note: z.string().trim(),
+});
+
+export type Payer = Pick<Member, 'id' | 'name' | 'photoId' | 'balance'>;
+
+interface CollectPaymentSheetProps {
+  /** The sheet is open while this is set. */
+  member: Payer | null;
+  onClose: () => void;
+}
+
+/** Records a payment and opens its receipt. */
+export function CollectPaymentSheet({
+  member,
+  onClose,
+}: CollectPaymentSheetProps): ReactElement | null {
+  return (
+    member && (
+      <PaymentForm key={member.id} initialMember={member} onClose={onClose} />
+    )
+  );
+}
+
+function PaymentForm({
+  initialMember,
+  onClose,
+}: {
+  initialMember: Payer;
+  onClose: () => void;
+}): ReactElement {
+  const navigation = useNavigation();
+  const { haptics } = useServices();
+  const toast = useToast();
+  const formatters = useFormatters();
+  const recordPayment = useRecordPayment();
+  const overpayment = useOverpaymentPrompt();
+  // Both are fixed while the sheet is open. After a lost response the refetched balance already
+  // includes the payment, and the retry must repeat the same request without another prompt.
+  const [member] = useState(initialMember);
+  const [paymentId] = useState(createUuid);
+  const [isVisible, setIsVisible] = useState(true);
+  const hasDues = isPositiveMoney(member.balance);
+  const form = useForm({
+    resolver: zodResolver(paymentSchema),
+    defaultValues: {
+      ...DEFAULT_PAYMENT_METHOD_VALUES,
+      amount: hasDues ? formatMoneyInput(member.balance) : '',
+      note: '',
+    },
+  });
+  const { control, formState } = form;
+  const typedAmount = parseMoneyInput(useWatch({ control, name: 'amount' }));
+
+  function showReceipt(): void {
+    setIsVisible(false);
+    navigation.navigate('Receipt', { paymentId });
+  }
+
+  const submitPayment = form.handleSubmit(async values => {
+    if (!(await overpayment.confirmAmount(values.amount, member.balance))) {
+      return;
+    }
+    try {
+      await recordPayment({
+        ...buildPaymentMethodRequest(values),
+        id: paymentId,
+        memberId: member.id,
+        amount: values.amount,
+        note: values.note || null,
+      });
+      haptics.trigger('success');
+      showReceipt();
+    } catch (error) {
+      if (hasErrorCode(error, 'idempotency_conflict')) {
+        toast.showInfo('Your first attempt was saved. This is its receipt.');
+        showReceipt();
+      } else if (!applyFieldErrors(error, form)) {
+        form.setError('root', { message: getErrorMessage(error) });
+      }
+    }
+  });
+
+  return (
+    <Sheet
+      isVisible={isVisible}
+      title={member.name}
+      subtitle={
+        hasDues
+          ? `${formatters.formatMoney(member.balance)} due`
+          : 'Nothing due'
+      }
+      leading={<MemberAvatar member={member} />}
+      errorMessage={formState.errors.root?.message}
+      onClose={() => {
+        if (!formState.isSubmitting) {
+          setIsVisible(false);
+        }
+      }}
+      onHidden={onClose}
+      footer={
+        <Button
+          label={
+            typedAmount
+              ? `Collect ${formatters.formatMoney(typedAmount)}`
+              : 'Collect'
+          }
+          isLoading={formState.isSubmitting}
+          onPress={submitPayment}
+        />
+      }
+    >
+      <FormProvider {...form}>
+        <AmountField
+          control={control}
+          name="amount"
+          label="Amount"
+          hint={
+            typedAmount
+              ? describeRemainder(
+                  subtractMoney(member.balance, typedAmount),
+                  formatters,
+                )
+              : 'Enter the amount received'
+          }
+        />
+        <PaymentMethodFields />
+        <TextField
+          control={control}
+          name="note"
+          label="Note"
+          isLabelHidden
+          placeholder="Add a note"
+          maxLength={MAX_NOTE_LENGTH}
+        />
+      </FormProvider>
+      {overpayment.sheet}
+    </Sheet>
+  );
+}
+
+function describeRemainder(balance: Money, formatters: Formatters): string {
+  if (isPositiveMoney(balance)) {
+    return `${formatters.formatMoney(balance)} will remain due`;
+  }
+  return isNegativeMoney(balance)
+    ? `Leaves ${formatBalance(balance, formatters)}`
+    : 'Clears the balance';
+}

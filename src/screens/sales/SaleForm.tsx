@@ -1,0 +1,147 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import {
+  FormProvider,
+  useController,
+  useForm,
+  useWatch,
+} from 'react-hook-form';
+import type { Member, Plan } from '../../api';
+import {
+  Button,
+  CardsSkeleton,
+  DateField,
+  ErrorState,
+  FieldError,
+  FormScreen,
+  MoneyField,
+  RadioCard,
+  Row,
+  Stack,
+  useDiscardGuard,
+} from '../../components';
+import {
+  isPositiveMoney,
+  parseMoneyInput,
+  useFormatters,
+  ZERO_MONEY,
+} from '../../utils';
+import {
+  DEFAULT_PAYMENT_METHOD_VALUES,
+  PaymentMethodFields,
+} from '../payments/PaymentMethodFields';
+import { useOverpaymentPrompt } from '../payments/useOverpaymentPrompt';
+import { describePlan } from '../plans/describePlan';
+import { QuoteCard } from './QuoteCard';
+import { SaleHeader } from './SaleHeader';
+import { saleSchema } from './saleSchema';
+import { useSaleQuote } from './useSaleQuote';
+import { useSubmitSale } from './useSubmitSale';
+
+interface SaleFormProps {
+  member: Member;
+  /** The active plans; at least one. */
+  plans: Plan[];
+}
+
+export function SaleForm({ member, plans }: SaleFormProps): ReactElement {
+  const { formatMoney, formatShortMoney } = useFormatters();
+  const form = useForm({
+    resolver: zodResolver(saleSchema),
+    defaultValues: {
+      ...DEFAULT_PAYMENT_METHOD_VALUES,
+      planId: (plans.find(({ name }) => name === member.planName) ?? plans[0])
+        .id,
+      startDate: '',
+      discount: '',
+      amount: '',
+    },
+  });
+  const { control, formState } = form;
+  const { field: planField } = useController({ control, name: 'planId' });
+  const selectedPlan = plans.find(({ id }) => id === planField.value);
+  const paidAmount =
+    parseMoneyInput(useWatch({ control, name: 'amount' })) ?? ZERO_MONEY;
+  const { quote, displayedQuote, query, discountError, startDateError } =
+    useSaleQuote(form, member.id, selectedPlan);
+  const guard = useDiscardGuard(formState.isDirty);
+  const overpayment = useOverpaymentPrompt();
+  const submitSale = useSubmitSale(form, member.id, guard.allowLeave);
+
+  const confirmSale = form.handleSubmit(async values => {
+    if (
+      quote &&
+      (await overpayment.confirmAmount(values.amount, quote.balance))
+    ) {
+      await submitSale(values);
+    }
+  });
+
+  function renderQuote(): ReactElement | null {
+    if (displayedQuote) {
+      return <QuoteCard quote={displayedQuote} paidAmount={paidAmount} />;
+    }
+    if (query.isFetching) {
+      return <CardsSkeleton heights={[108]} />;
+    }
+    return query.error && !startDateError ? (
+      <ErrorState isCompact error={query.error} onRetry={query.refetch} />
+    ) : null;
+  }
+
+  const verb = member.planPhase === 'none' ? 'Sell' : 'Renew';
+  const hasPayment = isPositiveMoney(paidAmount);
+
+  return (
+    <FormScreen
+      header={<SaleHeader member={member} />}
+      errorMessage={formState.errors.root?.message}
+      footer={
+        <Button
+          label={
+            hasPayment
+              ? `${verb} and collect ${formatMoney(paidAmount)}`
+              : `${verb} without payment`
+          }
+          isDisabled={!quote}
+          isLoading={formState.isSubmitting}
+          onPress={confirmSale}
+        />
+      }
+    >
+      <Stack role="radiogroup" aria-label="Plan" gap="sm">
+        {plans.map(plan => (
+          <RadioCard
+            key={plan.id}
+            title={plan.name}
+            subtitle={describePlan(plan)}
+            value={formatShortMoney(plan.price)}
+            isSelected={plan === selectedPlan}
+            onPress={() => planField.onChange(plan.id)}
+          />
+        ))}
+      </Stack>
+      <Row>
+        <DateField fill control={control} name="startDate" label="Starts" />
+        <MoneyField
+          fill
+          control={control}
+          name="discount"
+          label="Discount"
+          onNext={() => form.setFocus('amount')}
+        />
+      </Row>
+      {startDateError && <FieldError message={startDateError} />}
+      {discountError && <FieldError message={discountError} />}
+      <MoneyField control={control} name="amount" label="Paid now" />
+      {hasPayment && (
+        <FormProvider {...form}>
+          <PaymentMethodFields />
+        </FormProvider>
+      )}
+      {renderQuote()}
+      {guard.sheet}
+      {overpayment.sheet}
+    </FormScreen>
+  );
+}
