@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import House from 'lucide-react-native/icons/house';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import Tags from 'lucide-react-native/icons/tags';
 import Users from 'lucide-react-native/icons/users';
@@ -24,6 +25,7 @@ export const DRAWER_SECTIONS: readonly DrawerSection[] = [
   {
     title: 'Front desk',
     items: [
+      { label: 'Dashboard', icon: House, tab: 'Dashboard' },
       { label: 'Members', icon: Users, tab: 'Members' },
       { label: 'Attendance', icon: ScanLine, tab: 'Attendance' },
       { label: 'Dues', icon: Wallet, tab: 'Dues', Badge: DuesBadge },

@@ -4,6 +4,7 @@ import type { StackRoutes, TabRoute } from '../../navigation/types';
 import { MemberFormScreen } from './form/MemberFormScreen';
 import type { MemberFilter } from './memberFilters';
 import { MembersScreen } from './MembersScreen';
+import { MemberProfileScreen } from './profile/MemberProfileScreen';
 
 declare module '../../navigation/types' {
   interface StackParams {
@@ -23,5 +24,6 @@ export const MEMBERS_TAB: TabRoute = {
 };
 
 export const MEMBER_ROUTES: StackRoutes = {
+  MemberProfile: { component: MemberProfileScreen, roles: DESK_ROLES },
   MemberForm: { component: MemberFormScreen, roles: DESK_ROLES },
 };

@@ -1,0 +1,45 @@
+import {
+  captureNarrowScreen,
+  captureScreen,
+  DEMO_OWNER,
+  openApp,
+  openDrawerItem,
+  pressButton,
+  test,
+} from '../support';
+
+test('plans', async ({ page }) => {
+  await openApp(page, DEMO_OWNER);
+  await openDrawerItem(page, 'Plans');
+  await page.getByRole('heading', { name: 'On sale', exact: true }).waitFor();
+  await captureScreen(page, 'list');
+
+  await page
+    .getByRole('button', { name: /calendar month/ })
+    .first()
+    .click();
+  await captureScreen(page, 'edit');
+  await captureNarrowScreen(page, 'edit');
+});
+
+test('first plan', async ({ page, gym }) => {
+  await openApp(page, gym.ownerEmail);
+  await openDrawerItem(page, 'Plans');
+  await page.getByText('Create your first plan').waitFor();
+  await captureScreen(page, 'empty');
+
+  await pressButton(page, 'Add plan');
+  await pressButton(page, 'Save plan');
+  await captureScreen(page, 'form-errors');
+
+  await page.getByRole('textbox', { name: 'Name' }).fill('Monthly');
+  await pressButton(page, 'Close');
+  await page.getByText('Discard changes?').waitFor();
+  await captureScreen(page, 'discard');
+
+  await pressButton(page, 'Keep editing');
+  await page.getByRole('textbox', { name: 'Price' }).fill('60');
+  await pressButton(page, 'Save plan');
+  await page.getByText('1 calendar month').waitFor();
+  await captureScreen(page, 'saved');
+});

@@ -1,0 +1,99 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Dashboard } from '../../api';
+import {
+  DataCard,
+  Figure,
+  Row,
+  Sparkline,
+  Stack,
+  Text,
+} from '../../components';
+import { useNavigateToTab } from '../../navigation/useNavigateToTab';
+import { colors, sizes, spacing } from '../../theme';
+import { convertToCents, formatCount, useFormatters } from '../../utils';
+
+function calculateRunningTotals(values: readonly number[]): number[] {
+  let total = 0;
+  return values.map(value => (total += value));
+}
+
+export function TrendCards({
+  dashboard,
+}: {
+  dashboard: Dashboard;
+}): ReactElement {
+  const navigateToTab = useNavigateToTab();
+  const { formatNumber, formatShortMoney } = useFormatters();
+  const { revenue, paymentCount, revenueByDay, joinsByDay, members } =
+    dashboard;
+  const joinTotals = calculateRunningTotals(joinsByDay);
+
+  return (
+    <Row align="stretch">
+      <TrendCard
+        title="Revenue today"
+        value={formatShortMoney(revenue)}
+        caption={formatCount(paymentCount, 'payment')}
+        trend={revenueByDay.map(convertToCents)}
+      />
+      <TrendCard
+        title="Active members"
+        value={formatNumber(members.activeCount + members.expiringCount)}
+        caption={`${formatNumber(joinTotals.at(-1) ?? 0)} new in ${joinsByDay.length} days`}
+        trend={joinTotals}
+        onPress={() => navigateToTab('Members', { status: 'all' })}
+      />
+    </Row>
+  );
+}
+
+interface TrendCardProps {
+  title: string;
+  value: string;
+  caption: string;
+  trend: readonly number[];
+  onPress?: () => void;
+}
+
+function TrendCard({
+  title,
+  value,
+  caption,
+  trend,
+  onPress,
+}: TrendCardProps): ReactElement {
+  return (
+    <DataCard onPress={onPress} style={styles.card}>
+      <Stack gap="xxs">
+        <Row gap="xxs" align="flex-start" style={styles.titleRow}>
+          <Text
+            variant="overline"
+            color="textMuted"
+            maxFontSizeMultiplier={1.3}
+            style={styles.title}
+          >
+            {title}
+          </Text>
+          {onPress && (
+            <ChevronRight size={sizes.iconSmall} color={colors.textMuted} />
+          )}
+        </Row>
+        <Figure variant="title" fitLength={8}>
+          {value}
+        </Figure>
+        <Text variant="caption" color="textMuted">
+          {caption}
+        </Text>
+      </Stack>
+      <Sparkline values={trend} />
+    </DataCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 1, justifyContent: 'space-between', gap: spacing.xs },
+  titleRow: { marginBottom: spacing.xs },
+  title: { flex: 1 },
+});

@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Member } from '../../../api';
+import { Button, Card, Row, Stack, Text } from '../../../components';
+import {
+  countDaysBetween,
+  formatCount,
+  isNegativeMoney,
+  isPositiveMoney,
+  negateMoney,
+  useFormatters,
+} from '../../../utils';
+import type { CalendarDate, Formatters } from '../../../utils';
+
+interface BalanceCardProps {
+  member: Member;
+  onCollect: () => void;
+}
+
+function describeDueDate(
+  dueSince: CalendarDate,
+  { getToday, formatShortDate }: Formatters,
+): string {
+  const daysOverdue = countDaysBetween(dueSince, getToday());
+  if (daysOverdue > 0) {
+    return `${formatCount(daysOverdue, 'day')} overdue`;
+  }
+  return daysOverdue === 0 ? 'Due today' : `Due ${formatShortDate(dueSince)}`;
+}
+
+/** Shows what the member owes or has in credit, and nothing when the balance is zero. */
+export function BalanceCard({
+  member: { balance, dueSince },
+  onCollect,
+}: BalanceCardProps): ReactElement | null {
+  const formatters = useFormatters();
+
+  if (isNegativeMoney(balance)) {
+    return (
+      <Card tone="accent">
+        <Stack gap="xxs">
+          <Text
+            variant="bodyStrong"
+            color="accent"
+          >{`${formatters.formatMoney(negateMoney(balance))} in credit`}</Text>
+          <Text variant="caption" color="textMuted">
+            Counts toward the next plan
+          </Text>
+        </Stack>
+      </Card>
+    );
+  }
+  if (!isPositiveMoney(balance)) {
+    return null;
+  }
+  return (
+    <Card tone="danger" style={styles.card}>
+      <Row>
+        <Stack fill gap="xxs">
+          <Text
+            variant="bodyStrong"
+            color="danger"
+          >{`${formatters.formatMoney(balance)} due`}</Text>
+          {dueSince !== null && (
+            <Text variant="caption" color="textMuted">
+              {describeDueDate(dueSince, formatters)}
+            </Text>
+          )}
+        </Stack>
+        <Button
+          size="small"
+          variant="secondary"
+          label="Collect"
+          onPress={onCollect}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: 10 },
+});

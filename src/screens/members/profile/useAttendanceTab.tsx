@@ -1,0 +1,83 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import LogIn from 'lucide-react-native/icons/log-in';
+import type { ReactElement } from 'react';
+import { usePagedList } from '../../../api';
+import type { Attendance } from '../../../api';
+import { EmptyState, IconTile, ListRow, Pill } from '../../../components';
+import {
+  countMinutesBetween,
+  formatDuration,
+  joinDetails,
+  useFormatters,
+} from '../../../utils';
+import { ATTENDANCE_SOURCE_LABELS } from '../../attendance/attendanceSources';
+import { mapToProfileRows } from './ProfileTab';
+import type { ProfileTab } from './ProfileTab';
+
+export function useAttendanceTab(
+  memberId: string,
+  isActive: boolean,
+): ProfileTab {
+  const attendance = usePagedList(
+    'listAttendance',
+    isActive ? { memberId } : skipToken,
+  );
+  return {
+    label: 'Attendance',
+    list: mapToProfileRows(attendance, item => (
+      <MemberAttendanceRow attendance={item} />
+    )),
+    empty: (
+      <EmptyState
+        isCompact
+        icon={LogIn}
+        tone="neutral"
+        title="No visits yet"
+        message="Each check-in appears here."
+      />
+    ),
+  };
+}
+
+function MemberAttendanceRow({
+  attendance,
+}: {
+  attendance: Attendance;
+}): ReactElement {
+  const { formatRelativeDate, formatTime, getLocalDate } = useFormatters();
+  const { checkIn, checkOut, source, overrideReason } = attendance;
+  const times =
+    checkOut === null
+      ? formatTime(checkIn)
+      : `${formatTime(checkIn)} – ${formatTime(checkOut)}`;
+  return (
+    <ListRow
+      title={formatRelativeDate(getLocalDate(checkIn))}
+      subtitle={joinDetails(
+        times,
+        checkOut && formatDuration(countMinutesBetween(checkIn, checkOut)),
+        ATTENDANCE_SOURCE_LABELS[source],
+        overrideReason,
+      )}
+      leading={<IconTile icon={LogIn} />}
+      trailing={<AttendancePill attendance={attendance} />}
+    />
+  );
+}
+
+function AttendancePill({
+  attendance,
+}: {
+  attendance: Attendance;
+}): ReactElement | null {
+  if (attendance.isFlagged) {
+    return <Pill label="No active plan" tone="danger" />;
+  }
+  if (attendance.overrideReason !== null) {
+    return <Pill label="Override" tone="warning" />;
+  }
+  const isOpen =
+    attendance.checkOut === null &&
+    Date.parse(attendance.autoCloseAt) > Date.now();
+  return isOpen ? <Pill label="Inside now" /> : null;
+}
