@@ -26,7 +26,7 @@ test('sign-in', async ({ page }) => {
 
 test('code entry', async ({ page }) => {
   await page.goto('/');
-  await requestCode(page, await createOwner());
+  await requestCode(page, DEMO_OWNER);
   await enterCode(page, '482');
   await captureScreen(page, 'code');
   await captureNarrowScreen(page, 'code');

@@ -12,7 +12,6 @@ interface Fixtures {
 }
 
 export const test = base.extend<Fixtures>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern.
   gym: async ({}, provide) => provide(await createGym()),
 
   consoleErrors: [

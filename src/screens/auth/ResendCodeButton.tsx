@@ -1,7 +1,9 @@
 import { useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { getErrorMessage, useRequestCodeMutation } from '../../api';
-import { Button, useToast } from '../../components';
+import { Button, Text, useToast } from '../../components';
+import { spacing } from '../../theme';
 
 const RESEND_DELAY_MS = 30_000;
 
@@ -42,15 +44,23 @@ export function ResendCodeButton({
     onSent();
   }
 
+  if (isWaiting) {
+    return (
+      <Text color="textMuted" align="center" style={styles.countdown}>
+        Send a new code in {secondsLeft} s
+      </Text>
+    );
+  }
   return (
     <Button
       variant="text"
-      label={
-        isWaiting ? `Send a new code in ${secondsLeft} s` : 'Send a new code'
-      }
-      isDisabled={isWaiting}
+      label="Send a new code"
       isLoading={isLoading}
       onPress={resendCode}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  countdown: { paddingVertical: spacing.base },
+});

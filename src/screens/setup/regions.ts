@@ -2,16 +2,13 @@ import { countries } from 'countries-list';
 import { currencies } from 'countries-list/currencies';
 import { getCountries } from 'libphonenumber-js';
 import zoneMetadata from 'moment-timezone/data/meta/latest.json';
-import { moment } from '../../utils';
+import type { Option } from '../../components';
+import { joinDetails, moment } from '../../utils';
 
 // Hermes has neither Intl.DisplayNames nor Intl.supportedValuesOf, so the
 // names come from countries-list and the time zones from moment-timezone.
 
-export interface RegionOption {
-  value: string;
-  label: string;
-  description?: string;
-}
+type RegionOption = Option<string>;
 
 export interface Region {
   countryCode: string;
@@ -41,8 +38,10 @@ const MAIN_TIME_ZONES: Record<string, string | undefined> = {
 
 const zonesByCountry: Record<string, { zones: string[] } | undefined> =
   zoneMetadata.countries;
-const countriesByZone: Record<string, { countries: string[] } | undefined> =
-  zoneMetadata.zones;
+const zonesByName: Record<
+  string,
+  { countries: string[]; comments: string } | undefined
+> = zoneMetadata.zones;
 const countriesByCode: Record<string, (typeof countries)['US'] | undefined> =
   countries;
 
@@ -53,7 +52,7 @@ function compareLabels(first: RegionOption, second: RegionOption): number {
 /** Omits the foreign zones that a country shares, such as Europe/Berlin for Sweden. */
 function listCountryZones(countryCode: string): string[] {
   return (zonesByCountry[countryCode]?.zones ?? []).filter(
-    zone => countriesByZone[zone]?.countries[0] === countryCode,
+    zone => zonesByName[zone]?.countries[0] === countryCode,
   );
 }
 
@@ -80,15 +79,18 @@ export function listCurrencyOptions(): RegionOption[] {
     .sort(compareLabels);
 }
 
-function createTimeZoneOption(name: string): RegionOption {
-  const [area, ...places] = name.replaceAll('_', ' ').split('/');
+function createTimeZoneOption(name: string, hasComment: boolean): RegionOption {
+  const city = name.slice(name.lastIndexOf('/') + 1).replaceAll('_', ' ');
   const offset = -moment.tz.zone(name)!.utcOffset(Date.now());
   const hours = Math.trunc(Math.abs(offset) / 60);
   const minutes = String(Math.abs(offset) % 60).padStart(2, '0');
   return {
     value: name,
-    label: `${places.at(-1)}, ${area}`,
-    description: `UTC${offset < 0 ? '−' : '+'}${hours}:${minutes}`,
+    label: city,
+    description: joinDetails(
+      `UTC${offset < 0 ? '−' : '+'}${hours}:${minutes}`,
+      hasComment && zonesByName[name]?.comments,
+    ),
   };
 }
 
@@ -97,7 +99,11 @@ export function listTimeZoneOptions(countryCode: string): RegionOption[] {
   const names = countryCode
     ? listCountryZones(countryCode)
     : listCountryCodes().flatMap(listCountryZones);
-  return names.map(createTimeZoneOption).sort(compareLabels);
+  // A comment such as "Central (most areas)" tells one country's zones apart.
+  const hasComments = countryCode !== '' && names.length > 1;
+  return names
+    .map(name => createTimeZoneOption(name, hasComments))
+    .sort(compareLabels);
 }
 
 /** Returns the usual currency and time zone of `countryCode`, preferring `preferredZone`. */
@@ -118,5 +124,5 @@ export function getRegionDefaults(
 /** Infers from the time zone, not the locale: many phones use another country's English. */
 export function inferRegion(deviceTimeZone: string): Region {
   const zone = RENAMED_TIME_ZONES[deviceTimeZone] ?? deviceTimeZone;
-  return getRegionDefaults(countriesByZone[zone]?.countries[0] ?? '', zone);
+  return getRegionDefaults(zonesByName[zone]?.countries[0] ?? '', zone);
 }

@@ -47,7 +47,7 @@ describe('listTimeZoneOptions', () => {
     expect(listTimeZoneOptions('IN')).toEqual([
       {
         value: 'Asia/Kolkata',
-        label: 'Kolkata, Asia',
+        label: 'Kolkata',
         description: 'UTC+5:30',
       },
     ]);
