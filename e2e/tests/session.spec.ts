@@ -52,14 +52,18 @@ test('an invalid access token is refreshed without signing out', async ({
   gym,
 }) => {
   await openApp(page, gym.ownerEmail);
+  await page.getByRole('tab', HOME_TAB).waitFor();
   await page.evaluate(key => {
     const tokens = JSON.parse(localStorage.getItem(key)!);
-    localStorage.clear();
     localStorage.setItem(key, JSON.stringify({ ...tokens, accessToken: 'x' }));
   }, TOKENS_KEY);
+  const profileResponse = page.waitForResponse(
+    response => response.url().endsWith('/me') && response.ok(),
+  );
 
   await page.reload();
 
+  await profileResponse;
   await expect(page.getByRole('tab', HOME_TAB)).toBeVisible();
 });
 

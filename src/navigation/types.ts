@@ -14,9 +14,7 @@ export interface StackParams {
 }
 
 /** Params of the tab routes of every role, augmented like `StackParams`. */
-export interface TabParams {
-  Dashboard: undefined;
-}
+export interface TabParams {}
 
 // React Navigation requires type aliases: an interface has no index signature.
 export type RootStackParamList = Pick<StackParams, keyof StackParams>;
