@@ -63,6 +63,55 @@ diesel::table! {
 }
 
 diesel::table! {
+    batches (gym_id, id) {
+        gym_id -> Uuid,
+        id -> Uuid,
+        branch_id -> Uuid,
+        name -> Text,
+        trainer_id -> Uuid,
+        weekdays -> Array<Nullable<Int4>>,
+        start_time -> Time,
+        duration_min -> Int4,
+        capacity -> Int4,
+        room -> Nullable<Text>,
+        end_date -> Nullable<Date>,
+        generated_through -> Date,
+    }
+}
+
+diesel::table! {
+    bookings (gym_id, id) {
+        gym_id -> Uuid,
+        id -> Uuid,
+        slot_id -> Uuid,
+        member_id -> Uuid,
+        local_date -> Date,
+        state -> Text,
+        sequence_number -> Int8,
+        is_late_cancellation -> Bool,
+        attendance_id -> Nullable<Uuid>,
+        created_by -> Uuid,
+        created_at -> Timestamptz,
+        booked_at -> Nullable<Timestamptz>,
+        cancelled_at -> Nullable<Timestamptz>,
+    }
+}
+
+diesel::table! {
+    branch_closures (gym_id, id) {
+        gym_id -> Uuid,
+        id -> Uuid,
+        branch_id -> Uuid,
+        start_date -> Date,
+        end_date -> Date,
+        reason -> Text,
+        extends_plans -> Bool,
+        created_by -> Uuid,
+        created_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
     branches (gym_id, id) {
         gym_id -> Uuid,
         id -> Uuid,
@@ -271,6 +320,30 @@ diesel::table! {
 }
 
 diesel::table! {
+    slots (gym_id, id) {
+        gym_id -> Uuid,
+        id -> Uuid,
+        batch_id -> Uuid,
+        branch_id -> Uuid,
+        name -> Text,
+        trainer_id -> Uuid,
+        room -> Nullable<Text>,
+        local_date -> Date,
+        starts_at -> Timestamptz,
+        ends_at -> Timestamptz,
+        capacity -> Int4,
+        has_substitute -> Bool,
+        has_own_capacity -> Bool,
+        booked_count -> Int4,
+        waitlist_count -> Int4,
+        attended_count -> Int4,
+        no_show_count -> Int4,
+        cancelled_at -> Nullable<Timestamptz>,
+        cancellation_reason -> Nullable<Text>,
+    }
+}
+
+diesel::table! {
     user_branches (user_id, branch_id) {
         gym_id -> Uuid,
         user_id -> Uuid,
@@ -302,6 +375,9 @@ diesel::allow_tables_to_appear_in_same_query!(
     adjustments,
     attendance,
     audit_entries,
+    batches,
+    bookings,
+    branch_closures,
     branches,
     freezes,
     gyms,
@@ -316,6 +392,7 @@ diesel::allow_tables_to_appear_in_same_query!(
     receipts,
     refunds,
     sessions,
+    slots,
     user_branches,
     users,
 );

@@ -1,0 +1,1 @@
+DROP TABLE branch_closures, bookings, slots, batches;
