@@ -20,7 +20,9 @@ use crate::clock::ManualClock;
 pub const HISTORY_DAYS: i32 = 183;
 
 /// Name, type, duration, price, weekly booking limit, and relative frequency of sale.
-const PLANS: [(&str, &str, i32, &str, Option<i32>, u32); 5] = [
+type PlanRow<'a> = (&'a str, &'a str, i32, &'a str, Option<i32>, u32);
+
+const PLANS: [PlanRow; 5] = [
     ("Monthly", "calendar_month", 1, "60", Some(3), 50),
     ("Quarterly", "calendar_month", 3, "160", None, 24),
     ("Annual", "calendar_month", 12, "540", None, 13),
