@@ -39,6 +39,7 @@ test('code entry', async ({ page }) => {
 test('start-up', async ({ page }) => {
   await stallRequests(page, '/me');
   await openApp(page, DEMO_OWNER);
+  await page.getByRole('progressbar').waitFor();
   await captureScreen(page, 'start-up');
 
   await failRequests(page, '/me');

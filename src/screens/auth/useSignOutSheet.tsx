@@ -33,7 +33,7 @@ export function useSignOutSheet(): SignOutSheet {
         onClose={() => setIsVisible(false)}
         illustration={<IconHalo icon={LogOut} tone="neutral" size={56} />}
         title="Sign out?"
-        message="You can sign in again with a code sent to your e-mail."
+        message="To come back, you’ll need to sign in again."
         confirmLabel="Sign out"
         isDestructive
         onConfirm={confirmSignOut}
