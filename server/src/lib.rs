@@ -8,5 +8,6 @@ pub mod domain;
 pub mod error;
 pub mod gateways;
 pub mod http;
+pub mod jobs;
 pub mod services;
 pub mod startup;

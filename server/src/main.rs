@@ -7,6 +7,7 @@ use frontrack_server::db::connection::connect;
 use frontrack_server::db::migrations::run_migrations;
 use frontrack_server::domain::contact::Email;
 use frontrack_server::gateways::clock::{Clock, SystemClock};
+use frontrack_server::jobs::{self, Trigger};
 use frontrack_server::{services, startup};
 use tracing_subscriber::EnvFilter;
 
@@ -18,6 +19,8 @@ enum Command {
     Serve,
     /// Migrate the database, then add the first admin of a new gym.
     CreateOwner { email: Email },
+    /// Migrate the database, then run the jobs that are due once.
+    RunJobs,
 }
 
 #[tokio::main]
@@ -35,6 +38,7 @@ async fn main() -> anyhow::Result<()> {
     match command {
         Command::Serve => serve().await,
         Command::CreateOwner { email } => create_owner(&email).await,
+        Command::RunJobs => run_jobs().await,
     }
 }
 
@@ -44,7 +48,15 @@ async fn serve() -> anyhow::Result<()> {
     run_migrations(&config.database_url).await?;
     let listener = TcpListener::bind(config.bind_address)
         .with_context(|| format!("cannot listen on BIND_ADDRESS {}", config.bind_address))?;
-    Ok(startup::build_server(listener, state)?.await?)
+    let server = startup::build_server(listener, state.clone())?;
+    startup::run_server(server, &state).await
+}
+
+async fn run_jobs() -> anyhow::Result<()> {
+    let config = Config::from_env()?;
+    let state = startup::build_state(&config)?;
+    run_migrations(&config.database_url).await?;
+    jobs::run_jobs(&state, &jobs::list_jobs(), Trigger::Command).await
 }
 
 async fn create_owner(email: &Email) -> anyhow::Result<()> {

@@ -12,6 +12,7 @@ use crate::db::connection::build_pool;
 use crate::gateways::clock::SystemClock;
 use crate::gateways::mailer::SmtpMailer;
 use crate::http::build_app;
+use crate::jobs;
 use crate::services::state::AppState;
 
 const SHUTDOWN_TIMEOUT_SECONDS: u64 = 20;
@@ -34,4 +35,13 @@ pub fn build_server(listener: TcpListener, state: AppState) -> anyhow::Result<Se
         .shutdown_timeout(SHUTDOWN_TIMEOUT_SECONDS)
         .listen(listener)?
         .run())
+}
+
+/// Runs `server` and the background tasks. The tasks are dropped when the server has shut down,
+/// and a task that returns ends the process.
+pub async fn run_server(server: Server, state: &AppState) -> anyhow::Result<()> {
+    tokio::select! {
+        result = server => Ok(result?),
+        result = jobs::run_scheduler(state) => result.context("the scheduler stopped"),
+    }
 }

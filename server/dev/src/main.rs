@@ -15,6 +15,7 @@ use frontrack_server::gateways::clock::SystemClock;
 use frontrack_server::http::build_app;
 use frontrack_server::http::openapi::build_openapi;
 use frontrack_server::services::state::AppState;
+use frontrack_server::startup::run_server;
 use tracing_subscriber::EnvFilter;
 
 const JWT_SECRET: &str = "development-only-secret-of-at-least-32-bytes";
@@ -63,13 +64,14 @@ async fn serve(should_reset: bool, should_seed: bool) -> anyhow::Result<()> {
     let address = read_bind_address()?;
     let listener =
         TcpListener::bind(address).with_context(|| format!("cannot listen on {address}"))?;
+    let app_state = state.clone();
     let server = HttpServer::new(move || {
-        build_app(state.clone())
+        build_app(app_state.clone())
             .app_data(Data::from(mailer.clone()))
             .configure(routes::configure)
             .wrap(Cors::permissive())
     });
-    Ok(server.shutdown_timeout(1).listen(listener)?.run().await?)
+    run_server(server.shutdown_timeout(1).listen(listener)?.run(), &state).await
 }
 
 async fn prepare_database(

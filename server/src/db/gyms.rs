@@ -37,3 +37,11 @@ pub async fn insert_gym(mut connection: &AsyncPgConnection, gym: &NewGym<'_>) ->
 pub async fn find_gym(mut connection: &AsyncPgConnection, gym_id: GymId) -> AppResult<Gym> {
     Ok(gyms::table.find(gym_id).get_result(&mut connection).await?)
 }
+
+pub async fn list_gym_ids(mut connection: &AsyncPgConnection) -> AppResult<Vec<GymId>> {
+    Ok(gyms::table
+        .select(gyms::id)
+        .order(gyms::id)
+        .load(&mut connection)
+        .await?)
+}

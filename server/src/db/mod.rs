@@ -14,6 +14,7 @@ pub mod dashboard;
 pub mod dues;
 pub mod gyms;
 pub mod idempotency;
+pub mod jobs;
 pub mod ledger;
 pub mod member_search;
 pub mod member_totals;

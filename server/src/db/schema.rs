@@ -59,6 +59,8 @@ diesel::table! {
         amount -> Nullable<Numeric>,
         reason -> Nullable<Text>,
         created_at -> Timestamptz,
+        old_value -> Nullable<Text>,
+        new_value -> Nullable<Text>,
     }
 }
 
@@ -157,6 +159,14 @@ diesel::table! {
         id -> Uuid,
         request_hash -> Bytea,
         result_id -> Uuid,
+    }
+}
+
+diesel::table! {
+    job_runs (gym_id, job_name) {
+        gym_id -> Uuid,
+        job_name -> Text,
+        local_date -> Date,
     }
 }
 
@@ -364,6 +374,7 @@ diesel::table! {
 }
 
 diesel::joinable!(branches -> gyms (gym_id));
+diesel::joinable!(job_runs -> gyms (gym_id));
 diesel::joinable!(plans -> gyms (gym_id));
 diesel::joinable!(receipt_counters -> gyms (gym_id));
 diesel::joinable!(sessions -> users (user_id));
@@ -382,6 +393,7 @@ diesel::allow_tables_to_appear_in_same_query!(
     freezes,
     gyms,
     idempotency_keys,
+    job_runs,
     member_photos,
     member_totals,
     members,

@@ -7,7 +7,7 @@ use super::prelude::*;
 use super::schema::{branches, gyms, members, sessions, user_branches, users};
 use crate::domain::access::{AccessScope, Role};
 use crate::domain::gyms::Gym;
-use crate::domain::ids::{AccountId, BranchId, MemberId, SessionId, UserId};
+use crate::domain::ids::{AccountId, BranchId, GymId, MemberId, SessionId, UserId};
 use crate::error::ErrorCode;
 
 #[derive(Debug, Queryable, Selectable, Insertable, AsChangeset)]
@@ -152,6 +152,23 @@ pub async fn delete_session(
     session_id: SessionId,
 ) -> AppResult<()> {
     diesel::delete(sessions::table.find(session_id))
+        .execute(&mut connection)
+        .await?;
+    Ok(())
+}
+
+/// Also deletes those of owners who have not set up a gym, since no other run covers them.
+pub async fn delete_expired_sessions(
+    mut connection: &AsyncPgConnection,
+    gym_id: GymId,
+    now: Timestamp,
+) -> AppResult<()> {
+    let user_ids = users::table
+        .filter(users::gym_id.eq(gym_id).or(users::gym_id.is_null()))
+        .select(users::id);
+    diesel::delete(sessions::table)
+        .filter(sessions::expires_at.lt(now))
+        .filter(sessions::user_id.eq_any(user_ids))
         .execute(&mut connection)
         .await?;
     Ok(())

@@ -9,6 +9,7 @@ mod attendance;
 mod auth;
 mod dashboard;
 mod gyms;
+mod jobs;
 mod members;
 mod memberships;
 mod payments;

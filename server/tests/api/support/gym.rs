@@ -26,7 +26,7 @@ impl TestGym {
         Self::create_on(self.server.clone(), json!({"name": "Other Gym"})).await
     }
 
-    async fn create_on(server: Arc<TestServer>, overrides: Value) -> Self {
+    pub async fn create_on(server: Arc<TestServer>, overrides: Value) -> Self {
         let email = generate_email();
         server.create_owner(&email).await;
         let admin = server.sign_in(&email).await;

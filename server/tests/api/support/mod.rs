@@ -1,6 +1,7 @@
 pub mod client;
 pub mod database;
 pub mod gym;
+pub mod jobs;
 pub mod server;
 
 pub use client::{Client, Reply};

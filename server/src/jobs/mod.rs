@@ -1,0 +1,33 @@
+//! Scheduled work. Every job is idempotent and acts on one gym at a time.
+
+mod job;
+mod runner;
+mod scheduler;
+
+pub use job::{Job, JobContext, Trigger};
+pub use runner::run_jobs;
+pub use scheduler::run_scheduler;
+
+use crate::error::AppResult;
+use crate::{db, services};
+
+/// Lists the jobs in the order in which they run for each gym.
+pub fn list_jobs() -> Vec<Job> {
+    vec![
+        Job::on_every_tick("refresh_member_statuses", refresh_member_statuses),
+        Job::daily("purge_expired_sessions", purge_expired_sessions),
+    ]
+}
+
+/// Finds work on the first tick after local midnight. Running on every tick also covers a change
+/// that began before midnight and committed after that tick.
+async fn refresh_member_statuses(context: &JobContext) -> AppResult<()> {
+    services::member_summary::refresh_expired_summaries(&context.state, &context.gym).await?;
+    Ok(())
+}
+
+async fn purge_expired_sessions(context: &JobContext) -> AppResult<()> {
+    let connection = context.state.get_connection().await?;
+    let now = context.state.clock.now();
+    db::sessions::delete_expired_sessions(&connection, context.gym.id, now).await
+}
