@@ -123,6 +123,14 @@ diesel::table! {
 }
 
 diesel::table! {
+    check_in_tokens (gym_id, member_id) {
+        gym_id -> Uuid,
+        member_id -> Uuid,
+        token -> Text,
+    }
+}
+
+diesel::table! {
     freezes (gym_id, id) {
         gym_id -> Uuid,
         id -> Uuid,
@@ -167,6 +175,18 @@ diesel::table! {
         gym_id -> Uuid,
         job_name -> Text,
         local_date -> Date,
+    }
+}
+
+diesel::table! {
+    mail_outbox (gym_id, id) {
+        gym_id -> Uuid,
+        id -> Uuid,
+        notification_id -> Nullable<Uuid>,
+        invited_user_id -> Nullable<Uuid>,
+        attempt_count -> Int4,
+        next_attempt_at -> Timestamptz,
+        created_at -> Timestamptz,
     }
 }
 
@@ -219,6 +239,7 @@ diesel::table! {
         balance -> Numeric,
         due_since -> Nullable<Date>,
         summary_expires_on -> Nullable<Date>,
+        imported_on -> Nullable<Date>,
     }
 }
 
@@ -242,6 +263,35 @@ diesel::table! {
         created_by -> Uuid,
         created_at -> Timestamptz,
         cancelled_at -> Nullable<Timestamptz>,
+    }
+}
+
+diesel::table! {
+    notification_preferences (gym_id, user_id) {
+        gym_id -> Uuid,
+        user_id -> Uuid,
+        due_emails -> Bool,
+        renewal_emails -> Bool,
+        class_emails -> Bool,
+        expiry_alerts -> Bool,
+        class_alerts -> Bool,
+    }
+}
+
+diesel::table! {
+    notifications (gym_id, id) {
+        gym_id -> Uuid,
+        id -> Uuid,
+        user_id -> Nullable<Uuid>,
+        member_id -> Nullable<Uuid>,
+        kind -> Text,
+        title -> Text,
+        body -> Text,
+        slot_id -> Nullable<Uuid>,
+        slot_date -> Nullable<Date>,
+        channel -> Text,
+        created_at -> Timestamptz,
+        read_at -> Nullable<Timestamptz>,
     }
 }
 
@@ -319,6 +369,18 @@ diesel::table! {
 }
 
 diesel::table! {
+    reminders (gym_id, member_id, kind, local_date) {
+        gym_id -> Uuid,
+        member_id -> Uuid,
+        kind -> Text,
+        local_date -> Date,
+        end_date -> Nullable<Date>,
+        notification_id -> Uuid,
+        sent_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
     sessions (id) {
         id -> Uuid,
         user_id -> Uuid,
@@ -390,19 +452,24 @@ diesel::allow_tables_to_appear_in_same_query!(
     bookings,
     branch_closures,
     branches,
+    check_in_tokens,
     freezes,
     gyms,
     idempotency_keys,
     job_runs,
+    mail_outbox,
     member_photos,
     member_totals,
     members,
     memberships,
+    notification_preferences,
+    notifications,
     payments,
     plans,
     receipt_counters,
     receipts,
     refunds,
+    reminders,
     sessions,
     slots,
     user_branches,

@@ -13,6 +13,7 @@ pub mod member_summary;
 pub mod members;
 pub mod memberships;
 pub mod money;
+pub mod notifications;
 pub mod pagination;
 pub mod payments;
 pub mod photos;

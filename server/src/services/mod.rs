@@ -8,6 +8,7 @@ pub mod idempotency;
 pub mod member_summary;
 pub mod members;
 pub mod memberships;
+pub mod notifications;
 pub mod payments;
 pub mod photos;
 pub mod plans;

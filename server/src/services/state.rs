@@ -10,6 +10,7 @@ use crate::domain::live_events::LiveEvent;
 use crate::error::{AppError, AppResult};
 use crate::gateways::clock::Clock;
 use crate::gateways::mailer::Mailer;
+use crate::gateways::push::{PushGateway, WebSocketPushGateway};
 
 /// Shorter than the app's request timeout, so that the app gets a 503 it can retry.
 const POOL_TIMEOUT: Duration = Duration::from_secs(8);
@@ -22,6 +23,7 @@ pub struct AppState {
     pub token_keys: Arc<TokenKeys>,
     pub clock: Arc<dyn Clock>,
     pub mailer: Arc<dyn Mailer>,
+    pub push_gateway: Arc<dyn PushGateway>,
     /// The events of the transactions that this instance has committed.
     pub committed_events: broadcast::Sender<LiveEvent>,
 }
@@ -33,12 +35,14 @@ impl AppState {
         clock: Arc<dyn Clock>,
         mailer: Arc<dyn Mailer>,
     ) -> anyhow::Result<Self> {
+        let committed_events = broadcast::Sender::new(COMMITTED_EVENT_CAPACITY);
         Ok(Self {
             pool,
             token_keys: Arc::new(TokenKeys::new(jwt_secret)?),
             clock,
             mailer,
-            committed_events: broadcast::Sender::new(COMMITTED_EVENT_CAPACITY),
+            push_gateway: Arc::new(WebSocketPushGateway::new(committed_events.clone())),
+            committed_events,
         })
     }
 

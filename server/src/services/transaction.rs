@@ -16,6 +16,7 @@ use crate::domain::audit::{AuditAction, AuditDetails};
 use crate::domain::ids::GymId;
 use crate::domain::live_events::{Change, LiveEvent};
 use crate::error::AppResult;
+use crate::gateways::push::PushMessage;
 
 const MAX_ATTEMPTS: u32 = 5;
 
@@ -23,6 +24,7 @@ const MAX_ATTEMPTS: u32 = 5;
 pub struct Transaction {
     connection: PooledConnection,
     events: Mutex<Vec<LiveEvent>>,
+    pushes: Mutex<Vec<PushMessage>>,
     /// The clock's time when the transaction began.
     pub now: Timestamp,
 }
@@ -40,6 +42,12 @@ impl Transaction {
     pub fn publish(&self, gym_id: GymId, change: Change) {
         let mut events = self.events.lock().unwrap_or_else(PoisonError::into_inner);
         events.push(LiveEvent { gym_id, change });
+    }
+
+    /// Queues a push, which is sent only if the transaction commits.
+    pub fn queue_push(&self, message: PushMessage) {
+        let mut pushes = self.pushes.lock().unwrap_or_else(PoisonError::into_inner);
+        pushes.push(message);
     }
 
     pub async fn record_audit(
@@ -81,6 +89,7 @@ impl AppState {
         let transaction = Transaction {
             connection,
             events: Mutex::default(),
+            pushes: Mutex::default(),
             now: self.clock.now(),
         };
         let result = work(&transaction).await;
@@ -88,6 +97,7 @@ impl AppState {
         let Transaction {
             mut connection,
             events,
+            pushes,
             ..
         } = transaction;
         if result.is_err() {
@@ -98,6 +108,12 @@ impl AppState {
         for event in events.into_inner().unwrap_or_else(PoisonError::into_inner) {
             // `send` fails only when nothing subscribes, as in a one-off command.
             self.committed_events.send(event).ok();
+        }
+        for message in pushes.into_inner().unwrap_or_else(PoisonError::into_inner) {
+            // The notification is already stored and its e-mail is queued.
+            if let Err(error) = self.push_gateway.send(&message) {
+                tracing::warn!(user_id = %message.user_id, %error, "cannot send a push");
+            }
         }
         result
     }
