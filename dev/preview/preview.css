@@ -44,6 +44,16 @@ body > div[style*='safe-area-inset'] {
   visibility: hidden;
 }
 
+/* react-native-web ignores `thumbColor` while a switch is on. */
+div:has(+ input[role='switch']) {
+  background-color: #fff !important;
+}
+
+/* It also ignores `selectionColor`. */
+::selection {
+  background: #8dc28a66;
+}
+
 .status-bar {
   position: fixed;
   inset: 0 0 auto;

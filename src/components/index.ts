@@ -1,6 +1,7 @@
 export { BrandMark } from './base/BrandMark';
 export { DashedDivider, Divider } from './base/Divider';
 export { Glow } from './base/Glow';
+export { ListCell } from './base/ListCell';
 export { Row, Stack } from './base/Stack';
 export { Text } from './base/Text';
 export { Touchable } from './base/Touchable';

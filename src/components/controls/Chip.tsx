@@ -33,7 +33,12 @@ export function Chip({
     >
       <View style={[styles.chip, isSelected && styles.selected]}>
         {Icon && <Icon size={sizes.iconSmall} color={colors[foreground]} />}
-        <Text variant="captionStrong" color={foreground} numberOfLines={1}>
+        <Text
+          variant="captionStrong"
+          color={foreground}
+          numberOfLines={1}
+          style={styles.label}
+        >
           {label}
         </Text>
       </View>
@@ -88,6 +93,7 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  label: { flexShrink: 1 },
   selected: { backgroundColor: colors.accent, borderColor: colors.accent },
   scroll: {
     flexGrow: 0,

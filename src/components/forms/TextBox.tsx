@@ -1,8 +1,15 @@
 import { useState } from 'react';
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import type { TextInputProps } from 'react-native';
-import { colors, radii, sizes, spacing, typography } from '../../theme';
+import {
+  applyOpacity,
+  colors,
+  radii,
+  sizes,
+  spacing,
+  typography,
+} from '../../theme';
 import { useControlBackground } from '../overlays/useControlBackground';
 
 export interface TextBoxProps extends TextInputProps {
@@ -19,7 +26,10 @@ export interface TextBoxProps extends TextInputProps {
 export const INPUT_THEME_PROPS = {
   keyboardAppearance: 'dark',
   placeholderTextColor: colors.textMuted,
-  selectionColor: colors.accent,
+  // iOS derives a translucent highlight from this color; Android paints it as given.
+  selectionColor:
+    Platform.OS === 'ios' ? colors.accent : applyOpacity(colors.accent, 0.4),
+  selectionHandleColor: colors.accent,
   cursorColor: colors.accent,
   underlineColorAndroid: colors.transparent,
 } as const satisfies TextInputProps;

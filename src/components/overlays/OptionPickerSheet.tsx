@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, getTintColor, radii, sizes, spacing } from '../../theme';
 import { normalizeSearchText } from '../../utils';
+import { ListCell } from '../base/ListCell';
 import { Stack } from '../base/Stack';
 import { Text } from '../base/Text';
 import { Touchable } from '../base/Touchable';
@@ -95,6 +96,7 @@ function SearchableOptionList<Value>({
         <Stack fill role="radiogroup" aria-label={title}>
           <FlashList
             data={matches}
+            CellRendererComponent={ListCell}
             keyExtractor={option => String(option.value)}
             keyboardShouldPersistTaps="handled"
             maintainVisibleContentPosition={{ disabled: true }}

@@ -1,9 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
-import { useContext } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useContext, useEffect, useRef } from 'react';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '../../theme';
 import { Divider } from '../base/Divider';
+import { ListCell } from '../base/ListCell';
 import { CARD_PADDING } from '../display/Card';
 import { useBottomInset } from '../layout/useBottomInset';
 import { useRefreshControl } from '../layout/useRefreshControl';
@@ -52,6 +54,8 @@ interface QueryListProps<Item> {
   getSectionKey?: (item: Item) => string;
   /** Leaves room under the last row for a `Fab`. */
   hasFab?: boolean;
+  /** Scrolls to the top when it changes. Derive it from the list's filters. */
+  scrollResetKey?: string;
   testID?: string;
 }
 
@@ -70,6 +74,7 @@ export function QueryList<Item>({
   renderSectionHeader,
   getSectionKey,
   hasFab,
+  scrollResetKey,
   testID,
 }: QueryListProps<Item>): ReactElement {
   const { items = [], isLoadingMore, refetch, loadMore } = list;
@@ -85,6 +90,11 @@ export function QueryList<Item>({
     indicatorStyle: 'white',
     testID,
   } as const;
+
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
 
   function renderPlaceholder(): ReactNode {
     if (error) {
@@ -127,7 +137,9 @@ export function QueryList<Item>({
   return (
     <FlashList
       {...scrollProps}
+      ref={listRef}
       data={items}
+      CellRendererComponent={ListCell}
       keyExtractor={getKey}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       contentContainerStyle={{ ...styles.content, paddingBottom }}
@@ -218,6 +230,8 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.card,
   },
   lastCell: {
+    // FlashList ignores a 1-point height change in a recycled cell, which would leave a gap.
+    marginBottom: -1,
     borderBottomWidth: 1,
     borderBottomLeftRadius: radii.card,
     borderBottomRightRadius: radii.card,
