@@ -4,4 +4,5 @@ export * from './cacheTags';
 export * from './errorMessages';
 export * from './fieldErrors';
 export * from './generated/endpoints';
+export * from './saveRecord';
 export * from './usePagedList';

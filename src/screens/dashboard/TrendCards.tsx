@@ -66,7 +66,7 @@ function TrendCard({
 }: TrendCardProps): ReactElement {
   return (
     <DataCard onPress={onPress} style={styles.card}>
-      <Stack gap="xxs">
+      <Stack gap="xxs" style={styles.summary}>
         <Row gap="xxs" align="flex-start" style={styles.titleRow}>
           <Text
             variant="overline"
@@ -93,7 +93,8 @@ function TrendCard({
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, justifyContent: 'space-between', gap: spacing.xs },
-  titleRow: { marginBottom: spacing.xs },
+  card: { flex: 1, gap: spacing.xs },
+  summary: { flexGrow: 1 },
+  titleRow: { flexGrow: 1, marginBottom: spacing.xs },
   title: { flex: 1 },
 });

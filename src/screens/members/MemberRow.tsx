@@ -19,6 +19,7 @@ export function MemberRow({
     <ListRow
       title={member.name}
       subtitle={<MemberPlanLine member={member} />}
+      subtitleLineCount={0}
       leading={<MemberAvatar member={member} />}
       trailing={rowProps.action ? null : <MemberStatusPill member={member} />}
       {...rowProps}

@@ -50,7 +50,7 @@ export function MembersEmptyState({
     <EmptyState
       icon={UserPlus}
       title="Add your first member"
-      message="A name and a phone number are enough to start."
+      message="All you need is a name and a phone number. The rest can wait until later."
       action={addAction}
     />
   );

@@ -79,7 +79,7 @@ export function MembersScreen({
       }
     >
       <QueryList
-        key={`${filter}/${branch.id}/${search}`}
+        scrollResetKey={`${filter}/${branch.id}/${search}`}
         list={{
           ...members,
           refetch: () => Promise.all([members.refetch(), totals.refetch()]),

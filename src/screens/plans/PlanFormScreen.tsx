@@ -4,9 +4,8 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import {
-  applyFieldErrors,
-  getErrorMessage,
-  hasErrorCode,
+  applySaveError,
+  saveRecord,
   useCreatePlanMutation,
   useListPlansQuery,
   useUpdatePlanMutation,
@@ -70,19 +69,21 @@ function PlanForm({ plan }: { plan?: Plan }): ReactElement {
   });
   const { control, formState } = form;
   const guard = useDiscardGuard(formState.isDirty);
-  const { unit, explanation } = PLAN_TYPES[useWatch({ control, name: 'type' })];
+  const [type, duration] = useWatch({
+    control,
+    name: ['type', 'durationValue'],
+  });
+  const { unit, explanation } = PLAN_TYPES[type];
 
   async function savePlan(values: PlanFormOutput): Promise<void> {
     const planRequest = { ...values, id };
-    let result = plan ? undefined : await createPlan({ planRequest });
-    // A conflict means that an earlier attempt was saved and the form was edited since.
-    if (!result || hasErrorCode(result.error, 'idempotency_conflict')) {
-      result = await updatePlan({ id, planRequest });
-    }
-    if (result.error) {
-      if (!applyFieldErrors(result.error, form)) {
-        form.setError('root', { message: getErrorMessage(result.error) });
-      }
+    const { error } = await saveRecord({
+      isNew: plan === undefined,
+      create: () => createPlan({ planRequest }),
+      update: () => updatePlan({ id, planRequest }),
+    });
+    if (error) {
+      applySaveError(error, form);
       return;
     }
     toast.showSuccess(plan ? 'Plan saved' : 'Plan added');
@@ -127,7 +128,7 @@ function PlanForm({ plan }: { plan?: Plan }): ReactElement {
           control={control}
           name="durationValue"
           label="Duration"
-          unit={unit}
+          unit={duration === '1' ? unit : `${unit}s`}
           onNext={() => form.setFocus('price')}
         />
         <MoneyField

@@ -4,6 +4,7 @@ import {
   allowBlankInput,
   createIntegerInputSchema,
   createTextInputSchema,
+  formatCount,
   formatMoneyInput,
   moneyInputSchema,
 } from '../../utils';
@@ -24,7 +25,7 @@ export const planFormSchema = z
       context.addIssue({
         code: 'custom',
         path: ['durationValue'],
-        message: `Enter at most ${maxDuration} ${unit}.`,
+        message: `Enter at most ${formatCount(maxDuration, unit)}.`,
       });
     }
   });

@@ -17,16 +17,15 @@ interface PlanTypeDetails {
 export const PLAN_TYPES: Record<PlanType, PlanTypeDetails> = {
   calendar_month: {
     label: 'Calendar months',
-    unit: 'months',
+    unit: 'month',
     maxDuration: 120,
-    explanation:
-      'Follows the calendar: one month from 15 January ends on 14 February.',
+    explanation: 'One month from 15 January ends on 14 February.',
     icon: CalendarDays,
     tone: 'accent',
   },
   days: {
     label: 'Days',
-    unit: 'days',
+    unit: 'day',
     maxDuration: 3650,
     explanation: 'Runs for a fixed number of days, counting the first.',
     icon: CalendarRange,
@@ -34,9 +33,9 @@ export const PLAN_TYPES: Record<PlanType, PlanTypeDetails> = {
   },
   sessions: {
     label: 'Sessions',
-    unit: 'sessions',
+    unit: 'session',
     maxDuration: 3650,
-    explanation: 'Each check-in uses one session. Sessions last for a year.',
+    explanation: 'Each check-in uses one session. Valid for a year.',
     icon: Ticket,
     tone: 'violet',
   },

@@ -23,6 +23,7 @@ const member = buildMember();
 function createApi(handlers: FakeHandlers = {}) {
   return createFakeApi({
     listMembers: buildPage([]),
+    listVisitors: buildPage([]),
     getMember: member,
     createMember: member,
     updateMember: member,
@@ -140,6 +141,15 @@ describe('a new member', () => {
     expect(
       await screen.findByText('Ben Okafor has this number'),
     ).toBeOnTheScreen();
+  });
+
+  it('gets a warning when a member of an inaccessible branch has the phone number', async () => {
+    await fillNewMember({ listVisitors: buildPage([member]) });
+
+    expect(
+      await screen.findByText('Ben Okafor has this number'),
+    ).toBeOnTheScreen();
+    expect(screen.queryByText('View')).toBeNull();
   });
 });
 

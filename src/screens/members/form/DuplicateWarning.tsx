@@ -4,7 +4,7 @@ import UserSearch from 'lucide-react-native/icons/user-search';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { Control } from 'react-hook-form';
-import { useListMembersQuery } from '../../../api';
+import { useListMembersQuery, useListVisitorsQuery } from '../../../api';
 import type { Member } from '../../../api';
 import { Banner } from '../../../components';
 import {
@@ -54,19 +54,30 @@ export function DuplicateWarning({
 
   const hasSameName = (other: Member): boolean =>
     normalizeSearchText(other.name) === normalizeSearchText(name);
-  const phoneMatches = useOtherMembers(
-    phone === member?.phone ? null : phone,
-    memberId,
-  ).filter(other => other.phone === phone);
+  const changedPhone = phone === member?.phone ? null : phone;
+  const phoneMatches = useOtherMembers(changedPhone, memberId).filter(
+    other => other.phone === phone,
+  );
   const nameMatches = useOtherMembers(
     name === member?.name ? null : name,
     memberId,
   ).filter(hasSameName);
   const match =
     phoneMatches.find(hasSameName) ?? phoneMatches.at(0) ?? nameMatches.at(0);
+  // The member list omits the branches that the user cannot access; the visitor lookup has them.
+  const { currentData: visitors } = useListVisitorsQuery(
+    changedPhone ? { phone: changedPhone } : skipToken,
+  );
+  const visitor = visitors?.items.find(({ id }) => id !== memberId);
 
   if (match === undefined) {
-    return null;
+    return visitor ? (
+      <Banner
+        icon={UserSearch}
+        message={`${visitor.name} has this number`}
+        detail="A plan works at every branch. Save only if this is someone else."
+      />
+    ) : null;
   }
   const isRelative = !hasSameName(match);
   return (
@@ -79,7 +90,7 @@ export function DuplicateWarning({
       }
       detail={
         isRelative
-          ? 'Family can share a number. Saving adds a separate member.'
+          ? 'Family can share a number. They stay separate members.'
           : `Their number is ${formatPhone(match.phone)}. Save only if this is someone else.`
       }
       actionLabel="View"

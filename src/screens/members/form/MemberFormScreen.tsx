@@ -4,7 +4,7 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import {
-  applyFieldErrors,
+  applySaveError,
   getErrorMessage,
   useGetMemberQuery,
 } from '../../../api';
@@ -79,9 +79,7 @@ function MemberForm({ member }: { member?: Member }): ReactElement {
       return;
     }
     if (result.status === 'failed') {
-      if (!applyFieldErrors(result.error, form)) {
-        form.setError('root', { message: getErrorMessage(result.error) });
-      }
+      applySaveError(result.error, form);
       return;
     }
     guard.allowLeave();

@@ -81,7 +81,7 @@ export function PhotoField({ control }: PhotoFieldProps): ReactElement {
         <Banner
           icon={Camera}
           message="Camera access is off"
-          detail="Choose from the library, or save without a photo."
+          detail="Use the library, or skip the photo."
           actionLabel="Settings"
           onPress={openSettings}
         />

@@ -1,5 +1,5 @@
 import {
-  hasErrorCode,
+  saveRecord,
   useCreateMemberMutation,
   useDeleteMemberPhotoMutation,
   useReplaceMemberPhotoMutation,
@@ -25,11 +25,11 @@ export function useSaveMember(
 
   return async ({ photo, ...details }, isPhotoChanged) => {
     const memberRequest = { ...details, id };
-    let result = isNew ? await createMember({ memberRequest }) : undefined;
-    // A conflict means that an earlier attempt was saved and the form was edited since.
-    if (!result || hasErrorCode(result.error, 'idempotency_conflict')) {
-      result = await updateMember({ id, memberRequest });
-    }
+    const result = await saveRecord({
+      isNew,
+      create: () => createMember({ memberRequest }),
+      update: () => updateMember({ id, memberRequest }),
+    });
     if (result.error) {
       return { status: 'failed', error: result.error };
     }
