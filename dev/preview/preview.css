@@ -27,6 +27,11 @@ body {
   scrollbar-width: none;
 }
 
+/* In a browser React Navigation prefers the desktop's own font. */
+[role='tablist'] * {
+  font-family: Roboto, sans-serif !important;
+}
+
 /* Fields draw their own focus state, as on a phone. */
 input,
 textarea {

@@ -55,6 +55,7 @@ function checkBundle(platform: Platform): void {
       'bundle',
       ...['--platform', platform, '--entry-file', 'index.js'],
       ...['--dev', 'false', '--minify', 'true'],
+      ...['--assets-dest', `${OUTPUT_DIRECTORY}/${platform}-assets`],
       ...['--bundle-output', bundle, '--sourcemap-output', `${bundle}.map`],
     ],
     {
