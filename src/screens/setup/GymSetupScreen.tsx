@@ -3,12 +3,7 @@ import { useMemo } from 'react';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
-import {
-  applyFieldErrors,
-  getErrorMessage,
-  useCreateGymMutation,
-  useGetMeQuery,
-} from '../../api';
+import { applySaveError, useCreateGymMutation, useGetMeQuery } from '../../api';
 import {
   BrandMark,
   Button,
@@ -76,8 +71,8 @@ export function GymSetupScreen(): ReactElement {
 
   const submit = form.handleSubmit(async gymSetupRequest => {
     const { error } = await createGym({ gymSetupRequest });
-    if (error && !applyFieldErrors(error, form)) {
-      form.setError('root', { message: getErrorMessage(error) });
+    if (error) {
+      applySaveError(error, form);
     }
   });
 
