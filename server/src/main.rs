@@ -56,7 +56,9 @@ async fn run_jobs() -> anyhow::Result<()> {
     let config = Config::from_env()?;
     let state = startup::build_state(&config)?;
     run_migrations(&config.database_url).await?;
-    jobs::run_jobs(&state, &jobs::list_jobs(), Trigger::Command).await
+    let job_list = jobs::list_jobs();
+    let work = jobs::run_jobs(&state, &job_list, Trigger::Command);
+    services::live::publish_events_during(&state, work).await
 }
 
 async fn create_owner(email: &Email) -> anyhow::Result<()> {

@@ -13,6 +13,7 @@ use crate::gateways::clock::SystemClock;
 use crate::gateways::mailer::SmtpMailer;
 use crate::http::build_app;
 use crate::jobs;
+use crate::services::live::run_event_relay;
 use crate::services::state::AppState;
 
 const SHUTDOWN_TIMEOUT_SECONDS: u64 = 20;
@@ -42,6 +43,7 @@ pub fn build_server(listener: TcpListener, state: AppState) -> anyhow::Result<Se
 pub async fn run_server(server: Server, state: &AppState) -> anyhow::Result<()> {
     tokio::select! {
         result = server => Ok(result?),
+        never = run_event_relay(state) => match never {},
         result = jobs::run_scheduler(state) => result.context("the scheduler stopped"),
     }
 }

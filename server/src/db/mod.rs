@@ -16,6 +16,7 @@ pub mod gyms;
 pub mod idempotency;
 pub mod jobs;
 pub mod ledger;
+pub mod live_events;
 pub mod mail_outbox;
 pub mod member_search;
 pub mod member_totals;

@@ -14,6 +14,7 @@ mod dashboard;
 mod dues;
 mod gyms;
 mod health;
+mod live;
 mod me;
 mod members;
 mod memberships;
@@ -33,6 +34,7 @@ fn configure_routes(config: &mut prelude::ServiceConfig) {
     dues::configure(config);
     gyms::configure(config);
     health::configure(config);
+    live::configure(config);
     me::configure(config);
     members::configure(config);
     memberships::configure(config);

@@ -7,12 +7,13 @@ use utoipa::openapi::{Content, Ref, ResponseBuilder};
 use utoipa_actix_web::AppExt;
 
 use super::errors::ErrorResponse;
+use super::live::{LiveClientMessage, LiveServerMessage};
 
 /// Lists the schemas that no request or reply body refers to.
 #[derive(OpenApi)]
 #[openapi(
     info(title = "Frontrack API"),
-    components(schemas(ErrorResponse, crate::domain::time::InputDate)),
+    components(schemas(ErrorResponse, LiveClientMessage, LiveServerMessage, crate::domain::time::InputDate)),
     security(("bearer" = []))
 )]
 struct BaseDocument;

@@ -5,6 +5,7 @@ pub mod auth;
 pub mod check_in;
 pub mod gyms;
 pub mod idempotency;
+pub mod live;
 pub mod member_summary;
 pub mod members;
 pub mod memberships;

@@ -10,6 +10,7 @@ use super::transaction::Transaction;
 use crate::db;
 use crate::db::sessions::{Caller, Session};
 use crate::domain::ids::{SessionId, UserId};
+use crate::domain::live_events::Change;
 use crate::error::AppResult;
 
 #[derive(Deserialize, ToSchema)]
@@ -70,7 +71,7 @@ pub async fn refresh_session(state: &AppState, request: &RefreshRequest) -> AppR
                 || session.used_token_hash == token_hash;
             let caller = db::sessions::find_caller(transaction, session.id).await?;
             if !is_current || caller.is_none() {
-                db::sessions::delete_session(transaction, session.id).await?;
+                revoke_session(transaction, session.id).await?;
                 return Ok(None);
             }
             session.used_generation = claims.generation;
@@ -92,6 +93,18 @@ pub async fn end_session(state: &AppState, request: &RefreshRequest) -> AppResul
         TokenKind::Refresh,
         state.clock.now(),
     )?;
-    let connection = state.get_connection().await?;
-    db::sessions::delete_session(&connection, claims.session_id).await
+    state
+        .run_transaction(async |transaction| revoke_session(transaction, claims.session_id).await)
+        .await
+}
+
+/// Closes all of the user's WebSockets; those of their other sessions reconnect.
+async fn revoke_session(transaction: &Transaction, session_id: SessionId) -> AppResult<()> {
+    if let Some(caller) = db::sessions::find_caller(transaction, session_id).await?
+        && let Some(gym) = caller.gym
+    {
+        let user_id = caller.user_id;
+        transaction.publish(gym.id, Change::Access { user_id });
+    }
+    db::sessions::delete_session(transaction, session_id).await
 }

@@ -4,6 +4,7 @@ use std::time::Duration;
 use secrecy::SecretString;
 use tokio::sync::broadcast;
 
+use super::live::LiveHub;
 use super::tokens::TokenKeys;
 use crate::db::connection::{Pool, PooledConnection};
 use crate::domain::live_events::LiveEvent;
@@ -26,6 +27,7 @@ pub struct AppState {
     pub push_gateway: Arc<dyn PushGateway>,
     /// The events of the transactions that this instance has committed.
     pub committed_events: broadcast::Sender<LiveEvent>,
+    pub live_hub: Arc<LiveHub>,
 }
 
 impl AppState {
@@ -43,6 +45,7 @@ impl AppState {
             mailer,
             push_gateway: Arc::new(WebSocketPushGateway::new(committed_events.clone())),
             committed_events,
+            live_hub: Arc::default(),
         })
     }
 

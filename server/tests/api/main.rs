@@ -10,6 +10,7 @@ mod auth;
 mod dashboard;
 mod gyms;
 mod jobs;
+mod live;
 mod members;
 mod memberships;
 mod payments;

@@ -2,6 +2,7 @@ pub mod client;
 pub mod database;
 pub mod gym;
 pub mod jobs;
+pub mod live;
 pub mod server;
 
 pub use client::{Client, Reply};

@@ -8,10 +8,12 @@ use frontrack_dev::mailer::MemoryMailer;
 use frontrack_server::db::connection::build_pool;
 use frontrack_server::gateways::clock::Clock;
 use frontrack_server::http::build_app;
+use frontrack_server::services::live::run_event_relay;
 use frontrack_server::services::state::AppState;
 use frontrack_server::services::tokens::TokenKind;
 use frontrack_server::services::users::create_owner;
 use serde_json::{Value, json};
+use tokio::task::AbortHandle;
 
 use super::Client;
 use super::database::TestDatabase;
@@ -30,6 +32,7 @@ pub struct TestServer {
     pub anonymous: Client,
     pub database: Arc<TestDatabase>,
     handle: ServerHandle,
+    event_relay: AbortHandle,
 }
 
 impl TestServer {
@@ -66,6 +69,8 @@ impl TestServer {
             .run();
         let handle = server.handle();
         tokio::spawn(server);
+        let relay_state = state.clone();
+        let event_relay = tokio::spawn(async move { run_event_relay(&relay_state).await });
         Self {
             anonymous: Client::new(&base_url, state.clone()),
             base_url,
@@ -74,6 +79,7 @@ impl TestServer {
             mailer,
             database,
             handle,
+            event_relay: event_relay.abort_handle(),
         }
     }
 
@@ -116,6 +122,7 @@ impl TestServer {
 
 impl Drop for TestServer {
     fn drop(&mut self) {
+        self.event_relay.abort();
         tokio::task::block_in_place(|| {
             tokio::runtime::Handle::current().block_on(self.handle.stop(false));
         });
