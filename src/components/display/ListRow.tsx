@@ -36,7 +36,7 @@ export function ListRow({
   title,
   titleColor,
   subtitle,
-  subtitleLineCount = 2,
+  subtitleLineCount = 3,
   leading,
   value,
   trailing,

@@ -50,7 +50,7 @@ export function ScreenHeader({
             role="heading"
             variant={isTopLevel ? 'title' : 'heading'}
             numberOfLines={isTopLevel ? 1 : 2}
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={isTopLevel ? 1.15 : 1.3}
           >
             {title}
           </Text>

@@ -1,10 +1,13 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Chip, OptionPickerSheet } from '../../components';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Chip, IconButton, OptionPickerSheet } from '../../components';
 import type { SheetVisibilityProps } from '../../components';
 import { useBranches, useSelectBranch, useSelectedBranch } from '../../store';
+
+// Below this width, divided by the font scale, the chip would cut the header's title.
+const MIN_WIDTH_FOR_LABEL = 360;
 
 /** Changes the branch that the whole app works in. */
 export function BranchPickerSheet(props: SheetVisibilityProps): ReactElement {
@@ -27,13 +30,16 @@ export function BranchPickerSheet(props: SheetVisibilityProps): ReactElement {
 export function BranchChip({ label }: { label?: string }): ReactElement {
   const branch = useSelectedBranch();
   const [isOpen, setIsOpen] = useState(false);
+  const { width, fontScale } = useWindowDimensions();
+  const text = label ?? branch.name;
+  const openPicker = (): void => setIsOpen(true);
   return (
     <View style={styles.chip}>
-      <Chip
-        icon={MapPin}
-        label={label ?? branch.name}
-        onPress={() => setIsOpen(true)}
-      />
+      {width / fontScale < MIN_WIDTH_FOR_LABEL ? (
+        <IconButton icon={MapPin} label={text} onPress={openPicker} />
+      ) : (
+        <Chip icon={MapPin} label={text} onPress={openPicker} />
+      )}
       <BranchPickerSheet isVisible={isOpen} onClose={() => setIsOpen(false)} />
     </View>
   );
