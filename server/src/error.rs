@@ -38,6 +38,16 @@ pub enum ErrorCode {
     // Memberships
     PlanInactive,
     MembershipOverlap,
+    MembershipCancelled,
+    MembershipEnded,
+    FreezeOverlap,
+    FreezeEnded,
+    FreezeHasAttendance,
+
+    // Payments
+    PaymentNotPending,
+    PaymentNotRefundable,
+    RefundExceedsPayment,
 
     // Attendance
     NoActivePlan,

@@ -43,6 +43,14 @@ const ERROR_MESSAGES: Record<ApiErrorCode, string> = {
     'These dates overlap another plan. Choose a later start date.',
 
   // Attendance
+  membership_cancelled: 'This plan is already cancelled.',
+  membership_ended: 'This plan has already ended.',
+  freeze_overlap: 'Some of these days are already frozen.',
+  freeze_ended: 'This freeze is already over.',
+  freeze_has_attendance: 'They visited on one of these days. Start the freeze after that visit.',
+  payment_not_pending: 'This payment is no longer pending.',
+  payment_not_refundable: 'There is nothing left to refund on this payment.',
+  refund_exceeds_payment: 'That is more than is left of this payment.',
   no_active_plan: 'No active plan',
   not_checked_in: 'This member isn’t checked in.',
 

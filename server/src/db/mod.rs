@@ -5,12 +5,14 @@
 //! cache an insert that may contain `DEFAULT`.
 
 pub mod accounts;
+pub mod adjustments;
 pub mod attendance;
 pub mod attendance_lists;
 pub mod audit;
 pub mod branches;
 pub mod connection;
 pub mod dashboard;
+pub mod deleted_members;
 pub mod dues;
 pub mod gyms;
 pub mod idempotency;
@@ -21,9 +23,11 @@ pub mod mail_outbox;
 pub mod member_search;
 pub mod member_totals;
 pub mod members;
+pub mod membership_changes;
 pub mod memberships;
 pub mod migrations;
 pub mod notifications;
+pub mod payment_changes;
 pub mod payments;
 pub mod photos;
 pub mod plans;
@@ -32,4 +36,5 @@ pub mod receipts;
 #[rustfmt::skip]
 pub mod schema;
 pub mod sessions;
+pub mod statement;
 pub mod users;

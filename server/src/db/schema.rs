@@ -239,7 +239,24 @@ diesel::table! {
         balance -> Numeric,
         due_since -> Nullable<Date>,
         summary_expires_on -> Nullable<Date>,
+        released_biometric_id -> Nullable<Text>,
         imported_on -> Nullable<Date>,
+    }
+}
+
+diesel::table! {
+    membership_events (gym_id, id) {
+        gym_id -> Uuid,
+        id -> Uuid,
+        member_id -> Uuid,
+        membership_id -> Uuid,
+        kind -> Text,
+        first_date -> Nullable<Date>,
+        last_date -> Nullable<Date>,
+        credit_amount -> Nullable<Numeric>,
+        reason -> Nullable<Text>,
+        created_by -> Uuid,
+        created_at -> Timestamptz,
     }
 }
 
@@ -365,6 +382,7 @@ diesel::table! {
         refunded_by -> Uuid,
         refunded_at -> Timestamptz,
         local_date -> Date,
+        replacement_payment_id -> Nullable<Uuid>,
     }
 }
 
@@ -461,6 +479,7 @@ diesel::allow_tables_to_appear_in_same_query!(
     member_photos,
     member_totals,
     members,
+    membership_events,
     memberships,
     notification_preferences,
     notifications,

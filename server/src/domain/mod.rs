@@ -11,6 +11,7 @@ pub mod live_events;
 pub mod macros;
 pub mod member_summary;
 pub mod members;
+pub mod membership_changes;
 pub mod memberships;
 pub mod money;
 pub mod notifications;

@@ -1,4 +1,7 @@
+use futures_util::try_join;
+
 use super::prelude::*;
+use crate::db::membership_changes::MembershipEvent;
 use crate::domain::ids::MemberId;
 use crate::domain::memberships::{Freeze, Membership, MembershipState};
 use crate::services::memberships::{Quote, QuoteRequest, Sale, SaleRequest};
@@ -16,6 +19,8 @@ pub struct MembershipDetails {
     membership: Membership,
     state: MembershipState,
     freezes: Vec<Freeze>,
+    /// What happened after the sale, oldest first.
+    events: Vec<MembershipEvent>,
 }
 
 define_page!(MembershipPage, MembershipDetails);
@@ -33,14 +38,20 @@ async fn list_memberships(
 ) -> AppResult<Json<MembershipPage>> {
     let connection = state.get_connection().await?;
     let member = db::members::find_member(&connection, &scope, *id).await?;
-    let history = db::memberships::load_history(&connection, scope.gym.id, member.id).await?;
+    let (history, all_events) = try_join!(
+        db::memberships::load_history(&connection, scope.gym.id, member.id),
+        db::membership_changes::list_events(&connection, scope.gym.id, member.id),
+    )?;
     let today = scope.gym.to_local_date(state.clock.now());
     let details = history.memberships.into_iter().rev().map(|membership| {
         let mut freezes = history.freezes.clone();
         freezes.retain(|freeze| freeze.membership_id == membership.id);
+        let mut events = all_events.clone();
+        events.retain(|event| event.membership_id == membership.id);
         MembershipDetails {
             state: membership.derive_state(today),
             freezes,
+            events,
             membership,
         }
     });

@@ -65,7 +65,7 @@ pub struct SaleRequest {
     pub payment: Option<SalePayment>,
 }
 
-#[derive(Debug, Serialize, Deserialize, ToSchema)]
+#[derive(Debug, Clone, Serialize, Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct SalePayment {
     pub id: PaymentId,

@@ -14,6 +14,7 @@ use crate::db::members::Member;
 use crate::db::payments::{NewPayment, Payment};
 use crate::db::receipts::ReceiptSnapshot;
 use crate::domain::access::AccessScope;
+use crate::domain::gyms::Gym;
 use crate::domain::ids::{BranchId, MemberId, MembershipId, PaymentId};
 use crate::domain::ledger::Ledger;
 use crate::domain::money::PositiveAmount;
@@ -92,7 +93,8 @@ pub async fn save_payment(
         refresh_member_summary(transaction, gym, member),
     )?;
     if payment.status == PaymentStatus::Paid {
-        payment.receipt_no = Some(issue_receipt(transaction, scope, &payment, &ledger).await?);
+        let receipt_no = issue_receipt(transaction, gym, &payment, &scope.user_name, &ledger);
+        payment.receipt_no = Some(receipt_no.await?);
     }
     Ok(payment)
 }
@@ -102,11 +104,11 @@ pub async fn save_payment(
 /// Call it last: the counter row serializes every payment of the gym until commit.
 pub async fn issue_receipt(
     transaction: &Transaction,
-    scope: &AccessScope,
+    gym: &Gym,
     payment: &Payment,
+    collector_name: &str,
     ledger: &Ledger,
 ) -> AppResult<String> {
-    let gym = &scope.gym;
     let branch = db::branches::find_branch(transaction, gym.id, payment.branch_id).await?;
     let membership = payment
         .membership_id
@@ -121,7 +123,7 @@ pub async fn issue_receipt(
         gym_tax_id: gym.tax_id.clone(),
         branch_name: branch.name,
         member_name: payment.member_name.clone(),
-        collector_name: scope.user_name.clone(),
+        collector_name: collector_name.to_owned(),
         plan_name: membership.map(|membership| membership.plan_name.clone()),
         start_date: membership.map(|membership| membership.start_date),
         end_date: membership.map(|membership| membership.end_date),

@@ -1,6 +1,16 @@
 import { baseApi as api } from "../baseApi";
 const injectedRtkApi = api.injectEndpoints({
   endpoints: (build) => ({
+    addAdjustment: build.mutation<
+      AddAdjustmentApiResponse,
+      AddAdjustmentApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/adjustments`,
+        method: "POST",
+        body: queryArg.adjustmentRequest,
+      }),
+    }),
     listAttendance: build.query<
       ListAttendanceApiResponse,
       ListAttendanceApiArg
@@ -112,6 +122,18 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    listDeletedMembers: build.query<
+      ListDeletedMembersApiResponse,
+      ListDeletedMembersApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/deleted-members`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
     listDues: build.query<ListDuesApiResponse, ListDuesApiArg>({
       query: (queryArg) => ({
         url: `/dues`,
@@ -177,6 +199,12 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.memberRequest,
       }),
     }),
+    deleteMember: build.mutation<DeleteMemberApiResponse, DeleteMemberApiArg>({
+      query: (queryArg) => ({
+        url: `/members/${encodeURIComponent(String(queryArg.id))}`,
+        method: "DELETE",
+      }),
+    }),
     listMemberships: build.query<
       ListMembershipsApiResponse,
       ListMembershipsApiArg
@@ -204,6 +232,20 @@ const injectedRtkApi = api.injectEndpoints({
         method: "DELETE",
       }),
     }),
+    restoreMember: build.mutation<
+      RestoreMemberApiResponse,
+      RestoreMemberApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/members/${encodeURIComponent(String(queryArg.id))}/restoration`,
+        method: "POST",
+      }),
+    }),
+    getStatement: build.query<GetStatementApiResponse, GetStatementApiArg>({
+      query: (queryArg) => ({
+        url: `/members/${encodeURIComponent(String(queryArg.id))}/statement`,
+      }),
+    }),
     sellMembership: build.mutation<
       SellMembershipApiResponse,
       SellMembershipApiArg
@@ -222,6 +264,80 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/memberships/quote`,
         method: "POST",
         body: queryArg.quoteRequest,
+      }),
+    }),
+    cancelMembership: build.mutation<
+      CancelMembershipApiResponse,
+      CancelMembershipApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/memberships/${encodeURIComponent(String(queryArg.id))}/cancellation`,
+        method: "POST",
+        body: queryArg.membershipCancellationRequest,
+      }),
+    }),
+    previewCancellation: build.query<
+      PreviewCancellationApiResponse,
+      PreviewCancellationApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/memberships/${encodeURIComponent(String(queryArg.id))}/cancellation/preview`,
+        method: "POST",
+        body: queryArg.cancellationPreviewRequest,
+      }),
+    }),
+    freezeMembership: build.mutation<
+      FreezeMembershipApiResponse,
+      FreezeMembershipApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/memberships/${encodeURIComponent(String(queryArg.id))}/freezes`,
+        method: "POST",
+        body: queryArg.freezeRequest,
+      }),
+    }),
+    previewFreeze: build.query<PreviewFreezeApiResponse, PreviewFreezeApiArg>({
+      query: (queryArg) => ({
+        url: `/memberships/${encodeURIComponent(String(queryArg.id))}/freezes/preview`,
+        method: "POST",
+        body: queryArg.freezePreviewRequest,
+      }),
+    }),
+    changePlan: build.mutation<ChangePlanApiResponse, ChangePlanApiArg>({
+      query: (queryArg) => ({
+        url: `/memberships/${encodeURIComponent(String(queryArg.id))}/plan-change`,
+        method: "POST",
+        body: queryArg.planChangeRequest,
+      }),
+    }),
+    previewPlanChange: build.query<
+      PreviewPlanChangeApiResponse,
+      PreviewPlanChangeApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/memberships/${encodeURIComponent(String(queryArg.id))}/plan-change/preview`,
+        method: "POST",
+        body: queryArg.planChangePreviewRequest,
+      }),
+    }),
+    unfreezeMembership: build.mutation<
+      UnfreezeMembershipApiResponse,
+      UnfreezeMembershipApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/memberships/${encodeURIComponent(String(queryArg.id))}/unfreeze`,
+        method: "POST",
+        body: queryArg.unfreezeRequest,
+      }),
+    }),
+    previewUnfreeze: build.query<
+      PreviewUnfreezeApiResponse,
+      PreviewUnfreezeApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/memberships/${encodeURIComponent(String(queryArg.id))}/unfreeze/preview`,
+        method: "POST",
+        body: queryArg.unfreezePreviewRequest,
       }),
     }),
     listPayments: build.query<ListPaymentsApiResponse, ListPaymentsApiArg>({
@@ -254,9 +370,52 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/payments/${encodeURIComponent(String(queryArg.id))}`,
       }),
     }),
+    confirmPayment: build.mutation<
+      ConfirmPaymentApiResponse,
+      ConfirmPaymentApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/payments/${encodeURIComponent(String(queryArg.id))}/confirmation`,
+        method: "POST",
+      }),
+    }),
+    correctPayment: build.mutation<
+      CorrectPaymentApiResponse,
+      CorrectPaymentApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/payments/${encodeURIComponent(String(queryArg.id))}/correction`,
+        method: "POST",
+        body: queryArg.paymentCorrectionRequest,
+      }),
+    }),
+    getPaymentDetails: build.query<
+      GetPaymentDetailsApiResponse,
+      GetPaymentDetailsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/payments/${encodeURIComponent(String(queryArg.id))}/details`,
+      }),
+    }),
+    failPayment: build.mutation<FailPaymentApiResponse, FailPaymentApiArg>({
+      query: (queryArg) => ({
+        url: `/payments/${encodeURIComponent(String(queryArg.id))}/failure`,
+        method: "POST",
+      }),
+    }),
     getReceipt: build.query<GetReceiptApiResponse, GetReceiptApiArg>({
       query: (queryArg) => ({
         url: `/payments/${encodeURIComponent(String(queryArg.id))}/receipt`,
+      }),
+    }),
+    refundPayment: build.mutation<
+      RefundPaymentApiResponse,
+      RefundPaymentApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/payments/${encodeURIComponent(String(queryArg.id))}/refunds`,
+        method: "POST",
+        body: queryArg.refundRequest,
       }),
     }),
     getPhoto: build.query<GetPhotoApiResponse, GetPhotoApiArg>({
@@ -303,6 +462,11 @@ const injectedRtkApi = api.injectEndpoints({
   overrideExisting: false,
 });
 export { injectedRtkApi as generatedApi };
+export type AddAdjustmentApiResponse =
+  /** status 200 The adjustment, saved once per id */ Adjustment;
+export type AddAdjustmentApiArg = {
+  adjustmentRequest: AdjustmentRequest;
+};
 export type ListAttendanceApiResponse =
   /** status 200 Attendance, newest first */ AttendancePage;
 export type ListAttendanceApiArg = {
@@ -373,6 +537,13 @@ export type GetDashboardApiArg = {
   /** Defaults to all of the caller's branches. */
   branchId?: BranchId;
 };
+export type ListDeletedMembersApiResponse =
+  /** status 200 Deleted members, latest first */ MemberPage;
+export type ListDeletedMembersApiArg = {
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  limit?: number;
+};
 export type ListDuesApiResponse =
   /** status 200 Balances above 0, longest overdue first */ DuePage;
 export type ListDuesApiArg = {
@@ -421,6 +592,11 @@ export type UpdateMemberApiArg = {
   id: MemberId;
   memberRequest: MemberRequest;
 };
+export type DeleteMemberApiResponse =
+  /** status 200 The deleted member */ Member;
+export type DeleteMemberApiArg = {
+  id: MemberId;
+};
 export type ListMembershipsApiResponse =
   /** status 200 The plan history, newest first */ MembershipPage;
 export type ListMembershipsApiArg = {
@@ -437,6 +613,16 @@ export type DeleteMemberPhotoApiResponse =
 export type DeleteMemberPhotoApiArg = {
   id: MemberId;
 };
+export type RestoreMemberApiResponse =
+  /** status 200 The restored member */ Member;
+export type RestoreMemberApiArg = {
+  id: MemberId;
+};
+export type GetStatementApiResponse =
+  /** status 200 The balance, line by line */ Statement;
+export type GetStatementApiArg = {
+  id: MemberId;
+};
 export type SellMembershipApiResponse =
   /** status 200 The new membership and its payment */ Sale;
 export type SellMembershipApiArg = {
@@ -446,6 +632,54 @@ export type QuoteMembershipApiResponse =
   /** status 200 What the sale would give; nothing is saved */ Quote;
 export type QuoteMembershipApiArg = {
   quoteRequest: QuoteRequest;
+};
+export type CancelMembershipApiResponse =
+  /** status 200 The cancelled membership */ Membership;
+export type CancelMembershipApiArg = {
+  id: MembershipId;
+  membershipCancellationRequest: MembershipCancellationRequest;
+};
+export type PreviewCancellationApiResponse =
+  /** status 200 The credit; nothing is saved */ CancellationPreview;
+export type PreviewCancellationApiArg = {
+  id: MembershipId;
+  cancellationPreviewRequest: CancellationPreviewRequest;
+};
+export type FreezeMembershipApiResponse =
+  /** status 200 The membership with its new end date */ Membership;
+export type FreezeMembershipApiArg = {
+  id: MembershipId;
+  freezeRequest: FreezeRequest;
+};
+export type PreviewFreezeApiResponse =
+  /** status 200 The new dates; nothing is saved */ FreezePreview;
+export type PreviewFreezeApiArg = {
+  id: MembershipId;
+  freezePreviewRequest: FreezePreviewRequest;
+};
+export type ChangePlanApiResponse =
+  /** status 200 The new membership and its payment */ Sale;
+export type ChangePlanApiArg = {
+  id: MembershipId;
+  planChangeRequest: PlanChangeRequest;
+};
+export type PreviewPlanChangeApiResponse =
+  /** status 200 The credit and the quote; nothing is saved */ PlanChangePreview;
+export type PreviewPlanChangeApiArg = {
+  id: MembershipId;
+  planChangePreviewRequest: PlanChangePreviewRequest;
+};
+export type UnfreezeMembershipApiResponse =
+  /** status 200 The membership with its new end date */ Membership;
+export type UnfreezeMembershipApiArg = {
+  id: MembershipId;
+  unfreezeRequest: UnfreezeRequest;
+};
+export type PreviewUnfreezeApiResponse =
+  /** status 200 The new dates; nothing is saved */ FreezePreview;
+export type PreviewUnfreezeApiArg = {
+  id: MembershipId;
+  unfreezePreviewRequest: UnfreezePreviewRequest;
 };
 export type ListPaymentsApiResponse =
   /** status 200 Payments, newest first */ PaymentPage;
@@ -470,10 +704,37 @@ export type GetPaymentApiResponse = /** status 200 The payment */ Payment;
 export type GetPaymentApiArg = {
   id: PaymentId;
 };
+export type ConfirmPaymentApiResponse =
+  /** status 200 The payment with its receipt number */ Payment;
+export type ConfirmPaymentApiArg = {
+  id: PaymentId;
+};
+export type CorrectPaymentApiResponse =
+  /** status 200 The new payment */ Payment;
+export type CorrectPaymentApiArg = {
+  id: PaymentId;
+  paymentCorrectionRequest: PaymentCorrectionRequest;
+};
+export type GetPaymentDetailsApiResponse =
+  /** status 200 The payment with its refunds */ PaymentDetails;
+export type GetPaymentDetailsApiArg = {
+  id: PaymentId;
+};
+export type FailPaymentApiResponse =
+  /** status 200 The failed payment */ Payment;
+export type FailPaymentApiArg = {
+  id: PaymentId;
+};
 export type GetReceiptApiResponse =
   /** status 200 The receipt as it was issued */ Receipt;
 export type GetReceiptApiArg = {
   id: PaymentId;
+};
+export type RefundPaymentApiResponse =
+  /** status 200 The refund, saved once per id */ Refund;
+export type RefundPaymentApiArg = {
+  id: PaymentId;
+  refundRequest: RefundRequest;
 };
 export type GetPhotoApiResponse =
   /** status 200 The photo, which never changes */ Photo;
@@ -506,9 +767,87 @@ export type ListVisitorsApiArg = {
   /** The whole number, in national or international form. */
   phone: string;
 };
+export type Money = string;
 export type BranchId = string;
-export type AttendanceId = string;
+export type UserId = string;
+export type AdjustmentId = string;
+export type AdjustmentKind =
+  | "cancellation_credit"
+  | "opening_balance"
+  | "joining_fee"
+  | "write_off"
+  | "other";
 export type MemberId = string;
+export type MembershipId = string;
+export type Adjustment = {
+  /** Positive for a charge, negative for a credit. */
+  amount: Money;
+  branchId: BranchId;
+  createdAt: string;
+  createdBy: UserId;
+  date: string;
+  id: AdjustmentId;
+  kind: AdjustmentKind;
+  memberId: MemberId;
+  membershipId: MembershipId | null;
+  reason: string;
+};
+export type ErrorCode =
+  | "unauthenticated"
+  | "forbidden"
+  | "not_found"
+  | "request_incomplete"
+  | "payload_too_large"
+  | "invalid_field"
+  | "rate_limited"
+  | "idempotency_conflict"
+  | "internal"
+  | "database_unavailable"
+  | "account_not_found"
+  | "invalid_code"
+  | "account_locked"
+  | "mail_unavailable"
+  | "gym_not_set_up"
+  | "gym_already_set_up"
+  | "user_already_exists"
+  | "last_admin"
+  | "plan_inactive"
+  | "membership_overlap"
+  | "membership_cancelled"
+  | "membership_ended"
+  | "freeze_overlap"
+  | "freeze_ended"
+  | "freeze_has_attendance"
+  | "payment_not_pending"
+  | "payment_not_refundable"
+  | "refund_exceeds_payment"
+  | "no_active_plan"
+  | "not_checked_in"
+  | "class_full"
+  | "weekly_limit_reached"
+  | "already_booked";
+export type ErrorResponse = {
+  code: ErrorCode;
+  /** For `invalid_field`: the path of the request field, such as `payment.amount`, and its fault. */
+  fields?: {
+    [key: string]: string;
+  };
+  /** Technical English. Clients map `code` to their own words. */
+  message: string;
+};
+export type InputDate = string;
+export type Note = string;
+export type AdjustmentRequest = {
+  /** Positive for a charge. Negative for a credit, which needs an admin. */
+  amount: Money;
+  date?: InputDate | null;
+  id: AdjustmentId;
+  /** Any but `cancellation_credit`, which only a cancellation creates. */
+  kind: AdjustmentKind;
+  memberId: MemberId;
+  reason: Note;
+};
+export type AttendanceId = string;
 export type PhotoId = string;
 export type AttendanceSource = "manual" | "biometric" | "pass" | "roster";
 export type Attendance = {
@@ -533,43 +872,6 @@ export type AttendancePage = {
   items: Attendance[];
   nextCursor: string | null;
 };
-export type ErrorCode =
-  | "unauthenticated"
-  | "forbidden"
-  | "not_found"
-  | "request_incomplete"
-  | "payload_too_large"
-  | "invalid_field"
-  | "rate_limited"
-  | "idempotency_conflict"
-  | "internal"
-  | "database_unavailable"
-  | "account_not_found"
-  | "invalid_code"
-  | "account_locked"
-  | "mail_unavailable"
-  | "gym_not_set_up"
-  | "gym_already_set_up"
-  | "user_already_exists"
-  | "last_admin"
-  | "plan_inactive"
-  | "membership_overlap"
-  | "no_active_plan"
-  | "not_checked_in"
-  | "class_full"
-  | "weekly_limit_reached"
-  | "already_booked";
-export type ErrorResponse = {
-  code: ErrorCode;
-  /** For `invalid_field`: the path of the request field, such as `payment.amount`, and its fault. */
-  fields?: {
-    [key: string]: string;
-  };
-  /** Technical English. Clients map `code` to their own words. */
-  message: string;
-};
-export type InputDate = string;
-export type Note = string;
 export type ShortText = string;
 export type CheckInRequest = {
   branchId: BranchId;
@@ -614,7 +916,6 @@ export type Name = string;
 export type BranchRequest = {
   name: Name;
 };
-export type Money = string;
 export type MemberTotals = {
   activeCount: number;
   /** Members whose balance is above 0. */
@@ -678,6 +979,10 @@ export type Member = MemberSummary & {
   phone: string;
   photoId: PhotoId | null;
 };
+export type MemberPage = {
+  items: Member[];
+  nextCursor: string | null;
+};
 export type Due = {
   balance: Money;
   /** 0 when the oldest charge that is not cleared is due today or later. */
@@ -722,7 +1027,6 @@ export type GymSetupRequest = {
   timezone: GymTimeZone;
 };
 export type Role = "admin" | "staff" | "trainer" | "member";
-export type UserId = string;
 export type GymUser = {
   gymId: GymId | null;
   gymName: string | null;
@@ -742,10 +1046,6 @@ export type Me = {
   name: string;
   role: Role;
 };
-export type MemberPage = {
-  items: Member[];
-  nextCursor: string | null;
-};
 export type BiometricId = string;
 export type MemberRequest = {
   biometricId?: BiometricId | null;
@@ -759,7 +1059,6 @@ export type MemberRequest = {
   /** In the national form of the gym's country, or with + and a country code. */
   phone: ShortText;
 };
-export type MembershipId = string;
 export type PlanId = string;
 export type PlanType = "days" | "calendar_month" | "sessions";
 export type Membership = {
@@ -779,6 +1078,26 @@ export type Membership = {
   sessionsLeft: number | null;
   startDate: string;
 };
+export type MembershipEventId = string;
+export type MembershipEventKind =
+  | "frozen"
+  | "unfrozen"
+  | "freeze_removed"
+  | "extended"
+  | "rescheduled"
+  | "cancelled"
+  | "plan_changed";
+export type MembershipEvent = {
+  createdAt: string;
+  creditAmount: Money | null;
+  /** With `lastDate`: the days frozen, taken back or closed; for `rescheduled`, the new dates. */
+  firstDate: string | null;
+  id: MembershipEventId;
+  kind: MembershipEventKind;
+  lastDate: string | null;
+  reason: string | null;
+  userName: string;
+};
 export type FreezeId = string;
 export type Freeze = {
   /** The last frozen day. */
@@ -790,6 +1109,8 @@ export type Freeze = {
 };
 export type MembershipState = "upcoming" | "active" | "expired" | "cancelled";
 export type MembershipDetails = Membership & {
+  /** What happened after the sale, oldest first. */
+  events: MembershipEvent[];
   freezes: Freeze[];
   state: MembershipState;
 };
@@ -801,8 +1122,27 @@ export type Photo = {
   /** A JPEG, PNG or WebP image in a request; a JPEG in a reply. */
   base64: string;
 };
-export type PaymentId = string;
 export type PaymentMethod = "cash" | "card" | "bank" | "online";
+export type PaymentId = string;
+export type StatementSource = {
+  adjustmentKind: AdjustmentKind | null;
+  discount: Money | null;
+  method: PaymentMethod | null;
+  paymentId: PaymentId | null;
+  planName: string | null;
+  reason: string | null;
+  receiptNo: string | null;
+};
+export type StatementLineKind = "adjustment" | "sale" | "refund" | "payment";
+export type StatementLine = StatementSource & {
+  /** The effect on the balance: positive for a charge or a refund. */
+  amount: Money;
+  /** The balance after this line. */
+  balance: Money;
+  date: string;
+  id: string;
+  kind: StatementLineKind;
+};
 export type PaymentStatus = "pending" | "paid" | "failed" | "refunded";
 export type Payment = {
   amount: Money;
@@ -821,6 +1161,17 @@ export type Payment = {
   refundedAmount: Money;
   status: PaymentStatus;
   taxRate: TaxRate | null;
+};
+export type Statement = {
+  balance: Money;
+  /** Sales and adjustments. */
+  chargedAmount: Money;
+  /** Newest first. */
+  lines: StatementLine[];
+  /** Payments minus refunds. */
+  paidAmount: Money;
+  /** Payments that are not confirmed yet, and so not part of the balance. */
+  pendingPayments: Payment[];
 };
 export type Sale = Membership & {
   payment: Payment | null;
@@ -861,6 +1212,82 @@ export type QuoteRequest = {
   planId: PlanId;
   startDate?: InputDate | null;
 };
+export type MembershipCancellationRequest = {
+  creditAmount?: NonNegativeAmount | null;
+  reason: Note;
+};
+export type SideEffects = {
+  /** The queued renewals that move, with their new dates. */
+  movedRenewals: Membership[];
+  /** The future freezes that are removed. */
+  removedFreezes: Freeze[];
+};
+export type Credit = {
+  /** All of `maxAmount` without attendance, otherwise `unusedCount / totalCount` of it. */
+  defaultAmount: Money;
+  hasAttendance: boolean;
+  /** The price minus the discount. */
+  maxAmount: Money;
+  totalCount: number;
+  /** Days from today on, frozen days excepted, or sessions left. */
+  unusedCount: number;
+};
+export type CancellationPreview = SideEffects & {
+  /** The balance after the credit. */
+  balance: Money;
+  credit: Credit;
+  creditAmount: Money;
+  previousBalance: Money;
+};
+export type CancellationPreviewRequest = {
+  creditAmount?: NonNegativeAmount | null;
+};
+export type FreezeDayCount = number;
+export type FreezeRequest = {
+  dayCount: FreezeDayCount;
+  id: FreezeId;
+  reason?: Note | null;
+  /** A day that the membership covers. It may be past if the member has not attended since. */
+  startDate: InputDate;
+};
+export type FreezePreview = SideEffects & {
+  endDate: string;
+  /** With `lastDate`: the days to freeze, or the unused days that an unfreeze takes back. */
+  firstDate: string;
+  lastDate: string;
+  previousEndDate: string;
+};
+export type FreezePreviewRequest = {
+  dayCount: FreezeDayCount;
+  startDate: InputDate;
+};
+export type PlanChangeRequest = {
+  branchId?: BranchId | null;
+  creditAmount?: NonNegativeAmount | null;
+  discount?: NonNegativeAmount | null;
+  /** The id of the new membership. */
+  id: MembershipId;
+  payment?: SalePayment | null;
+  planId: PlanId;
+};
+export type PlanChangePreview = {
+  cancellation: CancellationPreview;
+  /** Its `balance` is the balance after both steps. */
+  quote: Quote;
+};
+export type PlanChangePreviewRequest = {
+  creditAmount?: NonNegativeAmount | null;
+  discount?: NonNegativeAmount | null;
+  planId: PlanId;
+};
+export type UnfreezeRequest = {
+  freezeId: FreezeId;
+  /** Makes the request idempotent. */
+  id: string;
+};
+export type UnfreezePreviewRequest = {
+  freezeId: FreezeId;
+};
 export type PaymentPage = {
   items: Payment[];
   nextCursor: string | null;
@@ -879,6 +1306,39 @@ export type PaymentRequest = {
   /** At most 30 days old. Absent or in the future means now. */
   paidAt?: string | null;
 };
+export type PaymentCorrectionRequest = {
+  amount: PositiveAmount;
+  externalRef?: ShortText | null;
+  /** The id of the new payment. */
+  id: PaymentId;
+  memberId?: MemberId | null;
+  method: PaymentMethod;
+  note?: Note | null;
+  reason: Note;
+};
+export type RefundId = string;
+export type Refund = {
+  amount: Money;
+  id: RefundId;
+  paymentId: PaymentId;
+  reason: string;
+  refundedAt: string;
+  replacementPaymentId: PaymentId | null;
+  userName: string;
+};
+export type PaymentContext = {
+  branchName: string;
+  collectorName: string;
+  correctedPaymentId: PaymentId | null;
+  planName: string | null;
+  /** Oldest first. */
+  refunds: Refund[];
+};
+export type PaymentDetails = PaymentContext & {
+  /** Whether the caller may correct the payment now. */
+  isCorrectable: boolean;
+  payment: Payment;
+};
 export type ReceiptSnapshot = {
   /** The member's balance after the payment. */
   balance: Money;
@@ -896,6 +1356,11 @@ export type ReceiptSnapshot = {
 export type Receipt = ReceiptSnapshot & {
   payment: Payment;
   taxAmount: Money | null;
+};
+export type RefundRequest = {
+  amount: PositiveAmount;
+  id: RefundId;
+  reason: Note;
 };
 export type Plan = {
   active: boolean;
@@ -954,6 +1419,7 @@ export type VisitorPage = {
   nextCursor: string | null;
 };
 export const {
+  useAddAdjustmentMutation,
   useListAttendanceQuery,
   useLazyListAttendanceQuery,
   useRecordCheckInMutation,
@@ -970,6 +1436,8 @@ export const {
   useCreateBranchMutation,
   useGetDashboardQuery,
   useLazyGetDashboardQuery,
+  useListDeletedMembersQuery,
+  useLazyListDeletedMembersQuery,
   useListDuesQuery,
   useLazyListDuesQuery,
   useCreateGymMutation,
@@ -985,20 +1453,42 @@ export const {
   useGetMemberQuery,
   useLazyGetMemberQuery,
   useUpdateMemberMutation,
+  useDeleteMemberMutation,
   useListMembershipsQuery,
   useLazyListMembershipsQuery,
   useReplaceMemberPhotoMutation,
   useDeleteMemberPhotoMutation,
+  useRestoreMemberMutation,
+  useGetStatementQuery,
+  useLazyGetStatementQuery,
   useSellMembershipMutation,
   useQuoteMembershipQuery,
   useLazyQuoteMembershipQuery,
+  useCancelMembershipMutation,
+  usePreviewCancellationQuery,
+  useLazyPreviewCancellationQuery,
+  useFreezeMembershipMutation,
+  usePreviewFreezeQuery,
+  useLazyPreviewFreezeQuery,
+  useChangePlanMutation,
+  usePreviewPlanChangeQuery,
+  useLazyPreviewPlanChangeQuery,
+  useUnfreezeMembershipMutation,
+  usePreviewUnfreezeQuery,
+  useLazyPreviewUnfreezeQuery,
   useListPaymentsQuery,
   useLazyListPaymentsQuery,
   useRecordPaymentMutation,
   useGetPaymentQuery,
   useLazyGetPaymentQuery,
+  useConfirmPaymentMutation,
+  useCorrectPaymentMutation,
+  useGetPaymentDetailsQuery,
+  useLazyGetPaymentDetailsQuery,
+  useFailPaymentMutation,
   useGetReceiptQuery,
   useLazyGetReceiptQuery,
+  useRefundPaymentMutation,
   useGetPhotoQuery,
   useLazyGetPhotoQuery,
   useListPlansQuery,

@@ -106,6 +106,7 @@ it('lists a past plan at its price after discount', async () => {
     cancelledAt: null,
     state: 'expired' as const,
     freezes: [],
+    events: [],
   };
   await renderProfile({}, { listMemberships: buildPage([membership]) });
 
