@@ -38,20 +38,14 @@ export function AttendanceRow({
             memberBranchId !== attendance.branchId && 'visitor',
           )}
           {attendance.isFlagged && (
-            <>
-              {' '}
-              · <Text color="danger">No active plan</Text>
-            </>
+            <Text color="danger">{'\nNo active plan'}</Text>
           )}
           {attendance.overrideReason && (
-            <>
-              {' '}
-              ·{' '}
-              <Text color="warning">Override: {attendance.overrideReason}</Text>
-            </>
+            <Text color="warning">{`\nOverride: ${attendance.overrideReason}`}</Text>
           )}
         </>
       }
+      subtitleLineCount={3}
       action={action}
       onPress={
         canOpenProfile

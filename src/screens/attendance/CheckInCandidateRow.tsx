@@ -2,9 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Button, ListRow, Text } from '../../components';
 import { toneColors } from '../../theme';
-import { useFormatters } from '../../utils';
+import { formatCount, isPositiveMoney, useFormatters } from '../../utils';
 import { MemberAvatar } from '../members/MemberAvatar';
-import { MemberPlanLine } from '../members/MemberPlanLine';
 import { describeMemberStatus } from '../members/memberStatus';
 import { isVisitor } from './checkInCandidate';
 import type { CheckInCandidate } from './checkInCandidate';
@@ -31,7 +30,7 @@ export function CheckInCandidateRow({
         <PlanStatus candidate={candidate} hasActivePlan={hasActivePlan} />
       }
       subtitleLineCount={0}
-      leading={<MemberAvatar member={candidate} size={48} />}
+      leading={<MemberAvatar member={candidate} />}
       onPress={
         isVisitor(candidate)
           ? undefined
@@ -59,7 +58,7 @@ function PlanStatus({
   candidate: CheckInCandidate;
   hasActivePlan: boolean;
 }): ReactElement {
-  const { getToday } = useFormatters();
+  const { formatShortMoney, getToday } = useFormatters();
   if (isVisitor(candidate)) {
     return hasActivePlan ? (
       <Text color="accent">Active plan</Text>
@@ -67,15 +66,21 @@ function PlanStatus({
       <Text color="danger">No active plan</Text>
     );
   }
+  const { planName, sessionsLeft, balance } = candidate;
   const { label, tone = 'accent' } = describeMemberStatus(
     candidate,
     getToday(),
   );
   return (
     <>
+      {planName && `${planName} · `}
       <Text style={{ color: toneColors[tone] }}>{label}</Text>
-      {'\n'}
-      <MemberPlanLine member={candidate} />
+      {hasActivePlan &&
+        sessionsLeft !== null &&
+        `\n${formatCount(sessionsLeft, 'session')} left`}
+      {isPositiveMoney(balance) && (
+        <Text color="danger">{`\n${formatShortMoney(balance)} due`}</Text>
+      )}
     </>
   );
 }

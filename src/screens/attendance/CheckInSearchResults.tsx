@@ -13,6 +13,14 @@ interface CheckInSearchResultsProps {
   onCheckIn: (candidate: CheckInCandidate) => void;
 }
 
+function renderSectionHeader(candidate: CheckInCandidate): ReactElement {
+  return (
+    <SectionLabel
+      title={isVisitor(candidate) ? 'From another branch' : 'Members'}
+    />
+  );
+}
+
 /** Searches the user's branches, and every branch when `search` is a complete phone number. */
 export function CheckInSearchResults({
   search,
@@ -51,11 +59,9 @@ export function CheckInSearchResults({
       getSectionKey={candidate =>
         isVisitor(candidate) ? 'visitors' : 'members'
       }
-      renderSectionHeader={candidate => (
-        <SectionLabel
-          title={isVisitor(candidate) ? 'From another branch' : 'Members'}
-        />
-      )}
+      renderSectionHeader={
+        visitors.length > 0 ? renderSectionHeader : undefined
+      }
       renderItem={candidate => (
         <CheckInCandidateRow
           candidate={candidate}

@@ -34,7 +34,7 @@ export function OpenAttendanceList(): ReactElement {
         <EmptyState
           icon={DoorOpen}
           title="Nobody is inside"
-          message="Search by name or phone to check a member in."
+          message="To check someone in, search for their name or phone number above."
         />
       }
     />

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
-import { applyFieldErrors, getErrorMessage } from '../../api';
+import { applySaveError } from '../../api';
 import { Button, ChoiceGroup, Sheet, TextField } from '../../components';
 import type { SheetVisibilityProps } from '../../components';
 import { createTextInputSchema } from '../../utils';
@@ -42,9 +42,7 @@ export function OverrideSheet({
       await onOverride(overrideReason);
       sheetProps.onClose();
     } catch (error) {
-      if (!applyFieldErrors(error, form)) {
-        form.setError('root', { message: getErrorMessage(error) });
-      }
+      applySaveError(error, form);
     }
   });
 

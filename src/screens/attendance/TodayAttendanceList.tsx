@@ -46,7 +46,7 @@ export function TodayAttendanceList(): ReactElement {
           <EmptyState
             icon={Sunrise}
             title="No visits yet today"
-            message="Search by name or phone to check a member in."
+            message="To check someone in, search for their name or phone number above."
           />
         }
       />

@@ -44,16 +44,18 @@ export function DueCard({ due, onCollect }: DueCardProps): ReactElement {
       >
         <Row style={styles.summary}>
           <MemberAvatar member={member} />
-          <Stack fill gap="xxs">
-            <Text variant="bodyStrong" numberOfLines={2}>
-              {member.name}
-            </Text>
-            <Text variant="caption" color="textMuted" numberOfLines={2}>
-              <DueAge due={due} />
-              {member.planName && ` · ${member.planName}`}
-            </Text>
-          </Stack>
-          <Text variant="heading">{formatMoney(due.balance)}</Text>
+          <Row fill wrap gap="xs">
+            <Stack gap="xxs" style={styles.identity}>
+              <Text variant="bodyStrong" numberOfLines={2}>
+                {member.name}
+              </Text>
+              <Text variant="caption" color="textMuted" numberOfLines={2}>
+                <DueAge due={due} />
+                {member.planName && ` · ${member.planName}`}
+              </Text>
+            </Stack>
+            <Text variant="heading">{formatMoney(due.balance)}</Text>
+          </Row>
         </Row>
       </Touchable>
       <Row gap="sm">
@@ -95,4 +97,6 @@ function DueAge({ due: { daysOverdue, member } }: { due: Due }): ReactElement {
 
 const styles = StyleSheet.create({
   summary: { minHeight: sizes.touchTarget },
+  // A long amount wraps below the name instead of narrowing it further.
+  identity: { flexGrow: 1, flexBasis: 120 },
 });

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
-import { applyFieldErrors, getErrorMessage, hasErrorCode } from '../../api';
+import { applySaveError, hasErrorCode } from '../../api';
 import type { Member } from '../../api';
 import {
   AmountField,
@@ -116,8 +116,8 @@ function PaymentForm({
       if (hasErrorCode(error, 'idempotency_conflict')) {
         toast.showInfo('Your first attempt was saved. This is its receipt.');
         showReceipt();
-      } else if (!applyFieldErrors(error, form)) {
-        form.setError('root', { message: getErrorMessage(error) });
+      } else {
+        applySaveError(error, form);
       }
     }
   });

@@ -1,8 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import {
-  applyFieldErrors,
-  getErrorMessage,
+  applySaveError,
   hasErrorCode,
   useSellMembershipMutation,
 } from '../../api';
@@ -63,8 +62,8 @@ export function useSubmitSale(
           'Your first attempt was saved, without the later changes.',
         );
         navigation.goBack();
-      } else if (!applyFieldErrors(error, form)) {
-        form.setError('root', { message: getErrorMessage(error) });
+      } else {
+        applySaveError(error, form);
       }
     }
   };
