@@ -11,12 +11,15 @@ const ANIMATION_DURATION_MS = 400;
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'];
 // Keyboard scrolling of a browser, which a phone does not have.
 const BROWSER_ONLY_RULES = ['scrollable-region-focusable'];
+// react-native-web removes the role, but not aria-modal, from a sheet under another sheet.
+const COVERED_SHEET_SELECTOR = '[aria-modal]:not([role])';
 
 async function listAccessibilityViolations(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page })
     .options({ resultTypes: ['violations'] })
     .withTags(WCAG_TAGS)
     .disableRules(BROWSER_ONLY_RULES)
+    .exclude(COVERED_SHEET_SELECTOR)
     .analyze();
   return violations.flatMap(({ id, nodes }) =>
     nodes.map(node => `${id}: ${node.html}\n${node.failureSummary}`),
