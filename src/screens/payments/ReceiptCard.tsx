@@ -10,7 +10,7 @@ import {
   Text,
 } from '../../components';
 import { spacing } from '../../theme';
-import { joinDetails, useFormatters } from '../../utils';
+import { useFormatters } from '../../utils';
 import { buildReceiptLines } from './receiptLines';
 import type { ReceiptLine } from './receiptLines';
 
@@ -31,7 +31,7 @@ export function ReceiptCard({ receipt }: { receipt: Receipt }): ReactElement {
           </Text>
         </Row>
         <Text variant="caption" color="paperTextMuted">
-          {joinDetails(...issuerLines)}
+          {issuerLines.join('\n')}
         </Text>
       </Stack>
       <LineGroup lines={detailLines} />

@@ -1,5 +1,5 @@
 import type { Receipt } from '../../api';
-import { subtractMoney } from '../../utils';
+import { joinDetails, subtractMoney } from '../../utils';
 import type { Formatters } from '../../utils';
 import { formatBalance } from './formatBalance';
 import { PAYMENT_METHOD_LABELS } from './paymentMethods';
@@ -50,10 +50,9 @@ export function buildReceiptLines(
   const { payment, startDate, endDate, gymTaxId } = receipt;
   return {
     issuerLines: [
-      receipt.branchName,
-      receipt.gymAddress,
-      gymTaxId && `Tax ID ${gymTaxId}`,
-    ].flatMap(line => line || []),
+      joinDetails(receipt.branchName, receipt.gymAddress),
+      ...(gymTaxId ? [`Tax ID ${gymTaxId}`] : []),
+    ],
     detailLines: [
       { label: 'Date', value: formatters.formatDateTime(payment.paidAt) },
       ...createOptionalLine('Plan', receipt.planName),
