@@ -34,6 +34,7 @@ pub enum ErrorCode {
     GymAlreadySetUp,
     UserAlreadyExists,
     LastAdmin,
+    LocaleFixed,
 
     // Memberships
     PlanInactive,

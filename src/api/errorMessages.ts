@@ -35,6 +35,8 @@ const ERROR_MESSAGES: Record<ApiErrorCode, string> = {
   gym_not_set_up: 'The owner needs to set up the gym first.',
   gym_already_set_up: 'This gym is already set up.',
   user_already_exists: 'Someone at this gym already uses this e-mail address.',
+  locale_fixed:
+    'Country, currency and time zone can’t change after the first payment or visit.',
   last_admin: 'The gym needs at least one active owner.',
 
   // Memberships

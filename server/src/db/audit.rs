@@ -3,7 +3,7 @@ use jiff::Timestamp;
 use super::prelude::*;
 use super::schema::audit_entries;
 use crate::domain::access::AccessScope;
-use crate::domain::audit::{AuditAction, AuditDetails};
+use crate::domain::audit::{AuditAction, AuditChange, AuditDetails};
 use crate::domain::ids::AuditEntryId;
 
 pub async fn insert_audit_entry(
@@ -23,6 +23,28 @@ pub async fn insert_audit_entry(
             audit_entries::subject.eq(details.subject),
             audit_entries::amount.eq(details.amount),
             audit_entries::reason.eq(details.reason),
+            audit_entries::created_at.eq(now),
+        ))
+        .execute(&mut connection)
+        .await?;
+    Ok(())
+}
+
+pub async fn insert_change(
+    mut connection: &AsyncPgConnection,
+    scope: &AccessScope,
+    change: &AuditChange<'_>,
+    now: Timestamp,
+) -> AppResult<()> {
+    diesel::insert_into(audit_entries::table)
+        .values((
+            audit_entries::gym_id.eq(scope.gym.id),
+            audit_entries::id.eq(AuditEntryId::generate()),
+            audit_entries::user_id.eq(scope.user_id),
+            audit_entries::action.eq(change.action),
+            audit_entries::subject.eq(change.subject),
+            audit_entries::old_value.eq(change.old_value),
+            audit_entries::new_value.eq(change.new_value),
             audit_entries::created_at.eq(now),
         ))
         .execute(&mut connection)

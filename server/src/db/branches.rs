@@ -58,6 +58,20 @@ pub async fn find_branch(
         .ok_or_else(|| AppError::not_found("branch", branch_id))
 }
 
+pub async fn rename_branch(
+    mut connection: &AsyncPgConnection,
+    gym_id: GymId,
+    branch_id: BranchId,
+    name: &str,
+) -> AppResult<Branch> {
+    diesel::update(branches::table.find((gym_id, branch_id)))
+        .set(branches::name.eq(name))
+        .returning(Branch::as_returning())
+        .get_result(&mut connection)
+        .await
+        .map_err(map_duplicate_name)
+}
+
 fn map_duplicate_name(error: diesel::result::Error) -> AppError {
     AppError::from(error).map_constraint("branches_name_key", "name", "is used by another branch")
 }

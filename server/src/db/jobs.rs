@@ -1,6 +1,6 @@
 //! What keeps scheduled work from running twice: a lock per gym and each daily job's last date.
 
-use diesel::sql_types::{BigInt, Bool};
+use diesel::sql_types::BigInt;
 use jiff::civil::Date;
 
 use super::prelude::*;

@@ -9,6 +9,7 @@ pub mod adjustments;
 pub mod attendance;
 pub mod attendance_lists;
 pub mod audit;
+pub mod audit_log;
 pub mod branches;
 pub mod connection;
 pub mod dashboard;

@@ -173,3 +173,13 @@ pub async fn delete_expired_sessions(
         .await?;
     Ok(())
 }
+
+pub async fn delete_user_sessions(
+    mut connection: &AsyncPgConnection,
+    user_id: UserId,
+) -> AppResult<()> {
+    diesel::delete(sessions::table.filter(sessions::user_id.eq(user_id)))
+        .execute(&mut connection)
+        .await?;
+    Ok(())
+}

@@ -10,7 +10,7 @@ use super::schema::{accounts, gyms, members, user_branches, users};
 use crate::domain::access::Role;
 use crate::domain::ids::{AccountId, BranchId, GymId, UserId};
 
-#[derive(Debug, Queryable, Serialize, ToSchema)]
+#[derive(Debug, Clone, Queryable, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct User {
     pub id: UserId,
@@ -20,6 +20,8 @@ pub struct User {
     pub active: bool,
     /// Empty for an admin, who has every branch.
     pub branch_ids: Vec<BranchId>,
+    /// Whether the user also has a member profile.
+    pub is_member: bool,
 }
 
 /// One of the users that an account can sign in as.
@@ -83,19 +85,52 @@ pub async fn list_gym_users(
         .await?)
 }
 
-/// Lists admins, staff and trainers, or only the one with `user_id`.
-pub async fn list_employees(
+/// Lists admins, staff and trainers.
+pub async fn list_employees(connection: &AsyncPgConnection, gym_id: GymId) -> AppResult<Vec<User>> {
+    load_users(connection, gym_id, None).await
+}
+
+pub async fn find_user(
+    connection: &AsyncPgConnection,
+    gym_id: GymId,
+    user_id: UserId,
+) -> AppResult<User> {
+    let mut users = load_users(connection, gym_id, Some(user_id)).await?;
+    users
+        .pop()
+        .ok_or_else(|| AppError::not_found("user", user_id))
+}
+
+pub async fn find_employee(
+    connection: &AsyncPgConnection,
+    gym_id: GymId,
+    user_id: UserId,
+) -> AppResult<User> {
+    match find_user(connection, gym_id, user_id).await? {
+        user if user.role == Role::Member => Err(AppError::not_found("user", user_id)),
+        user => Ok(user),
+    }
+}
+
+/// Loads the user with `user_id`, or every employee.
+async fn load_users(
     mut connection: &AsyncPgConnection,
     gym_id: GymId,
     user_id: Option<UserId>,
 ) -> AppResult<Vec<User>> {
     let branch_ids = user_branches::table
         .filter(user_branches::user_id.eq(users::id))
-        .select(user_branches::branch_id);
-    let mut query = users::table
+        .select(user_branches::branch_id)
+        .order(user_branches::branch_id);
+    // A scalar subquery: PostgreSQL may run `EXISTS` here by hashing every member.
+    let member_id = members::table
+        .filter(members::user_id.eq(users::id.nullable()))
+        .filter(members::deleted_at.is_null())
+        .select(members::id)
+        .single_value();
+    let query = users::table
         .inner_join(accounts::table)
         .filter(users::gym_id.eq(gym_id))
-        .filter(users::role.eq_any([Role::Admin, Role::Staff, Role::Trainer]))
         .order((users::name, users::id))
         .select((
             users::id,
@@ -104,23 +139,26 @@ pub async fn list_employees(
             users::role,
             users::active,
             array(branch_ids),
+            member_id.is_not_null(),
         ))
         .into_boxed();
-    if let Some(user_id) = user_id {
-        query = query.filter(users::id.eq(user_id));
-    }
+    let query = match user_id {
+        Some(user_id) => query.filter(users::id.eq(user_id)),
+        None => query.filter(users::role.eq_any([Role::Admin, Role::Staff, Role::Trainer])),
+    };
     Ok(query.load(&mut connection).await?)
 }
 
-pub async fn find_employee(
-    connection: &AsyncPgConnection,
+pub async fn has_active_admin(
+    mut connection: &AsyncPgConnection,
     gym_id: GymId,
-    user_id: UserId,
-) -> AppResult<User> {
-    let mut users = list_employees(connection, gym_id, Some(user_id)).await?;
-    users
-        .pop()
-        .ok_or_else(|| AppError::not_found("user", user_id))
+) -> AppResult<bool> {
+    let admins = users::table
+        .filter(users::gym_id.eq(gym_id))
+        .filter(users::role.eq(Role::Admin).and(users::active));
+    Ok(diesel::select(exists(admins))
+        .get_result(&mut connection)
+        .await?)
 }
 
 pub async fn find_email(
@@ -134,14 +172,19 @@ pub async fn find_email(
         .await?)
 }
 
-pub async fn update_name_and_role(
+pub async fn update_user(
     mut connection: &AsyncPgConnection,
     user_id: UserId,
     name: &str,
     role: Role,
+    active: bool,
 ) -> AppResult<()> {
     diesel::update(users::table.find(user_id))
-        .set((users::name.eq(name), users::role.eq(role)))
+        .set((
+            users::name.eq(name),
+            users::role.eq(role),
+            users::active.eq(active),
+        ))
         .execute(&mut connection)
         .await?;
     Ok(())

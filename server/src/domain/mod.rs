@@ -4,6 +4,7 @@ pub mod access;
 pub mod attendance;
 pub mod audit;
 pub mod contact;
+pub mod gym_settings;
 pub mod gyms;
 pub mod ids;
 pub mod ledger;

@@ -1,6 +1,7 @@
 use super::prelude::*;
+use crate::db::sessions::Caller;
 use crate::services::auth::{CodeRequest, VerifyRequest};
-use crate::services::sessions::RefreshRequest;
+use crate::services::sessions::{RefreshRequest, SwitchGymRequest};
 use crate::services::tokens::TokenPair;
 
 pub fn configure(config: &mut ServiceConfig) {
@@ -8,7 +9,8 @@ pub fn configure(config: &mut ServiceConfig) {
         .service(request_code)
         .service(verify_code)
         .service(refresh_tokens)
-        .service(sign_out);
+        .service(sign_out)
+        .service(switch_gym);
 }
 
 #[utoipa::path(
@@ -60,4 +62,20 @@ async fn refresh_tokens(
 async fn sign_out(state: State, body: JsonBody<RefreshRequest>) -> AppResult<HttpResponse> {
     services::sessions::end_session(&state, &body).await?;
     Ok(HttpResponse::NoContent().finish())
+}
+
+#[utoipa::path(
+    tag = "auth",
+    request_body = SwitchGymRequest,
+    responses((status = 200, description = "The tokens of a new session in that gym", body = TokenPair))
+)]
+#[post("/auth/switch-gym")]
+async fn switch_gym(
+    state: State,
+    caller: Caller,
+    body: JsonBody<SwitchGymRequest>,
+) -> AppResult<Json<TokenPair>> {
+    services::sessions::switch_gym(&state, &caller, &body)
+        .await
+        .map(Json)
 }

@@ -9,6 +9,7 @@ pub mod prelude;
 pub mod scope;
 
 mod attendance;
+mod audit_log;
 mod auth;
 mod dashboard;
 mod deleted_members;
@@ -33,6 +34,7 @@ pub use app::build_app;
 /// Routes match in order, so a fixed path such as `/members/totals` precedes `/members/{id}`.
 fn configure_routes(config: &mut prelude::ServiceConfig) {
     attendance::configure(config);
+    audit_log::configure(config);
     auth::configure(config);
     dashboard::configure(config);
     deleted_members::configure(config);

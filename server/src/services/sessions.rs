@@ -9,14 +9,22 @@ use super::tokens::{REFRESH_TOKEN_LIFETIME, TokenKind, TokenPair, build_unauthen
 use super::transaction::Transaction;
 use crate::db;
 use crate::db::sessions::{Caller, Session};
-use crate::domain::ids::{SessionId, UserId};
+use crate::domain::ids::{GymId, SessionId, UserId};
 use crate::domain::live_events::Change;
-use crate::error::AppResult;
+use crate::error::{AppError, AppResult, ErrorCode};
 
 #[derive(Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct RefreshRequest {
     pub refresh_token: String,
+}
+
+#[derive(Deserialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct SwitchGymRequest {
+    /// `null` selects the account's gym that is not set up yet.
+    #[schema(required = true)]
+    pub gym_id: Option<GymId>,
 }
 
 pub async fn start_session(
@@ -36,6 +44,25 @@ pub async fn start_session(
     Ok(state
         .token_keys
         .issue_tokens(session.id, 1, transaction.now)?)
+}
+
+/// Starts a session for the caller's user in another gym. The current session stays valid, because
+/// the reply may be lost.
+pub async fn switch_gym(
+    state: &AppState,
+    caller: &Caller,
+    request: &SwitchGymRequest,
+) -> AppResult<TokenPair> {
+    state
+        .run_transaction(async |transaction| {
+            let users = db::users::list_gym_users(transaction, caller.account_id).await?;
+            let Some(user) = users.iter().find(|user| user.gym_id == request.gym_id) else {
+                let message = "the account has no active user with this gymId";
+                return Err(AppError::refused(ErrorCode::NotFound, message));
+            };
+            start_session(state, transaction, user.user_id).await
+        })
+        .await
 }
 
 pub async fn authenticate_caller(state: &AppState, access_token: &str) -> AppResult<Caller> {

@@ -1,15 +1,18 @@
 //! Creating the users of a gym.
 
+use std::collections::BTreeSet;
+
 use diesel_async::AsyncPgConnection;
 use jiff::Timestamp;
 use serde::Deserialize;
 use utoipa::ToSchema;
 
+use super::notifications::queue_invitation;
 use super::state::AppState;
 use crate::db;
 use crate::db::users::{NewUser, User};
 use crate::domain::access::{AccessScope, Role};
-use crate::domain::audit::{AuditAction, AuditDetails};
+use crate::domain::audit::{AuditAction, AuditChange};
 use crate::domain::contact::Email;
 use crate::domain::ids::{BranchId, GymId, UserId};
 use crate::domain::live_events::Change;
@@ -57,15 +60,16 @@ pub async fn create_user(
                 let message = format!("email already belongs to user {user_id}");
                 return Err(AppError::refused(ErrorCode::UserAlreadyExists, message));
             }
-            db::users::update_name_and_role(transaction, user_id, name, request.role).await?;
-            db::users::replace_user_branches(transaction, gym_id, user_id, branch_ids).await?;
-            let details = AuditDetails {
-                subject: Some(name),
-                ..AuditDetails::default()
+            db::users::update_user(transaction, user_id, name, request.role, true).await?;
+            db::users::replace_user_branches(transaction, gym_id, user_id, &branch_ids).await?;
+            let change = AuditChange {
+                action: AuditAction::UserInvited,
+                subject: name,
+                old_value: None,
+                new_value: Some(request.role.into()),
             };
-            transaction
-                .record_audit(scope, AuditAction::UserInvited, details)
-                .await?;
+            db::audit::insert_change(transaction, scope, &change, now).await?;
+            queue_invitation(transaction, gym_id, user_id).await?;
             transaction.publish(gym_id, Change::Access { user_id });
             db::users::find_employee(transaction, gym_id, user_id).await
         })
@@ -92,17 +96,17 @@ pub async fn find_or_create_user(
     db::users::find_or_insert_user(connection, &user).await
 }
 
-/// Returns the branches to store for `role`: none for an admin, who has them all.
-fn validate_assignment<'a>(
+/// Returns the branches to store for `role`, sorted: none for an admin, who has them all.
+pub fn validate_assignment(
     scope: &AccessScope,
     role: Role,
-    branch_ids: &'a [BranchId],
-) -> AppResult<&'a [BranchId]> {
+    branch_ids: &[BranchId],
+) -> AppResult<Vec<BranchId>> {
     for branch_id in branch_ids {
         scope.require_branch(*branch_id)?;
     }
     match role {
-        Role::Admin => Ok(&[]),
+        Role::Admin => Ok(Vec::new()),
         Role::Member => Err(AppError::invalid_field(
             "role",
             "must be admin, staff or trainer",
@@ -111,6 +115,9 @@ fn validate_assignment<'a>(
             "branchIds",
             "must not be empty for staff or a trainer",
         )),
-        _ => Ok(branch_ids),
+        _ => Ok(BTreeSet::from_iter(branch_ids)
+            .into_iter()
+            .copied()
+            .collect()),
     }
 }

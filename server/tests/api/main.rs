@@ -5,7 +5,9 @@
 
 mod support;
 
+mod access;
 mod attendance;
+mod audit_log;
 mod auth;
 mod dashboard;
 mod gyms;
@@ -17,3 +19,5 @@ mod payments;
 mod photos;
 mod plans;
 mod requests;
+mod settings;
+mod users;

@@ -4,6 +4,7 @@ pub mod gym;
 pub mod jobs;
 pub mod live;
 pub mod server;
+pub mod staff;
 
 pub use client::{Client, Reply};
 pub use futures_util::future::join_all;
