@@ -76,6 +76,23 @@ const injectedRtkApi = api.injectEndpoints({
         method: "POST",
       }),
     }),
+    listAuditEntries: build.query<
+      ListAuditEntriesApiResponse,
+      ListAuditEntriesApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/audit-entries`,
+        params: {
+          category: queryArg.category,
+          userId: queryArg.userId,
+          memberId: queryArg.memberId,
+          from: queryArg["from"],
+          to: queryArg.to,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
     requestCode: build.mutation<RequestCodeApiResponse, RequestCodeApiArg>({
       query: (queryArg) => ({
         url: `/auth/code`,
@@ -100,6 +117,13 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.refreshRequest,
       }),
     }),
+    switchGym: build.mutation<SwitchGymApiResponse, SwitchGymApiArg>({
+      query: (queryArg) => ({
+        url: `/auth/switch-gym`,
+        method: "POST",
+        body: queryArg.switchGymRequest,
+      }),
+    }),
     verifyCode: build.mutation<VerifyCodeApiResponse, VerifyCodeApiArg>({
       query: (queryArg) => ({
         url: `/auth/verify`,
@@ -111,6 +135,13 @@ const injectedRtkApi = api.injectEndpoints({
       query: (queryArg) => ({
         url: `/branches`,
         method: "POST",
+        body: queryArg.branchRequest,
+      }),
+    }),
+    updateBranch: build.mutation<UpdateBranchApiResponse, UpdateBranchApiArg>({
+      query: (queryArg) => ({
+        url: `/branches/${encodeURIComponent(String(queryArg.id))}`,
+        method: "PUT",
         body: queryArg.branchRequest,
       }),
     }),
@@ -149,6 +180,22 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/gym`,
         method: "POST",
         body: queryArg.gymSetupRequest,
+      }),
+    }),
+    getGymSettings: build.query<
+      GetGymSettingsApiResponse,
+      GetGymSettingsApiArg
+    >({
+      query: () => ({ url: `/gym/settings` }),
+    }),
+    updateGymSettings: build.mutation<
+      UpdateGymSettingsApiResponse,
+      UpdateGymSettingsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/gym/settings`,
+        method: "PATCH",
+        body: queryArg.gymSettingsRequest,
       }),
     }),
     checkHealth: build.query<CheckHealthApiResponse, CheckHealthApiArg>({
@@ -450,6 +497,13 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.createUserRequest,
       }),
     }),
+    updateUser: build.mutation<UpdateUserApiResponse, UpdateUserApiArg>({
+      query: (queryArg) => ({
+        url: `/users/${encodeURIComponent(String(queryArg.id))}`,
+        method: "PATCH",
+        body: queryArg.updateUserRequest,
+      }),
+    }),
     listVisitors: build.query<ListVisitorsApiResponse, ListVisitorsApiArg>({
       query: (queryArg) => ({
         url: `/visitors`,
@@ -509,6 +563,20 @@ export type UndoCheckInApiResponse =
 export type UndoCheckInApiArg = {
   id: AttendanceId;
 };
+export type ListAuditEntriesApiResponse =
+  /** status 200 The audit log, newest first */ AuditEntryPage;
+export type ListAuditEntriesApiArg = {
+  category?:
+    "money" | "memberships" | "attendance" | "records" | "staff" | "settings";
+  /** The user who acted. */
+  userId?: UserId;
+  memberId?: MemberId;
+  from?: InputDate;
+  to?: InputDate;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  limit?: number;
+};
 export type RequestCodeApiResponse = unknown;
 export type RequestCodeApiArg = {
   codeRequest: CodeRequest;
@@ -522,6 +590,11 @@ export type SignOutApiResponse = unknown;
 export type SignOutApiArg = {
   refreshRequest: RefreshRequest;
 };
+export type SwitchGymApiResponse =
+  /** status 200 The tokens of a new session in that gym */ TokenPair;
+export type SwitchGymApiArg = {
+  switchGymRequest: SwitchGymRequest;
+};
 export type VerifyCodeApiResponse =
   /** status 200 The tokens of a new session */ TokenPair;
 export type VerifyCodeApiArg = {
@@ -529,6 +602,12 @@ export type VerifyCodeApiArg = {
 };
 export type CreateBranchApiResponse = /** status 200 The new branch */ Branch;
 export type CreateBranchApiArg = {
+  branchRequest: BranchRequest;
+};
+export type UpdateBranchApiResponse =
+  /** status 200 The updated branch */ Branch;
+export type UpdateBranchApiArg = {
+  id: BranchId;
   branchRequest: BranchRequest;
 };
 export type GetDashboardApiResponse =
@@ -557,6 +636,14 @@ export type CreateGymApiResponse =
   /** status 200 The new gym; the caller's tokens stay valid */ Gym;
 export type CreateGymApiArg = {
   gymSetupRequest: GymSetupRequest;
+};
+export type GetGymSettingsApiResponse =
+  /** status 200 The gym's settings */ GymSettings;
+export type GetGymSettingsApiArg = void;
+export type UpdateGymSettingsApiResponse =
+  /** status 200 The updated settings */ GymSettings;
+export type UpdateGymSettingsApiArg = {
+  gymSettingsRequest: GymSettingsRequest;
 };
 export type CheckHealthApiResponse = unknown;
 export type CheckHealthApiArg = void;
@@ -761,6 +848,11 @@ export type CreateUserApiResponse = /** status 200 The new user */ User;
 export type CreateUserApiArg = {
   createUserRequest: CreateUserRequest;
 };
+export type UpdateUserApiResponse = /** status 200 The updated user */ User;
+export type UpdateUserApiArg = {
+  id: UserId;
+  updateUserRequest: UpdateUserRequest;
+};
 export type ListVisitorsApiResponse =
   /** status 200 Members of any branch with this number */ VisitorPage;
 export type ListVisitorsApiArg = {
@@ -811,6 +903,7 @@ export type ErrorCode =
   | "gym_already_set_up"
   | "user_already_exists"
   | "last_admin"
+  | "locale_fixed"
   | "plan_inactive"
   | "membership_overlap"
   | "membership_cancelled"
@@ -893,6 +986,57 @@ export type AttendanceCounts = {
   openCount: number;
   todayCount: number;
 };
+export type AuditAction =
+  | "check_in_overridden"
+  | "check_in_undone"
+  | "discount_given"
+  | "adjustment_added"
+  | "payment_refunded"
+  | "payment_corrected"
+  | "payment_confirmed"
+  | "payment_failed"
+  | "membership_frozen"
+  | "membership_unfrozen"
+  | "membership_cancelled"
+  | "plan_changed"
+  | "member_deleted"
+  | "member_restored"
+  | "member_erased"
+  | "members_imported"
+  | "data_exported"
+  | "user_invited"
+  | "user_renamed"
+  | "user_role_changed"
+  | "user_branches_changed"
+  | "user_deactivated"
+  | "user_reactivated"
+  | "setting_changed"
+  | "branch_added"
+  | "branch_renamed"
+  | "branch_closed"
+  | "device_added"
+  | "device_key_rotated"
+  | "device_removed";
+export type AuditEntryId = string;
+export type AuditEntry = {
+  action: AuditAction;
+  amount: Money | null;
+  createdAt: string;
+  id: AuditEntryId;
+  memberId: MemberId | null;
+  memberName: string | null;
+  newValue: string | null;
+  oldValue: string | null;
+  reason: string | null;
+  /** A plan's name, a receipt number, a user's name, or the field name of a setting. */
+  subject: string | null;
+  userId: UserId;
+  userName: string;
+};
+export type AuditEntryPage = {
+  items: AuditEntry[];
+  nextCursor: string | null;
+};
 export type Email = string;
 export type CodeRequest = {
   email: Email;
@@ -903,6 +1047,10 @@ export type TokenPair = {
 };
 export type RefreshRequest = {
   refreshToken: string;
+};
+export type GymId = string;
+export type SwitchGymRequest = {
+  gymId: GymId | null;
 };
 export type VerifyRequest = {
   code: ShortText;
@@ -1000,7 +1148,6 @@ export type DuePage = {
 };
 export type CountryCode = string;
 export type Currency = string;
-export type GymId = string;
 export type TaxRate = string;
 export type GymTimeZone = string;
 export type Gym = {
@@ -1025,6 +1172,31 @@ export type GymSetupRequest = {
   name: Name;
   ownerName?: Name | null;
   timezone: GymTimeZone;
+};
+export type GymSettings = {
+  gym: Gym;
+  /** Whether a payment or an attendance has fixed the country, currency and time zone. */
+  isLocaleFixed: boolean;
+  nextReceiptNumber: number;
+};
+export type AutoCheckOutHours = number;
+export type CancelCutoffHours = number;
+export type ReceiptNumber = number;
+export type ReceiptPrefix = string;
+export type ReminderLeadDays = number;
+export type GymSettingsRequest = {
+  address?: Note | null;
+  autoCheckOutHours?: AutoCheckOutHours | null;
+  cancelCutoffHours?: CancelCutoffHours | null;
+  countryCode?: CountryCode | null;
+  currency?: Currency | null;
+  name?: Name | null;
+  nextReceiptNumber?: ReceiptNumber | null;
+  receiptPrefix?: ReceiptPrefix | null;
+  reminderLeadDays?: ReminderLeadDays | null;
+  taxId?: ShortText | null;
+  taxRate?: TaxRate | null;
+  timezone?: GymTimeZone | null;
 };
 export type Role = "admin" | "staff" | "trainer" | "member";
 export type GymUser = {
@@ -1394,6 +1566,8 @@ export type User = {
   branchIds: BranchId[];
   email: string;
   id: UserId;
+  /** Whether the user also has a member profile. */
+  isMember: boolean;
   name: string;
   role: Role;
 };
@@ -1406,6 +1580,12 @@ export type CreateUserRequest = {
   email: Email;
   name: Name;
   role: Role;
+};
+export type UpdateUserRequest = {
+  active?: boolean | null;
+  branchIds?: BranchId[] | null;
+  name?: Name | null;
+  role?: Role | null;
 };
 export type Visitor = {
   id: MemberId;
@@ -1429,11 +1609,15 @@ export const {
   useListOpenAttendanceQuery,
   useLazyListOpenAttendanceQuery,
   useUndoCheckInMutation,
+  useListAuditEntriesQuery,
+  useLazyListAuditEntriesQuery,
   useRequestCodeMutation,
   useRefreshTokensMutation,
   useSignOutMutation,
+  useSwitchGymMutation,
   useVerifyCodeMutation,
   useCreateBranchMutation,
+  useUpdateBranchMutation,
   useGetDashboardQuery,
   useLazyGetDashboardQuery,
   useListDeletedMembersQuery,
@@ -1441,6 +1625,9 @@ export const {
   useListDuesQuery,
   useLazyListDuesQuery,
   useCreateGymMutation,
+  useGetGymSettingsQuery,
+  useLazyGetGymSettingsQuery,
+  useUpdateGymSettingsMutation,
   useCheckHealthQuery,
   useLazyCheckHealthQuery,
   useGetMeQuery,
@@ -1498,6 +1685,7 @@ export const {
   useListUsersQuery,
   useLazyListUsersQuery,
   useCreateUserMutation,
+  useUpdateUserMutation,
   useListVisitorsQuery,
   useLazyListVisitorsQuery,
 } = injectedRtkApi;
