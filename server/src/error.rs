@@ -54,6 +54,9 @@ pub enum ErrorCode {
     NoActivePlan,
     NotCheckedIn,
 
+    // Reminders
+    ReminderNotNeeded,
+
     // Classes
     ClassFull,
     WeeklyLimitReached,

@@ -14,6 +14,7 @@ use crate::gateways::mailer::SmtpMailer;
 use crate::http::build_app;
 use crate::jobs;
 use crate::services::live::run_event_relay;
+use crate::services::mail_outbox::run_mail_worker;
 use crate::services::state::AppState;
 
 const SHUTDOWN_TIMEOUT_SECONDS: u64 = 20;
@@ -43,6 +44,7 @@ pub fn build_server(listener: TcpListener, state: AppState) -> anyhow::Result<Se
 pub async fn run_server(server: Server, state: &AppState) -> anyhow::Result<()> {
     tokio::select! {
         result = server => Ok(result?),
+        never = run_mail_worker(state) => match never {},
         never = run_event_relay(state) => match never {},
         result = jobs::run_scheduler(state) => result.context("the scheduler stopped"),
     }

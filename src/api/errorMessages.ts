@@ -56,6 +56,9 @@ const ERROR_MESSAGES: Record<ApiErrorCode, string> = {
   no_active_plan: 'No active plan',
   not_checked_in: 'This member isn’t checked in.',
 
+  // Reminders
+  reminder_not_needed: 'There is nothing to remind this member of any more.',
+
   // Classes
   class_full: 'Class full',
   weekly_limit_reached: 'The plan’s bookings for this week are used up.',

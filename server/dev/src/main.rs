@@ -7,6 +7,7 @@ use actix_web::web::Data;
 use anyhow::Context;
 use clap::Parser;
 use frontrack_dev::mailer::MemoryMailer;
+use frontrack_dev::push::MemoryPushGateway;
 use frontrack_dev::{database, demo, routes};
 use frontrack_server::config::{DEFAULT_POOL_SIZE, read_bind_address};
 use frontrack_server::db::connection::{DatabaseUrl, build_pool};
@@ -21,7 +22,7 @@ use tracing_subscriber::EnvFilter;
 const JWT_SECRET: &str = "development-only-secret-of-at-least-32-bytes";
 const DEFAULT_LOG_FILTER: &str = "warn,frontrack_dev=info,tracing_actix_web=error";
 
-/// The production routes with mail held in memory, on a development database.
+/// The production routes with mail and push held in memory, on a development database.
 #[derive(Parser)]
 enum Command {
     /// Create, migrate and seed the database at DATABASE_URL, then serve.
@@ -59,7 +60,8 @@ async fn serve(should_reset: bool, should_seed: bool) -> anyhow::Result<()> {
     let url = database::read_database_url()?;
     prepare_database(&url, should_reset, should_seed).await?;
     let mailer = Arc::new(MemoryMailer::default());
-    let state = build_state(&url, mailer.clone())?;
+    let mut state = build_state(&url, mailer.clone())?;
+    let push_gateway = MemoryPushGateway::install(&mut state);
 
     let address = read_bind_address()?;
     let listener =
@@ -68,6 +70,7 @@ async fn serve(should_reset: bool, should_seed: bool) -> anyhow::Result<()> {
     let server = HttpServer::new(move || {
         build_app(app_state.clone())
             .app_data(Data::from(mailer.clone()))
+            .app_data(Data::from(push_gateway.clone()))
             .configure(routes::configure)
             .wrap(Cors::permissive())
     });

@@ -2,7 +2,9 @@ use jiff::Timestamp;
 use uuid::Uuid;
 
 use super::prelude::*;
-use super::schema::mail_outbox;
+use super::schema::{accounts, mail_outbox, users};
+use crate::domain::access::Role;
+use crate::domain::contact::Email;
 use crate::domain::ids::{GymId, NotificationId, UserId};
 
 /// Exactly one of `notification_id` and `invited_user_id` is set.
@@ -41,4 +43,73 @@ pub async fn insert_entries(
         .execute(&mut connection)
         .await?;
     Ok(())
+}
+
+/// Locks the oldest due entries of any gym, skipping those that another instance has locked.
+pub async fn lock_due_entries(
+    mut connection: &AsyncPgConnection,
+    now: Timestamp,
+    limit: i64,
+) -> AppResult<Vec<OutboxEntry>> {
+    Ok(mail_outbox::table
+        .filter(mail_outbox::next_attempt_at.le(now))
+        .order(mail_outbox::next_attempt_at)
+        .limit(limit)
+        .select(OutboxEntry::as_select())
+        .for_update()
+        .skip_locked()
+        .load(&mut connection)
+        .await?)
+}
+
+pub async fn record_attempt(
+    mut connection: &AsyncPgConnection,
+    entry: &OutboxEntry,
+    next_attempt_at: Timestamp,
+) -> AppResult<()> {
+    diesel::update(mail_outbox::table.find((entry.gym_id, entry.id)))
+        .set((
+            mail_outbox::attempt_count.eq(entry.attempt_count + 1),
+            mail_outbox::next_attempt_at.eq(next_attempt_at),
+        ))
+        .execute(&mut connection)
+        .await?;
+    Ok(())
+}
+
+pub async fn delete_entry(
+    mut connection: &AsyncPgConnection,
+    entry: &OutboxEntry,
+) -> AppResult<()> {
+    diesel::delete(mail_outbox::table.find((entry.gym_id, entry.id)))
+        .execute(&mut connection)
+        .await?;
+    Ok(())
+}
+
+pub async fn delete_notification_entries(
+    mut connection: &AsyncPgConnection,
+    gym_id: GymId,
+    notification_ids: &[NotificationId],
+) -> AppResult<()> {
+    diesel::delete(mail_outbox::table)
+        .filter(mail_outbox::gym_id.eq(gym_id))
+        .filter(mail_outbox::notification_id.eq_any(notification_ids))
+        .execute(&mut connection)
+        .await?;
+    Ok(())
+}
+
+/// Returns the address, name and role of the user, unless they are deactivated.
+pub async fn find_active_user(
+    mut connection: &AsyncPgConnection,
+    user_id: UserId,
+) -> AppResult<Option<(Email, String, Role)>> {
+    Ok(users::table
+        .inner_join(accounts::table)
+        .filter(users::id.eq(user_id).and(users::active))
+        .select((accounts::email, users::name, users::role))
+        .get_result(&mut connection)
+        .await
+        .optional()?)
 }

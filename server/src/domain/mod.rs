@@ -3,6 +3,7 @@
 pub mod access;
 pub mod attendance;
 pub mod audit;
+pub mod check_in_tokens;
 pub mod contact;
 pub mod gym_settings;
 pub mod gyms;
@@ -10,6 +11,7 @@ pub mod ids;
 pub mod ledger;
 pub mod live_events;
 pub mod macros;
+pub mod mail_messages;
 pub mod member_summary;
 pub mod members;
 pub mod membership_changes;
@@ -20,6 +22,7 @@ pub mod pagination;
 pub mod payments;
 pub mod photos;
 pub mod plans;
+pub mod reminders;
 pub mod text;
 pub mod time;
 

@@ -10,6 +10,7 @@ use super::gyms::Gym;
 use super::ids::SlotId;
 use super::macros::define_text_enum;
 use super::money::Money;
+use super::reminders::ReminderKind;
 use super::time::count_days_between;
 
 define_text_enum!(NotificationKind {
@@ -23,6 +24,16 @@ define_text_enum!(NotificationKind {
     BranchClosed,
     CheckInFlagged
 });
+
+impl NotificationKind {
+    pub fn get_reminder_kind(self) -> Option<ReminderKind> {
+        match self {
+            Self::Due => Some(ReminderKind::Due),
+            Self::Renewal => Some(ReminderKind::Renewal),
+            _ => None,
+        }
+    }
+}
 
 define_text_enum!(
     /// How a notification reached its recipient. `none` means that nothing has.

@@ -4,19 +4,11 @@ use async_trait::async_trait;
 use lettre::message::{Mailbox, SinglePart};
 use lettre::{AsyncSmtpTransport, AsyncTransport, Message, Tokio1Executor};
 use secrecy::{ExposeSecret, SecretString};
-use serde::Serialize;
 
-use crate::domain::contact::Email;
+pub use crate::domain::mail_messages::Mail;
 
 /// Shorter than the app's request timeout, so that the app learns of a failed send.
 const SEND_TIMEOUT: Duration = Duration::from_secs(8);
-
-#[derive(Debug, Clone, Serialize)]
-pub struct Mail {
-    pub to: Email,
-    pub subject: String,
-    pub text: String,
-}
 
 #[async_trait]
 pub trait Mailer: Send + Sync {
@@ -43,6 +35,7 @@ impl Mailer for SmtpMailer {
             .from(self.from.clone())
             .to(Mailbox::new(None, mail.to.as_str().parse()?))
             .subject(&mail.subject)
+            .message_id(None)
             .singlepart(SinglePart::plain(mail.text.clone()))?;
         tokio::time::timeout(SEND_TIMEOUT, self.transport.send(message)).await??;
         Ok(())

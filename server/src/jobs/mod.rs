@@ -8,6 +8,7 @@ pub use job::{Job, JobContext, Trigger};
 pub use runner::run_jobs;
 pub use scheduler::run_scheduler;
 
+use crate::domain::reminders::REMINDER_HOURS;
 use crate::error::AppResult;
 use crate::{db, services};
 
@@ -15,6 +16,7 @@ use crate::{db, services};
 pub fn list_jobs() -> Vec<Job> {
     vec![
         Job::on_every_tick("refresh_member_statuses", refresh_member_statuses),
+        Job::on_every_tick("send_reminders", send_reminders),
         Job::daily("purge_expired_sessions", purge_expired_sessions),
     ]
 }
@@ -24,6 +26,15 @@ pub fn list_jobs() -> Vec<Job> {
 async fn refresh_member_statuses(context: &JobContext) -> AppResult<()> {
     services::member_summary::refresh_expired_summaries(&context.state, &context.gym).await?;
     Ok(())
+}
+
+async fn send_reminders(context: &JobContext) -> AppResult<()> {
+    let (state, gym) = (&context.state, &context.gym);
+    let local_hour = gym.time_zone().to_datetime(state.clock.now()).hour();
+    if context.trigger == Trigger::Scheduler && !REMINDER_HOURS.contains(&local_hour) {
+        return Ok(());
+    }
+    services::reminders::send_scheduled_reminders(state, gym, context.today).await
 }
 
 async fn purge_expired_sessions(context: &JobContext) -> AppResult<()> {

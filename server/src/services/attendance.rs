@@ -18,6 +18,7 @@ use crate::db::members::Member;
 use crate::domain::access::AccessScope;
 use crate::domain::attendance::{AttendanceSource, find_check_out_target};
 use crate::domain::audit::{AuditAction, AuditDetails};
+use crate::domain::check_in_tokens::CheckInToken;
 use crate::domain::contact::normalize_phone;
 use crate::domain::ids::{AttendanceId, BranchId, MemberId};
 use crate::domain::text::{Note, ShortText};
@@ -34,8 +35,11 @@ pub struct CheckInRequest {
     pub check_in: Option<Timestamp>,
     /// Admits a member with no active plan, and is logged.
     pub override_reason: Option<Note>,
-    /// The member's exact number. Required for a member of a branch outside the caller's scope.
+    /// The member's exact number. A member of a branch outside the caller's scope needs this or
+    /// `checkInToken`.
     pub visitor_phone: Option<ShortText>,
+    /// The text of the member's pass, when it was scanned.
+    pub check_in_token: Option<CheckInToken>,
 }
 
 #[derive(Debug, Serialize, Deserialize, ToSchema)]
@@ -145,7 +149,17 @@ async fn save_check_in(
     scope.require_branch(request.branch_id)?;
     let gym = &scope.gym;
     let member = db::members::lock_gym_member(transaction, gym.id, request.member_id).await?;
-    if member.deleted_at.is_some() || !can_check_in(scope, &member, request) {
+    let (source, is_admitted) = match &request.check_in_token {
+        Some(token) => {
+            let holder = db::check_in_tokens::find_token_holder(transaction, gym.id, token).await?;
+            (AttendanceSource::Pass, holder.id == member.id)
+        }
+        None => (
+            AttendanceSource::Manual,
+            can_check_in(scope, &member, request),
+        ),
+    };
+    if member.deleted_at.is_some() || !is_admitted {
         return Err(AppError::not_found("member", member.id));
     }
     let reason = request.override_reason.as_ref().map(Note::as_str);
@@ -153,7 +167,7 @@ async fn save_check_in(
         id: request.id,
         branch_id: request.branch_id,
         time: resolve_client_time("checkIn", request.check_in, transaction.now)?,
-        source: AttendanceSource::Manual,
+        source,
         recorded_by: Some(scope.user_id),
         no_plan_policy: reason.map_or(NoPlanPolicy::Refuse, |reason| NoPlanPolicy::Override {
             reason,

@@ -13,9 +13,9 @@ use crate::db;
 use crate::db::accounts::Account;
 use crate::domain::contact::Email;
 use crate::domain::ids::UserId;
+use crate::domain::mail_messages::build_code_mail;
 use crate::domain::text::ShortText;
 use crate::error::{AppError, AppResult, ErrorCode};
-use crate::gateways::mailer::Mail;
 
 const CODE_LIFETIME: SignedDuration = SignedDuration::from_mins(10);
 const LOCK_DURATION: SignedDuration = SignedDuration::from_mins(15);
@@ -48,7 +48,7 @@ pub async fn send_code(state: &AppState, request: &CodeRequest) -> AppResult<()>
         })
         .await?;
 
-    let mail = build_code_mail(&request.email, &code);
+    let mail = build_code_mail(&request.email, &code, CODE_LIFETIME);
     state.mailer.send(&mail).await.map_err(|error| {
         tracing::error!(error = format!("{error:#}"), "cannot send a sign-in code");
         AppError::refused(ErrorCode::MailUnavailable, "the code could not be mailed")
@@ -118,18 +118,5 @@ fn clear_code(account: Account) -> Account {
         code_expires_at: None,
         failure_count: 0,
         locked_until: None,
-    }
-}
-
-fn build_code_mail(to: &Email, code: &str) -> Mail {
-    Mail {
-        to: to.clone(),
-        subject: format!("{code} is your Frontrack code"),
-        text: format!(
-            "Enter this code in the Frontrack app to sign in:\n\n{code}\n\n\
-             It works once and expires in {} minutes. If you did not ask for it, you can ignore \
-             this message.\n",
-            CODE_LIFETIME.as_mins()
-        ),
     }
 }

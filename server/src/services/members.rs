@@ -79,6 +79,8 @@ pub async fn update_member(
             let member =
                 db::members::update_member(transaction, gym_id, member_id, &columns).await?;
             if previous.user_id != member.user_id {
+                // Whoever had the previous address may have saved the pass.
+                db::check_in_tokens::replace_token(transaction, gym_id, member_id).await?;
                 for user_id in [previous.user_id, member.user_id].into_iter().flatten() {
                     transaction.publish(gym_id, Change::Access { user_id });
                 }

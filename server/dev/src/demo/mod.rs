@@ -3,6 +3,7 @@
 mod gym;
 mod history;
 mod people;
+mod reminders;
 
 use diesel_async::SimpleAsyncConnection;
 use frontrack_server::services::member_summary::refresh_expired_summaries;
@@ -12,9 +13,13 @@ use frontrack_server::services::users::create_owner;
 use crate::accounts::find_demo_account;
 
 pub async fn seed_demo_data(state: &AppState) -> anyhow::Result<()> {
+    // With no subscriber, every push would be logged as failed.
+    let _events = state.committed_events.subscribe();
     let demo = gym::create_demo_gym(state).await?;
     history::simulate_history(&demo).await?;
+    reminders::create_demo_family(&demo).await?;
     refresh_expired_summaries(state, demo.gym()).await?;
+    reminders::send_demo_reminders(&demo).await?;
 
     let mut connection = state.get_connection().await?;
     let new_owner = find_demo_account("newOwner")?;

@@ -3,6 +3,7 @@ pub mod database;
 pub mod gym;
 pub mod jobs;
 pub mod live;
+pub mod reminders;
 pub mod server;
 pub mod staff;
 

@@ -5,6 +5,7 @@ use actix_web::HttpServer;
 use actix_web::dev::ServerHandle;
 use frontrack_dev::clock::ManualClock;
 use frontrack_dev::mailer::MemoryMailer;
+use frontrack_dev::push::MemoryPushGateway;
 use frontrack_server::db::connection::build_pool;
 use frontrack_server::gateways::clock::Clock;
 use frontrack_server::http::build_app;
@@ -29,6 +30,8 @@ pub struct TestServer {
     pub state: AppState,
     pub clock: Arc<ManualClock>,
     pub mailer: Arc<MemoryMailer>,
+    /// The pushes of this instance only.
+    pub push_gateway: Arc<MemoryPushGateway>,
     pub anonymous: Client,
     pub database: Arc<TestDatabase>,
     handle: ServerHandle,
@@ -57,7 +60,9 @@ impl TestServer {
         mailer: Arc<MemoryMailer>,
     ) -> Self {
         let pool = build_pool(&database.url, POOL_SIZE).unwrap();
-        let state = AppState::new(pool, &JWT_SECRET.into(), clock.clone(), mailer.clone()).unwrap();
+        let mut state =
+            AppState::new(pool, &JWT_SECRET.into(), clock.clone(), mailer.clone()).unwrap();
+        let push_gateway = MemoryPushGateway::install(&mut state);
         let listener = TcpListener::bind("127.0.0.1:0").unwrap();
         let base_url = format!("http://{}", listener.local_addr().unwrap());
         let app_state = state.clone();
@@ -77,6 +82,7 @@ impl TestServer {
             state,
             clock,
             mailer,
+            push_gateway,
             database,
             handle,
             event_relay: event_relay.abort_handle(),
