@@ -1,10 +1,12 @@
-import axios from 'axios';
+import axios, { AxiosError, isCancel } from 'axios';
 import type { AxiosAdapter, AxiosInstance, AxiosRequestConfig } from 'axios';
 import type { AuthTokens, TokenStorage } from '../services';
 import { convertToApiError } from './apiError';
+import { ConnectionMonitor } from './ConnectionMonitor';
 import { operations } from './generated/operations';
 
 const REQUEST_TIMEOUT_MS = 10_000;
+const PROBE_TIMEOUT_MS = 5_000;
 
 interface HttpClientOptions {
   serverUrl: string;
@@ -23,8 +25,16 @@ function isUnauthorized(error: unknown): boolean {
   return convertToApiError(error).status === 401;
 }
 
-/** Sends requests with the bearer token, and refreshes the token after a 401 response. */
+function createOfflineError(): AxiosError {
+  return new AxiosError('The app is offline', AxiosError.ERR_NETWORK);
+}
+
+/**
+ * Sends requests with the bearer token, and refreshes the token after a 401
+ * response. While `connection` is offline, every request fails at once.
+ */
 export class HttpClient {
+  readonly connection = new ConnectionMonitor(() => this.checkHealth());
   private readonly options: HttpClientOptions;
   private readonly transport: AxiosInstance;
   private session: Session | null = null;
@@ -103,13 +113,46 @@ export class HttpClient {
     config: AxiosRequestConfig,
     tokens?: AuthTokens,
   ): Promise<unknown> {
+    if (this.connection.isOffline) {
+      // The request may be a user's Retry, so look for the server now.
+      this.connection.probe();
+      throw createOfflineError();
+    }
     const authorization = tokens && {
       Authorization: `Bearer ${tokens.accessToken}`,
     };
-    const response = await this.transport.request({
-      ...config,
-      headers: { ...config.headers, ...authorization },
+    const pendingData = this.transport
+      .request({ ...config, headers: { ...config.headers, ...authorization } })
+      .then(
+        response => response.data,
+        error => {
+          if (!isCancel(error)) {
+            this.connection.reportFailure(convertToApiError(error));
+          }
+          throw error;
+        },
+      );
+    // A write in flight may still succeed, so only a read is abandoned.
+    const isRead = (config.method ?? 'GET') === 'GET';
+    return isRead ? this.rejectWhenOffline(pendingData) : pendingData;
+  }
+
+  private rejectWhenOffline(pendingData: Promise<unknown>): Promise<unknown> {
+    return new Promise((resolve, reject) => {
+      const unsubscribe = this.connection.subscribe(() =>
+        reject(createOfflineError()),
+      );
+      pendingData.then(resolve, reject).finally(unsubscribe);
     });
-    return response.data;
+  }
+
+  private checkHealth(): Promise<boolean> {
+    return this.transport
+      .get(operations.checkHealth.path, { timeout: PROBE_TIMEOUT_MS })
+      .then(
+        // The API's response is empty; a captive portal's is a page.
+        response => response.data === '',
+        () => false,
+      );
   }
 }

@@ -11,9 +11,10 @@ import { HttpClient } from '../api/HttpClient';
 import type { Services } from '../services';
 import { authSlice } from './authSlice';
 import { endSession } from './authThunks';
+import { connectionChanged, connectionSlice } from './connectionSlice';
 import { createProfileMiddleware } from './profileListeners';
 
-const rootReducer = combineSlices(api, authSlice);
+const rootReducer = combineSlices(api, authSlice, connectionSlice);
 
 export interface ThunkDependencies {
   httpClient: HttpClient;
@@ -58,5 +59,15 @@ export function createStore(
         .prepend(createProfileMiddleware(services.keyValueStorage))
         .concat(api.middleware),
   });
+
+  httpClient.connection.subscribe(isOffline => {
+    store.dispatch(connectionChanged({ isOffline }));
+    // `onOnline` refetches the mounted queries.
+    const { onOffline, onOnline } = api.internalActions;
+    store.dispatch(isOffline ? onOffline() : onOnline());
+  });
+  services.connectivity.subscribe(hasNetwork =>
+    httpClient.connection.reportNetworkState(hasNetwork),
+  );
   return store;
 }

@@ -1,5 +1,6 @@
 export { sessionEnded, sessionStarted } from './authSlice';
 export * from './authThunks';
+export { selectIsOffline, useIsOffline } from './connectionSlice';
 export * from './createStore';
 export * from './hooks';
 export * from './session';

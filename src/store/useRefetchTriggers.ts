@@ -1,34 +1,17 @@
-import { setupListeners } from '@reduxjs/toolkit/query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { useServices } from '../services';
+import { api } from '../api';
 import { useAppDispatch } from './hooks';
 
-/** Refetches the mounted queries when the app returns to the foreground or the network returns. */
+/** Refetches the mounted queries when the app returns to the foreground. */
 export function useRefetchTriggers(): void {
   const dispatch = useAppDispatch();
-  const { connectivity } = useServices();
 
-  useEffect(
-    () =>
-      setupListeners(dispatch, (_dispatch, actions) => {
-        let wasOnline = true;
-        const unsubscribe = connectivity.subscribe(isOnline => {
-          if (isOnline !== wasOnline) {
-            wasOnline = isOnline;
-            dispatch(isOnline ? actions.onOnline() : actions.onOffline());
-          }
-        });
-        const subscription = AppState.addEventListener('change', state =>
-          dispatch(
-            state === 'active' ? actions.onFocus() : actions.onFocusLost(),
-          ),
-        );
-        return () => {
-          unsubscribe();
-          subscription.remove();
-        };
-      }),
-    [connectivity, dispatch],
-  );
+  useEffect(() => {
+    const { onFocus, onFocusLost } = api.internalActions;
+    const subscription = AppState.addEventListener('change', state =>
+      dispatch(state === 'active' ? onFocus() : onFocusLost()),
+    );
+    return () => subscription.remove();
+  }, [dispatch]);
 }

@@ -32,11 +32,16 @@ export interface FakeApi {
   adapter: AxiosAdapter;
   /** Adds or replaces handlers. */
   setHandlers(handlers: FakeHandlers): void;
+  /** While false, no request gets a response. */
+  setReachable(isReachable: boolean): void;
   /** The requests that `endpointName` has received, oldest first. */
   getRequests(endpointName: EndpointName): FakeRequest[];
 }
 
 export const NETWORK_FAILURE = new FakeFailure();
+
+/** The requests that the app sends by itself, whatever the screen. */
+const DEFAULT_HANDLERS: FakeHandlers = { checkHealth: '' };
 
 export function createErrorReply(
   status: number,
@@ -71,10 +76,15 @@ function findEndpointName(config: InternalAxiosRequestConfig): EndpointName {
 
 /** Replaces the network, so tests run the real client, validation and cache. */
 export function createFakeApi(initialHandlers: FakeHandlers = {}): FakeApi {
-  const handlers = { ...initialHandlers };
+  const handlers = { ...DEFAULT_HANDLERS, ...initialHandlers };
   const requests: FakeRequest[] = [];
 
+  let isReachable = true;
+
   const adapter: AxiosAdapter = async config => {
+    if (!isReachable) {
+      throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+    }
     const endpointName = findEndpointName(config);
     const request: FakeRequest = {
       endpointName,
@@ -111,6 +121,9 @@ export function createFakeApi(initialHandlers: FakeHandlers = {}): FakeApi {
     adapter,
     setHandlers: newHandlers => {
       Object.assign(handlers, newHandlers);
+    },
+    setReachable: value => {
+      isReachable = value;
     },
     getRequests: endpointName =>
       requests.filter(request => request.endpointName === endpointName),
