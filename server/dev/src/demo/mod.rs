@@ -4,6 +4,7 @@ mod gym;
 mod history;
 mod people;
 mod reminders;
+mod staff;
 
 use diesel_async::SimpleAsyncConnection;
 use frontrack_server::services::member_summary::refresh_expired_summaries;
@@ -15,9 +16,11 @@ use crate::accounts::find_demo_account;
 pub async fn seed_demo_data(state: &AppState) -> anyhow::Result<()> {
     // With no subscriber, every push would be logged as failed.
     let _events = state.committed_events.subscribe();
-    let demo = gym::create_demo_gym(state).await?;
+    let mut demo = gym::create_demo_gym(state).await?;
+    staff::set_gym_address(&mut demo).await?;
     history::simulate_history(&demo).await?;
     reminders::create_demo_family(&demo).await?;
+    staff::seed_staff_history(&demo).await?;
     refresh_expired_summaries(state, demo.gym()).await?;
     reminders::send_demo_reminders(&demo).await?;
 

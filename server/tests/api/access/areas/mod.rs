@@ -2,6 +2,7 @@
 
 mod accounts;
 mod front_desk;
+mod money;
 
 use super::rule::Rule;
 use super::site::Site;
@@ -9,11 +10,13 @@ use super::site::Site;
 /// Runs once for each site. An area may use the records of the areas before it.
 pub async fn create_records(site: &mut Site) {
     front_desk::create_records(site).await;
+    money::create_records(site).await;
 }
 
 pub fn list_rules() -> Vec<Rule> {
     let mut rules = Vec::new();
     rules.extend(accounts::list_rules());
     rules.extend(front_desk::list_rules());
+    rules.extend(money::list_rules());
     rules
 }
