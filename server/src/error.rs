@@ -61,6 +61,18 @@ pub enum ErrorCode {
     ClassFull,
     WeeklyLimitReached,
     AlreadyBooked,
+    AlreadyWaitlisted,
+    NoSessionsLeft,
+    SlotCancelled,
+    SlotStarted,
+    SlotEnded,
+    AlreadyMarked,
+    MarkingClosed,
+    CapacityBelowBooked,
+    TrainerClash,
+    RoomClash,
+    BatchEnded,
+    ClosureOverlap,
 }
 
 #[derive(Debug, thiserror::Error)]
@@ -71,6 +83,13 @@ pub enum AppError {
     /// `field` is the camelCase path of the request field.
     #[error("{field}: {message}")]
     InvalidField { field: String, message: String },
+    /// The trainer or the room in `field` is taken by the class named `class_name`.
+    #[error("{field} clashes with {class_name}")]
+    Clash {
+        code: ErrorCode,
+        field: &'static str,
+        class_name: String,
+    },
     #[error("database unavailable: {0}")]
     DatabaseUnavailable(String),
     #[error("database error: {0}")]
@@ -97,7 +116,7 @@ impl AppError {
 
     pub fn code(&self) -> ErrorCode {
         match self {
-            Self::Refused { code, .. } => *code,
+            Self::Refused { code, .. } | Self::Clash { code, .. } => *code,
             Self::InvalidField { .. } => ErrorCode::InvalidField,
             Self::DatabaseUnavailable(_) => ErrorCode::DatabaseUnavailable,
             Self::Database(_) | Self::Internal(_) => ErrorCode::Internal,

@@ -49,7 +49,8 @@ const ERROR_MESSAGES: Record<ApiErrorCode, string> = {
   membership_ended: 'This plan has already ended.',
   freeze_overlap: 'Some of these days are already frozen.',
   freeze_ended: 'This freeze is already over.',
-  freeze_has_attendance: 'They visited on one of these days. Start the freeze after that visit.',
+  freeze_has_attendance:
+    'They visited on one of these days. Start the freeze after that visit.',
   payment_not_pending: 'This payment is no longer pending.',
   payment_not_refundable: 'There is nothing left to refund on this payment.',
   refund_exceeds_payment: 'That is more than is left of this payment.',
@@ -63,6 +64,19 @@ const ERROR_MESSAGES: Record<ApiErrorCode, string> = {
   class_full: 'Class full',
   weekly_limit_reached: 'The plan’s bookings for this week are used up.',
   already_booked: 'This class is already booked.',
+  already_waitlisted: 'Already on the waitlist for this class.',
+  no_sessions_left: 'Every session left on the plan is already booked.',
+  slot_cancelled: 'This class was cancelled.',
+  slot_started: 'This class has already started.',
+  slot_ended: 'This class is over.',
+  already_marked: 'Attendance is already marked. Clear the mark first.',
+  marking_closed:
+    'Attendance can be marked from an hour before the class until 30 days after.',
+  capacity_below_booked: 'More members than that are already booked.',
+  trainer_clash: 'The trainer has another class at that time.',
+  room_clash: 'The room is taken at that time.',
+  batch_ended: 'This batch has ended.',
+  closure_overlap: 'The branch is already closed on some of these days.',
 };
 
 /** Returns the text to show for any error, also for a code of a newer server. */

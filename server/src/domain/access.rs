@@ -15,6 +15,8 @@ define_text_enum!(Role {
 impl Role {
     /// The roles that run the front desk.
     pub const DESK: [Self; 2] = [Self::Admin, Self::Staff];
+    /// The roles that can teach a class.
+    pub const EMPLOYEES: [Self; 3] = [Self::Admin, Self::Staff, Self::Trainer];
 
     pub fn is_desk(self) -> bool {
         Self::DESK.contains(&self)

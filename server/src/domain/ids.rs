@@ -8,6 +8,7 @@ define_id!(
     BatchId,
     BookingId,
     BranchId,
+    ClosureId,
     DeviceId,
     FreezeId,
     GymId,

@@ -3,6 +3,8 @@
 pub mod access;
 pub mod attendance;
 pub mod audit;
+pub mod batches;
+pub mod bookings;
 pub mod check_in_tokens;
 pub mod contact;
 pub mod gym_settings;
@@ -23,6 +25,7 @@ pub mod payments;
 pub mod photos;
 pub mod plans;
 pub mod reminders;
+pub mod slots;
 pub mod text;
 pub mod time;
 

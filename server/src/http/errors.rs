@@ -14,6 +14,7 @@ pub struct ErrorResponse {
     /// Technical English. Clients map `code` to their own words.
     pub message: String,
     /// For `invalid_field`: the path of the request field, such as `payment.amount`, and its fault.
+    /// For `trainer_clash` and `room_clash`: the request field and the name of the other class.
     #[serde(skip_serializing_if = "Option::is_none")]
     #[schema(nullable = false)]
     pub fields: Option<BTreeMap<String, String>>,
@@ -41,7 +42,9 @@ impl ResponseError for AppError {
     fn error_response(&self) -> HttpResponse {
         // The cause of a fault goes to the log only.
         let message = match self {
-            Self::Refused { .. } | Self::InvalidField { .. } => self.to_string(),
+            Self::Refused { .. } | Self::InvalidField { .. } | Self::Clash { .. } => {
+                self.to_string()
+            }
             Self::DatabaseUnavailable(_) => "database unavailable".to_owned(),
             Self::Database(_) | Self::Internal(_) => "internal error".to_owned(),
         };
@@ -49,6 +52,9 @@ impl ResponseError for AppError {
             Self::InvalidField { field, message } => {
                 Some([(field.clone(), message.clone())].into())
             }
+            Self::Clash {
+                field, class_name, ..
+            } => Some([((*field).to_owned(), class_name.clone())].into()),
             _ => None,
         };
         HttpResponse::build(self.status_code()).json(ErrorResponse {

@@ -11,7 +11,10 @@ pub mod scope;
 mod attendance;
 mod audit_log;
 mod auth;
+mod batches;
+mod bookings;
 mod check_in_tokens;
+mod closures;
 mod dashboard;
 mod deleted_members;
 mod dues;
@@ -28,7 +31,9 @@ mod payments;
 mod photos;
 mod plans;
 mod reminders;
+mod slots;
 mod statement;
+mod trainers;
 mod users;
 mod visitors;
 
@@ -39,7 +44,10 @@ fn configure_routes(config: &mut prelude::ServiceConfig) {
     attendance::configure(config);
     audit_log::configure(config);
     auth::configure(config);
+    batches::configure(config);
+    bookings::configure(config);
     check_in_tokens::configure(config);
+    closures::configure(config);
     dashboard::configure(config);
     deleted_members::configure(config);
     dues::configure(config);
@@ -56,7 +64,9 @@ fn configure_routes(config: &mut prelude::ServiceConfig) {
     photos::configure(config);
     plans::configure(config);
     reminders::configure(config);
+    slots::configure(config);
     statement::configure(config);
+    trainers::configure(config);
     users::configure(config);
     visitors::configure(config);
 }

@@ -17,6 +17,8 @@ pub fn list_jobs() -> Vec<Job> {
     vec![
         Job::on_every_tick("refresh_member_statuses", refresh_member_statuses),
         Job::on_every_tick("send_reminders", send_reminders),
+        Job::daily("top_up_slots", top_up_slots),
+        Job::on_every_tick("settle_past_slots", settle_past_slots),
         Job::daily("purge_expired_sessions", purge_expired_sessions),
     ]
 }
@@ -35,6 +37,14 @@ async fn send_reminders(context: &JobContext) -> AppResult<()> {
         return Ok(());
     }
     services::reminders::send_scheduled_reminders(state, gym, context.today).await
+}
+
+async fn top_up_slots(context: &JobContext) -> AppResult<()> {
+    services::slot_generation::top_up_slots(&context.state, &context.gym).await
+}
+
+async fn settle_past_slots(context: &JobContext) -> AppResult<()> {
+    services::slots::settle_past_slots(&context.state, &context.gym).await
 }
 
 async fn purge_expired_sessions(context: &JobContext) -> AppResult<()> {

@@ -100,29 +100,41 @@ pub async fn undo_check_in(
     state
         .run_transaction(async |transaction| {
             let (member, attendance) = lock_attendance(transaction, scope, attendance_id).await?;
-            if attendance.undone_at.is_some() {
-                return Ok(attendance);
-            }
-            let changes = AttendanceChanges {
-                undone_at: Some(transaction.now),
-                ..AttendanceChanges::default()
-            };
-            update_attendance(transaction, gym.id, attendance_id, &changes).await?;
-            if let Some(membership_id) = attendance.membership_id {
-                db::memberships::add_sessions(transaction, gym.id, membership_id, 1).await?;
-                refresh_member_summary(transaction, gym, &member).await?;
-            }
-            let details = AuditDetails {
-                member_id: Some(member.id),
-                ..AuditDetails::default()
-            };
-            transaction
-                .record_audit(scope, AuditAction::CheckInUndone, details)
-                .await?;
-            publish_attendance_change(transaction, gym.id, attendance.branch_id, member.id);
+            undo_attendance(transaction, scope, &member, &attendance).await?;
             find_attendance(transaction, gym.id, attendance_id).await
         })
         .await
+}
+
+/// Undoes `attendance` of the locked `member`, unless it is undone already.
+pub async fn undo_attendance(
+    transaction: &Transaction,
+    scope: &AccessScope,
+    member: &Member,
+    attendance: &Attendance,
+) -> AppResult<()> {
+    let gym = &scope.gym;
+    if attendance.undone_at.is_some() {
+        return Ok(());
+    }
+    let changes = AttendanceChanges {
+        undone_at: Some(transaction.now),
+        ..AttendanceChanges::default()
+    };
+    update_attendance(transaction, gym.id, attendance.id, &changes).await?;
+    if let Some(membership_id) = attendance.membership_id {
+        db::memberships::add_sessions(transaction, gym.id, membership_id, 1).await?;
+        refresh_member_summary(transaction, gym, member).await?;
+    }
+    let details = AuditDetails {
+        member_id: Some(member.id),
+        ..AuditDetails::default()
+    };
+    transaction
+        .record_audit(scope, AuditAction::CheckInUndone, details)
+        .await?;
+    publish_attendance_change(transaction, gym.id, attendance.branch_id, member.id);
+    Ok(())
 }
 
 /// Locks the member of an attendance at one of the caller's branches, and reads it under that lock.

@@ -2,6 +2,7 @@
 
 use jiff::civil::Date;
 
+use super::booking_release::release_uncovered_bookings;
 use super::member_summary::refresh_member_summary;
 use super::transaction::Transaction;
 use crate::db;
@@ -20,7 +21,7 @@ pub async fn refresh_coverage(
     member: &Member,
 ) -> AppResult<()> {
     refresh_member_summary(transaction, gym, member).await?;
-    Ok(())
+    release_uncovered_bookings(transaction, gym, member).await
 }
 
 /// Stores how `change` differs from `previous`, with its events. Call `refresh_coverage` after.

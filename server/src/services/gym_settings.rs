@@ -3,6 +3,7 @@
 use serde::{Deserialize, Deserializer};
 use utoipa::ToSchema;
 
+use super::slot_generation::reapply_batches;
 use super::state::AppState;
 use super::transaction::Transaction;
 use crate::db;
@@ -133,7 +134,8 @@ pub async fn update_gym_settings(
 /// Brings what was derived in the old time zone in line with that of `gym`.
 async fn apply_time_zone(transaction: &Transaction, gym: &Gym) -> AppResult<()> {
     let today = gym.to_local_date(transaction.now);
-    db::gyms::expire_member_summaries(transaction, gym.id, today).await
+    db::gyms::expire_member_summaries(transaction, gym.id, today).await?;
+    reapply_batches(transaction, gym).await
 }
 
 async fn raise_receipt_number(

@@ -131,6 +131,85 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.verifyRequest,
       }),
     }),
+    listBatches: build.query<ListBatchesApiResponse, ListBatchesApiArg>({
+      query: (queryArg) => ({
+        url: `/batches`,
+        params: {
+          branchId: queryArg.branchId,
+          isEnded: queryArg.isEnded,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    createBatch: build.mutation<CreateBatchApiResponse, CreateBatchApiArg>({
+      query: (queryArg) => ({
+        url: `/batches`,
+        method: "POST",
+        body: queryArg.batchRequest,
+      }),
+    }),
+    getBatch: build.query<GetBatchApiResponse, GetBatchApiArg>({
+      query: (queryArg) => ({
+        url: `/batches/${encodeURIComponent(String(queryArg.id))}`,
+      }),
+    }),
+    updateBatch: build.mutation<UpdateBatchApiResponse, UpdateBatchApiArg>({
+      query: (queryArg) => ({
+        url: `/batches/${encodeURIComponent(String(queryArg.id))}`,
+        method: "PUT",
+        body: queryArg.batchRequest,
+      }),
+    }),
+    endBatch: build.mutation<EndBatchApiResponse, EndBatchApiArg>({
+      query: (queryArg) => ({
+        url: `/batches/${encodeURIComponent(String(queryArg.id))}/ending`,
+        method: "POST",
+        body: queryArg.batchEndingRequest,
+      }),
+    }),
+    listBookings: build.query<ListBookingsApiResponse, ListBookingsApiArg>({
+      query: (queryArg) => ({
+        url: `/bookings`,
+        params: {
+          memberId: queryArg.memberId,
+          period: queryArg.period,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    createBooking: build.mutation<
+      CreateBookingApiResponse,
+      CreateBookingApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/bookings`,
+        method: "POST",
+        body: queryArg.bookingRequest,
+      }),
+    }),
+    getBookingWeek: build.query<
+      GetBookingWeekApiResponse,
+      GetBookingWeekApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/bookings/week`,
+        params: {
+          memberId: queryArg.memberId,
+          date: queryArg.date,
+        },
+      }),
+    }),
+    cancelBooking: build.mutation<
+      CancelBookingApiResponse,
+      CancelBookingApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/bookings/${encodeURIComponent(String(queryArg.id))}/cancellation`,
+        method: "POST",
+      }),
+    }),
     createBranch: build.mutation<CreateBranchApiResponse, CreateBranchApiArg>({
       query: (queryArg) => ({
         url: `/branches`,
@@ -143,6 +222,44 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/branches/${encodeURIComponent(String(queryArg.id))}`,
         method: "PUT",
         body: queryArg.branchRequest,
+      }),
+    }),
+    previewCheckInToken: build.query<
+      PreviewCheckInTokenApiResponse,
+      PreviewCheckInTokenApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/check-in-tokens/preview`,
+        method: "POST",
+        body: queryArg.checkInTokenBody,
+      }),
+    }),
+    listClosures: build.query<ListClosuresApiResponse, ListClosuresApiArg>({
+      query: (queryArg) => ({
+        url: `/closures`,
+        params: {
+          branchId: queryArg.branchId,
+        },
+      }),
+    }),
+    createClosure: build.mutation<
+      CreateClosureApiResponse,
+      CreateClosureApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/closures`,
+        method: "POST",
+        body: queryArg.closureRequest,
+      }),
+    }),
+    previewClosure: build.query<
+      PreviewClosureApiResponse,
+      PreviewClosureApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/closures/preview`,
+        method: "POST",
+        body: queryArg.closurePeriod,
       }),
     }),
     getDashboard: build.query<GetDashboardApiResponse, GetDashboardApiArg>({
@@ -168,6 +285,29 @@ const injectedRtkApi = api.injectEndpoints({
     listDues: build.query<ListDuesApiResponse, ListDuesApiArg>({
       query: (queryArg) => ({
         url: `/dues`,
+        params: {
+          branchId: queryArg.branchId,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    sendDueReminders: build.mutation<
+      SendDueRemindersApiResponse,
+      SendDueRemindersApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/dues/reminders`,
+        method: "POST",
+        body: queryArg.dueRemindersRequest,
+      }),
+    }),
+    listExpiringMembers: build.query<
+      ListExpiringMembersApiResponse,
+      ListExpiringMembersApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/expiring-members`,
         params: {
           branchId: queryArg.branchId,
           cursor: queryArg.cursor,
@@ -203,6 +343,28 @@ const injectedRtkApi = api.injectEndpoints({
     }),
     getMe: build.query<GetMeApiResponse, GetMeApiArg>({
       query: () => ({ url: `/me` }),
+    }),
+    getNotificationPreferences: build.query<
+      GetNotificationPreferencesApiResponse,
+      GetNotificationPreferencesApiArg
+    >({
+      query: () => ({ url: `/me/notification-preferences` }),
+    }),
+    updateNotificationPreferences: build.mutation<
+      UpdateNotificationPreferencesApiResponse,
+      UpdateNotificationPreferencesApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/me/notification-preferences`,
+        method: "PUT",
+        body: queryArg.notificationPreferences,
+      }),
+    }),
+    getTeachingSummary: build.query<
+      GetTeachingSummaryApiResponse,
+      GetTeachingSummaryApiArg
+    >({
+      query: () => ({ url: `/me/teaching-summary` }),
     }),
     listMembers: build.query<ListMembersApiResponse, ListMembersApiArg>({
       query: (queryArg) => ({
@@ -250,6 +412,23 @@ const injectedRtkApi = api.injectEndpoints({
       query: (queryArg) => ({
         url: `/members/${encodeURIComponent(String(queryArg.id))}`,
         method: "DELETE",
+      }),
+    }),
+    getCheckInToken: build.query<
+      GetCheckInTokenApiResponse,
+      GetCheckInTokenApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/members/${encodeURIComponent(String(queryArg.id))}/check-in-token`,
+      }),
+    }),
+    reissueCheckInToken: build.mutation<
+      ReissueCheckInTokenApiResponse,
+      ReissueCheckInTokenApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/members/${encodeURIComponent(String(queryArg.id))}/check-in-token`,
+        method: "POST",
       }),
     }),
     listMemberships: build.query<
@@ -387,6 +566,44 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.unfreezePreviewRequest,
       }),
     }),
+    listNotifications: build.query<
+      ListNotificationsApiResponse,
+      ListNotificationsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/notifications`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    acknowledgeNotifications: build.mutation<
+      AcknowledgeNotificationsApiResponse,
+      AcknowledgeNotificationsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/notifications/acknowledgements`,
+        method: "POST",
+        body: queryArg.acknowledgementRequest,
+      }),
+    }),
+    markNotificationsRead: build.mutation<
+      MarkNotificationsReadApiResponse,
+      MarkNotificationsReadApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/notifications/reads`,
+        method: "POST",
+        body: queryArg.readRequest,
+      }),
+    }),
+    getNotificationSummary: build.query<
+      GetNotificationSummaryApiResponse,
+      GetNotificationSummaryApiArg
+    >({
+      query: () => ({ url: `/notifications/summary` }),
+    }),
     listPayments: build.query<ListPaymentsApiResponse, ListPaymentsApiArg>({
       query: (queryArg) => ({
         url: `/payments`,
@@ -487,6 +704,68 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.planRequest,
       }),
     }),
+    sendReminder: build.mutation<SendReminderApiResponse, SendReminderApiArg>({
+      query: (queryArg) => ({
+        url: `/reminders`,
+        method: "POST",
+        body: queryArg.reminderRequest,
+      }),
+    }),
+    getScheduleOptions: build.query<
+      GetScheduleOptionsApiResponse,
+      GetScheduleOptionsApiArg
+    >({
+      query: () => ({ url: `/schedule-options` }),
+    }),
+    listSlots: build.query<ListSlotsApiResponse, ListSlotsApiArg>({
+      query: (queryArg) => ({
+        url: `/slots`,
+        params: {
+          from: queryArg["from"],
+          to: queryArg.to,
+          branchId: queryArg.branchId,
+          trainerId: queryArg.trainerId,
+          memberId: queryArg.memberId,
+          isUpcoming: queryArg.isUpcoming,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    getSlot: build.query<GetSlotApiResponse, GetSlotApiArg>({
+      query: (queryArg) => ({
+        url: `/slots/${encodeURIComponent(String(queryArg.id))}`,
+      }),
+    }),
+    updateSlot: build.mutation<UpdateSlotApiResponse, UpdateSlotApiArg>({
+      query: (queryArg) => ({
+        url: `/slots/${encodeURIComponent(String(queryArg.id))}`,
+        method: "PATCH",
+        body: queryArg.slotChangeRequest,
+      }),
+    }),
+    cancelSlot: build.mutation<CancelSlotApiResponse, CancelSlotApiArg>({
+      query: (queryArg) => ({
+        url: `/slots/${encodeURIComponent(String(queryArg.id))}/cancellation`,
+        method: "POST",
+        body: queryArg.slotCancellationRequest,
+      }),
+    }),
+    markRoster: build.mutation<MarkRosterApiResponse, MarkRosterApiArg>({
+      query: (queryArg) => ({
+        url: `/slots/${encodeURIComponent(String(queryArg.id))}/marks`,
+        method: "POST",
+        body: queryArg.markRequest,
+      }),
+    }),
+    getRoster: build.query<GetRosterApiResponse, GetRosterApiArg>({
+      query: (queryArg) => ({
+        url: `/slots/${encodeURIComponent(String(queryArg.id))}/roster`,
+      }),
+    }),
+    listTrainers: build.query<ListTrainersApiResponse, ListTrainersApiArg>({
+      query: () => ({ url: `/trainers` }),
+    }),
     listUsers: build.query<ListUsersApiResponse, ListUsersApiArg>({
       query: () => ({ url: `/users` }),
     }),
@@ -510,6 +789,13 @@ const injectedRtkApi = api.injectEndpoints({
         params: {
           phone: queryArg.phone,
         },
+      }),
+    }),
+    joinWaitlist: build.mutation<JoinWaitlistApiResponse, JoinWaitlistApiArg>({
+      query: (queryArg) => ({
+        url: `/waitlist-entries`,
+        method: "POST",
+        body: queryArg.bookingRequest,
       }),
     }),
   }),
@@ -600,6 +886,64 @@ export type VerifyCodeApiResponse =
 export type VerifyCodeApiArg = {
   verifyRequest: VerifyRequest;
 };
+export type ListBatchesApiResponse =
+  /** status 200 Batches by name; a trainer's own only */ BatchPage;
+export type ListBatchesApiArg = {
+  branchId?: BranchId;
+  /** `true` lists the batches whose end date has passed instead of the others. */
+  isEnded?: boolean;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  limit?: number;
+};
+export type CreateBatchApiResponse =
+  /** status 200 The batch, with slots 4 weeks ahead */ Batch;
+export type CreateBatchApiArg = {
+  batchRequest: BatchRequest;
+};
+export type GetBatchApiResponse = /** status 200 The batch */ Batch;
+export type GetBatchApiArg = {
+  id: BatchId;
+};
+export type UpdateBatchApiResponse =
+  /** status 200 The batch; only future slots change */ Batch;
+export type UpdateBatchApiArg = {
+  id: BatchId;
+  batchRequest: BatchRequest;
+};
+export type EndBatchApiResponse =
+  /** status 200 The batch with its end date */ Batch;
+export type EndBatchApiArg = {
+  id: BatchId;
+  batchEndingRequest: BatchEndingRequest;
+};
+export type ListBookingsApiResponse =
+  /** status 200 One member's bookings */ BookingPage;
+export type ListBookingsApiArg = {
+  memberId: MemberId;
+  /** `upcoming` lists the seats and waitlist entries of slots that have not ended, soonest
+    first. `all`, the default, adds past and cancelled bookings, latest first. */
+  period?: "all" | "upcoming";
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  limit?: number;
+};
+export type CreateBookingApiResponse = /** status 200 The booking */ Booking;
+export type CreateBookingApiArg = {
+  bookingRequest: BookingRequest;
+};
+export type GetBookingWeekApiResponse =
+  /** status 200 A week's bookings and allowance */ BookingWeek;
+export type GetBookingWeekApiArg = {
+  memberId: MemberId;
+  /** Any date of the week. */
+  date: InputDate;
+};
+export type CancelBookingApiResponse =
+  /** status 200 The cancelled booking or waitlist entry */ Booking;
+export type CancelBookingApiArg = {
+  id: BookingId;
+};
 export type CreateBranchApiResponse = /** status 200 The new branch */ Branch;
 export type CreateBranchApiArg = {
   branchRequest: BranchRequest;
@@ -609,6 +953,26 @@ export type UpdateBranchApiResponse =
 export type UpdateBranchApiArg = {
   id: BranchId;
   branchRequest: BranchRequest;
+};
+export type PreviewCheckInTokenApiResponse =
+  /** status 200 The member who holds the token */ CheckInTokenHolder;
+export type PreviewCheckInTokenApiArg = {
+  checkInTokenBody: CheckInTokenBody;
+};
+export type ListClosuresApiResponse =
+  /** status 200 Current and future closures */ ClosurePage;
+export type ListClosuresApiArg = {
+  /** Defaults to all of the caller's branches. */
+  branchId?: BranchId;
+};
+export type CreateClosureApiResponse = /** status 200 The closure */ Closure;
+export type CreateClosureApiArg = {
+  closureRequest: ClosureRequest;
+};
+export type PreviewClosureApiResponse =
+  /** status 200 What the closure would affect */ ClosurePreview;
+export type PreviewClosureApiArg = {
+  closurePeriod: ClosurePeriod;
 };
 export type GetDashboardApiResponse =
   /** status 200 Today's figures */ Dashboard;
@@ -632,6 +996,20 @@ export type ListDuesApiArg = {
   cursor?: string;
   limit?: number;
 };
+export type SendDueRemindersApiResponse =
+  /** status 200 The result for up to 200 members with dues */ DueRemindersResult;
+export type SendDueRemindersApiArg = {
+  dueRemindersRequest: DueRemindersRequest;
+};
+export type ListExpiringMembersApiResponse =
+  /** status 200 Expiring members, earliest end date first */ ExpiringMemberPage;
+export type ListExpiringMembersApiArg = {
+  /** Defaults to all of the caller's branches. */
+  branchId?: BranchId;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  limit?: number;
+};
 export type CreateGymApiResponse =
   /** status 200 The new gym; the caller's tokens stay valid */ Gym;
 export type CreateGymApiArg = {
@@ -649,6 +1027,17 @@ export type CheckHealthApiResponse = unknown;
 export type CheckHealthApiArg = void;
 export type GetMeApiResponse = /** status 200 The signed-in user */ Me;
 export type GetMeApiArg = void;
+export type GetNotificationPreferencesApiResponse =
+  /** status 200 The caller's preferences */ NotificationPreferences;
+export type GetNotificationPreferencesApiArg = void;
+export type UpdateNotificationPreferencesApiResponse =
+  /** status 200 The saved preferences */ NotificationPreferences;
+export type UpdateNotificationPreferencesApiArg = {
+  notificationPreferences: NotificationPreferences;
+};
+export type GetTeachingSummaryApiResponse =
+  /** status 200 The caller's classes run */ TeachingSummary;
+export type GetTeachingSummaryApiArg = void;
 export type ListMembersApiResponse =
   /** status 200 Members ordered by name */ MemberPage;
 export type ListMembersApiArg = {
@@ -682,6 +1071,16 @@ export type UpdateMemberApiArg = {
 export type DeleteMemberApiResponse =
   /** status 200 The deleted member */ Member;
 export type DeleteMemberApiArg = {
+  id: MemberId;
+};
+export type GetCheckInTokenApiResponse =
+  /** status 200 The text of the member's QR code */ CheckInTokenBody;
+export type GetCheckInTokenApiArg = {
+  id: MemberId;
+};
+export type ReissueCheckInTokenApiResponse =
+  /** status 200 The new token; the old one stops working */ CheckInTokenBody;
+export type ReissueCheckInTokenApiArg = {
   id: MemberId;
 };
 export type ListMembershipsApiResponse =
@@ -768,6 +1167,24 @@ export type PreviewUnfreezeApiArg = {
   id: MembershipId;
   unfreezePreviewRequest: UnfreezePreviewRequest;
 };
+export type ListNotificationsApiResponse =
+  /** status 200 The caller's notifications, newest first */ NotificationPage;
+export type ListNotificationsApiArg = {
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  limit?: number;
+};
+export type AcknowledgeNotificationsApiResponse = unknown;
+export type AcknowledgeNotificationsApiArg = {
+  acknowledgementRequest: AcknowledgementRequest;
+};
+export type MarkNotificationsReadApiResponse = unknown;
+export type MarkNotificationsReadApiArg = {
+  readRequest: ReadRequest;
+};
+export type GetNotificationSummaryApiResponse =
+  /** status 200 What is unread and what is undelivered */ NotificationSummary;
+export type GetNotificationSummaryApiArg = void;
 export type ListPaymentsApiResponse =
   /** status 200 Payments, newest first */ PaymentPage;
 export type ListPaymentsApiArg = {
@@ -841,6 +1258,58 @@ export type UpdatePlanApiArg = {
   id: PlanId;
   planRequest: PlanRequest;
 };
+export type SendReminderApiResponse =
+  /** status 200 Today's reminder, sent once */ Reminder;
+export type SendReminderApiArg = {
+  reminderRequest: ReminderRequest;
+};
+export type GetScheduleOptionsApiResponse =
+  /** status 200 The schedule's filters */ ScheduleOptions;
+export type GetScheduleOptionsApiArg = void;
+export type ListSlotsApiResponse =
+  /** status 200 Slots by start; a trainer's own only */ SlotPage;
+export type ListSlotsApiArg = {
+  from: InputDate;
+  to: InputDate;
+  branchId?: BranchId;
+  trainerId?: UserId;
+  /** One of the caller's own profiles. An employee then sees the schedule as a member does. */
+  memberId?: MemberId;
+  /** `true` leaves out slots that are cancelled or have ended. */
+  isUpcoming?: boolean;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  limit?: number;
+};
+export type GetSlotApiResponse = /** status 200 The slot */ Slot;
+export type GetSlotApiArg = {
+  id: SlotId;
+};
+export type UpdateSlotApiResponse =
+  /** status 200 The slot with its capacity or substitute */ Slot;
+export type UpdateSlotApiArg = {
+  id: SlotId;
+  slotChangeRequest: SlotChangeRequest;
+};
+export type CancelSlotApiResponse = /** status 200 The cancelled slot */ Slot;
+export type CancelSlotApiArg = {
+  id: SlotId;
+  slotCancellationRequest: SlotCancellationRequest;
+};
+export type MarkRosterApiResponse =
+  /** status 200 The roster with the new marks */ Roster;
+export type MarkRosterApiArg = {
+  id: SlotId;
+  markRequest: MarkRequest;
+};
+export type GetRosterApiResponse =
+  /** status 200 The slot and its members */ Roster;
+export type GetRosterApiArg = {
+  id: SlotId;
+};
+export type ListTrainersApiResponse =
+  /** status 200 Everyone who can teach, by name */ TrainerPage;
+export type ListTrainersApiArg = void;
 export type ListUsersApiResponse =
   /** status 200 The gym's admins, staff and trainers */ UserPage;
 export type ListUsersApiArg = void;
@@ -858,6 +1327,11 @@ export type ListVisitorsApiResponse =
 export type ListVisitorsApiArg = {
   /** The whole number, in national or international form. */
   phone: string;
+};
+export type JoinWaitlistApiResponse =
+  /** status 200 The booking: `waitlisted`, or `booked` when a seat was free */ Booking;
+export type JoinWaitlistApiArg = {
+  bookingRequest: BookingRequest;
 };
 export type Money = string;
 export type BranchId = string;
@@ -916,12 +1390,26 @@ export type ErrorCode =
   | "refund_exceeds_payment"
   | "no_active_plan"
   | "not_checked_in"
+  | "reminder_not_needed"
   | "class_full"
   | "weekly_limit_reached"
-  | "already_booked";
+  | "already_booked"
+  | "already_waitlisted"
+  | "no_sessions_left"
+  | "slot_cancelled"
+  | "slot_started"
+  | "slot_ended"
+  | "already_marked"
+  | "marking_closed"
+  | "capacity_below_booked"
+  | "trainer_clash"
+  | "room_clash"
+  | "batch_ended"
+  | "closure_overlap";
 export type ErrorResponse = {
   code: ErrorCode;
-  /** For `invalid_field`: the path of the request field, such as `payment.amount`, and its fault. */
+  /** For `invalid_field`: the path of the request field, such as `payment.amount`, and its fault.
+    For `trainer_clash` and `room_clash`: the request field and the name of the other class. */
   fields?: {
     [key: string]: string;
   };
@@ -965,11 +1453,13 @@ export type AttendancePage = {
   items: Attendance[];
   nextCursor: string | null;
 };
+export type CheckInToken = string;
 export type ShortText = string;
 export type CheckInRequest = {
   branchId: BranchId;
   /** At most 30 days old. Absent or in the future means now. */
   checkIn?: string | null;
+  checkInToken?: CheckInToken | null;
   id: AttendanceId;
   memberId: MemberId;
   overrideReason?: Note | null;
@@ -1056,43 +1546,125 @@ export type VerifyRequest = {
   code: ShortText;
   email: Email;
 };
+export type BatchId = string;
+export type StartTime = string;
+export type Weekdays = number[];
+export type BatchRecord = {
+  branchId: BranchId;
+  capacity: number;
+  durationMin: number;
+  /** The last date that may have a slot; `null` while the batch has no end. */
+  endDate: string | null;
+  id: BatchId;
+  name: string;
+  room: string | null;
+  startTime: StartTime;
+  trainerId: UserId;
+  weekdays: Weekdays;
+};
+export type Batch = BatchRecord & {
+  isTrainerActive: boolean;
+  trainerName: string;
+};
+export type BatchPage = {
+  items: Batch[];
+  nextCursor: string | null;
+};
+export type Capacity = number;
+export type DurationMin = number;
+export type Name = string;
+export type BatchRequest = {
+  /** An update cannot change it. */
+  branchId: BranchId;
+  capacity: Capacity;
+  durationMin: DurationMin;
+  id?: BatchId | null;
+  name: Name;
+  room?: Name | null;
+  startTime: StartTime;
+  trainerId: UserId;
+  weekdays: Weekdays;
+};
+export type BatchEndingRequest = {
+  endDate?: InputDate | null;
+};
+export type BookingId = string;
+export type SlotId = string;
+export type BookingState =
+  "waitlisted" | "booked" | "cancelled" | "attended" | "no_show";
+export type BookingRecord = {
+  cancelledAt: string | null;
+  createdAt: string;
+  id: BookingId;
+  /** Cancelled after the cut-off. It counts toward the weekly limit and becomes `no_show`. */
+  isLateCancellation: boolean;
+  memberId: MemberId;
+  slotId: SlotId;
+  state: BookingState;
+};
+export type SlotRecord = {
+  attendedCount: number;
+  batchId: BatchId;
+  bookedCount: number;
+  branchId: BranchId;
+  cancellationReason: string | null;
+  capacity: number;
+  endsAt: string;
+  hasSubstitute: boolean;
+  id: SlotId;
+  localDate: string;
+  name: string;
+  /** Members marked absent, and late cancellations once the slot has passed. */
+  noShowCount: number;
+  room: string | null;
+  startsAt: string;
+  trainerId: UserId;
+  waitlistCount: number;
+};
+export type SlotState = "open" | "full" | "cancelled" | "done";
+export type Slot = SlotRecord & {
+  branchName: string;
+  /** After this instant a cancellation is late and the waitlist is no longer promoted. */
+  cutoffAt: string;
+  state: SlotState;
+  trainerName: string;
+};
+export type Booking = BookingRecord & {
+  slot: Slot;
+  /** 1 for the next member to be promoted; `null` unless the state is `waitlisted`. */
+  waitlistPosition: number | null;
+};
+export type BookingPage = {
+  items: Booking[];
+  nextCursor: string | null;
+};
+export type BookingRequest = {
+  id: BookingId;
+  memberId: MemberId;
+  slotId: SlotId;
+};
+export type DayAllowance = {
+  date: string;
+  /** Sessions that no upcoming booking holds; `null` unless a sessions plan covers the day. */
+  freeSessionCount: number | null;
+  hasPlan: boolean;
+  weeklyLimit: number | null;
+};
+export type BookingWeek = {
+  /** Seats, waitlist entries and late cancellations. */
+  bookings: Booking[];
+  /** One entry per day, from Monday, because the plan can change within the week. */
+  days: DayAllowance[];
+  /** Seats and late cancellations. */
+  usedCount: number;
+  weekStart: string;
+};
 export type Branch = {
   id: BranchId;
   name: string;
 };
-export type Name = string;
 export type BranchRequest = {
   name: Name;
-};
-export type MemberTotals = {
-  activeCount: number;
-  /** Members whose balance is above 0. */
-  debtorCount: number;
-  dueAmount: Money;
-  expiredCount: number;
-  expiringCount: number;
-  frozenCount: number;
-  totalCount: number;
-};
-export type Dashboard = {
-  checkInCount: number;
-  /** 24 counts, indexed by local hour. */
-  checkInsByHour: number[];
-  /** Today in the gym's time zone. */
-  date: string;
-  endingTodayCount: number;
-  /** Members who joined on each of the last 30 days, today last. */
-  joinsByDay: number[];
-  members: MemberTotals;
-  openAttendanceCount: number;
-  overdueAmount: Money;
-  /** Members whose oldest uncleared charge was due yesterday or earlier. */
-  overdueCount: number;
-  paymentCount: number;
-  /** Today's payments minus today's refunds. */
-  revenue: Money;
-  /** The last 14 days, today last. */
-  revenueByDay: Money[];
 };
 export type PlanPhase = "none" | "upcoming" | "current" | "used_up" | "ended";
 export type MemberStatus = "active" | "expiring" | "expired" | "frozen";
@@ -1127,14 +1699,105 @@ export type Member = MemberSummary & {
   phone: string;
   photoId: PhotoId | null;
 };
+export type Visitor = {
+  id: MemberId;
+  name: string;
+  photoId: PhotoId | null;
+  planPhase: PlanPhase;
+  status: MemberStatus;
+};
+export type CheckInTokenHolder = {
+  member: Member | null;
+  visitor: Visitor;
+};
+export type CheckInTokenBody = {
+  token: CheckInToken;
+};
+export type ClosureId = string;
+export type Closure = {
+  branchId: BranchId;
+  /** The last closed day. */
+  endDate: string;
+  extendsPlans: boolean;
+  id: ClosureId;
+  reason: string;
+  startDate: string;
+};
+export type ClosurePage = {
+  items: Closure[];
+  nextCursor: string | null;
+};
+export type ClosureRequest = {
+  branchId: BranchId;
+  endDate: InputDate;
+  /** Extends the plans of the branch's members by the days that each loses. */
+  extendsPlans: boolean;
+  id: ClosureId;
+  reason: Note;
+  startDate: InputDate;
+};
+export type ClosurePreview = {
+  /** Members who hold a seat or wait for one, and would be told. */
+  bookedMemberCount: number;
+  /** Members of the branch who hold a plan on a closed day. */
+  coveredMemberCount: number;
+  /** Slots that exist and would be cancelled. Later ones are created cancelled. */
+  slotCount: number;
+};
+export type ClosurePeriod = {
+  branchId: BranchId;
+  /** The last closed day. A closure lasts at most 90 days. */
+  endDate: InputDate;
+  /** Today or later. */
+  startDate: InputDate;
+};
+export type MemberTotals = {
+  activeCount: number;
+  /** Members whose balance is above 0. */
+  debtorCount: number;
+  dueAmount: Money;
+  expiredCount: number;
+  expiringCount: number;
+  frozenCount: number;
+  totalCount: number;
+};
+export type Dashboard = {
+  checkInCount: number;
+  /** 24 counts, indexed by local hour. */
+  checkInsByHour: number[];
+  /** Today in the gym's time zone. */
+  date: string;
+  endingTodayCount: number;
+  /** Members who joined on each of the last 30 days, today last. */
+  joinsByDay: number[];
+  members: MemberTotals;
+  openAttendanceCount: number;
+  overdueAmount: Money;
+  /** Members whose oldest uncleared charge was due yesterday or earlier. */
+  overdueCount: number;
+  paymentCount: number;
+  /** Today's payments minus today's refunds. */
+  revenue: Money;
+  /** The last 14 days, today last. */
+  revenueByDay: Money[];
+};
 export type MemberPage = {
   items: Member[];
   nextCursor: string | null;
+};
+export type DeliveryChannel = "pending" | "app" | "email" | "none";
+export type ReminderKind = "due" | "renewal";
+export type Reminder = {
+  channel: DeliveryChannel;
+  kind: ReminderKind;
+  memberId: MemberId;
+  sentAt: string;
 };
 export type Due = {
   balance: Money;
   /** 0 when the oldest charge that is not cleared is due today or later. */
   daysOverdue: number;
+  lastReminder: Reminder | null;
   member: Member;
   memberId: MemberId;
 };
@@ -1145,6 +1808,28 @@ export type DuePage = {
   totalAmount: Money;
   /** The count over all pages. */
   totalCount: number;
+};
+export type DueRemindersResult = {
+  /** Set while members remain; repeat the request with it. */
+  nextCursor: string | null;
+  sentCount: number;
+  /** Members who had already been reminded today. */
+  skippedCount: number;
+  /** Members with no e-mail address, whom neither the app nor an e-mail can reach. */
+  unreachableCount: number;
+};
+export type DueRemindersRequest = {
+  branchId?: BranchId | null;
+  /** The `nextCursor` of the previous reply. */
+  cursor?: string | null;
+};
+export type ExpiringMember = {
+  lastReminder: Reminder | null;
+  member: Member;
+};
+export type ExpiringMemberPage = {
+  items: ExpiringMember[];
+  nextCursor: string | null;
 };
 export type CountryCode = string;
 export type Currency = string;
@@ -1217,6 +1902,26 @@ export type Me = {
   members: Member[];
   name: string;
   role: Role;
+};
+export type NotificationPreferences = {
+  /** Whether the app schedules local notifications before a booked class. */
+  classAlerts: boolean;
+  classEmails: boolean;
+  dueEmails: boolean;
+  /** Whether the app schedules local notifications before a plan ends. */
+  expiryAlerts: boolean;
+  renewalEmails: boolean;
+};
+export type TeachingTotals = {
+  attendedCount: number;
+  bookedCount: number;
+  capacity: number;
+  slotCount: number;
+};
+export type TeachingSummary = {
+  month: TeachingTotals;
+  week: TeachingTotals;
+  year: TeachingTotals;
 };
 export type BiometricId = string;
 export type MemberRequest = {
@@ -1460,6 +2165,45 @@ export type UnfreezeRequest = {
 export type UnfreezePreviewRequest = {
   freezeId: FreezeId;
 };
+export type NotificationId = string;
+export type NotificationKind =
+  | "due"
+  | "renewal"
+  | "class_cancelled"
+  | "class_changed"
+  | "class_assigned"
+  | "waitlist_promoted"
+  | "booking_released"
+  | "branch_closed"
+  | "check_in_flagged";
+export type Notification = {
+  body: string;
+  createdAt: string;
+  id: NotificationId;
+  kind: NotificationKind;
+  memberId: MemberId | null;
+  memberName: string | null;
+  readAt: string | null;
+  slotDate: string | null;
+  slotId: SlotId | null;
+  title: string;
+};
+export type NotificationPage = {
+  items: Notification[];
+  nextCursor: string | null;
+};
+export type AcknowledgementRequest = {
+  ids: NotificationId[];
+};
+export type ReadRequest = {
+  /** Absent means all of the caller's notifications. */
+  ids?: NotificationId[] | null;
+};
+export type NotificationSummary = {
+  /** The notifications that the app should show and acknowledge, newest first. */
+  undelivered: Notification[];
+  unreadCount: number;
+};
 export type PaymentPage = {
   items: Payment[];
   nextCursor: string | null;
@@ -1560,6 +2304,67 @@ export type PlanRequest = {
   price: NonNegativeAmount;
   type: PlanType;
 };
+export type ReminderRequest = {
+  kind: ReminderKind;
+  memberId: MemberId;
+};
+export type TrainerName = {
+  id: UserId;
+  name: string;
+};
+export type ScheduleOptions = {
+  branches: Branch[];
+  /** Those who teach a slot from this week onwards. */
+  trainers: TrainerName[];
+};
+export type SlotPage = {
+  items: Slot[];
+  nextCursor: string | null;
+};
+export type SlotChangeRequest = {
+  capacity?: Capacity | null;
+  trainerId?: UserId | null;
+};
+export type SlotCancellationRequest = {
+  reason: Note;
+};
+export type RosterEntry = {
+  bookingId: BookingId;
+  memberId: MemberId;
+  name: string;
+  photoId: PhotoId | null;
+  /** Other classes that the member attended up to the slot's date. */
+  previousClassCount: number;
+  sessionsLeft: number | null;
+  state: BookingState;
+};
+export type Roster = {
+  /** The members who hold a seat, by name. */
+  booked: RosterEntry[];
+  lateCancellations: RosterEntry[];
+  markingEndsAt: string;
+  markingStartsAt: string;
+  slot: Slot;
+  /** In the order of promotion. Empty once the slot has ended. */
+  waitlist: RosterEntry[];
+};
+export type Mark = "booked" | "attended" | "no_show";
+export type MarkRequest = {
+  /** Bookings of the slot that no longer hold a seat are skipped. */
+  bookingIds: BookingId[];
+  state: Mark;
+};
+export type Trainer = {
+  /** Empty for an admin, who has every branch. */
+  branchIds: BranchId[];
+  id: UserId;
+  name: string;
+  role: Role;
+};
+export type TrainerPage = {
+  items: Trainer[];
+  nextCursor: string | null;
+};
 export type User = {
   active: boolean;
   /** Empty for an admin, who has every branch. */
@@ -1587,13 +2392,6 @@ export type UpdateUserRequest = {
   name?: Name | null;
   role?: Role | null;
 };
-export type Visitor = {
-  id: MemberId;
-  name: string;
-  photoId: PhotoId | null;
-  planPhase: PlanPhase;
-  status: MemberStatus;
-};
 export type VisitorPage = {
   items: Visitor[];
   nextCursor: string | null;
@@ -1616,14 +2414,37 @@ export const {
   useSignOutMutation,
   useSwitchGymMutation,
   useVerifyCodeMutation,
+  useListBatchesQuery,
+  useLazyListBatchesQuery,
+  useCreateBatchMutation,
+  useGetBatchQuery,
+  useLazyGetBatchQuery,
+  useUpdateBatchMutation,
+  useEndBatchMutation,
+  useListBookingsQuery,
+  useLazyListBookingsQuery,
+  useCreateBookingMutation,
+  useGetBookingWeekQuery,
+  useLazyGetBookingWeekQuery,
+  useCancelBookingMutation,
   useCreateBranchMutation,
   useUpdateBranchMutation,
+  usePreviewCheckInTokenQuery,
+  useLazyPreviewCheckInTokenQuery,
+  useListClosuresQuery,
+  useLazyListClosuresQuery,
+  useCreateClosureMutation,
+  usePreviewClosureQuery,
+  useLazyPreviewClosureQuery,
   useGetDashboardQuery,
   useLazyGetDashboardQuery,
   useListDeletedMembersQuery,
   useLazyListDeletedMembersQuery,
   useListDuesQuery,
   useLazyListDuesQuery,
+  useSendDueRemindersMutation,
+  useListExpiringMembersQuery,
+  useLazyListExpiringMembersQuery,
   useCreateGymMutation,
   useGetGymSettingsQuery,
   useLazyGetGymSettingsQuery,
@@ -1632,6 +2453,11 @@ export const {
   useLazyCheckHealthQuery,
   useGetMeQuery,
   useLazyGetMeQuery,
+  useGetNotificationPreferencesQuery,
+  useLazyGetNotificationPreferencesQuery,
+  useUpdateNotificationPreferencesMutation,
+  useGetTeachingSummaryQuery,
+  useLazyGetTeachingSummaryQuery,
   useListMembersQuery,
   useLazyListMembersQuery,
   useCreateMemberMutation,
@@ -1641,6 +2467,9 @@ export const {
   useLazyGetMemberQuery,
   useUpdateMemberMutation,
   useDeleteMemberMutation,
+  useGetCheckInTokenQuery,
+  useLazyGetCheckInTokenQuery,
+  useReissueCheckInTokenMutation,
   useListMembershipsQuery,
   useLazyListMembershipsQuery,
   useReplaceMemberPhotoMutation,
@@ -1663,6 +2492,12 @@ export const {
   useUnfreezeMembershipMutation,
   usePreviewUnfreezeQuery,
   useLazyPreviewUnfreezeQuery,
+  useListNotificationsQuery,
+  useLazyListNotificationsQuery,
+  useAcknowledgeNotificationsMutation,
+  useMarkNotificationsReadMutation,
+  useGetNotificationSummaryQuery,
+  useLazyGetNotificationSummaryQuery,
   useListPaymentsQuery,
   useLazyListPaymentsQuery,
   useRecordPaymentMutation,
@@ -1682,10 +2517,25 @@ export const {
   useLazyListPlansQuery,
   useCreatePlanMutation,
   useUpdatePlanMutation,
+  useSendReminderMutation,
+  useGetScheduleOptionsQuery,
+  useLazyGetScheduleOptionsQuery,
+  useListSlotsQuery,
+  useLazyListSlotsQuery,
+  useGetSlotQuery,
+  useLazyGetSlotQuery,
+  useUpdateSlotMutation,
+  useCancelSlotMutation,
+  useMarkRosterMutation,
+  useGetRosterQuery,
+  useLazyGetRosterQuery,
+  useListTrainersQuery,
+  useLazyListTrainersQuery,
   useListUsersQuery,
   useLazyListUsersQuery,
   useCreateUserMutation,
   useUpdateUserMutation,
   useListVisitorsQuery,
   useLazyListVisitorsQuery,
+  useJoinWaitlistMutation,
 } = injectedRtkApi;
