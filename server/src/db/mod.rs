@@ -19,6 +19,7 @@ pub mod closures;
 pub mod connection;
 pub mod dashboard;
 pub mod deleted_members;
+pub mod directory;
 pub mod dues;
 pub mod expiring_members;
 pub mod gyms;

@@ -131,6 +131,24 @@ diesel::table! {
 }
 
 diesel::table! {
+    directory_entries (gym_id, branch_id, member_id) {
+        gym_id -> Uuid,
+        branch_id -> Uuid,
+        member_id -> Uuid,
+        revision -> Nullable<Int8>,
+    }
+}
+
+diesel::table! {
+    directory_revisions (gym_id, branch_id, revision) {
+        gym_id -> Uuid,
+        branch_id -> Uuid,
+        revision -> Int8,
+        token -> Uuid,
+    }
+}
+
+diesel::table! {
     freezes (gym_id, id) {
         gym_id -> Uuid,
         id -> Uuid,
@@ -471,6 +489,8 @@ diesel::allow_tables_to_appear_in_same_query!(
     branch_closures,
     branches,
     check_in_tokens,
+    directory_entries,
+    directory_revisions,
     freezes,
     gyms,
     idempotency_keys,

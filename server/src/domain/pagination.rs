@@ -55,8 +55,7 @@ impl PageRequest {
         if rows.len() > item_limit {
             rows.truncate(item_limit);
             let key = get_key(&rows[item_limit - 1]);
-            let json = serde_json::to_vec(&key).map_err(anyhow::Error::from)?;
-            next_cursor = Some(BASE64_URL_SAFE_NO_PAD.encode(json));
+            next_cursor = Some(encode_cursor(&key)?);
         }
         Ok(Page {
             items: rows,
@@ -64,7 +63,12 @@ impl PageRequest {
         })
     }
 
-    fn item_limit(&self) -> i32 {
+    pub fn item_limit(&self) -> i32 {
         self.limit.map_or(DEFAULT_PAGE_LIMIT, PageLimit::get)
     }
+}
+
+pub fn encode_cursor(key: &impl Serialize) -> AppResult<String> {
+    let json = serde_json::to_vec(key).map_err(anyhow::Error::from)?;
+    Ok(BASE64_URL_SAFE_NO_PAD.encode(json))
 }

@@ -17,6 +17,7 @@ mod check_in_tokens;
 mod closures;
 mod dashboard;
 mod deleted_members;
+mod directory;
 mod dues;
 mod gyms;
 mod health;
@@ -50,6 +51,7 @@ fn configure_routes(config: &mut prelude::ServiceConfig) {
     closures::configure(config);
     dashboard::configure(config);
     deleted_members::configure(config);
+    directory::configure(config);
     dues::configure(config);
     gyms::configure(config);
     health::configure(config);

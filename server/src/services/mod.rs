@@ -12,6 +12,7 @@ pub mod closures;
 pub mod coverage;
 pub mod deleted_members;
 pub mod gym_settings;
+pub mod directory;
 pub mod gyms;
 pub mod idempotency;
 pub mod live;

@@ -17,6 +17,7 @@ mod live;
 mod members;
 mod memberships;
 mod notifications;
+mod offline;
 mod payments;
 mod photos;
 mod plans;
