@@ -3,6 +3,7 @@
 mod accounts;
 mod front_desk;
 mod money;
+mod offline;
 
 use super::rule::Rule;
 use super::site::Site;
@@ -18,5 +19,6 @@ pub fn list_rules() -> Vec<Rule> {
     rules.extend(accounts::list_rules());
     rules.extend(front_desk::list_rules());
     rules.extend(money::list_rules());
+    rules.extend(offline::list_rules());
     rules
 }
