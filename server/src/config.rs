@@ -11,6 +11,7 @@ use lettre::message::Mailbox;
 use secrecy::SecretString;
 
 use crate::db::connection::DatabaseUrl;
+use crate::domain::trusted_proxies::TrustedProxies;
 
 const MIN_JWT_SECRET_BYTES: usize = 32;
 const DEFAULT_BIND_ADDRESS: &str = "127.0.0.1:8080";
@@ -23,6 +24,7 @@ pub struct Config {
     pub jwt_secret: SecretString,
     pub smtp_url: SecretString,
     pub mail_from: Mailbox,
+    pub trusted_proxies: TrustedProxies,
 }
 
 impl Config {
@@ -35,6 +37,7 @@ impl Config {
             jwt_secret: validate_jwt_secret(read_required("JWT_SECRET")?)?,
             smtp_url: read_required::<String>("SMTP_URL")?.into(),
             mail_from: read_required("MAIL_FROM")?,
+            trusted_proxies: read_optional("TRUSTED_PROXIES")?.unwrap_or_default(),
         })
     }
 }

@@ -23,12 +23,14 @@ pub fn build_state(config: &Config) -> anyhow::Result<AppState> {
     let pool = build_pool(&config.database_url, config.database_pool_size)?;
     let mailer = SmtpMailer::new(&config.smtp_url, config.mail_from.clone())
         .context("SMTP_URL is invalid")?;
-    AppState::new(
+    let mut state = AppState::new(
         pool,
         &config.jwt_secret,
         Arc::new(SystemClock),
         Arc::new(mailer),
-    )
+    )?;
+    state.trusted_proxies = config.trusted_proxies.clone();
+    Ok(state)
 }
 
 /// On SIGTERM the returned server stops accepting and finishes the requests in progress.

@@ -63,6 +63,7 @@ pub struct NewAttendance<'a> {
     pub membership_id: Option<MembershipId>,
     pub source: AttendanceSource,
     pub check_in: Timestamp,
+    pub check_out: Option<Timestamp>,
     pub auto_close_at: Timestamp,
     pub local_date: Date,
     pub local_hour: i16,

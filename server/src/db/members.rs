@@ -220,7 +220,7 @@ pub async fn list_expired_summaries(
         .await?)
 }
 
-fn map_duplicate_biometric_id(error: diesel::result::Error) -> AppError {
+pub(super) fn map_duplicate_biometric_id(error: diesel::result::Error) -> AppError {
     AppError::from(error).map_constraint(
         "members_biometric_id_key",
         "biometricId",

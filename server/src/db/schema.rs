@@ -131,6 +131,26 @@ diesel::table! {
 }
 
 diesel::table! {
+    devices (gym_id, id) {
+        gym_id -> Uuid,
+        id -> Uuid,
+        branch_id -> Uuid,
+        name -> Text,
+        direction -> Text,
+        serial_number -> Nullable<Text>,
+        key_hash -> Nullable<Bytea>,
+        pinned_address -> Nullable<Text>,
+        pending_address -> Nullable<Text>,
+        utc_offset_seconds -> Nullable<Int4>,
+        announced_offset_seconds -> Nullable<Int4>,
+        fault -> Nullable<Text>,
+        last_seen_at -> Nullable<Timestamptz>,
+        created_at -> Timestamptz,
+        removed_at -> Nullable<Timestamptz>,
+    }
+}
+
+diesel::table! {
     directory_entries (gym_id, branch_id, member_id) {
         gym_id -> Uuid,
         branch_id -> Uuid,
@@ -365,6 +385,21 @@ diesel::table! {
 }
 
 diesel::table! {
+    punches (gym_id, device_id, biometric_id, device_time) {
+        gym_id -> Uuid,
+        device_id -> Uuid,
+        biometric_id -> Text,
+        device_time -> Timestamp,
+        punched_at -> Timestamptz,
+        branch_id -> Uuid,
+        direction -> Text,
+        status -> Text,
+        member_id -> Nullable<Uuid>,
+        received_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
     receipt_counters (gym_id) {
         gym_id -> Uuid,
         next_number -> Int8,
@@ -452,6 +487,26 @@ diesel::table! {
 }
 
 diesel::table! {
+    unmatched_punches (gym_id, branch_id, biometric_id) {
+        gym_id -> Uuid,
+        branch_id -> Uuid,
+        biometric_id -> Text,
+        punch_count -> Int4,
+        last_punched_at -> Timestamptz,
+        is_ignored -> Bool,
+    }
+}
+
+diesel::table! {
+    unreadable_punches (gym_id, device_id, line) {
+        gym_id -> Uuid,
+        device_id -> Uuid,
+        line -> Text,
+        received_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
     user_branches (user_id, branch_id) {
         gym_id -> Uuid,
         user_id -> Uuid,
@@ -489,6 +544,7 @@ diesel::allow_tables_to_appear_in_same_query!(
     branch_closures,
     branches,
     check_in_tokens,
+    devices,
     directory_entries,
     directory_revisions,
     freezes,
@@ -505,12 +561,15 @@ diesel::allow_tables_to_appear_in_same_query!(
     notifications,
     payments,
     plans,
+    punches,
     receipt_counters,
     receipts,
     refunds,
     reminders,
     sessions,
     slots,
+    unmatched_punches,
+    unreadable_punches,
     user_branches,
     users,
 );

@@ -37,6 +37,8 @@ define_text_enum!(
         BranchRenamed,
         BranchClosed,
         DeviceAdded,
+        DeviceChanged,
+        DeviceAddressApproved,
         DeviceKeyRotated,
         DeviceRemoved,
     }
@@ -92,8 +94,15 @@ impl AuditAction {
             }
             UserInvited | UserRenamed | UserRoleChanged | UserBranchesChanged | UserDeactivated
             | UserReactivated => AuditCategory::Staff,
-            SettingChanged | BranchAdded | BranchRenamed | BranchClosed | DeviceAdded
-            | DeviceKeyRotated | DeviceRemoved => AuditCategory::Settings,
+            SettingChanged
+            | BranchAdded
+            | BranchRenamed
+            | BranchClosed
+            | DeviceAdded
+            | DeviceChanged
+            | DeviceAddressApproved
+            | DeviceKeyRotated
+            | DeviceRemoved => AuditCategory::Settings,
         }
     }
 }

@@ -1,12 +1,14 @@
 //! Pure rules and value types. No I/O.
 
 pub mod access;
+pub mod adms;
 pub mod attendance;
 pub mod audit;
 pub mod batches;
 pub mod bookings;
 pub mod check_in_tokens;
 pub mod contact;
+pub mod devices;
 pub mod gym_settings;
 pub mod gyms;
 pub mod ids;
@@ -24,10 +26,12 @@ pub mod pagination;
 pub mod payments;
 pub mod photos;
 pub mod plans;
+pub mod punches;
 pub mod reminders;
 pub mod slots;
 pub mod text;
 pub mod time;
+pub mod trusted_proxies;
 
 #[cfg(test)]
 pub mod test_support;

@@ -1,6 +1,7 @@
 //! The HTTP API: extractors, handlers, and the types that exist only for HTTP.
 
 pub mod app;
+pub mod client_address;
 pub mod errors;
 pub mod input;
 pub mod openapi;
@@ -8,6 +9,7 @@ pub mod page;
 pub mod prelude;
 pub mod scope;
 
+mod adms;
 mod attendance;
 mod audit_log;
 mod auth;
@@ -17,6 +19,7 @@ mod check_in_tokens;
 mod closures;
 mod dashboard;
 mod deleted_members;
+mod devices;
 mod directory;
 mod dues;
 mod gyms;
@@ -31,6 +34,7 @@ mod payment_changes;
 mod payments;
 mod photos;
 mod plans;
+mod punches;
 mod reminders;
 mod slots;
 mod statement;
@@ -42,6 +46,7 @@ pub use app::build_app;
 
 /// Routes match in order, so a fixed path such as `/members/totals` precedes `/members/{id}`.
 fn configure_routes(config: &mut prelude::ServiceConfig) {
+    adms::configure(config);
     attendance::configure(config);
     audit_log::configure(config);
     auth::configure(config);
@@ -51,6 +56,7 @@ fn configure_routes(config: &mut prelude::ServiceConfig) {
     closures::configure(config);
     dashboard::configure(config);
     deleted_members::configure(config);
+    devices::configure(config);
     directory::configure(config);
     dues::configure(config);
     gyms::configure(config);
@@ -65,6 +71,7 @@ fn configure_routes(config: &mut prelude::ServiceConfig) {
     payments::configure(config);
     photos::configure(config);
     plans::configure(config);
+    punches::configure(config);
     reminders::configure(config);
     slots::configure(config);
     statement::configure(config);

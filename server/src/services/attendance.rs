@@ -122,6 +122,7 @@ pub async fn undo_attendance(
         ..AttendanceChanges::default()
     };
     update_attendance(transaction, gym.id, attendance.id, &changes).await?;
+    db::punches::mark_punches_undone(transaction, gym.id, attendance).await?;
     if let Some(membership_id) = attendance.membership_id {
         db::memberships::add_sessions(transaction, gym.id, membership_id, 1).await?;
         refresh_member_summary(transaction, gym, member).await?;

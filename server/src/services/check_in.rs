@@ -4,6 +4,7 @@ use futures_util::try_join;
 use jiff::{SignedDuration, Timestamp};
 
 use super::member_summary::refresh_member_summary;
+use super::punches::attendance::replay_member_punches;
 use super::transaction::Transaction;
 use crate::db;
 use crate::db::attendance::{AttendanceChanges, NewAttendance};
@@ -12,6 +13,7 @@ use crate::domain::attendance::{AttendanceSource, calculate_auto_close, find_dup
 use crate::domain::gyms::Gym;
 use crate::domain::ids::{AttendanceId, BranchId, GymId, MemberId, UserId};
 use crate::domain::live_events::Change;
+use crate::domain::memberships::MembershipHistory;
 use crate::error::{AppError, AppResult, ErrorCode};
 
 /// What to do when no membership covers the check-in.
@@ -57,17 +59,10 @@ pub async fn check_in_member(
         return Ok(CheckInOutcome::Duplicate(duplicate.id));
     }
 
-    let local_time = gym.time_zone().to_datetime(time);
-    let membership = history.find_usable_membership(local_time.date(), time);
-    let (is_flagged, override_reason) = match (membership, check_in.no_plan_policy) {
-        (Some(_), _) => (false, None),
-        (None, NoPlanPolicy::Override { reason }) => (false, Some(reason)),
-        (None, NoPlanPolicy::Flag) => (true, None),
-        (None, NoPlanPolicy::Refuse) => {
-            let message = format!("member {} has no active plan at {time}", member.id);
-            return Err(AppError::refused(ErrorCode::NoActivePlan, message));
-        }
-    };
+    let max_duration = get_max_duration(gym);
+    let auto_close_at = calculate_auto_close(&intervals, time, max_duration);
+    let now = transaction.now;
+    let attendance = build_attendance(gym, member.id, &history, check_in, auto_close_at, now)?;
 
     // An attendance that contains `time` and is no duplicate was left open at another branch.
     if let Some(previous) = intervals.iter().find(|interval| interval.contains(time)) {
@@ -78,34 +73,71 @@ pub async fn check_in_member(
         db::attendance::update_attendance(transaction, gym.id, previous.id, &changes).await?;
         publish_attendance_change(transaction, gym.id, previous.branch_id, member.id);
     }
-    let max_duration = SignedDuration::from_hours(gym.auto_check_out_hours.into());
-    let attendance = NewAttendance {
+    db::attendance::insert_attendance(transaction, &attendance).await?;
+    publish_attendance_change(transaction, gym.id, check_in.branch_id, member.id);
+
+    let membership = attendance
+        .membership_id
+        .and_then(|id| history.find_membership(id));
+    if let Some(membership) = membership.filter(|membership| !membership.is_time_based()) {
+        db::memberships::add_sessions(transaction, gym.id, membership.id, -1).await?;
+        refresh_member_summary(transaction, gym, member).await?;
+    }
+    // A punch that arrived before this late check-in may be its check-out.
+    if check_in.source == AttendanceSource::Manual && auto_close_at < time + max_duration {
+        let members = std::slice::from_ref(member);
+        replay_member_punches(transaction, gym, members, &[(member.id, time)]).await?;
+    }
+    Ok(match membership {
+        Some(_) => CheckInOutcome::Recorded,
+        None => CheckInOutcome::RecordedWithoutPlan,
+    })
+}
+
+/// Returns how long attendance stays open with no check-out.
+pub fn get_max_duration(gym: &Gym) -> SignedDuration {
+    SignedDuration::from_hours(gym.auto_check_out_hours.into())
+}
+
+/// Builds the row of a check-in that is no duplicate, with the membership that covers it.
+pub fn build_attendance<'a>(
+    gym: &Gym,
+    member_id: MemberId,
+    history: &MembershipHistory,
+    check_in: &CheckIn<'a>,
+    auto_close_at: Timestamp,
+    now: Timestamp,
+) -> AppResult<NewAttendance<'a>> {
+    let time = check_in.time;
+    let local_time = gym.time_zone().to_datetime(time);
+    let membership = history.find_usable_membership(local_time.date(), time);
+    let (is_flagged, override_reason) = match (membership, check_in.no_plan_policy) {
+        (Some(_), _) => (false, None),
+        (None, NoPlanPolicy::Override { reason }) => (false, Some(reason)),
+        (None, NoPlanPolicy::Flag) => (true, None),
+        (None, NoPlanPolicy::Refuse) => {
+            let message = format!("member {member_id} has no active plan at {time}");
+            return Err(AppError::refused(ErrorCode::NoActivePlan, message));
+        }
+    };
+
+    Ok(NewAttendance {
         gym_id: gym.id,
         id: check_in.id,
-        member_id: member.id,
+        member_id: member_id,
         branch_id: check_in.branch_id,
         membership_id: membership.map(|membership| membership.id),
         source: check_in.source,
         check_in: time,
-        auto_close_at: calculate_auto_close(&intervals, time, max_duration),
+        check_out: None,
+        auto_close_at,
         local_date: local_time.date(),
         local_hour: local_time.hour().into(),
         is_flagged,
         override_reason,
         recorded_by: check_in.recorded_by,
-        created_at: transaction.now,
-    };
-    db::attendance::insert_attendance(transaction, &attendance).await?;
-    publish_attendance_change(transaction, gym.id, check_in.branch_id, member.id);
-
-    let Some(membership) = membership else {
-        return Ok(CheckInOutcome::RecordedWithoutPlan);
-    };
-    if !membership.is_time_based() {
-        db::memberships::add_sessions(transaction, gym.id, membership.id, -1).await?;
-        refresh_member_summary(transaction, gym, member).await?;
-    }
-    Ok(CheckInOutcome::Recorded)
+        created_at: now,
+    })
 }
 
 pub fn publish_attendance_change(

@@ -5,6 +5,7 @@ use utoipa::ToSchema;
 
 use super::idempotency::claim_request;
 use super::member_summary::publish_member_change;
+use super::punches::unmatched::link_member_punches;
 use super::state::AppState;
 use super::transaction::Transaction;
 use super::users::find_or_create_user;
@@ -60,7 +61,7 @@ pub async fn create_member(
             )
             .await?;
             publish_member_change(transaction, gym_id, &member);
-            Ok(member)
+            link_member_punches(transaction, &scope.gym, member).await
         })
         .await
 }
@@ -89,7 +90,7 @@ pub async fn update_member(
                 publish_member_change(transaction, gym_id, &previous);
             }
             publish_member_change(transaction, gym_id, &member);
-            Ok(member)
+            link_member_punches(transaction, &scope.gym, member).await
         })
         .await
 }

@@ -9,6 +9,7 @@ use utoipa::ToSchema;
 use super::idempotency::{claim_nested_id, claim_request};
 use super::member_summary::refresh_member_summary;
 use super::payments::{PaymentRequest, save_payment};
+use super::punches::flags::resolve_covered_flags;
 use super::state::AppState;
 use super::transaction::Transaction;
 use crate::db;
@@ -152,6 +153,7 @@ pub async fn save_sale(
         created_at: transaction.now,
     };
     db::memberships::insert_membership(transaction, &membership).await?;
+    resolve_covered_flags(transaction, gym, member.id).await?;
     if quote.discount.is_positive() {
         let details = AuditDetails {
             member_id: Some(member.id),

@@ -8,6 +8,7 @@ use super::live::LiveHub;
 use super::tokens::TokenKeys;
 use crate::db::connection::{Pool, PooledConnection};
 use crate::domain::live_events::LiveEvent;
+use crate::domain::trusted_proxies::TrustedProxies;
 use crate::error::{AppError, AppResult};
 use crate::gateways::clock::Clock;
 use crate::gateways::mailer::Mailer;
@@ -28,6 +29,7 @@ pub struct AppState {
     /// The events of the transactions that this instance has committed.
     pub committed_events: broadcast::Sender<LiveEvent>,
     pub live_hub: Arc<LiveHub>,
+    pub trusted_proxies: TrustedProxies,
 }
 
 impl AppState {
@@ -46,6 +48,7 @@ impl AppState {
             push_gateway: Arc::new(WebSocketPushGateway::new(committed_events.clone())),
             committed_events,
             live_hub: Arc::default(),
+            trusted_proxies: TrustedProxies::default(),
         })
     }
 

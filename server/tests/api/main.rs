@@ -11,6 +11,7 @@ mod audit_log;
 mod auth;
 mod check_in_tokens;
 mod dashboard;
+mod devices;
 mod gyms;
 mod jobs;
 mod live;

@@ -1,5 +1,6 @@
 pub mod client;
 pub mod database;
+pub mod devices;
 pub mod gym;
 pub mod jobs;
 pub mod live;

@@ -42,15 +42,25 @@ impl TestServer {
     pub async fn start() -> Self {
         let database = Arc::new(TestDatabase::create_migrated().await);
         let clock = Arc::new(ManualClock::new(INITIAL_TIME.parse().unwrap()));
-        Self::start_instance(database, clock, Arc::default())
+        Self::start_instance(database, clock, Arc::default(), "")
     }
 
     /// Starts another instance with the same database, clock and mailer.
     pub fn start_second_instance(&self) -> Self {
+        self.start_instance_trusting("")
+    }
+
+    /// Starts another instance that takes the tests for a trusted reverse proxy.
+    pub fn start_proxied_instance(&self) -> Self {
+        self.start_instance_trusting("127.0.0.1")
+    }
+
+    fn start_instance_trusting(&self, trusted_proxies: &str) -> Self {
         Self::start_instance(
             self.database.clone(),
             self.clock.clone(),
             self.mailer.clone(),
+            trusted_proxies,
         )
     }
 
@@ -58,10 +68,12 @@ impl TestServer {
         database: Arc<TestDatabase>,
         clock: Arc<ManualClock>,
         mailer: Arc<MemoryMailer>,
+        trusted_proxies: &str,
     ) -> Self {
         let pool = build_pool(&database.url, POOL_SIZE).unwrap();
         let mut state =
             AppState::new(pool, &JWT_SECRET.into(), clock.clone(), mailer.clone()).unwrap();
+        state.trusted_proxies = trusted_proxies.parse().unwrap();
         let push_gateway = MemoryPushGateway::install(&mut state);
         let listener = TcpListener::bind("127.0.0.1:0").unwrap();
         let base_url = format!("http://{}", listener.local_addr().unwrap());

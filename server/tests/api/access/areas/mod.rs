@@ -1,6 +1,7 @@
 //! One file per area: the rules of its operations, and the records that they name.
 
 mod accounts;
+mod devices;
 mod front_desk;
 mod money;
 mod offline;
@@ -12,11 +13,13 @@ use super::site::Site;
 pub async fn create_records(site: &mut Site) {
     front_desk::create_records(site).await;
     money::create_records(site).await;
+    devices::create_records(site).await;
 }
 
 pub fn list_rules() -> Vec<Rule> {
     let mut rules = Vec::new();
     rules.extend(accounts::list_rules());
+    rules.extend(devices::list_rules());
     rules.extend(front_desk::list_rules());
     rules.extend(money::list_rules());
     rules.extend(offline::list_rules());

@@ -1,0 +1,194 @@
+//! The attendance of many members at once, as a batch of punches reads and changes it.
+
+use std::collections::HashMap;
+
+use diesel::sql_types::{Array, Nullable, Timestamptz, Uuid};
+use futures_util::try_join;
+use jiff::Timestamp;
+
+use crate::db::attendance::NewAttendance;
+use crate::db::prelude::*;
+use crate::db::schema::{attendance, freezes, memberships, user_branches, users};
+use crate::domain::access::Role;
+use crate::domain::attendance::{AttendanceInterval, AttendanceSource};
+use crate::domain::ids::{AttendanceId, BranchId, GymId, MemberId, MembershipId, UserId};
+use crate::domain::memberships::{Freeze, Membership, MembershipHistory};
+
+/// Keeps one INSERT below PostgreSQL's limit of bind parameters.
+const INSERT_BATCH_SIZE: usize = 1000;
+
+#[derive(Queryable, Selectable)]
+#[diesel(table_name = attendance)]
+pub struct AttendanceRow {
+    #[diesel(embed)]
+    pub interval: AttendanceInterval,
+    pub member_id: MemberId,
+    pub membership_id: Option<MembershipId>,
+    pub source: AttendanceSource,
+    pub is_flagged: bool,
+    pub override_reason: Option<String>,
+}
+
+/// How a flag is resolved: by a membership that covers the attendance, or by an override.
+#[derive(Default, AsChangeset)]
+#[diesel(table_name = attendance)]
+pub struct FlagResolution<'a> {
+    pub membership_id: Option<MembershipId>,
+    pub override_reason: Option<&'a str>,
+    pub recorded_by: Option<UserId>,
+}
+
+pub async fn list_attendance_since(
+    mut connection: &AsyncPgConnection,
+    gym_id: GymId,
+    member_ids: &[MemberId],
+    since: Timestamp,
+) -> AppResult<Vec<AttendanceRow>> {
+    Ok(attendance::table
+        .filter(attendance::gym_id.eq(gym_id))
+        .filter(attendance::member_id.eq_any(member_ids))
+        .filter(attendance::check_in.ge(since))
+        .filter(attendance::undone_at.is_null())
+        .order(attendance::check_in)
+        .select(AttendanceRow::as_select())
+        .load(&mut connection)
+        .await?)
+}
+
+/// A member with no membership has no entry.
+pub async fn load_histories(
+    connection: &AsyncPgConnection,
+    gym_id: GymId,
+    member_ids: &[MemberId],
+) -> AppResult<HashMap<MemberId, MembershipHistory>> {
+    let (memberships, freezes) = try_join!(
+        memberships::table
+            .filter(memberships::gym_id.eq(gym_id))
+            .filter(memberships::member_id.eq_any(member_ids))
+            .order((memberships::start_date, memberships::created_at))
+            .select(Membership::as_select())
+            .load::<Membership>(&mut &*connection),
+        freezes::table
+            .filter(freezes::gym_id.eq(gym_id))
+            .filter(freezes::member_id.eq_any(member_ids))
+            .order(freezes::start_date)
+            .select(Freeze::as_select())
+            .load::<Freeze>(&mut &*connection),
+    )?;
+    let mut histories: HashMap<_, MembershipHistory> = HashMap::new();
+    for membership in memberships {
+        let history = histories.entry(membership.member_id).or_default();
+        history.memberships.push(membership);
+    }
+    for freeze in freezes {
+        let history = histories.entry(freeze.member_id).or_default();
+        history.freezes.push(freeze);
+    }
+    Ok(histories)
+}
+
+pub async fn insert_attendance_rows(
+    mut connection: &AsyncPgConnection,
+    rows: &[NewAttendance<'_>],
+) -> AppResult<()> {
+    for batch in rows.chunks(INSERT_BATCH_SIZE) {
+        diesel::insert_into(attendance::table)
+            .values(batch)
+            .execute(&mut connection)
+            .await?;
+    }
+    Ok(())
+}
+
+/// Writes the `check_out` and `auto_close_at` of each of `intervals`.
+pub async fn update_intervals(
+    mut connection: &AsyncPgConnection,
+    gym_id: GymId,
+    intervals: &[AttendanceInterval],
+) -> AppResult<()> {
+    if intervals.is_empty() {
+        return Ok(());
+    }
+    let ids: Vec<_> = intervals.iter().map(|row| row.id).collect();
+    let check_outs: Vec<_> = intervals.iter().map(|row| row.check_out).collect();
+    let close_times: Vec<_> = intervals.iter().map(|row| row.auto_close_at).collect();
+    diesel::sql_query(
+        "UPDATE attendance SET check_out = changes.check_out, auto_close_at = changes.auto_close_at
+         FROM unnest($2, $3, $4) AS changes (id, check_out, auto_close_at)
+         WHERE attendance.gym_id = $1 AND attendance.id = changes.id AND attendance.id = ANY($2)",
+    )
+    .bind::<Uuid, _>(gym_id)
+    .bind::<Array<Uuid>, _>(ids)
+    .bind::<Array<Nullable<Timestamptz>>, _>(check_outs)
+    .bind::<Array<Timestamptz>, _>(close_times)
+    .execute(&mut connection)
+    .await?;
+    Ok(())
+}
+
+pub async fn mark_attendance_undone(
+    mut connection: &AsyncPgConnection,
+    gym_id: GymId,
+    attendance_ids: &[AttendanceId],
+    now: Timestamp,
+) -> AppResult<()> {
+    if attendance_ids.is_empty() {
+        return Ok(());
+    }
+    diesel::update(attendance::table)
+        .filter(attendance::gym_id.eq(gym_id))
+        .filter(attendance::id.eq_any(attendance_ids))
+        .set(attendance::undone_at.eq(now))
+        .execute(&mut connection)
+        .await?;
+    Ok(())
+}
+
+pub async fn list_flagged_intervals(
+    mut connection: &AsyncPgConnection,
+    gym_id: GymId,
+    member_id: MemberId,
+) -> AppResult<Vec<AttendanceInterval>> {
+    Ok(attendance::table
+        .filter(attendance::gym_id.eq(gym_id))
+        .filter(attendance::member_id.eq(member_id))
+        .filter(attendance::is_flagged)
+        .filter(attendance::undone_at.is_null())
+        .order(attendance::check_in)
+        .select(AttendanceInterval::as_select())
+        .load(&mut connection)
+        .await?)
+}
+
+pub async fn clear_flag(
+    mut connection: &AsyncPgConnection,
+    gym_id: GymId,
+    attendance_id: AttendanceId,
+    resolution: &FlagResolution<'_>,
+) -> AppResult<()> {
+    diesel::update(attendance::table.find((gym_id, attendance_id)))
+        .set((attendance::is_flagged.eq(false), resolution))
+        .execute(&mut connection)
+        .await?;
+    Ok(())
+}
+
+/// Lists the active admins of the gym and the active staff of the branch.
+pub async fn list_desk_user_ids(
+    mut connection: &AsyncPgConnection,
+    gym_id: GymId,
+    branch_id: BranchId,
+) -> AppResult<Vec<UserId>> {
+    let has_branch = diesel::dsl::exists(
+        user_branches::table
+            .filter(user_branches::user_id.eq(users::id))
+            .filter(user_branches::branch_id.eq(branch_id)),
+    );
+    Ok(users::table
+        .filter(users::gym_id.eq(gym_id).and(users::active))
+        .filter(users::role.eq_any(Role::DESK))
+        .filter(users::role.eq(Role::Admin).or(has_branch))
+        .select(users::id)
+        .load(&mut connection)
+        .await?)
+}

@@ -1,0 +1,98 @@
+use super::*;
+
+/// Returns a member with no plan whom a device has admitted, and that attendance.
+async fn create_flagged_attendance() -> (TestGym, Value, Value) {
+    let (gym, device) = create_gym_with_device().await;
+    let member = gym.create_member(json!({"biometricId": "42"})).await;
+    let outcomes = gym.punch_at(&device, "42", &["07:00"]).await;
+    assert_eq!(outcomes, ["no_active_plan"]);
+    let attendance = gym.admin.list("/attendance/open").await.remove(0);
+    (gym, member, attendance)
+}
+
+#[tokio::test(flavor = "multi_thread")]
+async fn flagged_attendance_is_listed_first() {
+    let (gym, member, _) = create_flagged_attendance().await;
+    let other_member = gym.create_enrolled_member("43").await;
+    gym.check_in(&other_member, json!({})).await.expect_ok();
+
+    let open = gym.admin.list("/attendance/open").await;
+
+    assert_eq!(open[0]["memberId"], member["id"]);
+    assert_eq!(pluck_field(&open, "isFlagged"), [true, false]);
+}
+
+#[tokio::test(flavor = "multi_thread")]
+async fn flagged_attendance_alerts_the_desk_of_its_branch_only() {
+    let (gym, device) = create_gym_with_device().await;
+    let staff = gym.create_user("staff", &gym.branch_id).await;
+    let other_branch_id = gym.create_branch("Hillcrest").await;
+    let other_staff = gym.create_user("staff", &other_branch_id).await;
+    gym.create_member(json!({"biometricId": "42"})).await;
+
+    gym.punch_at(&device, "42", &["07:00"]).await;
+
+    let notifications = staff.list("/notifications").await;
+    assert_eq!(pluck_field(&notifications, "kind"), ["check_in_flagged"]);
+    assert!(other_staff.list("/notifications").await.is_empty());
+}
+
+#[tokio::test(flavor = "multi_thread")]
+async fn flagged_attendance_that_is_over_sends_no_alert() {
+    let (gym, device) = create_gym_with_device().await;
+    gym.create_member(json!({"biometricId": "42"})).await;
+
+    gym.punch_at(&device, "42", &["01:00"]).await;
+
+    assert!(gym.admin.list("/notifications").await.is_empty());
+}
+
+#[tokio::test(flavor = "multi_thread")]
+async fn renewal_resolves_the_flag_and_uses_a_session() {
+    let (gym, member, _) = create_flagged_attendance().await;
+
+    gym.sell_sessions(&member).await;
+
+    let open = gym.admin.list("/attendance/open").await;
+    assert_eq!(pluck_field(&open, "isFlagged"), [false]);
+    assert_eq!(gym.get_member(&member).await["sessionsLeft"], 9);
+}
+
+#[tokio::test(flavor = "multi_thread")]
+async fn plan_that_starts_later_leaves_the_flag() {
+    let (gym, member, _) = create_flagged_attendance().await;
+    let plan = gym.create_plan(json!({})).await;
+
+    let sale = gym.sell_plan(&member, &plan, json!({"startDate": "2027-01-12"}));
+    sale.await.expect_ok();
+
+    let open = gym.admin.list("/attendance/open").await;
+    assert_eq!(pluck_field(&open, "isFlagged"), [true]);
+}
+
+#[tokio::test(flavor = "multi_thread")]
+async fn override_resolves_the_flag_with_its_reason() {
+    let (gym, _, attendance) = create_flagged_attendance().await;
+
+    let path = format!("/attendance/{}/override", get_id(&attendance));
+    let reply = gym
+        .admin
+        .post(&path, json!({"reason": "Pays tomorrow"}))
+        .await;
+
+    let overridden = reply.expect_ok();
+    assert_eq!(overridden["isFlagged"], false);
+    assert_eq!(overridden["overrideReason"], "Pays tomorrow");
+}
+
+#[tokio::test(flavor = "multi_thread")]
+async fn removed_attendance_uses_no_session_of_a_later_renewal() {
+    let (gym, member, attendance) = create_flagged_attendance().await;
+    let path = format!("/attendance/{}/undo", get_id(&attendance));
+    gym.admin.post(&path, json!({})).await.expect_ok();
+
+    gym.sell_sessions(&member).await;
+
+    assert!(gym.admin.list("/attendance/open").await.is_empty());
+    assert_eq!(gym.get_member(&member).await["sessionsLeft"], 10);
+}
