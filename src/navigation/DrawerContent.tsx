@@ -15,6 +15,7 @@ import {
   Touchable,
 } from '../components';
 import { useSignOutSheet } from '../screens/auth/useSignOutSheet';
+import { SwitchGymButton } from '../screens/gyms/SwitchGymButton';
 import { useCurrentUser } from '../store';
 import { colors, getTintColor, radii, sizes, spacing } from '../theme';
 import { formatCount } from '../utils';
@@ -80,6 +81,7 @@ export function DrawerContent({
               : formatCount(branches.length, 'branch', 'branches')}
           </Text>
         </Stack>
+        <SwitchGymButton />
       </Row>
       <ScrollView contentContainerStyle={styles.sections}>
         {sections.map(({ title, items }) => (

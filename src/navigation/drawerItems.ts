@@ -1,7 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import House from 'lucide-react-native/icons/house';
 import ScanLine from 'lucide-react-native/icons/scan-line';
+import Settings from 'lucide-react-native/icons/settings';
 import Tags from 'lucide-react-native/icons/tags';
+import UserCog from 'lucide-react-native/icons/user-cog';
 import Users from 'lucide-react-native/icons/users';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ComponentType } from 'react';
@@ -32,5 +34,12 @@ export const DRAWER_SECTIONS: readonly DrawerSection[] = [
     ],
   },
   { title: 'Classes', items: [] },
-  { title: 'Manage', items: [{ label: 'Plans', icon: Tags, route: 'Plans' }] },
+  {
+    title: 'Manage',
+    items: [
+      { label: 'Plans', icon: Tags, route: 'Plans' },
+      { label: 'Staff and trainers', icon: UserCog, route: 'Staff' },
+      { label: 'Settings', icon: Settings, route: 'Settings' },
+    ],
+  },
 ];

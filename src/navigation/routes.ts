@@ -2,6 +2,8 @@ import { MEMBER_ROUTES } from '../screens/members/routes';
 import { PAYMENT_ROUTES } from '../screens/payments/routes';
 import { PLAN_ROUTES } from '../screens/plans/routes';
 import { SALE_ROUTES } from '../screens/sales/routes';
+import { SETTINGS_ROUTES } from '../screens/settings/routes';
+import { STAFF_ROUTES } from '../screens/staff/routes';
 import type { StackRoutes } from './types';
 
 /** The stack screens of every area, one line each. */
@@ -10,4 +12,6 @@ export const STACK_ROUTES: StackRoutes = {
   ...PAYMENT_ROUTES,
   ...PLAN_ROUTES,
   ...SALE_ROUTES,
+  ...SETTINGS_ROUTES,
+  ...STAFF_ROUTES,
 };

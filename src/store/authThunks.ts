@@ -49,6 +49,24 @@ export function signOut(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { httpClient }) => {
     const tokens = httpClient.getTokens();
     await dispatch(endSession({ hasExpired: false }));
+    await dispatch(revokeTokens(tokens));
+  };
+}
+
+/** Replaces the session with one of the account's user in `gymId`. Rejects with an `ApiError`. */
+export function switchGym(gymId: string | null): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { httpClient }) => {
+    const tokens = await dispatch(
+      api.endpoints.switchGym.initiate({ switchGymRequest: { gymId } }),
+    ).unwrap();
+    const previousTokens = httpClient.getTokens();
+    await dispatch(startSession(tokens));
+    await dispatch(revokeTokens(previousTokens));
+  };
+}
+
+function revokeTokens(tokens: AuthTokens | null): AppThunk<Promise<void>> {
+  return async dispatch => {
     if (tokens) {
       // If this fails, the token expires unused: no copy of it remains.
       await dispatch(

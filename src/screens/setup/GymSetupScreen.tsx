@@ -1,42 +1,32 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMemo } from 'react';
 import type { ReactElement } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
-import { z } from 'zod';
+import { FormProvider, useForm } from 'react-hook-form';
 import { applySaveError, useCreateGymMutation, useGetMeQuery } from '../../api';
 import {
   BrandMark,
   Button,
   FormScreen,
   ScreenHeader,
-  SelectField,
   Stack,
   Text,
   TextField,
 } from '../../components';
 import { createTextInputSchema } from '../../utils';
 import { SignOutButton } from '../auth/SignOutButton';
-import {
-  getRegionDefaults,
-  inferRegion,
-  listCountryOptions,
-  listCurrencyOptions,
-  listTimeZoneOptions,
-} from './regions';
-import type { Region } from './regions';
+import { SwitchGymButton } from '../gyms/SwitchGymButton';
+import { RegionFields, regionSchema } from './RegionFields';
+import { inferRegion } from './regions';
 
 const MAX_NAME_LENGTH = 100;
 
-const gymSchema = z.object({
+const gymSchema = regionSchema.extend({
   ownerName: createTextInputSchema(MAX_NAME_LENGTH, 'Enter your name.'),
   name: createTextInputSchema(MAX_NAME_LENGTH, 'Enter your gym’s name.'),
   branchName: createTextInputSchema(
     MAX_NAME_LENGTH,
     'Enter a name for the branch.',
   ),
-  countryCode: z.string().min(1, 'Choose a country.'),
-  currency: z.string().min(1, 'Choose a currency.'),
-  timezone: z.string().min(1, 'Choose a time zone.'),
 });
 
 export function GymSetupScreen(): ReactElement {
@@ -53,22 +43,6 @@ export function GymSetupScreen(): ReactElement {
   });
   const { control, formState } = form;
 
-  const countryCode = useWatch({ control, name: 'countryCode' });
-  const countryOptions = useMemo(listCountryOptions, []);
-  const currencyOptions = useMemo(listCurrencyOptions, []);
-  const timeZoneOptions = useMemo(
-    () => listTimeZoneOptions(countryCode),
-    [countryCode],
-  );
-
-  function setRegion(region: Region): void {
-    for (const [name, value] of Object.entries(region)) {
-      form.setValue(name as keyof Region, value, {
-        shouldValidate: formState.isSubmitted,
-      });
-    }
-  }
-
   const submit = form.handleSubmit(async gymSetupRequest => {
     const { error } = await createGym({ gymSetupRequest });
     if (error) {
@@ -79,7 +53,15 @@ export function GymSetupScreen(): ReactElement {
   return (
     <FormScreen
       header={
-        <ScreenHeader leading="none" actions={<SignOutButton size="small" />}>
+        <ScreenHeader
+          leading="none"
+          actions={
+            <>
+              <SwitchGymButton />
+              <SignOutButton size="small" />
+            </>
+          }
+        >
           <BrandMark size={44} />
         </ScreenHeader>
       }
@@ -127,34 +109,9 @@ export function GymSetupScreen(): ReactElement {
         placeholder="Such as Downtown or Main"
         autoCapitalize="words"
       />
-      <SelectField
-        control={control}
-        name="countryCode"
-        label="Country"
-        placeholder="Choose"
-        hint="Phone numbers without a + are read as this country’s."
-        options={countryOptions}
-        onSelect={code =>
-          code !== countryCode &&
-          setRegion(getRegionDefaults(code, deviceRegion.timezone))
-        }
-      />
-      <SelectField
-        control={control}
-        name="currency"
-        label="Currency"
-        placeholder="Choose"
-        options={currencyOptions}
-      />
-      <SelectField
-        control={control}
-        name="timezone"
-        label="Time zone"
-        placeholder="Choose"
-        hint="Currency and time zone are fixed after the first payment or check-in."
-        options={timeZoneOptions}
-        onSelect={zone => countryCode === '' && setRegion(inferRegion(zone))}
-      />
+      <FormProvider {...form}>
+        <RegionFields />
+      </FormProvider>
     </FormScreen>
   );
 }

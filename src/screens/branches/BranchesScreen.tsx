@@ -1,0 +1,79 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { useListUsersQuery } from '../../api';
+import type { Branch, User } from '../../api';
+import {
+  Button,
+  IconTile,
+  ListGroup,
+  ListRow,
+  ScreenHeader,
+  ScrollScreen,
+  Text,
+} from '../../components';
+import { useBranches } from '../../store';
+import { getCategoryTone } from '../../theme';
+import { formatCount, joinDetails } from '../../utils';
+import { BranchFormSheet } from './BranchFormSheet';
+
+function describeTeam(branch: Branch, users: readonly User[]): string {
+  const team = users.filter(
+    user => user.active && user.branchIds.includes(branch.id),
+  );
+  const trainerCount = team.filter(user => user.role === 'trainer').length;
+  const staffCount = team.length - trainerCount;
+  return (
+    joinDetails(
+      staffCount > 0 && `${staffCount} at the front desk`,
+      trainerCount > 0 && formatCount(trainerCount, 'trainer'),
+    ) || 'No staff yet'
+  );
+}
+
+export function BranchesScreen(): ReactElement {
+  const branches = useBranches();
+  const users = useListUsersQuery().currentData?.items;
+  // `key` gives each opening of the sheet an empty form.
+  const [editor, setEditor] = useState<{
+    key: number;
+    isVisible: boolean;
+    branch?: Branch;
+  }>({ key: 0, isVisible: false });
+  const openEditor = (branch?: Branch): void =>
+    setEditor({ key: editor.key + 1, isVisible: true, branch });
+
+  return (
+    <ScrollScreen
+      header={<ScreenHeader title="Branches" />}
+      footer={
+        <Button label="Add branch" icon={Plus} onPress={() => openEditor()} />
+      }
+    >
+      <ListGroup>
+        {branches.map(branch => (
+          <ListRow
+            key={branch.id}
+            title={branch.name}
+            subtitle={users && describeTeam(branch, users)}
+            leading={
+              <IconTile icon={MapPin} tone={getCategoryTone(branch.name)} />
+            }
+            onPress={() => openEditor(branch)}
+          />
+        ))}
+      </ListGroup>
+      <Text variant="caption" color="textMuted">
+        A plan is valid at every branch. Staff see only the branches you give
+        them.
+      </Text>
+      <BranchFormSheet
+        key={editor.key}
+        branch={editor.branch}
+        isVisible={editor.isVisible}
+        onClose={() => setEditor({ ...editor, isVisible: false })}
+      />
+    </ScrollScreen>
+  );
+}

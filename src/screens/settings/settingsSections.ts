@@ -1,0 +1,84 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Building from 'lucide-react-native/icons/building';
+import Clock from 'lucide-react-native/icons/clock';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import type { Tone } from '../../theme';
+import type { RootStackParamList } from '../../navigation/types';
+import type { SessionUser } from '../../store';
+import { formatCount, joinDetails } from '../../utils';
+
+type RouteWithoutParams = {
+  [Name in keyof RootStackParamList]: undefined extends RootStackParamList[Name]
+    ? Name
+    : never;
+}[keyof RootStackParamList];
+
+/** A row of the Settings menu. It is hidden from the roles that lack its `route`. */
+export interface SettingsItem {
+  title: string;
+  describe: (user: SessionUser) => string;
+  icon: LucideIcon;
+  tone: Tone;
+  route: RouteWithoutParams;
+}
+
+interface SettingsSection {
+  title: string;
+  items: readonly SettingsItem[];
+}
+
+export const SETTINGS_SECTIONS: readonly SettingsSection[] = [
+  { title: 'You', items: [] },
+  {
+    title: 'Gym',
+    items: [
+      {
+        title: 'Gym details',
+        describe: ({ gym }) => gym.address ?? 'Name, address and region',
+        icon: Building,
+        tone: 'accent',
+        route: 'GymDetails',
+      },
+      {
+        title: 'Branches',
+        describe: ({ branches }) => branches.map(({ name }) => name).join(', '),
+        icon: MapPin,
+        tone: 'coral',
+        route: 'Branches',
+      },
+      {
+        title: 'Receipts and tax',
+        describe: ({ gym }) =>
+          joinDetails(
+            `Prefix ${gym.receiptPrefix}`,
+            gym.taxRate === null ? 'no tax' : `${Number(gym.taxRate)}% tax`,
+          ),
+        icon: ReceiptText,
+        tone: 'info',
+        route: 'ReceiptSettings',
+      },
+      {
+        title: 'Reminders and time limits',
+        describe: ({ gym }) =>
+          `Renewal reminder ${formatCount(gym.reminderLeadDays, 'day')} ahead`,
+        icon: Clock,
+        tone: 'warning',
+        route: 'TimingSettings',
+      },
+    ],
+  },
+  {
+    title: 'Records',
+    items: [
+      {
+        title: 'Audit log',
+        describe: () => 'Who changed what, and when',
+        icon: ScrollText,
+        tone: 'violet',
+        route: 'AuditLog',
+      },
+    ],
+  },
+];

@@ -1,0 +1,105 @@
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import type { ReactElement } from 'react';
+import { useListUsersQuery } from '../../api';
+import type { Branch, User } from '../../api';
+import {
+  Avatar,
+  convertQueryToList,
+  EmptyState,
+  Fab,
+  ListRow,
+  Pill,
+  QueryList,
+  Screen,
+  ScreenHeader,
+  SectionLabel,
+} from '../../components';
+import type { RootScreenProps } from '../../navigation/types';
+import { useCurrentUser } from '../../store';
+import { ROLE_LABELS } from '../../navigation/roles';
+import { joinDetails } from '../../utils';
+
+const SECTION_TITLES = {
+  admin: 'Owners',
+  staff: 'Front desk',
+  trainer: 'Trainers',
+  member: 'Members',
+  inactive: 'Deactivated',
+};
+const SECTION_ORDER = Object.keys(SECTION_TITLES);
+
+function getSection(user: User): keyof typeof SECTION_TITLES {
+  return user.active ? user.role : 'inactive';
+}
+
+function groupBySection(users: readonly User[]): User[] {
+  return SECTION_ORDER.flatMap(section =>
+    users.filter(user => getSection(user) === section),
+  );
+}
+
+function describeBranches(user: User, branches: readonly Branch[]): string {
+  if (user.role === 'admin') {
+    return 'All branches';
+  }
+  return branches
+    .filter(branch => user.branchIds.includes(branch.id))
+    .map(branch => branch.name)
+    .join(', ');
+}
+
+export function StaffScreen({
+  navigation,
+}: RootScreenProps<'Staff'>): ReactElement {
+  const { id: currentUserId, branches } = useCurrentUser();
+  const users = convertQueryToList(useListUsersQuery(), page =>
+    groupBySection(page.items),
+  );
+  const inviteUser = (): void => navigation.navigate('UserForm');
+  const isOnlyUser = users.items?.length === 1;
+  const invitationPrompt = (
+    <EmptyState
+      icon={UserPlus}
+      title="Bring your team in"
+      message="Everyone gets their own sign-in, and sees only what their role and branches need."
+      action={{ label: 'Invite someone', onPress: inviteUser }}
+    />
+  );
+
+  return (
+    <Screen header={<ScreenHeader title="Staff and trainers" />}>
+      <QueryList
+        list={users}
+        hasFab
+        getKey={user => user.id}
+        getSectionKey={getSection}
+        renderSectionHeader={user => (
+          <SectionLabel title={SECTION_TITLES[getSection(user)]} />
+        )}
+        renderItem={user => (
+          <ListRow
+            title={user.name}
+            titleColor={user.active ? 'text' : 'textMuted'}
+            subtitle={joinDetails(
+              user.active
+                ? branches.length > 1 && describeBranches(user, branches)
+                : ROLE_LABELS[user.role],
+              user.email,
+            )}
+            leading={<Avatar name={user.name} />}
+            trailing={
+              user.id === currentUserId && <Pill label="You" tone="accent" />
+            }
+            hasChevron
+            onPress={() => navigation.navigate('UserForm', { userId: user.id })}
+          />
+        )}
+        empty={invitationPrompt}
+        footer={isOnlyUser ? invitationPrompt : undefined}
+      />
+      {users.items && !isOnlyUser && (
+        <Fab label="Invite someone" onPress={inviteUser} />
+      )}
+    </Screen>
+  );
+}
