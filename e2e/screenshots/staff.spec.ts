@@ -1,0 +1,66 @@
+import {
+  captureNarrowScreen,
+  captureScreen,
+  createMember,
+  createUser,
+  DEMO_OWNER,
+  failRequests,
+  fillField,
+  openApp,
+  openDrawerItem,
+  pressButton,
+  test,
+} from '../support';
+
+test('staff list and user form', async ({ page }) => {
+  await openApp(page, DEMO_OWNER);
+  await openDrawerItem(page, 'Staff and trainers');
+  await page.getByText('Alex Moreno').waitFor();
+  await captureScreen(page, 'list');
+  await captureNarrowScreen(page, 'list');
+
+  await pressButton(page, /Alex Moreno/);
+  await captureScreen(page, 'deactivated');
+  await pressButton(page, 'Close');
+
+  await pressButton(page, /Sam Carter/);
+  await captureScreen(page, 'edit');
+  await captureNarrowScreen(page, 'edit');
+});
+
+test('first invitation', async ({ page, gym }) => {
+  await openApp(page, gym.ownerEmail);
+  await openDrawerItem(page, 'Staff and trainers');
+  await page.getByText('Bring your team in').waitFor();
+  await captureScreen(page, 'only-owner');
+
+  await pressButton(page, 'Invite someone');
+  await fillField(page, 'Name', 'Jo Tanaka');
+  await fillField(page, 'E-mail', gym.ownerEmail);
+  await pressButton(page, 'Send invitation');
+  await page.getByText(/already uses this e-mail/).waitFor();
+  await captureScreen(page, 'invite-error');
+});
+
+test('deactivating a user who is also a member', async ({ page, gym }) => {
+  const { email } = await createUser(
+    gym,
+    'trainer',
+    'Alexandria Venkataraghavan-Featherstone',
+  );
+  await createMember(gym, { email });
+  await openApp(page, gym.ownerEmail);
+  await openDrawerItem(page, 'Staff and trainers');
+  await pressButton(page, /Alexandria/);
+  await pressButton(page, 'Deactivate');
+  await captureScreen(page, 'deactivate');
+  await captureNarrowScreen(page, 'deactivate');
+});
+
+test('staff list failure', async ({ page, gym }) => {
+  await openApp(page, gym.ownerEmail);
+  await failRequests(page, '/users');
+  await openDrawerItem(page, 'Staff and trainers');
+  await page.getByRole('button', { name: /Retry|Try again/ }).waitFor();
+  await captureScreen(page, 'error');
+});
