@@ -101,7 +101,7 @@ export function AuditLogScreen(): ReactElement {
             <EmptyState
               icon={ScrollText}
               title="Nothing logged yet"
-              message="Refunds, discounts, overrides and changes to staff or settings appear here, with who and when."
+              message="Refunds, discounts, overrides and changes to staff or settings will appear here."
             />
           )
         }

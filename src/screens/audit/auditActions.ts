@@ -66,7 +66,7 @@ export const AUDIT_ACTIONS: Record<AuditAction, AuditActionStyle> = {
     icon: BadgePercent,
     tone: 'info',
     describe: ({ member, subject, amount }) => [
-      `Gave ${member} ${amount} off`,
+      `Gave ${amount} off to ${member}`,
       subject,
     ],
   },

@@ -38,9 +38,13 @@ function groupBySection(users: readonly User[]): User[] {
   );
 }
 
-function describeBranches(user: User, branches: readonly Branch[]): string {
-  if (user.role === 'admin') {
-    return 'All branches';
+/** Returns what the section title does not say: a deactivated user's role, or the branches. */
+function describeAssignment(user: User, branches: readonly Branch[]): string {
+  if (!user.active) {
+    return ROLE_LABELS[user.role];
+  }
+  if (branches.length === 1) {
+    return '';
   }
   return branches
     .filter(branch => user.branchIds.includes(branch.id))
@@ -81,11 +85,10 @@ export function StaffScreen({
             title={user.name}
             titleColor={user.active ? 'text' : 'textMuted'}
             subtitle={joinDetails(
-              user.active
-                ? branches.length > 1 && describeBranches(user, branches)
-                : ROLE_LABELS[user.role],
+              describeAssignment(user, branches),
               user.email,
             )}
+            subtitleLineCount={1}
             leading={<Avatar name={user.name} />}
             trailing={
               user.id === currentUserId && <Pill label="You" tone="accent" />
