@@ -1,6 +1,7 @@
 //! The demo gym, made through the real services with a clock set to the past.
 
 mod devices;
+mod corrections;
 mod gym;
 mod history;
 mod people;
@@ -23,6 +24,7 @@ pub async fn seed_demo_data(state: &AppState) -> anyhow::Result<()> {
     reminders::create_demo_family(&demo).await?;
     staff::seed_staff_history(&demo).await?;
     refresh_expired_summaries(state, demo.gym()).await?;
+    corrections::seed_corrections(&demo).await?;
     devices::seed_devices(&demo).await?;
     reminders::send_demo_reminders(&demo).await?;
 

@@ -133,15 +133,15 @@ impl CoverageChange {
         self.get_uncancelled_membership(membership_id)?;
         let today = self.today;
         let freezes = &mut self.history.freezes;
-        let index = freezes.iter().position(|freeze| {
-            (freeze.id, freeze.membership_id) == (freeze_id, membership_id)
-                && freeze.end_date >= today
-        });
-        let Some(index) = index else {
+        let index = freezes
+            .iter()
+            .position(|freeze| (freeze.id, freeze.membership_id) == (freeze_id, membership_id))
+            .ok_or_else(|| AppError::not_found("freeze", freeze_id))?;
+        let freeze = &mut freezes[index];
+        if freeze.end_date < today {
             let message = format!("freeze {freeze_id} has no day left on {today}");
             return Err(AppError::refused(ErrorCode::FreezeEnded, message));
-        };
-        let freeze = &mut freezes[index];
+        }
         let unused_days = DayRange::new(freeze.start_date.max(today), freeze.end_date);
         let kind = if freeze.start_date < today {
             freeze.end_date = add_days(today, -1);

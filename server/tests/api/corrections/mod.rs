@@ -1,0 +1,15 @@
+//! Putting mistakes right: changes to memberships, payments and members.
+
+mod adjustments;
+mod cancellations;
+mod closures;
+mod deleted_members;
+mod freezes;
+mod ledger_model;
+mod ledger_property;
+mod payment_corrections;
+mod pending_payments;
+mod plan_changes;
+mod refunds;
+mod statement;
+mod support;
