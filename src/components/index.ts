@@ -66,6 +66,7 @@ export { ScreenHeader } from './layout/ScreenHeader';
 export { ActionMenuSheet } from './overlays/ActionMenuSheet';
 export type { MenuAction } from './overlays/ActionMenuSheet';
 export { ConfirmSheet } from './overlays/ConfirmSheet';
+export { FormSheet } from './overlays/FormSheet';
 export { OptionPickerSheet } from './overlays/OptionPickerSheet';
 export { OverlayProvider } from './overlays/OverlayProvider';
 export { Sheet } from './overlays/Sheet';

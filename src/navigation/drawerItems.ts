@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import House from 'lucide-react-native/icons/house';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import Settings from 'lucide-react-native/icons/settings';
 import Tags from 'lucide-react-native/icons/tags';
@@ -31,6 +32,7 @@ export const DRAWER_SECTIONS: readonly DrawerSection[] = [
       { label: 'Members', icon: Users, tab: 'Members' },
       { label: 'Attendance', icon: ScanLine, tab: 'Attendance' },
       { label: 'Dues', icon: Wallet, tab: 'Dues', Badge: DuesBadge },
+      { label: 'Payments', icon: ReceiptText, route: 'Payments' },
     ],
   },
   { title: 'Classes', items: [] },

@@ -1,6 +1,7 @@
 import Users from 'lucide-react-native/icons/users';
-import { DESK_ROLES } from '../../navigation/roles';
+import { ADMIN_ROLES, DESK_ROLES } from '../../navigation/roles';
 import type { StackRoutes, TabRoute } from '../../navigation/types';
+import { DeletedMembersScreen } from './deletion/DeletedMembersScreen';
 import { MemberFormScreen } from './form/MemberFormScreen';
 import type { MemberFilter } from './memberFilters';
 import { MembersScreen } from './MembersScreen';
@@ -8,6 +9,7 @@ import { MemberProfileScreen } from './profile/MemberProfileScreen';
 
 declare module '../../navigation/types' {
   interface StackParams {
+    DeletedMembers: undefined;
     MemberProfile: { memberId: string };
     MemberForm: { memberId?: string } | undefined;
   }
@@ -24,6 +26,7 @@ export const MEMBERS_TAB: TabRoute = {
 };
 
 export const MEMBER_ROUTES: StackRoutes = {
+  DeletedMembers: { component: DeletedMembersScreen, roles: ADMIN_ROLES },
   MemberProfile: { component: MemberProfileScreen, roles: DESK_ROLES },
   MemberForm: { component: MemberFormScreen, roles: DESK_ROLES },
 };

@@ -9,7 +9,9 @@ import type { Member } from '../../api';
 import {
   AmountField,
   Button,
+  ListGroup,
   Sheet,
+  SwitchField,
   TextField,
   useToast,
 } from '../../components';
@@ -33,6 +35,7 @@ import {
   PaymentMethodFields,
   paymentMethodSchema,
 } from './PaymentMethodFields';
+import { hasExternalRef } from './paymentMethods';
 import { useOverpaymentPrompt } from './useOverpaymentPrompt';
 import { useRecordPayment } from './useRecordPayment';
 
@@ -41,6 +44,7 @@ const MAX_NOTE_LENGTH = 500;
 const paymentSchema = paymentMethodSchema.extend({
   amount: positiveMoneyInputSchema,
   note: z.string().trim(),
+  isPending: z.boolean(),
 });
 
 export type Payer = Pick<Member, 'id' | 'name' | 'photoId' | 'balance'>;
@@ -88,14 +92,19 @@ function PaymentForm({
       ...DEFAULT_PAYMENT_METHOD_VALUES,
       amount: hasDues ? formatMoneyInput(member.balance) : '',
       note: '',
+      isPending: false,
     },
   });
   const { control, formState } = form;
   const typedAmount = parseMoneyInput(useWatch({ control, name: 'amount' }));
+  const canBePending = hasExternalRef(useWatch({ control, name: 'method' }));
+  const isPending = useWatch({ control, name: 'isPending' }) && canBePending;
 
   function showReceipt(): void {
     setIsVisible(false);
-    navigation.navigate('Receipt', { paymentId });
+    navigation.navigate(isPending ? 'PaymentDetails' : 'Receipt', {
+      paymentId,
+    });
   }
 
   const submitPayment = form.handleSubmit(async values => {
@@ -109,6 +118,7 @@ function PaymentForm({
         memberId: member.id,
         amount: values.amount,
         note: values.note || null,
+        isPending: isPending || undefined,
       });
       haptics.trigger('success');
       showReceipt();
@@ -121,6 +131,10 @@ function PaymentForm({
       }
     }
   });
+
+  const collectLabel = typedAmount
+    ? `Collect ${formatters.formatMoney(typedAmount)}`
+    : 'Collect';
 
   return (
     <Sheet
@@ -141,11 +155,7 @@ function PaymentForm({
       onHidden={onClose}
       footer={
         <Button
-          label={
-            typedAmount
-              ? `Collect ${formatters.formatMoney(typedAmount)}`
-              : 'Collect'
-          }
+          label={isPending ? 'Save as pending' : collectLabel}
           isLoading={formState.isSubmitting}
           onPress={submitPayment}
         />
@@ -166,6 +176,16 @@ function PaymentForm({
           }
         />
         <PaymentMethodFields />
+        {canBePending && (
+          <ListGroup>
+            <SwitchField
+              control={control}
+              name="isPending"
+              label="Not arrived yet"
+              hint="It counts once you confirm it"
+            />
+          </ListGroup>
+        )}
         <TextField
           control={control}
           name="note"

@@ -24,6 +24,7 @@ import type { RootScreenProps } from '../../navigation/types';
 import { useServices } from '../../services';
 import { spacing } from '../../theme';
 import { isPositiveMoney, useFormatters } from '../../utils';
+import { ReceiptMenu } from './details/ReceiptMenu';
 import { ReceiptCard } from './ReceiptCard';
 import { buildReceiptHtml } from './receiptHtml';
 
@@ -34,7 +35,17 @@ export function ReceiptScreen({
   const query = useGetReceiptQuery({ id: route.params.paymentId });
   return (
     <ScrollScreen
-      header={<ScreenHeader title="Receipt" leading="close" />}
+      header={
+        <ScreenHeader
+          title="Receipt"
+          leading="close"
+          actions={
+            query.currentData && (
+              <ReceiptMenu paymentId={route.params.paymentId} />
+            )
+          }
+        />
+      }
       footer={
         <Row>
           <Button

@@ -8,6 +8,7 @@ import {
   useFormatters,
 } from '../../utils';
 import type { Money } from '../../utils';
+import { BalanceRow } from '../payments/BalanceRow';
 import { formatBalance } from '../payments/formatBalance';
 
 interface QuoteCardProps {
@@ -33,11 +34,7 @@ export function QuoteCard({ quote, paidAmount }: QuoteCardProps): ReactElement {
           value={formatBalance(quote.previousBalance, formatters)}
         />
       )}
-      <KeyValueRow
-        label="Balance after payment"
-        value={formatBalance(balance, formatters)}
-        valueColor={isPositiveMoney(balance) ? 'danger' : 'accent'}
-      />
+      <BalanceRow label="Balance after payment" balance={balance} />
     </DataCard>
   );
 }

@@ -15,9 +15,7 @@ import {
   FieldError,
   FormScreen,
   MoneyField,
-  RadioCard,
   Row,
-  Stack,
   useDiscardGuard,
 } from '../../components';
 import {
@@ -31,7 +29,7 @@ import {
   PaymentMethodFields,
 } from '../payments/PaymentMethodFields';
 import { useOverpaymentPrompt } from '../payments/useOverpaymentPrompt';
-import { describePlan } from '../plans/describePlan';
+import { PlanRadioGroup } from '../plans/PlanRadioGroup';
 import { QuoteCard } from './QuoteCard';
 import { SaleHeader } from './SaleHeader';
 import { saleSchema } from './saleSchema';
@@ -45,7 +43,7 @@ interface SaleFormProps {
 }
 
 export function SaleForm({ member, plans }: SaleFormProps): ReactElement {
-  const { formatMoney, formatShortMoney } = useFormatters();
+  const { formatMoney } = useFormatters();
   const form = useForm({
     resolver: zodResolver(saleSchema),
     defaultValues: {
@@ -109,18 +107,11 @@ export function SaleForm({ member, plans }: SaleFormProps): ReactElement {
         />
       }
     >
-      <Stack role="radiogroup" aria-label="Plan" gap="sm">
-        {plans.map(plan => (
-          <RadioCard
-            key={plan.id}
-            title={plan.name}
-            subtitle={describePlan(plan)}
-            value={formatShortMoney(plan.price)}
-            isSelected={plan === selectedPlan}
-            onPress={() => planField.onChange(plan.id)}
-          />
-        ))}
-      </Stack>
+      <PlanRadioGroup
+        plans={plans}
+        value={planField.value}
+        onChange={planField.onChange}
+      />
       <Row>
         <DateField fill control={control} name="startDate" label="Starts" />
         <MoneyField

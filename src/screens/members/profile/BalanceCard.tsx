@@ -1,7 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Member } from '../../../api';
-import { Button, Card, Row, Stack, Text } from '../../../components';
+import { Button, Card, Row, Stack, Text, Touchable } from '../../../components';
+import { sizes, spacing } from '../../../theme';
 import {
   countDaysBetween,
   formatCount,
@@ -30,21 +32,24 @@ function describeDueDate(
 
 /** Shows what the member owes or has in credit, and nothing when the balance is zero. */
 export function BalanceCard({
-  member: { balance, dueSince },
+  member: { id, balance, dueSince },
   onCollect,
 }: BalanceCardProps): ReactElement | null {
   const formatters = useFormatters();
+  const navigation = useNavigation();
+  const openStatement = (): void =>
+    navigation.navigate('Statement', { memberId: id });
 
   if (isNegativeMoney(balance)) {
     return (
-      <Card tone="accent">
+      <Card tone="accent" onPress={openStatement}>
         <Stack gap="xxs">
           <Text
             variant="bodyStrong"
             color="accent"
           >{`${formatters.formatMoney(negateMoney(balance))} in credit`}</Text>
           <Text variant="caption" color="textMuted">
-            Counts toward the next plan
+            Counts toward the next plan · <StatementLink />
           </Text>
         </Stack>
       </Card>
@@ -56,17 +61,18 @@ export function BalanceCard({
   return (
     <Card tone="danger" style={styles.card}>
       <Row>
-        <Stack fill gap="xxs">
+        <Touchable onPress={openStatement} style={styles.summary}>
           <Text
             variant="bodyStrong"
             color="danger"
           >{`${formatters.formatMoney(balance)} due`}</Text>
           {dueSince !== null && (
             <Text variant="caption" color="textMuted">
-              {describeDueDate(dueSince, formatters)}
+              <Text>{describeDueDate(dueSince, formatters)}</Text> ·{' '}
+              <StatementLink />
             </Text>
           )}
-        </Stack>
+        </Touchable>
         <Button
           size="small"
           variant="secondary"
@@ -78,6 +84,16 @@ export function BalanceCard({
   );
 }
 
+function StatementLink(): ReactElement {
+  return <Text color="textSoft">Statement ›</Text>;
+}
+
 const styles = StyleSheet.create({
   card: { paddingVertical: 10 },
+  summary: {
+    flex: 1,
+    justifyContent: 'center',
+    gap: spacing.xxs,
+    minHeight: sizes.touchTarget,
+  },
 });

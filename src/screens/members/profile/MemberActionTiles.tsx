@@ -14,6 +14,7 @@ import {
 import { useServices } from '../../../services';
 import { formatPhone, getFirstName } from '../../../utils';
 import { useCheckIn } from '../../attendance/useCheckIn';
+import { FreezeTile } from '../../memberships/FreezeTile';
 
 export function MemberActionTiles({
   member,
@@ -42,6 +43,7 @@ export function MemberActionTiles({
         isDisabled={pendingMemberId === member.id}
         onPress={() => checkIn(member)}
       />
+      <FreezeTile member={member} />
       <ActionTile
         icon={Phone}
         label="Call"

@@ -2,11 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import IdCard from 'lucide-react-native/icons/id-card';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Scale from 'lucide-react-native/icons/scale';
+import Tags from 'lucide-react-native/icons/tags';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import type { Member } from '../../../api';
 import { ActionMenuSheet, IconButton } from '../../../components';
+import { useCurrentUser } from '../../../store';
+import { DeleteMemberSheet } from '../deletion/DeleteMemberSheet';
 import { MemberAvatar } from '../MemberAvatar';
 import { MemberDetailsSheet } from './MemberDetailsSheet';
 
@@ -21,18 +26,24 @@ export function MemberHeaderActions({
   onCollect,
 }: MemberHeaderActionsProps): ReactElement {
   const navigation = useNavigation();
-  const [openSheet, setOpenSheet] = useState<'menu' | 'details' | null>(null);
+  const [openSheet, setOpenSheet] = useState<
+    'menu' | 'details' | 'delete' | null
+  >(null);
   const closeSheet = (): void => setOpenSheet(null);
+  const isAdmin = useCurrentUser().role === 'admin';
+  const isEditable = member.deletedAt === null;
 
   return (
     <>
-      <IconButton
-        icon={Pencil}
-        label="Edit member"
-        onPress={() =>
-          navigation.navigate('MemberForm', { memberId: member.id })
-        }
-      />
+      {isEditable && (
+        <IconButton
+          icon={Pencil}
+          label="Edit member"
+          onPress={() =>
+            navigation.navigate('MemberForm', { memberId: member.id })
+          }
+        />
+      )}
       <IconButton
         icon={Ellipsis}
         label="More actions"
@@ -50,8 +61,38 @@ export function MemberHeaderActions({
             icon: IdCard,
             onPress: () => setOpenSheet('details'),
           },
-          { label: 'Record a payment', icon: Wallet, onPress: onCollect },
+          {
+            label: 'Statement',
+            description: 'The balance line by line, and adjustments',
+            icon: Scale,
+            onPress: () =>
+              navigation.navigate('Statement', { memberId: member.id }),
+          },
+          isEditable && {
+            label: 'Record a payment',
+            icon: Wallet,
+            onPress: onCollect,
+          },
+          isEditable &&
+            member.status !== 'expired' && {
+              label: 'Change or cancel plan',
+              icon: Tags,
+              onPress: () =>
+                navigation.navigate('Membership', { memberId: member.id }),
+            },
+          isEditable &&
+            isAdmin && {
+              label: 'Delete member',
+              icon: Trash2,
+              isDestructive: true,
+              onPress: () => setOpenSheet('delete'),
+            },
         ]}
+      />
+      <DeleteMemberSheet
+        member={member}
+        isVisible={openSheet === 'delete'}
+        onClose={closeSheet}
       />
       <MemberDetailsSheet
         member={member}

@@ -1,32 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { Payment } from '../../../api';
-import { IconTile, ListRow, Pill } from '../../../components';
-import type { PillProps } from '../../../components';
-import { isPositiveMoney, joinDetails, useFormatters } from '../../../utils';
-import {
-  PAYMENT_METHOD_ICONS,
-  PAYMENT_METHOD_LABELS,
-  PAYMENT_METHOD_TONES,
-} from '../../payments/paymentMethods';
-
-function describePaymentStatus({
-  status,
-  refundedAmount,
-}: Payment): PillProps | null {
-  switch (status) {
-    case 'pending':
-      return { label: 'Pending', tone: 'warning' };
-    case 'failed':
-      return { label: 'Failed', tone: 'danger' };
-    case 'refunded':
-      return { label: 'Refunded', tone: 'neutral' };
-    case 'paid':
-      return isPositiveMoney(refundedAmount)
-        ? { label: 'Part refunded', tone: 'neutral' }
-        : null;
-  }
-}
+import { ListRow, Pill } from '../../../components';
+import { joinDetails, useFormatters } from '../../../utils';
+import { PAYMENT_METHOD_LABELS } from '../../payments/paymentMethods';
+import { PaymentMethodTile } from '../../payments/PaymentMethodTile';
+import { describePaymentStatus } from '../../payments/paymentStatus';
 
 export function MemberPaymentRow({
   payment,
@@ -47,17 +26,12 @@ export function MemberPaymentRow({
         formatShortDate(getLocalDate(payment.paidAt)),
         payment.receiptNo,
       )}
-      leading={
-        <IconTile
-          icon={PAYMENT_METHOD_ICONS[method]}
-          tone={PAYMENT_METHOD_TONES[method]}
-        />
-      }
+      leading={<PaymentMethodTile method={method} />}
       trailing={status && <Pill {...status} />}
-      onPress={
-        payment.receiptNo === null
-          ? undefined
-          : () => navigation.navigate('Receipt', { paymentId: payment.id })
+      onPress={() =>
+        navigation.navigate(status ? 'PaymentDetails' : 'Receipt', {
+          paymentId: payment.id,
+        })
       }
     />
   );

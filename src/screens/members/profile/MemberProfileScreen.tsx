@@ -11,6 +11,7 @@ import {
 } from '../../../components';
 import type { RootScreenProps } from '../../../navigation/types';
 import { CollectPaymentSheet } from '../../payments/CollectPaymentSheet';
+import { DeletedMemberCard } from '../deletion/DeletedMemberCard';
 import { BalanceCard } from './BalanceCard';
 import { CurrentPlanCard } from './CurrentPlanCard';
 import { MemberActionTiles } from './MemberActionTiles';
@@ -70,9 +71,15 @@ export function MemberProfileScreen({
             header={
               <>
                 <MemberIdentity member={member} />
-                <CurrentPlanCard member={member} />
-                <BalanceCard member={member} onCollect={collectPayment} />
-                <MemberActionTiles member={member} />
+                {member.deletedAt ? (
+                  <DeletedMemberCard member={member} />
+                ) : (
+                  <>
+                    <CurrentPlanCard member={member} />
+                    <BalanceCard member={member} onCollect={collectPayment} />
+                    <MemberActionTiles member={member} />
+                  </>
+                )}
                 <SegmentedControl
                   label="History"
                   options={tabOptions}

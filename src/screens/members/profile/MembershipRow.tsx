@@ -1,7 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import type { MembershipDetails, MembershipState } from '../../../api';
+import type { MembershipDetails } from '../../../api';
 import { IconTile, ListRow, Pill } from '../../../components';
-import type { PillProps } from '../../../components';
 import {
   countDaysBetween,
   formatCount,
@@ -10,20 +10,15 @@ import {
   subtractMoney,
   useFormatters,
 } from '../../../utils';
+import { MEMBERSHIP_STATE_PILLS } from '../../memberships/membershipState';
 import { PLAN_TYPES } from '../../plans/planTypes';
-
-const STATE_PILLS: Record<MembershipState, PillProps> = {
-  upcoming: { label: 'Upcoming', tone: 'violet' },
-  active: { label: 'Current', tone: 'accent' },
-  expired: { label: 'Ended', tone: 'neutral' },
-  cancelled: { label: 'Cancelled', tone: 'danger' },
-};
 
 export function MembershipRow({
   membership,
 }: {
   membership: MembershipDetails;
 }): ReactElement {
+  const navigation = useNavigation();
   const { formatDateRange, formatShortMoney } = useFormatters();
   const {
     planName,
@@ -46,6 +41,7 @@ export function MembershipRow({
     sessionsLeft !== null && `${sessionsLeft} of ${durationValue} left`,
     isPositiveMoney(discount) && `${formatShortMoney(discount)} off`,
     frozenDayCount > 0 && `frozen ${formatCount(frozenDayCount, 'day')}`,
+    state === 'cancelled' && membership.events.at(-1)?.reason,
   );
   return (
     <ListRow
@@ -58,10 +54,16 @@ export function MembershipRow({
       leading={
         <IconTile
           icon={PLAN_TYPES[planType].icon}
-          tone={STATE_PILLS[state].tone}
+          tone={MEMBERSHIP_STATE_PILLS[state].tone}
         />
       }
-      trailing={<Pill {...STATE_PILLS[state]} />}
+      trailing={<Pill {...MEMBERSHIP_STATE_PILLS[state]} />}
+      onPress={() =>
+        navigation.navigate('Membership', {
+          memberId: membership.memberId,
+          membershipId: membership.id,
+        })
+      }
     />
   );
 }

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import type { Member } from '../../../api';
+import { Card, Row, Stack, Text } from '../../../components';
+import { RestoreButton } from './RestoreButton';
+
+export function DeletedMemberCard({
+  member,
+}: {
+  member: Member;
+}): ReactElement {
+  return (
+    <Card tone="warning">
+      <Row>
+        <Stack fill gap="xxs">
+          <Text variant="bodyStrong" color="warning">
+            This member is deleted
+          </Text>
+          <Text variant="caption" color="textMuted">
+            Their payments still count in reports
+          </Text>
+        </Stack>
+        <RestoreButton member={member} />
+      </Row>
+    </Card>
+  );
+}

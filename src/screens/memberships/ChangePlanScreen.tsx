@@ -1,0 +1,61 @@
+import Tags from 'lucide-react-native/icons/tags';
+import type { ReactElement } from 'react';
+import { useListPlansQuery, usePreviewCancellationQuery } from '../../api';
+import {
+  CardsSkeleton,
+  EmptyState,
+  QueryScreen,
+  ScreenHeader,
+  ScrollScreen,
+} from '../../components';
+import type { RootScreenProps } from '../../navigation/types';
+import { ChangePlanForm } from './ChangePlanForm';
+
+export function ChangePlanScreen({
+  navigation,
+  route,
+}: RootScreenProps<'ChangePlan'>): ReactElement {
+  const { membership } = route.params;
+  const plansQuery = useListPlansQuery();
+  const creditQuery = usePreviewCancellationQuery({
+    id: membership.id,
+    cancellationPreviewRequest: {},
+  });
+  const plans = plansQuery.currentData?.items.filter(plan => plan.active) ?? [];
+  const header = (
+    <ScreenHeader
+      leading="close"
+      title="Change plan"
+      subtitle={`From ${membership.planName}`}
+    />
+  );
+  const skeleton = <CardsSkeleton heights={[60, 60, 60, 80, 170]} />;
+
+  return (
+    <QueryScreen query={plansQuery} header={header} skeleton={skeleton}>
+      {() =>
+        plans.length === 0 ? (
+          <ScrollScreen header={header}>
+            <EmptyState
+              icon={Tags}
+              title="No plans on sale"
+              message="An admin can put a plan on sale under Plans."
+              secondaryAction={{ label: 'Go back', onPress: navigation.goBack }}
+            />
+          </ScrollScreen>
+        ) : (
+          <QueryScreen query={creditQuery} header={header} skeleton={skeleton}>
+            {({ credit }) => (
+              <ChangePlanForm
+                header={header}
+                membership={membership}
+                plans={plans}
+                credit={credit}
+              />
+            )}
+          </QueryScreen>
+        )
+      }
+    </QueryScreen>
+  );
+}

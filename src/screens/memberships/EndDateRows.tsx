@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import type { FreezePreview } from '../../api';
+import { KeyValueRow } from '../../components';
+import { formatDate } from '../../utils';
+import { SideEffectRows } from './PreviewCard';
+
+export function EndDateRows({
+  preview,
+}: {
+  preview: FreezePreview;
+}): ReactElement {
+  return (
+    <>
+      <KeyValueRow
+        label="End date now"
+        value={formatDate(preview.previousEndDate)}
+      />
+      <KeyValueRow
+        label="New end date"
+        value={formatDate(preview.endDate)}
+        valueColor="accent"
+      />
+      <SideEffectRows {...preview} />
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+import type { z } from 'zod';
+import type { Credit } from '../../api';
+import { useCurrentUser } from '../../store';
+import {
+  formatMoneyInput,
+  optionalMoneyInputSchema,
+  useFormatters,
+} from '../../utils';
+import type { Money } from '../../utils';
+import { limitMoneyInput } from '../payments/limitMoneyInput';
+
+interface CreditInput {
+  schema: z.ZodType<Money, string>;
+  defaultText: string;
+  /** Explains the default amount. */
+  hint: string | undefined;
+}
+
+/** Returns the rules of the credit field. `credit` is undefined while it loads. */
+export function useCreditInput(
+  credit: Credit | undefined,
+  unit: 'days' | 'sessions',
+): CreditInput {
+  const { formatMoney } = useFormatters();
+  const isAdmin = useCurrentUser().role === 'admin';
+  if (!credit) {
+    return {
+      schema: optionalMoneyInputSchema,
+      defaultText: '',
+      hint: undefined,
+    };
+  }
+  const { defaultAmount, maxAmount, hasAttendance, unusedCount, totalCount } =
+    credit;
+  return {
+    schema: isAdmin
+      ? limitMoneyInput(
+          optionalMoneyInputSchema,
+          maxAmount,
+          `The plan cost ${formatMoney(maxAmount)}. Credit at most that.`,
+        )
+      : limitMoneyInput(
+          optionalMoneyInputSchema,
+          defaultAmount,
+          `Only an admin can credit more than ${formatMoney(defaultAmount)}.`,
+        ),
+    defaultText: formatMoneyInput(defaultAmount),
+    hint: hasAttendance
+      ? `${unusedCount} of ${totalCount} ${unit} unused is ${formatMoney(defaultAmount)}`
+      : `No visit on this plan, so all ${formatMoney(maxAmount)} is credited`,
+  };
+}

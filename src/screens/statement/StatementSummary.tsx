@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import type { ReactElement } from 'react';
+import type { Statement } from '../../api';
+import {
+  Banner,
+  DataCard,
+  Divider,
+  Figure,
+  KeyValueRow,
+  Stack,
+  Text,
+} from '../../components';
+import {
+  isNegativeMoney,
+  isPositiveMoney,
+  negateMoney,
+  useFormatters,
+} from '../../utils';
+import { formatBalance } from '../payments/formatBalance';
+
+export function StatementSummary({
+  statement,
+}: {
+  statement: Statement;
+}): ReactElement {
+  const navigation = useNavigation();
+  const formatters = useFormatters();
+  const { formatMoney } = formatters;
+  const { balance, chargedAmount, paidAmount, pendingPayments } = statement;
+  const isInCredit = isNegativeMoney(balance);
+  const dueLabel = isPositiveMoney(balance) ? 'Balance due' : 'Nothing due';
+  return (
+    <>
+      <DataCard>
+        <Stack accessible gap="xxs">
+          <Text
+            variant="overline"
+            color={isPositiveMoney(balance) ? 'danger' : 'accent'}
+          >
+            {isInCredit ? 'In credit' : dueLabel}
+          </Text>
+          <Figure variant="display" fitLength={12}>
+            {formatMoney(isInCredit ? negateMoney(balance) : balance)}
+          </Figure>
+        </Stack>
+        <Divider />
+        <KeyValueRow
+          label="Charged, less credits"
+          value={formatBalance(chargedAmount, formatters)}
+        />
+        <KeyValueRow
+          label="Paid, less refunds"
+          value={formatMoney(paidAmount)}
+        />
+      </DataCard>
+      {pendingPayments.map(({ id, amount }) => (
+        <Banner
+          key={id}
+          icon={Hourglass}
+          message={`${formatMoney(amount)} is pending`}
+          detail="It counts once it has arrived."
+          onPress={() =>
+            navigation.navigate('PaymentDetails', { paymentId: id })
+          }
+        />
+      ))}
+    </>
+  );
+}
