@@ -50,6 +50,9 @@ pub enum ErrorCode {
     PaymentNotRefundable,
     RefundExceedsPayment,
 
+    // Reports
+    ExportChanged,
+
     // Attendance
     NoActivePlan,
     NotCheckedIn,

@@ -61,6 +61,8 @@ const ERROR_MESSAGES: Record<ApiErrorCode, string> = {
   reminder_not_needed: 'There is nothing to remind this member of any more.',
 
   // Classes
+  export_changed:
+    'The records changed just now. Check the figures and share again.',
   class_full: 'Class full',
   weekly_limit_reached: 'The plan’s bookings for this week are used up.',
   already_booked: 'This class is already booked.',

@@ -117,26 +117,3 @@ pub async fn count_open_attendance(
         .get_result(&mut connection)
         .await?)
 }
-
-/// Returns 24 counts of the check-ins on `date`, indexed by local hour.
-pub async fn count_check_ins_by_hour(
-    mut connection: &AsyncPgConnection,
-    gym_id: GymId,
-    branch_ids: &[BranchId],
-    date: Date,
-) -> AppResult<Vec<i64>> {
-    let rows: Vec<(i16, i64)> = attendance::table
-        .filter(attendance::gym_id.eq(gym_id))
-        .filter(attendance::branch_id.eq_any(branch_ids))
-        .filter(attendance::local_date.eq(date))
-        .filter(attendance::undone_at.is_null())
-        .group_by(attendance::local_hour)
-        .select((attendance::local_hour, diesel::dsl::count_star()))
-        .load(&mut connection)
-        .await?;
-    let mut counts = vec![0; 24];
-    for (hour, count) in rows {
-        counts[hour as usize] = count;
-    }
-    Ok(counts)
-}

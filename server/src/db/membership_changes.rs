@@ -8,6 +8,7 @@ use utoipa::ToSchema;
 use super::prelude::*;
 use super::schema::{attendance, freezes, membership_events, memberships, users};
 use crate::domain::access::AccessScope;
+use crate::domain::gyms::Gym;
 use crate::domain::ids::{FreezeId, GymId, MemberId, MembershipId};
 use crate::domain::membership_changes::{
     MembershipEventId, MembershipEventKind, NewMembershipEvent,
@@ -39,14 +40,16 @@ pub struct MembershipEvent {
 /// Stores the dates and the cancellation time of `membership`.
 pub async fn update_membership(
     mut connection: &AsyncPgConnection,
-    gym_id: GymId,
+    gym: &Gym,
     membership: &Membership,
 ) -> AppResult<()> {
-    diesel::update(memberships::table.find((gym_id, membership.id)))
+    let cancelled_on = membership.cancelled_at.map(|time| gym.to_local_date(time));
+    diesel::update(memberships::table.find((gym.id, membership.id)))
         .set((
             memberships::start_date.eq(membership.start_date),
             memberships::end_date.eq(membership.end_date),
             memberships::cancelled_at.eq(membership.cancelled_at),
+            memberships::cancelled_on.eq(cancelled_on),
         ))
         .execute(&mut connection)
         .await?;

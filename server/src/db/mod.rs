@@ -14,6 +14,7 @@ pub mod batches;
 pub mod booking_lists;
 pub mod bookings;
 pub mod branches;
+pub mod cash_reconciliations;
 pub mod check_in_tokens;
 pub mod closures;
 pub mod connection;
@@ -45,6 +46,7 @@ pub mod prelude;
 pub mod punches;
 pub mod receipts;
 pub mod reminders;
+pub mod reports;
 pub mod rosters;
 pub mod schedule;
 #[rustfmt::skip]

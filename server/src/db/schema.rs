@@ -123,6 +123,24 @@ diesel::table! {
 }
 
 diesel::table! {
+    cash_reconciliations (gym_id, id) {
+        gym_id -> Uuid,
+        id -> Uuid,
+        branch_id -> Uuid,
+        local_date -> Date,
+        sequence_number -> Int8,
+        opening_cash -> Numeric,
+        expected_cash -> Numeric,
+        counted_cash -> Numeric,
+        revenue -> Numeric,
+        entry_ids -> Array<Nullable<Uuid>>,
+        note -> Nullable<Text>,
+        counted_by -> Uuid,
+        counted_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
     check_in_tokens (gym_id, member_id) {
         gym_id -> Uuid,
         member_id -> Uuid,
@@ -299,6 +317,18 @@ diesel::table! {
 }
 
 diesel::table! {
+    membership_outcomes (gym_id, membership_id) {
+        gym_id -> Uuid,
+        membership_id -> Uuid,
+        branch_id -> Uuid,
+        renewed_on -> Nullable<Date>,
+        covered_from -> Date,
+        ended_on -> Date,
+        outcome -> Nullable<Text>,
+    }
+}
+
+diesel::table! {
     memberships (gym_id, id) {
         gym_id -> Uuid,
         id -> Uuid,
@@ -318,6 +348,8 @@ diesel::table! {
         created_by -> Uuid,
         created_at -> Timestamptz,
         cancelled_at -> Nullable<Timestamptz>,
+        is_imported -> Bool,
+        cancelled_on -> Nullable<Date>,
     }
 }
 
@@ -452,6 +484,32 @@ diesel::table! {
 }
 
 diesel::table! {
+    report_changes (gym_id, metric, id) {
+        gym_id -> Uuid,
+        branch_id -> Uuid,
+        local_date -> Date,
+        metric -> Text,
+        key -> Text,
+        count -> Int8,
+        amount -> Numeric,
+        id -> Int8,
+    }
+}
+
+diesel::table! {
+    report_totals (gym_id, scope_id, metric, grain, local_date, key) {
+        gym_id -> Uuid,
+        scope_id -> Uuid,
+        metric -> Text,
+        grain -> Text,
+        local_date -> Date,
+        key -> Text,
+        count -> Int8,
+        amount -> Numeric,
+    }
+}
+
+diesel::table! {
     sessions (id) {
         id -> Uuid,
         user_id -> Uuid,
@@ -543,6 +601,7 @@ diesel::allow_tables_to_appear_in_same_query!(
     bookings,
     branch_closures,
     branches,
+    cash_reconciliations,
     check_in_tokens,
     devices,
     directory_entries,
@@ -556,6 +615,7 @@ diesel::allow_tables_to_appear_in_same_query!(
     member_totals,
     members,
     membership_events,
+    membership_outcomes,
     memberships,
     notification_preferences,
     notifications,
@@ -566,6 +626,8 @@ diesel::allow_tables_to_appear_in_same_query!(
     receipts,
     refunds,
     reminders,
+    report_changes,
+    report_totals,
     sessions,
     slots,
     unmatched_punches,

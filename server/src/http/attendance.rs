@@ -3,6 +3,7 @@ use futures_util::try_join;
 use super::prelude::*;
 use crate::db::attendance::Attendance;
 use crate::db::attendance_lists::{self, AttendanceFilter};
+use crate::db::reports::figures::ReportScope;
 use crate::domain::ids::AttendanceId;
 use crate::services::attendance::{CheckInRequest, CheckOutRequest};
 
@@ -78,13 +79,16 @@ async fn get_attendance_counts(
     scope: DeskScope,
     filter: QueryParams<BranchFilter>,
 ) -> AppResult<Json<AttendanceCounts>> {
-    let branch_ids = scope.select_branches(filter.branch_id)?;
-    let (gym_id, now) = (scope.gym.id, state.clock.now());
-    let today = scope.gym.to_local_date(now);
+    let scope = ReportScope::new(&scope, filter.branch_id, state.clock.now())?;
     let connection = state.get_connection().await?;
     let (open_count, counts_by_hour) = try_join!(
-        attendance_lists::count_open_attendance(&connection, gym_id, &branch_ids, now),
-        attendance_lists::count_check_ins_by_hour(&connection, gym_id, &branch_ids, today),
+        attendance_lists::count_open_attendance(
+            &connection,
+            scope.gym_id,
+            &scope.branch_ids,
+            scope.now
+        ),
+        db::reports::attendance::count_check_ins_by_hour(&connection, &scope, scope.today),
     )?;
     Ok(Json(AttendanceCounts {
         open_count,

@@ -1,5 +1,6 @@
 use super::prelude::*;
 use crate::db::dashboard::Dashboard;
+use crate::db::reports::figures::ReportScope;
 
 pub fn configure(config: &mut ServiceConfig) {
     config.service(get_dashboard);
@@ -16,9 +17,9 @@ async fn get_dashboard(
     scope: DeskScope,
     filter: QueryParams<BranchFilter>,
 ) -> AppResult<Json<Dashboard>> {
-    let branch_ids = scope.select_branches(filter.branch_id)?;
+    let scope = ReportScope::new(&scope, filter.branch_id, state.clock.now())?;
     let connection = state.get_connection().await?;
-    db::dashboard::load_dashboard(&connection, &scope.gym, &branch_ids, state.clock.now())
+    db::dashboard::load_dashboard(&connection, &scope)
         .await
         .map(Json)
 }

@@ -13,7 +13,7 @@ use super::live::{LiveClientMessage, LiveServerMessage};
 #[derive(OpenApi)]
 #[openapi(
     info(title = "Frontrack API"),
-    components(schemas(ErrorResponse, LiveClientMessage, LiveServerMessage, crate::domain::time::InputDate)),
+    components(schemas(ErrorResponse, LiveClientMessage, LiveServerMessage, crate::domain::time::InputDate, crate::services::exports::ExportKind)),
     security(("bearer" = []))
 )]
 struct BaseDocument;

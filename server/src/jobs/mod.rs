@@ -19,6 +19,7 @@ pub fn list_jobs() -> Vec<Job> {
         Job::on_every_tick("send_reminders", send_reminders),
         Job::daily("top_up_slots", top_up_slots),
         Job::on_every_tick("settle_past_slots", settle_past_slots),
+        Job::on_every_tick("merge_report_changes", merge_report_changes),
         Job::daily("purge_expired_sessions", purge_expired_sessions),
     ]
 }
@@ -45,6 +46,11 @@ async fn top_up_slots(context: &JobContext) -> AppResult<()> {
 
 async fn settle_past_slots(context: &JobContext) -> AppResult<()> {
     services::slots::settle_past_slots(&context.state, &context.gym).await
+}
+
+async fn merge_report_changes(context: &JobContext) -> AppResult<()> {
+    let connection = context.state.get_connection().await?;
+    db::reports::figures::merge_changes(&connection, context.gym.id).await
 }
 
 async fn purge_expired_sessions(context: &JobContext) -> AppResult<()> {

@@ -37,7 +37,7 @@ pub async fn save_coverage_change(
     let history = &change.history;
     for (old, new) in previous.memberships.iter().zip(&history.memberships) {
         if DayRange::from(old) != DayRange::from(new) || old.cancelled_at != new.cancelled_at {
-            db::membership_changes::update_membership(transaction, gym_id, new).await?;
+            db::membership_changes::update_membership(transaction, &scope.gym, new).await?;
         }
     }
     for old in &previous.freezes {

@@ -70,6 +70,16 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    overrideAttendance: build.mutation<
+      OverrideAttendanceApiResponse,
+      OverrideAttendanceApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/attendance/${encodeURIComponent(String(queryArg.id))}/override`,
+        method: "POST",
+        body: queryArg.overrideRequest,
+      }),
+    }),
     undoCheckIn: build.mutation<UndoCheckInApiResponse, UndoCheckInApiArg>({
       query: (queryArg) => ({
         url: `/attendance/${encodeURIComponent(String(queryArg.id))}/undo`,
@@ -224,6 +234,42 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.branchRequest,
       }),
     }),
+    listDirectoryChanges: build.query<
+      ListDirectoryChangesApiResponse,
+      ListDirectoryChangesApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/branches/${encodeURIComponent(String(queryArg.id))}/directory`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    listCashReconciliations: build.query<
+      ListCashReconciliationsApiResponse,
+      ListCashReconciliationsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/cash-reconciliations`,
+        params: {
+          branchId: queryArg.branchId,
+          date: queryArg.date,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    createCashReconciliation: build.mutation<
+      CreateCashReconciliationApiResponse,
+      CreateCashReconciliationApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/cash-reconciliations`,
+        method: "POST",
+        body: queryArg.cashReconciliationRequest,
+      }),
+    }),
     previewCheckInToken: build.query<
       PreviewCheckInTokenApiResponse,
       PreviewCheckInTokenApiArg
@@ -262,6 +308,18 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.closurePeriod,
       }),
     }),
+    getDailyRevenue: build.query<
+      GetDailyRevenueApiResponse,
+      GetDailyRevenueApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/daily-revenue`,
+        params: {
+          branchId: queryArg.branchId,
+          date: queryArg.date,
+        },
+      }),
+    }),
     getDashboard: build.query<GetDashboardApiResponse, GetDashboardApiArg>({
       query: (queryArg) => ({
         url: `/dashboard`,
@@ -276,6 +334,84 @@ const injectedRtkApi = api.injectEndpoints({
     >({
       query: (queryArg) => ({
         url: `/deleted-members`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    recordPunch: build.mutation<RecordPunchApiResponse, RecordPunchApiArg>({
+      query: (queryArg) => ({
+        url: `/device/punch`,
+        method: "POST",
+        body: queryArg.punchRequest,
+      }),
+    }),
+    listDevices: build.query<ListDevicesApiResponse, ListDevicesApiArg>({
+      query: (queryArg) => ({
+        url: `/devices`,
+        params: {
+          branchId: queryArg.branchId,
+        },
+      }),
+    }),
+    createDevice: build.mutation<CreateDeviceApiResponse, CreateDeviceApiArg>({
+      query: (queryArg) => ({
+        url: `/devices`,
+        method: "POST",
+        body: queryArg.createDeviceRequest,
+      }),
+    }),
+    updateDevice: build.mutation<UpdateDeviceApiResponse, UpdateDeviceApiArg>({
+      query: (queryArg) => ({
+        url: `/devices/${encodeURIComponent(String(queryArg.id))}`,
+        method: "PUT",
+        body: queryArg.updateDeviceRequest,
+      }),
+    }),
+    removeDevice: build.mutation<RemoveDeviceApiResponse, RemoveDeviceApiArg>({
+      query: (queryArg) => ({
+        url: `/devices/${encodeURIComponent(String(queryArg.id))}`,
+        method: "DELETE",
+      }),
+    }),
+    approveDeviceAddress: build.mutation<
+      ApproveDeviceAddressApiResponse,
+      ApproveDeviceAddressApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/devices/${encodeURIComponent(String(queryArg.id))}/address-approval`,
+        method: "POST",
+        body: queryArg.approveAddressRequest,
+      }),
+    }),
+    listFlaggedPunches: build.query<
+      ListFlaggedPunchesApiResponse,
+      ListFlaggedPunchesApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/devices/${encodeURIComponent(String(queryArg.id))}/flagged-punches`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    rotateDeviceKey: build.mutation<
+      RotateDeviceKeyApiResponse,
+      RotateDeviceKeyApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/devices/${encodeURIComponent(String(queryArg.id))}/key-rotation`,
+        method: "POST",
+      }),
+    }),
+    listUnreadablePunches: build.query<
+      ListUnreadablePunchesApiResponse,
+      ListUnreadablePunchesApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/devices/${encodeURIComponent(String(queryArg.id))}/unreadable-punches`,
         params: {
           cursor: queryArg.cursor,
           limit: queryArg.limit,
@@ -711,6 +847,116 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.reminderRequest,
       }),
     }),
+    listAbsentMembers: build.query<
+      ListAbsentMembersApiResponse,
+      ListAbsentMembersApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/reports/absent-members`,
+        params: {
+          branchId: queryArg.branchId,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    getAttendanceReport: build.query<
+      GetAttendanceReportApiResponse,
+      GetAttendanceReportApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/reports/attendance`,
+        params: {
+          from: queryArg["from"],
+          to: queryArg.to,
+          branchId: queryArg.branchId,
+        },
+      }),
+    }),
+    listMemberAttendance: build.query<
+      ListMemberAttendanceApiResponse,
+      ListMemberAttendanceApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/reports/member-attendance`,
+        params: {
+          from: queryArg["from"],
+          to: queryArg.to,
+          search: queryArg.search,
+          status: queryArg.status,
+          branchId: queryArg.branchId,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    getMemberReport: build.query<
+      GetMemberReportApiResponse,
+      GetMemberReportApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/reports/members`,
+        params: {
+          from: queryArg["from"],
+          to: queryArg.to,
+          branchId: queryArg.branchId,
+        },
+      }),
+    }),
+    getRevenueReport: build.query<
+      GetRevenueReportApiResponse,
+      GetRevenueReportApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/reports/revenue`,
+        params: {
+          from: queryArg["from"],
+          to: queryArg.to,
+          branchId: queryArg.branchId,
+        },
+      }),
+    }),
+    getStaffReport: build.query<
+      GetStaffReportApiResponse,
+      GetStaffReportApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/reports/staff`,
+        params: {
+          from: queryArg["from"],
+          to: queryArg.to,
+          branchId: queryArg.branchId,
+        },
+      }),
+    }),
+    downloadExport: build.query<
+      DownloadExportApiResponse,
+      DownloadExportApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/reports/${encodeURIComponent(String(queryArg.kind))}.csv`,
+        params: {
+          from: queryArg["from"],
+          to: queryArg.to,
+          branchId: queryArg.branchId,
+          expectedRowCount: queryArg.expectedRowCount,
+          expectedTotal: queryArg.expectedTotal,
+        },
+      }),
+    }),
+    getExportSummary: build.query<
+      GetExportSummaryApiResponse,
+      GetExportSummaryApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/reports/${encodeURIComponent(String(queryArg.kind))}/export-summary`,
+        params: {
+          from: queryArg["from"],
+          to: queryArg.to,
+          branchId: queryArg.branchId,
+        },
+      }),
+    }),
     getScheduleOptions: build.query<
       GetScheduleOptionsApiResponse,
       GetScheduleOptionsApiArg
@@ -765,6 +1011,51 @@ const injectedRtkApi = api.injectEndpoints({
     }),
     listTrainers: build.query<ListTrainersApiResponse, ListTrainersApiArg>({
       query: () => ({ url: `/trainers` }),
+    }),
+    listUnmatchedPunches: build.query<
+      ListUnmatchedPunchesApiResponse,
+      ListUnmatchedPunchesApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/unmatched-punches`,
+        params: {
+          branchId: queryArg.branchId,
+          isIgnored: queryArg.isIgnored,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    getUnmatchedCounts: build.query<
+      GetUnmatchedCountsApiResponse,
+      GetUnmatchedCountsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/unmatched-punches/counts`,
+        params: {
+          branchId: queryArg.branchId,
+        },
+      }),
+    }),
+    ignoreBiometricId: build.mutation<
+      IgnoreBiometricIdApiResponse,
+      IgnoreBiometricIdApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/unmatched-punches/ignore`,
+        method: "POST",
+        body: queryArg.ignorePunchesRequest,
+      }),
+    }),
+    linkBiometricId: build.mutation<
+      LinkBiometricIdApiResponse,
+      LinkBiometricIdApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/unmatched-punches/link`,
+        method: "POST",
+        body: queryArg.linkPunchesRequest,
+      }),
     }),
     listUsers: build.query<ListUsersApiResponse, ListUsersApiArg>({
       query: () => ({ url: `/users` }),
@@ -843,6 +1134,12 @@ export type ListOpenAttendanceApiArg = {
   /** The `nextCursor` of the previous page. */
   cursor?: string;
   limit?: number;
+};
+export type OverrideAttendanceApiResponse =
+  /** status 200 The attendance, no longer flagged */ Attendance;
+export type OverrideAttendanceApiArg = {
+  id: AttendanceId;
+  overrideRequest: OverrideRequest;
 };
 export type UndoCheckInApiResponse =
   /** status 200 The undone attendance */ Attendance;
@@ -954,6 +1251,29 @@ export type UpdateBranchApiArg = {
   id: BranchId;
   branchRequest: BranchRequest;
 };
+export type ListDirectoryChangesApiResponse =
+  /** status 200 The branch's members that changed after the cursor */ DirectoryChanges;
+export type ListDirectoryChangesApiArg = {
+  id: BranchId;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  limit?: number;
+};
+export type ListCashReconciliationsApiResponse =
+  /** status 200 Counts up to date, latest first */ CashReconciliationPage;
+export type ListCashReconciliationsApiArg = {
+  branchId: BranchId;
+  /** Defaults to today. */
+  date?: InputDate;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  limit?: number;
+};
+export type CreateCashReconciliationApiResponse =
+  /** status 200 The saved count */ CashReconciliation;
+export type CreateCashReconciliationApiArg = {
+  cashReconciliationRequest: CashReconciliationRequest;
+};
 export type PreviewCheckInTokenApiResponse =
   /** status 200 The member who holds the token */ CheckInTokenHolder;
 export type PreviewCheckInTokenApiArg = {
@@ -974,6 +1294,13 @@ export type PreviewClosureApiResponse =
 export type PreviewClosureApiArg = {
   closurePeriod: ClosurePeriod;
 };
+export type GetDailyRevenueApiResponse =
+  /** status 200 One day of a branch, with its counts */ DailyRevenue;
+export type GetDailyRevenueApiArg = {
+  branchId: BranchId;
+  /** Defaults to today. */
+  date?: InputDate;
+};
 export type GetDashboardApiResponse =
   /** status 200 Today's figures */ Dashboard;
 export type GetDashboardApiArg = {
@@ -983,6 +1310,58 @@ export type GetDashboardApiArg = {
 export type ListDeletedMembersApiResponse =
   /** status 200 Deleted members, latest first */ MemberPage;
 export type ListDeletedMembersApiArg = {
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  limit?: number;
+};
+export type RecordPunchApiResponse =
+  /** status 200 The punch is stored */ PunchResult;
+export type RecordPunchApiArg = {
+  punchRequest: PunchRequest;
+};
+export type ListDevicesApiResponse =
+  /** status 200 Every device, by name */ DevicePage;
+export type ListDevicesApiArg = {
+  /** Defaults to all of the caller's branches. */
+  branchId?: BranchId;
+};
+export type CreateDeviceApiResponse =
+  /** status 200 The device; a repeat has no key */ DeviceWithKey;
+export type CreateDeviceApiArg = {
+  createDeviceRequest: CreateDeviceRequest;
+};
+export type UpdateDeviceApiResponse = /** status 200 The device */ Device;
+export type UpdateDeviceApiArg = {
+  id: DeviceId;
+  updateDeviceRequest: UpdateDeviceRequest;
+};
+export type RemoveDeviceApiResponse = unknown;
+export type RemoveDeviceApiArg = {
+  id: DeviceId;
+};
+export type ApproveDeviceAddressApiResponse =
+  /** status 200 The device, pinned to the address */ Device;
+export type ApproveDeviceAddressApiArg = {
+  id: DeviceId;
+  approveAddressRequest: ApproveAddressRequest;
+};
+export type ListFlaggedPunchesApiResponse =
+  /** status 200 Punches with an impossible time */ FlaggedPunchPage;
+export type ListFlaggedPunchesApiArg = {
+  id: DeviceId;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  limit?: number;
+};
+export type RotateDeviceKeyApiResponse =
+  /** status 200 The device and its new key */ DeviceWithKey;
+export type RotateDeviceKeyApiArg = {
+  id: DeviceId;
+};
+export type ListUnreadablePunchesApiResponse =
+  /** status 200 Lines that are no punch */ UnreadablePunchPage;
+export type ListUnreadablePunchesApiArg = {
+  id: DeviceId;
   /** The `nextCursor` of the previous page. */
   cursor?: string;
   limit?: number;
@@ -1263,6 +1642,85 @@ export type SendReminderApiResponse =
 export type SendReminderApiArg = {
   reminderRequest: ReminderRequest;
 };
+export type ListAbsentMembersApiResponse =
+  /** status 200 Active members not seen for 14 days, by name */ AbsentMemberPage;
+export type ListAbsentMembersApiArg = {
+  /** Defaults to all of the caller's branches. */
+  branchId?: BranchId;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  limit?: number;
+};
+export type GetAttendanceReportApiResponse =
+  /** status 200 Check-ins and classes */ AttendanceReport;
+export type GetAttendanceReportApiArg = {
+  from: InputDate;
+  /** Included. The period spans at most 366 days. */
+  to: InputDate;
+  /** Defaults to all of the caller's branches. */
+  branchId?: BranchId;
+};
+export type ListMemberAttendanceApiResponse =
+  /** status 200 Check-ins per member, by name */ MemberAttendancePage;
+export type ListMemberAttendanceApiArg = {
+  from: InputDate;
+  /** Included. The period spans at most 366 days. */
+  to: InputDate;
+  /** Words of a name, or digits of a phone number. */
+  search?: string;
+  status?: MemberStatus;
+  branchId?: BranchId;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  limit?: number;
+};
+export type GetMemberReportApiResponse =
+  /** status 200 New, renewed and lapsed members */ MemberReport;
+export type GetMemberReportApiArg = {
+  from: InputDate;
+  /** Included. The period spans at most 366 days. */
+  to: InputDate;
+  /** Defaults to all of the caller's branches. */
+  branchId?: BranchId;
+};
+export type GetRevenueReportApiResponse =
+  /** status 200 Payments minus refunds */ RevenueReport;
+export type GetRevenueReportApiArg = {
+  from: InputDate;
+  /** Included. The period spans at most 366 days. */
+  to: InputDate;
+  /** Defaults to all of the caller's branches. */
+  branchId?: BranchId;
+};
+export type GetStaffReportApiResponse =
+  /** status 200 Figures per user */ StaffReport;
+export type GetStaffReportApiArg = {
+  from: InputDate;
+  /** Included. The period spans at most 366 days. */
+  to: InputDate;
+  /** Defaults to all of the caller's branches. */
+  branchId?: BranchId;
+};
+export type DownloadExportApiResponse = /** status 200 The file */ string;
+export type DownloadExportApiArg = {
+  kind: ExportKind;
+  /** Required, as is `to`, for every kind but `members` and `dues`, which ignore both. */
+  from?: InputDate;
+  to?: InputDate;
+  branchId?: BranchId;
+  expectedRowCount?: number;
+  /** With two decimals. Text, because a total may have more digits than an input amount. */
+  expectedTotal?: string;
+};
+export type GetExportSummaryApiResponse =
+  /** status 200 What the CSV file would hold */ ExportSummary;
+export type GetExportSummaryApiArg = {
+  kind: ExportKind;
+  /** Required, as is `to`, for every kind but `members` and `dues`, which ignore both. */
+  from?: InputDate;
+  to?: InputDate;
+  branchId?: BranchId;
+};
 export type GetScheduleOptionsApiResponse =
   /** status 200 The schedule's filters */ ScheduleOptions;
 export type GetScheduleOptionsApiArg = void;
@@ -1310,6 +1768,33 @@ export type GetRosterApiArg = {
 export type ListTrainersApiResponse =
   /** status 200 Everyone who can teach, by name */ TrainerPage;
 export type ListTrainersApiArg = void;
+export type ListUnmatchedPunchesApiResponse =
+  /** status 200 One item per ID, newest first */ UnmatchedPunchPage;
+export type ListUnmatchedPunchesApiArg = {
+  /** Defaults to all of the caller's branches. */
+  branchId?: BranchId;
+  /** True lists the ignored IDs instead. */
+  isIgnored?: boolean;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  limit?: number;
+};
+export type GetUnmatchedCountsApiResponse =
+  /** status 200 How many IDs no member has */ UnmatchedCounts;
+export type GetUnmatchedCountsApiArg = {
+  /** Defaults to all of the caller's branches. */
+  branchId?: BranchId;
+};
+export type IgnoreBiometricIdApiResponse =
+  /** status 200 The ignored or restored ID */ UnmatchedPunch;
+export type IgnoreBiometricIdApiArg = {
+  ignorePunchesRequest: IgnorePunchesRequest;
+};
+export type LinkBiometricIdApiResponse =
+  /** status 200 The member; earlier punches are now attendance */ Member;
+export type LinkBiometricIdApiArg = {
+  linkPunchesRequest: LinkPunchesRequest;
+};
 export type ListUsersApiResponse =
   /** status 200 The gym's admins, staff and trainers */ UserPage;
 export type ListUsersApiArg = void;
@@ -1388,6 +1873,7 @@ export type ErrorCode =
   | "payment_not_pending"
   | "payment_not_refundable"
   | "refund_exceeds_payment"
+  | "export_changed"
   | "no_active_plan"
   | "not_checked_in"
   | "reminder_not_needed"
@@ -1476,6 +1962,9 @@ export type AttendanceCounts = {
   openCount: number;
   todayCount: number;
 };
+export type OverrideRequest = {
+  reason: Note;
+};
 export type AuditAction =
   | "check_in_overridden"
   | "check_in_undone"
@@ -1505,6 +1994,8 @@ export type AuditAction =
   | "branch_renamed"
   | "branch_closed"
   | "device_added"
+  | "device_changed"
+  | "device_address_approved"
   | "device_key_rotated"
   | "device_removed";
 export type AuditEntryId = string;
@@ -1699,6 +2190,48 @@ export type Member = MemberSummary & {
   phone: string;
   photoId: PhotoId | null;
 };
+export type DirectoryChanges = {
+  /** The `cursor` of the next request; null while the branch has never had a member. */
+  cursor: string | null;
+  /** True when the next request should follow at once. */
+  hasMore: boolean;
+  /** True when the request had no cursor of this database. Discard the copy before applying. */
+  isReset: boolean;
+  /** The members who were added or changed. */
+  members: Member[];
+  /** The members who were deleted or moved to another branch. */
+  removedIds: MemberId[];
+};
+export type CashReconciliationId = string;
+export type CashReconciliation = {
+  branchId: BranchId;
+  countedAt: string;
+  countedCash: Money;
+  date: string;
+  /** `openingCash` plus the cash revenue at `countedAt`. */
+  expectedCash: Money;
+  id: CashReconciliationId;
+  note: string | null;
+  /** The cash in the drawer before the day's first payment. */
+  openingCash: Money;
+  /** Of all methods, at `countedAt`. */
+  revenue: Money;
+  userName: string;
+};
+export type CashReconciliationPage = {
+  items: CashReconciliation[];
+  nextCursor: string | null;
+};
+export type NonNegativeAmount = string;
+export type CashReconciliationRequest = {
+  branchId: BranchId;
+  countedCash: NonNegativeAmount;
+  /** Today or earlier. */
+  date: InputDate;
+  id: CashReconciliationId;
+  note?: Note | null;
+  openingCash?: NonNegativeAmount | null;
+};
 export type Visitor = {
   id: MemberId;
   name: string;
@@ -1751,6 +2284,54 @@ export type ClosurePeriod = {
   /** Today or later. */
   startDate: InputDate;
 };
+export type RevenueTotals = {
+  collected: Money;
+  paymentCount: number;
+  refundCount: number;
+  refunded: Money;
+  /** `collected` minus `refunded`. */
+  total: Money;
+};
+export type CollectorRevenue = {
+  cashTotal: Money;
+  name: string;
+  paymentCount: number;
+  total: Money;
+  userId: UserId;
+};
+export type PaymentMethod = "cash" | "card" | "bank" | "online";
+export type MethodRevenue = {
+  method: PaymentMethod;
+  total: Money;
+};
+export type PaymentId = string;
+export type RevenueEntry = {
+  amount: Money;
+  collectedBy: UserId;
+  collectorName: string;
+  id: string;
+  localDate: string;
+  memberName: string;
+  method: PaymentMethod;
+  occurredAt: string;
+  paymentId: PaymentId;
+  receiptNo: string | null;
+};
+export type DailyRevenue = RevenueTotals & {
+  byCollector: CollectorRevenue[];
+  byMethod: MethodRevenue[];
+  /** Cash payments minus cash refunds. */
+  cashTotal: Money;
+  date: string;
+  /** The opening cash of the branch's latest count up to this date, or 0. */
+  lastOpeningCash: Money;
+  /** Check-ins from before the latest count that reached the server after it. */
+  lateCheckInCount: number;
+  /** The payments and refunds of this date that the latest count did not include. */
+  lateEntries: RevenueEntry[];
+  /** The counts of this date, latest first. */
+  reconciliations: CashReconciliation[];
+};
 export type MemberTotals = {
   activeCount: number;
   /** Members whose balance is above 0. */
@@ -1783,6 +2364,101 @@ export type Dashboard = {
 };
 export type MemberPage = {
   items: Member[];
+  nextCursor: string | null;
+};
+export type PunchOutcome =
+  | "checked_in"
+  | "checked_out"
+  | "no_active_plan"
+  | "duplicate"
+  | "not_inside"
+  | "unmatched"
+  | "before_registration"
+  | "in_future";
+export type PunchResult = {
+  outcome: PunchOutcome;
+};
+export type BiometricId = string;
+export type PunchRequest = {
+  biometricId: BiometricId;
+  deviceKey: string;
+  timestamp: string;
+};
+export type DeviceDirection = "entry" | "exit" | "both";
+export type DeviceId = string;
+export type DeviceRecord = {
+  branchId: BranchId;
+  createdAt: string;
+  direction: DeviceDirection;
+  id: DeviceId;
+  lastSeenAt: string | null;
+  name: string;
+  /** Another address that used `serialNumber` and is refused until approved. */
+  pendingAddress: string | null;
+  /** The only IP address from which `serialNumber` is accepted. */
+  pinnedAddress: string | null;
+  /** Null for a device that posts to `/device/punch` with a key. */
+  serialNumber: string | null;
+};
+export type SyncState =
+  | "never_connected"
+  | "synced"
+  | "offline"
+  | "address_changed"
+  | "wrong_mode"
+  | "wrong_clock";
+export type Device = DeviceRecord & {
+  syncState: SyncState;
+};
+export type DevicePage = {
+  items: Device[];
+  nextCursor: string | null;
+};
+export type DeviceWithKey = Device & {
+  /** Returned once, since only its hash is stored. Null for a device with a serial number. */
+  deviceKey: string | null;
+};
+export type SerialNumber = string;
+export type CreateDeviceRequest = {
+  branchId: BranchId;
+  direction?: DeviceDirection | null;
+  id?: DeviceId | null;
+  name: Name;
+  serialNumber?: SerialNumber | null;
+};
+export type UpdateDeviceRequest = {
+  /** Applies to punches that arrive from now on. */
+  direction: DeviceDirection;
+  name: Name;
+};
+export type ApproveAddressRequest = {
+  /** The `pendingAddress` that the user saw. Refused if another has replaced it. */
+  address: ShortText;
+};
+export type PunchStatus =
+  | "matched"
+  | "undone"
+  | "unmatched"
+  | "ignored"
+  | "before_registration"
+  | "in_future";
+export type FlaggedPunch = {
+  biometricId: string;
+  punchedAt: string;
+  receivedAt: string;
+  /** `before_registration` or `in_future`. */
+  status: PunchStatus;
+};
+export type FlaggedPunchPage = {
+  items: FlaggedPunch[];
+  nextCursor: string | null;
+};
+export type UnreadablePunch = {
+  line: string;
+  receivedAt: string;
+};
+export type UnreadablePunchPage = {
+  items: UnreadablePunch[];
   nextCursor: string | null;
 };
 export type DeliveryChannel = "pending" | "app" | "email" | "none";
@@ -1923,7 +2599,6 @@ export type TeachingSummary = {
   week: TeachingTotals;
   year: TeachingTotals;
 };
-export type BiometricId = string;
 export type MemberRequest = {
   biometricId?: BiometricId | null;
   birthDate?: InputDate | null;
@@ -1999,8 +2674,6 @@ export type Photo = {
   /** A JPEG, PNG or WebP image in a request; a JPEG in a reply. */
   base64: string;
 };
-export type PaymentMethod = "cash" | "card" | "bank" | "online";
-export type PaymentId = string;
 export type StatementSource = {
   adjustmentKind: AdjustmentKind | null;
   discount: Money | null;
@@ -2053,7 +2726,6 @@ export type Statement = {
 export type Sale = Membership & {
   payment: Payment | null;
 };
-export type NonNegativeAmount = string;
 export type SalePayment = {
   /** 0 records no payment. */
   amount: NonNegativeAmount;
@@ -2308,6 +2980,128 @@ export type ReminderRequest = {
   kind: ReminderKind;
   memberId: MemberId;
 };
+export type AbsentMember = {
+  /** Null for a member who has never checked in. */
+  lastAttendanceDate: string | null;
+  member: Member;
+};
+export type AbsentMemberPage = {
+  items: AbsentMember[];
+  nextCursor: string | null;
+};
+export type ReportPeriod = {
+  from: string;
+  to: string;
+};
+export type CountPoint = {
+  count: number;
+  date: string;
+};
+export type SlotTotals = {
+  attendedCount: number;
+  bookedCount: number;
+  capacity: number;
+  /** `bookedCount` as a percentage of `capacity`. */
+  fillPercentage: number | null;
+  noShowCount: number;
+  slotCount: number;
+};
+export type AttendanceReport = {
+  /** Of the attendance that has a check-out. */
+  averageDurationMin: number | null;
+  checkInCount: number;
+  /** Check-ins divided by the average count of members with a membership, up to today. */
+  checkInsPerMember: number | null;
+  /** 7 rows, Monday first, of 24 counts indexed by local hour. */
+  heatMap: number[][];
+  previousCheckInCount: number;
+  previousPeriod: ReportPeriod;
+  /** One point for each date of the period. */
+  series: CountPoint[];
+  slots: SlotTotals;
+};
+export type MemberAttendance = {
+  /** At any branch. */
+  checkInCount: number;
+  member: Member;
+};
+export type MemberAttendancePage = {
+  items: MemberAttendance[];
+  nextCursor: string | null;
+};
+export type MemberMovement = {
+  /** Memberships that ended and were not. */
+  lapsedCount: number;
+  /** Members added, other than by an import. */
+  newCount: number;
+  /** `retainedCount` as a percentage of `retainedCount + lapsedCount`. */
+  renewalPercentage: number | null;
+  /** Memberships sold to a member who had had one before. */
+  renewedCount: number;
+  /** Memberships that ended and were followed by another within 30 days. */
+  retainedCount: number;
+};
+export type MemberReport = MemberMovement & {
+  previous: MemberMovement;
+  previousPeriod: ReportPeriod;
+  /** New members on each date of the period. */
+  series: CountPoint[];
+};
+export type PlanRevenue = {
+  planId: PlanId | null;
+  planName: string | null;
+  total: Money;
+};
+export type RevenuePoint = {
+  date: string;
+  total: Money;
+};
+export type RevenueReport = RevenueTotals & {
+  /** Largest first, as is `byPlan`. */
+  byMethod: MethodRevenue[];
+  byPlan: PlanRevenue[];
+  cancellationCredits: Money;
+  debtorCount: number;
+  discounts: Money;
+  /** What members owe now, whatever the period. */
+  outstanding: Money;
+  previous: RevenueTotals;
+  previousPeriod: ReportPeriod;
+  saleCount: number;
+  /** One point for each date of the period. */
+  series: RevenuePoint[];
+  /** Price minus discount of the memberships sold, paid for or not. */
+  sold: Money;
+  /** The tax that `total` includes. */
+  tax: Money;
+};
+export type StaffPerformance = {
+  active: boolean;
+  addedMemberCount: number;
+  name: string;
+  previousRevenue: Money;
+  /** The payments that the user collected, minus the refunds of any of their payments. */
+  revenue: Money;
+  role: Role;
+  slots: SlotTotals;
+  userId: UserId;
+};
+export type StaffReport = {
+  /** By revenue, then by classes run, largest first. */
+  items: StaffPerformance[];
+  previousPeriod: ReportPeriod;
+  previousTotal: Money;
+  /** The sum of `revenue`, which equals the revenue report's total. */
+  total: Money;
+};
+export type ExportKind =
+  "revenue" | "accounting" | "attendance" | "members" | "dues" | "staff";
+export type ExportSummary = {
+  fileName: string;
+  /** Without the header. */
+  rowCount: number;
+  total: Money | null;
+};
 export type TrainerName = {
   id: UserId;
   name: string;
@@ -2365,6 +3159,34 @@ export type TrainerPage = {
   items: Trainer[];
   nextCursor: string | null;
 };
+export type UnmatchedPunch = {
+  biometricId: string;
+  branchId: BranchId;
+  isIgnored: boolean;
+  lastPunchedAt: string;
+  punchCount: number;
+};
+export type UnmatchedPunchPage = {
+  items: UnmatchedPunch[];
+  nextCursor: string | null;
+};
+export type UnmatchedCounts = {
+  ignoredCount: number;
+  unmatchedCount: number;
+};
+export type IgnorePunchesRequest = {
+  biometricId: BiometricId;
+  branchId: BranchId;
+  /** False returns the ID to the unmatched list. */
+  isIgnored: boolean;
+};
+export type LinkPunchesRequest = {
+  /** Replaces the member's current biometric ID. */
+  biometricId: BiometricId;
+  branchId: BranchId;
+  /** A member of the same branch. */
+  memberId: MemberId;
+};
 export type User = {
   active: boolean;
   /** Empty for an admin, who has every branch. */
@@ -2406,6 +3228,7 @@ export const {
   useLazyGetAttendanceCountsQuery,
   useListOpenAttendanceQuery,
   useLazyListOpenAttendanceQuery,
+  useOverrideAttendanceMutation,
   useUndoCheckInMutation,
   useListAuditEntriesQuery,
   useLazyListAuditEntriesQuery,
@@ -2429,6 +3252,11 @@ export const {
   useCancelBookingMutation,
   useCreateBranchMutation,
   useUpdateBranchMutation,
+  useListDirectoryChangesQuery,
+  useLazyListDirectoryChangesQuery,
+  useListCashReconciliationsQuery,
+  useLazyListCashReconciliationsQuery,
+  useCreateCashReconciliationMutation,
   usePreviewCheckInTokenQuery,
   useLazyPreviewCheckInTokenQuery,
   useListClosuresQuery,
@@ -2436,10 +3264,24 @@ export const {
   useCreateClosureMutation,
   usePreviewClosureQuery,
   useLazyPreviewClosureQuery,
+  useGetDailyRevenueQuery,
+  useLazyGetDailyRevenueQuery,
   useGetDashboardQuery,
   useLazyGetDashboardQuery,
   useListDeletedMembersQuery,
   useLazyListDeletedMembersQuery,
+  useRecordPunchMutation,
+  useListDevicesQuery,
+  useLazyListDevicesQuery,
+  useCreateDeviceMutation,
+  useUpdateDeviceMutation,
+  useRemoveDeviceMutation,
+  useApproveDeviceAddressMutation,
+  useListFlaggedPunchesQuery,
+  useLazyListFlaggedPunchesQuery,
+  useRotateDeviceKeyMutation,
+  useListUnreadablePunchesQuery,
+  useLazyListUnreadablePunchesQuery,
   useListDuesQuery,
   useLazyListDuesQuery,
   useSendDueRemindersMutation,
@@ -2518,6 +3360,22 @@ export const {
   useCreatePlanMutation,
   useUpdatePlanMutation,
   useSendReminderMutation,
+  useListAbsentMembersQuery,
+  useLazyListAbsentMembersQuery,
+  useGetAttendanceReportQuery,
+  useLazyGetAttendanceReportQuery,
+  useListMemberAttendanceQuery,
+  useLazyListMemberAttendanceQuery,
+  useGetMemberReportQuery,
+  useLazyGetMemberReportQuery,
+  useGetRevenueReportQuery,
+  useLazyGetRevenueReportQuery,
+  useGetStaffReportQuery,
+  useLazyGetStaffReportQuery,
+  useDownloadExportQuery,
+  useLazyDownloadExportQuery,
+  useGetExportSummaryQuery,
+  useLazyGetExportSummaryQuery,
   useGetScheduleOptionsQuery,
   useLazyGetScheduleOptionsQuery,
   useListSlotsQuery,
@@ -2531,6 +3389,12 @@ export const {
   useLazyGetRosterQuery,
   useListTrainersQuery,
   useLazyListTrainersQuery,
+  useListUnmatchedPunchesQuery,
+  useLazyListUnmatchedPunchesQuery,
+  useGetUnmatchedCountsQuery,
+  useLazyGetUnmatchedCountsQuery,
+  useIgnoreBiometricIdMutation,
+  useLinkBiometricIdMutation,
   useListUsersQuery,
   useLazyListUsersQuery,
   useCreateUserMutation,
