@@ -25,6 +25,9 @@ function readJson<Value>(file: string): Value {
 }
 
 /** Every dependency with a podspec has native code, and must link on both platforms. */
+// react-native.config.js leaves these out on iOS.
+const ANDROID_ONLY_PACKAGES = ['react-native-vision-camera-barcode-scanner'];
+
 function checkAutolinking(): void {
   const config: CliConfig = JSON.parse(
     execFileSync(REACT_NATIVE, ['config'], { encoding: 'utf8' }),
@@ -40,7 +43,9 @@ function checkAutolinking(): void {
   for (const platform of PLATFORMS) {
     assert.ok(config.project[platform], `No ${platform} project was found`);
     const unlinked = nativePackages.filter(
-      name => !config.dependencies[name]?.platforms[platform],
+      name =>
+        !config.dependencies[name]?.platforms[platform] &&
+        !(platform === 'ios' && ANDROID_ONLY_PACKAGES.includes(name)),
     );
     assert.deepEqual(unlinked, [], `Not linked on ${platform}: ${unlinked}`);
   }

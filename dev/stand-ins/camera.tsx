@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import type { Camera, CaptureModalProps } from '../../src/services';
 import { photoLibrary } from './filePickers';
 import { isPermissionGranted } from './permissions';
+import { QrScanner } from './QrScanner';
 import { StandInDialog } from './StandInDialog';
 
 function CaptureModal({
@@ -34,4 +35,5 @@ function CaptureModal({
 export const camera: Camera = {
   requestPermission: async () => isPermissionGranted('camera'),
   CaptureModal,
+  QrScanner,
 };

@@ -4,6 +4,7 @@ import { connectivity } from './connectivity';
 import { dateTimePicker } from './dateTimePicker';
 import { documentPicker, photoLibrary } from './filePickers';
 import { fileSharing, pdfRenderer } from './files';
+import { localNotifications, pushGateway } from './notifications';
 import { externalApps, haptics } from './recordedCalls';
 import { keyValueStorage, tokenStorage } from './storage';
 
@@ -18,8 +19,10 @@ export function createBrowserServices(serverUrl: string): Services {
     fileSharing,
     haptics,
     keyValueStorage,
+    localNotifications,
     pdfRenderer,
     photoLibrary,
+    pushGateway,
     tokenStorage,
   };
 }

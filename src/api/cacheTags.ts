@@ -17,6 +17,9 @@ const MUTABLE_TAGS = ALL_TAGS.filter(tag => tag !== 'photos');
  */
 const LIMITED_INVALIDATIONS: Partial<Record<CacheTag, readonly CacheTag[]>> = {
   auth: [],
+  notifications: ['notifications'],
+  preferences: ['preferences'],
+  reminders: ['dues', 'members', 'notifications'],
 };
 
 export function getInvalidatedTags(writeTag: CacheTag): readonly CacheTag[] {

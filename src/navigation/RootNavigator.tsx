@@ -4,6 +4,8 @@ import { useGetMeQuery } from '../api';
 import { NoAccessScreen } from '../screens/auth/NoAccessScreen';
 import { ProfileLoadingScreen } from '../screens/auth/ProfileLoadingScreen';
 import { StartupScreen } from '../screens/auth/StartupScreen';
+import { NotificationHost } from '../screens/notifications/NotificationHost';
+import { usePushRegistration } from '../screens/notifications/usePushRegistration';
 import { GymSetupScreen } from '../screens/setup/GymSetupScreen';
 import { hasGym, SessionProvider, useAppSelector } from '../store';
 import { useRefetchTriggers } from '../store/useRefetchTriggers';
@@ -35,6 +37,7 @@ function SignedInNavigator(): ReactElement {
       ) : (
         <StackNavigator />
       )}
+      <NotificationHost />
     </SessionProvider>
   );
 }
@@ -43,6 +46,7 @@ export function RootNavigator(): ReactElement {
   const status = useAppSelector(state => state.auth.status);
   const userId = useAppSelector(state => state.auth.user?.id);
   useRefetchTriggers();
+  usePushRegistration();
 
   if (status === 'restoring') {
     return <StartupScreen />;

@@ -1,6 +1,10 @@
+import { MEMBER_HOME_ROUTES } from '../screens/memberHome/routes';
 import { MEMBER_ROUTES } from '../screens/members/routes';
+import { NOTIFICATION_ROUTES } from '../screens/notifications/routes';
+import { PASS_ROUTES } from '../screens/pass/routes';
 import { PAYMENT_ROUTES } from '../screens/payments/routes';
 import { PLAN_ROUTES } from '../screens/plans/routes';
+import { REMINDER_ROUTES } from '../screens/reminders/routes';
 import { SALE_ROUTES } from '../screens/sales/routes';
 import { SETTINGS_ROUTES } from '../screens/settings/routes';
 import { STAFF_ROUTES } from '../screens/staff/routes';
@@ -8,9 +12,13 @@ import type { StackRoutes } from './types';
 
 /** The stack screens of every area, one line each. */
 export const STACK_ROUTES: StackRoutes = {
+  ...MEMBER_HOME_ROUTES,
   ...MEMBER_ROUTES,
+  ...NOTIFICATION_ROUTES,
+  ...PASS_ROUTES,
   ...PAYMENT_ROUTES,
   ...PLAN_ROUTES,
+  ...REMINDER_ROUTES,
   ...SALE_ROUTES,
   ...SETTINGS_ROUTES,
   ...STAFF_ROUTES,

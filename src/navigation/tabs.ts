@@ -1,7 +1,12 @@
 import { ATTENDANCE_TAB } from '../screens/attendance/routes';
 import { DASHBOARD_TAB } from '../screens/dashboard/routes';
 import { DUES_TAB } from '../screens/dues/routes';
+import {
+  MEMBER_HOME_TAB,
+  MEMBER_PAYMENTS_TAB,
+} from '../screens/memberHome/routes';
 import { MEMBERS_TAB } from '../screens/members/routes';
+import { PROFILE_TAB } from '../screens/profile/routes';
 import type { Role, TabRoute } from './types';
 
 const DESK_TABS: readonly TabRoute[] = [
@@ -16,5 +21,5 @@ export const TABS_BY_ROLE: Record<Role, readonly TabRoute[]> = {
   admin: DESK_TABS,
   staff: DESK_TABS,
   trainer: [],
-  member: [],
+  member: [MEMBER_HOME_TAB, MEMBER_PAYMENTS_TAB, PROFILE_TAB],
 };

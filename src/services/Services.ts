@@ -6,8 +6,10 @@ import type { ExternalApps } from './ExternalApps';
 import type { FileSharing } from './FileSharing';
 import type { Haptics } from './Haptics';
 import type { KeyValueStorage } from './KeyValueStorage';
+import type { LocalNotifications } from './LocalNotifications';
 import type { PdfRenderer } from './PdfRenderer';
 import type { PhotoLibrary } from './PhotoLibrary';
+import type { PushGateway } from './PushGateway';
 import type { TokenStorage } from './TokenStorage';
 
 /** The app's dependencies on the device. The entry point passes the implementations to `App`. */
@@ -22,7 +24,9 @@ export interface Services {
   fileSharing: FileSharing;
   haptics: Haptics;
   keyValueStorage: KeyValueStorage;
+  localNotifications: LocalNotifications;
   pdfRenderer: PdfRenderer;
   photoLibrary: PhotoLibrary;
+  pushGateway: PushGateway;
   tokenStorage: TokenStorage;
 }

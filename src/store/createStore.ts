@@ -12,9 +12,17 @@ import type { Services } from '../services';
 import { authSlice } from './authSlice';
 import { endSession } from './authThunks';
 import { connectionChanged, connectionSlice } from './connectionSlice';
+import { notificationPermissionSlice } from './notificationPermissionSlice';
 import { createProfileMiddleware } from './profileListeners';
+import { selectedMemberSlice } from './selectedMemberSlice';
 
-const rootReducer = combineSlices(api, authSlice, connectionSlice);
+const rootReducer = combineSlices(
+  api,
+  authSlice,
+  connectionSlice,
+  notificationPermissionSlice,
+  selectedMemberSlice,
+);
 
 export interface ThunkDependencies {
   httpClient: HttpClient;

@@ -41,7 +41,10 @@ export interface FakeApi {
 export const NETWORK_FAILURE = new FakeFailure();
 
 /** The requests that the app sends by itself, whatever the screen. */
-const DEFAULT_HANDLERS: FakeHandlers = { checkHealth: '' };
+const DEFAULT_HANDLERS: FakeHandlers = {
+  checkHealth: '',
+  getNotificationSummary: { unreadCount: 0, undelivered: [] },
+};
 
 export function createErrorReply(
   status: number,

@@ -1,3 +1,4 @@
+import { createPushGateway } from '../services';
 import type {
   AuthTokens,
   Connectivity,
@@ -74,11 +75,20 @@ function createAsyncMock(): jest.Mock {
 export function createFakeServices(
   overrides: Partial<FakeServices> = {},
 ): FakeServices {
+  const localNotifications = overrides.localNotifications ?? {
+    hasPermission: jest.fn().mockResolvedValue(true),
+    requestPermission: jest.fn().mockResolvedValue(true),
+    display: createAsyncMock(),
+    replaceScheduled: createAsyncMock(),
+    cancelAll: createAsyncMock(),
+    onOpen: jest.fn(() => jest.fn()),
+  };
   return {
     serverUrl: 'https://api.frontrack.test',
     camera: {
       requestPermission: jest.fn().mockResolvedValue(true),
       CaptureModal: jest.fn(() => null),
+      QrScanner: jest.fn(() => null),
     },
     connectivity: createFakeConnectivity(),
     dateTimePicker: { Dialog: jest.fn(() => null) },
@@ -96,6 +106,7 @@ export function createFakeServices(
     },
     haptics: { trigger: jest.fn() },
     keyValueStorage: createFakeKeyValueStorage(),
+    localNotifications,
     pdfRenderer: {
       renderPdf: jest.fn(async ({ baseName }: PdfRequest) => ({
         uri: `file:///cache/${baseName}.pdf`,
@@ -104,6 +115,7 @@ export function createFakeServices(
       })),
     },
     photoLibrary: { pickPhoto: jest.fn().mockResolvedValue(null) },
+    pushGateway: createPushGateway(localNotifications),
     tokenStorage: createFakeTokenStorage(),
     ...overrides,
   };

@@ -7,6 +7,7 @@ jest.mock('react-native-vision-camera', () => ({
   CommonResolutions: {},
   usePhotoOutput: jest.fn(),
 }));
+jest.mock('../QrScanner', () => ({}));
 jest.mock('../jpegEncoding', () => ({
   encodeJpegBase64: async () => '/9j/captured',
 }));

@@ -4,13 +4,16 @@ import { Keyboard } from 'react-native';
 import type { TextInput } from 'react-native';
 import { useGetAttendanceCountsQuery } from '../../api';
 import {
+  Row,
   Screen,
   ScreenHeader,
   SearchField,
   SegmentedControl,
+  Stack,
 } from '../../components';
 import type { TabScreenProps } from '../../navigation/types';
 import { useBranches, useSelectedBranch } from '../../store/session';
+import { ScanPassButton } from '../pass/ScanPassButton';
 import { CheckInSearchResults } from './CheckInSearchResults';
 import { OpenAttendanceList } from './OpenAttendanceList';
 import { TodayAttendanceList } from './TodayAttendanceList';
@@ -60,12 +63,17 @@ export function AttendanceScreen({
       }
       toolbar={
         <>
-          <SearchField
-            ref={searchInput}
-            placeholder="Find a member to check in"
-            value={searchText}
-            onChangeText={setSearchText}
-          />
+          <Row gap="sm">
+            <Stack fill>
+              <SearchField
+                ref={searchInput}
+                placeholder="Find a member to check in"
+                value={searchText}
+                onChangeText={setSearchText}
+              />
+            </Stack>
+            <ScanPassButton />
+          </Row>
           {search === '' && (
             <SegmentedControl<Segment>
               label="Visits"

@@ -1,12 +1,15 @@
 import type { Member, Visitor } from '../../api';
 
-/** A member of a branch outside the user's scope, with the phone number that identified them. */
-export type VisitorCandidate = Visitor & { visitorPhone: string };
+/** A member of a branch outside the user's scope, identified by phone number or by pass. */
+export type VisitorCandidate = Visitor & { visitorPhone?: string };
 
-export type CheckInCandidate = Member | VisitorCandidate;
+export type CheckInCandidate = (Member | VisitorCandidate) & {
+  /** The text of the pass, when one was scanned. */
+  checkInToken?: string;
+};
 
 export function isVisitor(
   candidate: CheckInCandidate,
 ): candidate is VisitorCandidate {
-  return 'visitorPhone' in candidate;
+  return !('branchId' in candidate);
 }

@@ -46,6 +46,7 @@ export function useCheckIn(onCheckedIn?: () => void): CheckInFlow {
         memberId: candidate.id,
         branchId: branch.id,
         overrideReason,
+        checkInToken: candidate.checkInToken,
         visitorPhone: isVisitor(candidate) ? candidate.visitorPhone : undefined,
       },
     }).unwrap();

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
@@ -11,6 +12,7 @@ export function AttentionSection({
 }: {
   dashboard: Dashboard;
 }): ReactElement {
+  const navigation = useNavigation();
   const navigateToTab = useNavigateToTab();
   const { formatNumber, formatShortMoney } = useFormatters();
   const { overdueCount, overdueAmount, endingTodayCount } = dashboard;
@@ -48,7 +50,7 @@ export function AttentionSection({
               tone={expiringCount === 0 ? 'neutral' : 'warning'}
             />
           }
-          onPress={() => navigateToTab('Members', { status: 'expiring' })}
+          onPress={() => navigation.navigate('Expiring')}
         />
       </ListGroup>
     </>

@@ -12,6 +12,7 @@ import {
 } from '../../components';
 import { useBranches, useCurrentUser, useSelectedBranch } from '../../store';
 import { BranchPickerSheet } from '../branches/BranchPicker';
+import { NotificationBell } from '../notifications/NotificationBell';
 import { AttentionSection } from './AttentionSection';
 import { GettingStartedSection } from './GettingStartedSection';
 import { OpenAttendanceCard } from './OpenAttendanceCard';
@@ -39,6 +40,7 @@ export function DashboardScreen(): ReactElement {
       header={
         <GreetingHeader
           name={user.name}
+          actions={<NotificationBell />}
           subtitle={hasManyBranches ? branch.name : user.gym.name}
           switcher={
             hasManyBranches

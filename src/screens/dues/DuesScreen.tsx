@@ -9,6 +9,7 @@ import {
   EmptyState,
   Figure,
   QueryList,
+  Row,
   Screen,
   ScreenHeader,
   Stack,
@@ -17,12 +18,15 @@ import {
 import { useBranches, useSelectedBranch } from '../../store/session';
 import { formatCount, joinDetails, useFormatters } from '../../utils';
 import { CollectPaymentSheet } from '../payments/CollectPaymentSheet';
+import { RemindAllButton } from '../reminders/RemindAllButton';
+import { useReminderFlow } from '../reminders/useReminderFlow';
 import { DueCard } from './DueCard';
 
 export function DuesScreen(): ReactElement {
   const branch = useSelectedBranch();
   const list = usePagedList('listDues', { branchId: branch.id });
   const [payer, setPayer] = useState<Member | null>(null);
+  const reminderFlow = useReminderFlow('due');
 
   return (
     <Screen header={<ScreenHeader title="Dues" leading="drawer" />}>
@@ -31,7 +35,11 @@ export function DuesScreen(): ReactElement {
         layout="separate"
         getKey={due => due.memberId}
         renderItem={due => (
-          <DueCard due={due} onCollect={() => setPayer(due.member)} />
+          <DueCard
+            due={due}
+            reminderFlow={reminderFlow}
+            onCollect={() => setPayer(due.member)}
+          />
         )}
         header={
           list.firstPage?.items.length ? (
@@ -48,6 +56,7 @@ export function DuesScreen(): ReactElement {
         }
       />
       <CollectPaymentSheet member={payer} onClose={() => setPayer(null)} />
+      {reminderFlow.fallbackSheet}
     </Screen>
   );
 }
@@ -58,18 +67,21 @@ function DuesTotal({ page }: { page: DuePage }): ReactElement {
   const hasManyBranches = useBranches().length > 1;
   return (
     <DataCard>
-      <Stack accessible gap="xxs">
-        <Text variant="overline" color="textMuted">
-          To collect
-        </Text>
-        <Figure fitLength={14}>{formatShortMoney(page.totalAmount)}</Figure>
-        <Text variant="caption" color="textMuted">
-          {joinDetails(
-            formatCount(page.totalCount, 'member'),
-            hasManyBranches && branch.name,
-          )}
-        </Text>
-      </Stack>
+      <Row wrap justify="space-between">
+        <Stack accessible gap="xxs">
+          <Text variant="overline" color="textMuted">
+            To collect
+          </Text>
+          <Figure fitLength={14}>{formatShortMoney(page.totalAmount)}</Figure>
+          <Text variant="caption" color="textMuted">
+            {joinDetails(
+              formatCount(page.totalCount, 'member'),
+              hasManyBranches && branch.name,
+            )}
+          </Text>
+        </Stack>
+        <RemindAllButton memberCount={page.totalCount} />
+      </Row>
     </DataCard>
   );
 }

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import Bell from 'lucide-react-native/icons/bell';
 import Building from 'lucide-react-native/icons/building';
 import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -30,7 +31,18 @@ interface SettingsSection {
 }
 
 export const SETTINGS_SECTIONS: readonly SettingsSection[] = [
-  { title: 'You', items: [] },
+  {
+    title: 'You',
+    items: [
+      {
+        title: 'Notifications',
+        describe: () => 'On your phone and by e-mail',
+        icon: Bell,
+        tone: 'info',
+        route: 'NotificationSettings',
+      },
+    ],
+  },
   {
     title: 'Gym',
     items: [

@@ -18,6 +18,7 @@ function buildDuePage(daysOverdue: number, dueSince: string) {
     balance: member.balance,
     daysOverdue,
     member,
+    lastReminder: null,
   };
   return { ...buildPage([due]), totalCount: 1, totalAmount: due.balance };
 }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import IdCard from 'lucide-react-native/icons/id-card';
 import Pencil from 'lucide-react-native/icons/pencil';
+import QrCode from 'lucide-react-native/icons/qr-code';
 import Scale from 'lucide-react-native/icons/scale';
 import Tags from 'lucide-react-native/icons/tags';
 import Trash2 from 'lucide-react-native/icons/trash-2';
@@ -11,6 +12,7 @@ import type { ReactElement } from 'react';
 import type { Member } from '../../../api';
 import { ActionMenuSheet, IconButton } from '../../../components';
 import { useCurrentUser } from '../../../store';
+import { ReissuePassSheet } from '../../pass/ReissuePassSheet';
 import { DeleteMemberSheet } from '../deletion/DeleteMemberSheet';
 import { MemberAvatar } from '../MemberAvatar';
 import { MemberDetailsSheet } from './MemberDetailsSheet';
@@ -27,7 +29,7 @@ export function MemberHeaderActions({
 }: MemberHeaderActionsProps): ReactElement {
   const navigation = useNavigation();
   const [openSheet, setOpenSheet] = useState<
-    'menu' | 'details' | 'delete' | null
+    'menu' | 'details' | 'delete' | 'pass' | null
   >(null);
   const closeSheet = (): void => setOpenSheet(null);
   const isAdmin = useCurrentUser().role === 'admin';
@@ -81,6 +83,13 @@ export function MemberHeaderActions({
                 navigation.navigate('Membership', { memberId: member.id }),
             },
           isEditable &&
+            member.email !== null && {
+              label: 'Replace pass',
+              description: 'For a lost phone or a shared QR code',
+              icon: QrCode,
+              onPress: () => setOpenSheet('pass'),
+            },
+          isEditable &&
             isAdmin && {
               label: 'Delete member',
               icon: Trash2,
@@ -92,6 +101,11 @@ export function MemberHeaderActions({
       <DeleteMemberSheet
         member={member}
         isVisible={openSheet === 'delete'}
+        onClose={closeSheet}
+      />
+      <ReissuePassSheet
+        memberId={member.id}
+        isVisible={openSheet === 'pass'}
         onClose={closeSheet}
       />
       <MemberDetailsSheet

@@ -5,6 +5,7 @@ mod devices;
 mod front_desk;
 mod money;
 mod offline;
+mod reminders;
 
 use super::rule::Rule;
 use super::site::Site;
@@ -14,6 +15,7 @@ pub async fn create_records(site: &mut Site) {
     front_desk::create_records(site).await;
     money::create_records(site).await;
     devices::create_records(site).await;
+    reminders::create_records(site).await;
 }
 
 pub fn list_rules() -> Vec<Rule> {
@@ -23,5 +25,6 @@ pub fn list_rules() -> Vec<Rule> {
     rules.extend(front_desk::list_rules());
     rules.extend(money::list_rules());
     rules.extend(offline::list_rules());
+    rules.extend(reminders::list_rules());
     rules
 }

@@ -1,0 +1,111 @@
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import type { ReactElement } from 'react';
+import { usePagedList } from '../../api';
+import type { Member } from '../../api';
+import {
+  DataCard,
+  EmptyState,
+  Figure,
+  QueryList,
+  Screen,
+  ScreenHeader,
+  SectionLabel,
+  Stack,
+  Text,
+} from '../../components';
+import {
+  isNegativeMoney,
+  isPositiveMoney,
+  negateMoney,
+  useFormatters,
+} from '../../utils';
+import type { Formatters } from '../../utils';
+import { MemberPaymentRow } from '../members/profile/MemberPaymentRow';
+import { ProfileSwitcher } from './ProfileSwitcher';
+import { useRecentPayments } from './RecentReceipts';
+import { useRefreshMemberData } from './useRefreshMemberData';
+import { useSelectedMember } from './useSelectedMember';
+
+export function MemberPaymentsScreen(): ReactElement {
+  const { member } = useSelectedMember();
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title="Payments"
+          leading="none"
+          actions={<ProfileSwitcher />}
+        />
+      }
+    >
+      {/* The key keeps one profile's payments from showing while the next one's load. */}
+      <PaymentList key={member.id} member={member} />
+    </Screen>
+  );
+}
+
+function PaymentList({ member }: { member: Member }): ReactElement {
+  const list = usePagedList('listPayments', { memberId: member.id });
+  const storedItems = useRecentPayments(member.id).currentData?.items;
+  const refetch = useRefreshMemberData();
+  return (
+    <QueryList
+      list={{ ...list, items: list.items ?? storedItems, refetch }}
+      getKey={payment => payment.id}
+      renderItem={payment => <MemberPaymentRow payment={payment} />}
+      header={
+        <>
+          <BalanceSummary member={member} />
+          <SectionLabel title="Receipts" />
+        </>
+      }
+      empty={
+        <EmptyState
+          isCompact
+          icon={ReceiptText}
+          tone="neutral"
+          title="No payments yet"
+          message="When you pay at the front desk, the receipt appears here."
+        />
+      }
+    />
+  );
+}
+
+function describeBalance(
+  { balance, dueSince }: Member,
+  { formatShortDate, getToday }: Formatters,
+): string {
+  if (isNegativeMoney(balance)) {
+    return 'Counts toward your next plan';
+  }
+  if (dueSince === null) {
+    return 'You’re all paid up';
+  }
+  const preposition = dueSince < getToday() ? 'since' : 'on';
+  return `Due ${preposition} ${formatShortDate(dueSince)} · pay at the front desk`;
+}
+
+function BalanceSummary({ member }: { member: Member }): ReactElement {
+  const formatters = useFormatters();
+  const isInCredit = isNegativeMoney(member.balance);
+  const amount = isInCredit ? negateMoney(member.balance) : member.balance;
+  return (
+    <DataCard>
+      <Stack accessible gap="xxs">
+        <Text variant="overline" color="textMuted">
+          {isInCredit ? 'In credit' : 'To pay'}
+        </Text>
+        <Figure
+          fitLength={14}
+          color={isPositiveMoney(member.balance) ? 'danger' : 'text'}
+        >
+          {formatters.formatMoney(amount)}
+        </Figure>
+        <Text variant="caption" color="textMuted">
+          {describeBalance(member, formatters)}
+        </Text>
+      </Stack>
+    </DataCard>
+  );
+}

@@ -1,0 +1,107 @@
+import Bell from 'lucide-react-native/icons/bell';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import Settings from 'lucide-react-native/icons/settings';
+import type { ReactElement } from 'react';
+import {
+  getErrorMessage,
+  useGetNotificationSummaryQuery,
+  useMarkNotificationsReadMutation,
+  usePagedList,
+} from '../../api';
+import {
+  EmptyState,
+  IconButton,
+  QueryList,
+  Screen,
+  ScreenHeader,
+  SectionLabel,
+  useToast,
+} from '../../components';
+import type { Role, RootScreenProps } from '../../navigation/types';
+import { useCurrentUser } from '../../store';
+import { useFormatters } from '../../utils';
+import { NotificationRow } from './NotificationRow';
+import { useOpenNotification } from './useOpenNotification';
+
+const DESK_EMPTY_MESSAGE =
+  'You’ll hear here when someone comes in without a plan.';
+const EMPTY_MESSAGES: Record<Role, string> = {
+  admin: DESK_EMPTY_MESSAGE,
+  staff: DESK_EMPTY_MESSAGE,
+  trainer: 'Changes to the classes you teach appear here.',
+  member: 'Reminders and changes to your classes appear here.',
+};
+
+export function NotificationsScreen({
+  navigation,
+}: RootScreenProps<'Notifications'>): ReactElement {
+  const { role } = useCurrentUser();
+  const toast = useToast();
+  const { formatRelativeDate, getLocalDate } = useFormatters();
+  const openNotification = useOpenNotification();
+  const list = usePagedList('listNotifications', {});
+  const unreadCount = useGetNotificationSummaryQuery().data?.unreadCount ?? 0;
+  const [markRead, { isLoading }] = useMarkNotificationsReadMutation();
+
+  async function markAllRead(): Promise<void> {
+    const { error } = await markRead({ readRequest: {} });
+    if (error) {
+      toast.showError(getErrorMessage(error));
+    }
+  }
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title="Notifications"
+          subtitle={unreadCount > 0 ? `${unreadCount} unread` : undefined}
+          actions={
+            <>
+              {unreadCount > 0 && (
+                <IconButton
+                  icon={CheckCheck}
+                  label="Mark all as read"
+                  isDisabled={isLoading}
+                  onPress={markAllRead}
+                />
+              )}
+              <IconButton
+                icon={Settings}
+                label="Notification settings"
+                onPress={() => navigation.navigate('NotificationSettings')}
+              />
+            </>
+          }
+        />
+      }
+    >
+      <QueryList
+        list={list}
+        getKey={notification => notification.id}
+        getSectionKey={({ createdAt }) => getLocalDate(createdAt)}
+        renderSectionHeader={({ createdAt }) => (
+          <SectionLabel title={formatRelativeDate(getLocalDate(createdAt))} />
+        )}
+        renderItem={notification => (
+          <NotificationRow
+            notification={notification}
+            onPress={() =>
+              openNotification({
+                ...notification,
+                ids: notification.readAt === null ? [notification.id] : [],
+              })
+            }
+          />
+        )}
+        empty={
+          <EmptyState
+            icon={Bell}
+            title="Nothing new"
+            message={EMPTY_MESSAGES[role]}
+          />
+        }
+      />
+    </Screen>
+  );
+}

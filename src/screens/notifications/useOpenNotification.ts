@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { useMarkNotificationsReadMutation } from '../../api';
+import { useNavigateToTab } from '../../navigation/useNavigateToTab';
+import { useCurrentUser } from '../../store';
+import { useSelectedMember } from '../memberHome/useSelectedMember';
+import type { NotificationTarget } from './notificationTarget';
+
+/** Returns the function that marks a notification read and opens what it is about. */
+export function useOpenNotification(): (target: NotificationTarget) => void {
+  const navigation = useNavigation();
+  const navigateToTab = useNavigateToTab();
+  const { role } = useCurrentUser();
+  const { selectMember } = useSelectedMember();
+  const [markRead] = useMarkNotificationsReadMutation();
+
+  return useCallback(
+    ({ ids, kind, memberId }) => {
+      if (kind === undefined) {
+        return navigation.navigate('Notifications');
+      }
+      if (ids.length > 0) {
+        // After a failure the notification simply stays unread.
+        markRead({ readRequest: { ids } });
+      }
+      const isMember = role === 'member';
+      if (isMember && memberId) {
+        selectMember(memberId);
+      }
+
+      if (kind === 'check_in_flagged') {
+        navigateToTab('Attendance');
+      } else if (kind !== 'due' && kind !== 'renewal') {
+        navigation.navigate('Notifications');
+      } else if (isMember) {
+        navigateToTab(kind === 'due' ? 'MemberPayments' : 'MemberHome');
+      } else if (memberId) {
+        // An employee who is also a member has no member tabs.
+        navigation.navigate('Pass', { memberId });
+      }
+    },
+    [markRead, navigateToTab, navigation, role, selectMember],
+  );
+}

@@ -1,0 +1,114 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import type { Member } from '../../api';
+import {
+  Button,
+  CardsSkeleton,
+  DashedDivider,
+  PaperCard,
+  QueryView,
+  Row,
+  ScreenHeader,
+  ScrollScreen,
+  SegmentedControl,
+  Stack,
+  Text,
+} from '../../components';
+import type { RootScreenProps } from '../../navigation/types';
+import { useCurrentUser, useGym } from '../../store';
+import { getFirstName, joinDetails, useFormatters } from '../../utils';
+import { useStoredQuery } from '../memberHome/useStoredQuery';
+import { MemberAvatar } from '../members/MemberAvatar';
+import { describePlanProgress } from '../members/memberStatus';
+import { QrCode } from './QrCode';
+import { ReissuePassSheet } from './ReissuePassSheet';
+
+export function PassScreen({
+  navigation,
+  route,
+}: RootScreenProps<'Pass'>): ReactElement {
+  const { members } = useCurrentUser();
+  const { memberId } = route.params;
+  const member = members.find(({ id }) => id === memberId);
+  const query = useStoredQuery('getCheckInToken', { id: memberId });
+  const [isReissueOpen, setIsReissueOpen] = useState(false);
+
+  return (
+    <ScrollScreen
+      header={<ScreenHeader title="Pass" leading="close" />}
+      toolbar={
+        members.length > 1 && (
+          <SegmentedControl
+            label="Profile"
+            options={members.map(({ id, name }) => ({
+              value: id,
+              label: getFirstName(name),
+            }))}
+            value={memberId}
+            onChange={id => navigation.setParams({ memberId: id })}
+          />
+        )
+      }
+      footer={
+        <Button
+          variant="secondary"
+          icon={RefreshCw}
+          label="Get a new pass"
+          onPress={() => setIsReissueOpen(true)}
+        />
+      }
+    >
+      <QueryView query={query} skeleton={<CardsSkeleton heights={[440]} />}>
+        {({ token }) => member && <PassCard member={member} token={token} />}
+      </QueryView>
+      <ReissuePassSheet
+        memberId={memberId}
+        isVisible={isReissueOpen}
+        onClose={() => setIsReissueOpen(false)}
+      />
+    </ScrollScreen>
+  );
+}
+
+function PassCard({
+  member,
+  token,
+}: {
+  member: Member;
+  token: string;
+}): ReactElement {
+  const gym = useGym();
+  const today = useFormatters().getToday();
+  return (
+    <>
+      <PaperCard>
+        <Row>
+          {member.photoId !== null && (
+            <MemberAvatar member={member} size={48} />
+          )}
+          <Stack fill gap="xxs">
+            <Text variant="overline" color="paperTextMuted">
+              {gym.name}
+            </Text>
+            <Text variant="subtitle" color="paperText">
+              {member.name}
+            </Text>
+            <Text variant="caption" color="paperTextMuted">
+              {joinDetails(
+                member.planName ?? 'No plan',
+                describePlanProgress(member, today),
+              )}
+            </Text>
+          </Stack>
+        </Row>
+        <DashedDivider />
+        <QrCode text={token} label={`Pass of ${member.name}`} />
+      </PaperCard>
+      <Text variant="caption" color="textMuted" align="center">
+        Show this at the front desk to check in.{'\n'}It opens without a
+        connection.
+      </Text>
+    </>
+  );
+}
