@@ -1,10 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import House from 'lucide-react-native/icons/house';
+import IdCard from 'lucide-react-native/icons/id-card';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import Settings from 'lucide-react-native/icons/settings';
 import Tags from 'lucide-react-native/icons/tags';
-import UserCog from 'lucide-react-native/icons/user-cog';
 import Users from 'lucide-react-native/icons/users';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ComponentType } from 'react';
@@ -40,7 +40,7 @@ export const DRAWER_SECTIONS: readonly DrawerSection[] = [
     title: 'Manage',
     items: [
       { label: 'Plans', icon: Tags, route: 'Plans' },
-      { label: 'Staff and trainers', icon: UserCog, route: 'Staff' },
+      { label: 'Staff and trainers', icon: IdCard, route: 'Staff' },
       { label: 'Settings', icon: Settings, route: 'Settings' },
     ],
   },

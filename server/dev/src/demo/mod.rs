@@ -1,7 +1,7 @@
 //! The demo gym, made through the real services with a clock set to the past.
 
-mod devices;
 mod corrections;
+mod devices;
 mod gym;
 mod history;
 mod people;
