@@ -36,6 +36,13 @@ pub enum ErrorCode {
     LastAdmin,
     LocaleFixed,
 
+    // Member import
+    ImportFileUnreadable,
+    ImportFileProtected,
+    ImportFileEmpty,
+    ImportColumnsMissing,
+    ImportDateOrderRequired,
+
     // Memberships
     PlanInactive,
     MembershipOverlap,

@@ -126,7 +126,10 @@ export class HttpClient {
       .then(
         response => response.data,
         error => {
-          if (!isCancel(error)) {
+          if (config.timeout && error.code === AxiosError.ETIMEDOUT) {
+            // A long request may time out on a connection that serves all others.
+            this.connection.probe();
+          } else if (!isCancel(error)) {
             this.connection.reportFailure(convertToApiError(error));
           }
           throw error;

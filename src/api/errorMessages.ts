@@ -39,6 +39,16 @@ const ERROR_MESSAGES: Record<ApiErrorCode, string> = {
     'Country, currency and time zone can’t change after the first payment or visit.',
   last_admin: 'The gym needs at least one active owner.',
 
+  // Member import
+  import_file_unreadable:
+    'We can’t read this file. Save it as Excel (.xlsx) or CSV and try again.',
+  import_file_protected:
+    'This file has a password. Save a copy without one and try again.',
+  import_file_empty: 'There are no members in this file.',
+  import_columns_missing: 'Choose the columns for name and phone number.',
+  import_date_order_required:
+    'Choose whether the dates are day or month first.',
+
   // Memberships
   plan_inactive: 'This plan is no longer on sale. Choose another.',
   membership_overlap:

@@ -5,4 +5,5 @@ export * from './errorMessages';
 export * from './fieldErrors';
 export * from './generated/endpoints';
 export * from './saveRecord';
+export * from './uploadMemberImport';
 export * from './usePagedList';

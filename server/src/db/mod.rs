@@ -30,6 +30,7 @@ pub mod jobs;
 pub mod ledger;
 pub mod live_events;
 pub mod mail_outbox;
+pub mod member_imports;
 pub mod member_search;
 pub mod member_totals;
 pub mod members;

@@ -17,6 +17,7 @@ pub mod ledger;
 pub mod live_events;
 pub mod macros;
 pub mod mail_messages;
+pub mod member_imports;
 pub mod member_summary;
 pub mod members;
 pub mod membership_changes;

@@ -28,6 +28,7 @@ mod gyms;
 mod health;
 mod live;
 mod me;
+mod member_imports;
 mod members;
 mod membership_changes;
 mod memberships;
@@ -68,6 +69,7 @@ fn configure_routes(config: &mut prelude::ServiceConfig) {
     health::configure(config);
     live::configure(config);
     me::configure(config);
+    member_imports::configure(config);
     members::configure(config);
     membership_changes::configure(config);
     memberships::configure(config);

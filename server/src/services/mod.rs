@@ -20,6 +20,7 @@ pub mod gyms;
 pub mod idempotency;
 pub mod live;
 pub mod mail_outbox;
+pub mod member_imports;
 pub mod member_summary;
 pub mod members;
 pub mod membership_changes;

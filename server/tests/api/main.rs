@@ -16,6 +16,7 @@ mod devices;
 mod gyms;
 mod jobs;
 mod live;
+mod member_imports;
 mod members;
 mod memberships;
 mod notifications;

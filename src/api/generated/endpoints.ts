@@ -502,6 +502,16 @@ const injectedRtkApi = api.injectEndpoints({
     >({
       query: () => ({ url: `/me/teaching-summary` }),
     }),
+    importMembers: build.mutation<
+      ImportMembersApiResponse,
+      ImportMembersApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/member-imports`,
+        method: "POST",
+        body: queryArg.memberImportForm,
+      }),
+    }),
     listMembers: build.query<ListMembersApiResponse, ListMembersApiArg>({
       query: (queryArg) => ({
         url: `/members`,
@@ -1417,6 +1427,11 @@ export type UpdateNotificationPreferencesApiArg = {
 export type GetTeachingSummaryApiResponse =
   /** status 200 The caller's classes run */ TeachingSummary;
 export type GetTeachingSummaryApiArg = void;
+export type ImportMembersApiResponse =
+  /** status 200 What became of each row */ MemberImport;
+export type ImportMembersApiArg = {
+  memberImportForm: MemberImportForm;
+};
 export type ListMembersApiResponse =
   /** status 200 Members ordered by name */ MemberPage;
 export type ListMembersApiArg = {
@@ -1863,6 +1878,11 @@ export type ErrorCode =
   | "user_already_exists"
   | "last_admin"
   | "locale_fixed"
+  | "import_file_unreadable"
+  | "import_file_protected"
+  | "import_file_empty"
+  | "import_columns_missing"
+  | "import_date_order_required"
   | "plan_inactive"
   | "membership_overlap"
   | "membership_cancelled"
@@ -2599,6 +2619,105 @@ export type TeachingSummary = {
   week: TeachingTotals;
   year: TeachingTotals;
 };
+export type ImportField =
+  | "name"
+  | "first_name"
+  | "last_name"
+  | "phone"
+  | "email"
+  | "gender"
+  | "birth_date"
+  | "emergency_contact"
+  | "biometric_id"
+  | "branch"
+  | "plan"
+  | "joined_on"
+  | "start_date"
+  | "end_date"
+  | "sessions_left"
+  | "balance";
+export type ImportColumn = {
+  field: ImportField | null;
+  /** Empty when the column has no header. */
+  header: string;
+  /** The column's first value, or empty. */
+  sample: string;
+};
+export type DateOrder = "day_first" | "month_first";
+export type ImportLayout = {
+  /** A date that differs between the two orders. With a null `dateOrder`, the user must choose. */
+  ambiguousDate: string | null;
+  columns: ImportColumn[];
+  dateOrder: DateOrder | null;
+  /** Whether `columns` include a name and a phone number. */
+  hasRequiredFields: boolean;
+  sheetName: string | null;
+  /** The visible sheets of a workbook that are not empty. */
+  sheetNames: string[];
+};
+export type PreviewRow = MemberSummary & {
+  birthDate: string | null;
+  email: string | null;
+  joinedOn: string;
+  name: string;
+  phone: string;
+  rowNumber: number;
+};
+export type RejectionCause =
+  | "unclosed_quote"
+  | "extra_cells"
+  | "missing_name"
+  | "missing_phone"
+  | "invalid_text"
+  | "invalid_phone"
+  | "phone_lost_digits"
+  | "invalid_email"
+  | "invalid_gender"
+  | "invalid_date"
+  | "ambiguous_date"
+  | "end_before_start"
+  | "invalid_sessions"
+  | "missing_sessions"
+  | "invalid_amount"
+  | "ambiguous_amount"
+  | "conflicting_balance"
+  | "unknown_branch"
+  | "duplicate_biometric_id";
+export type RejectedRow = {
+  cause: RejectionCause;
+  /** The row's cells, in the order of `columns`. */
+  cells: string[];
+  field: ImportField | null;
+  /** 1-based, as a spreadsheet program shows it. */
+  rowNumber: number;
+  /** The cell at fault, or empty. */
+  value: string;
+};
+export type MemberImport = ImportLayout & {
+  /** In a dry run, the members that would be created. */
+  createdCount: number;
+  /** The sum of the opening balances above 0. */
+  dueAmount: Money;
+  /** Rows of people who are already in the gym or in another row. */
+  matchedCount: number;
+  /** Plans that are created inactive. */
+  newPlanNames: string[];
+  /** The first 20 created members. */
+  previewRows: PreviewRow[];
+  rejectedRows: RejectedRow[];
+};
+export type MemberImportForm = {
+  /** The branch of rows that name none. */
+  branchId: BranchId;
+  dateOrder?: DateOrder | null;
+  /** When true, nothing is saved. */
+  dryRun: boolean;
+  /** CSV, xlsx, xls or ods, of at most 10 MB and 50,000 member rows. */
+  file: Blob;
+  /** A JSON array with an `ImportField` or null for each of the reply's `columns`. */
+  mapping?: string | null;
+  sheetName?: string | null;
+};
 export type MemberRequest = {
   biometricId?: BiometricId | null;
   birthDate?: InputDate | null;
@@ -3300,6 +3419,7 @@ export const {
   useUpdateNotificationPreferencesMutation,
   useGetTeachingSummaryQuery,
   useLazyGetTeachingSummaryQuery,
+  useImportMembersMutation,
   useListMembersQuery,
   useLazyListMembersQuery,
   useCreateMemberMutation,

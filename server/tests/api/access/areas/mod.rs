@@ -3,6 +3,7 @@
 mod accounts;
 mod devices;
 mod front_desk;
+mod member_imports;
 mod money;
 mod offline;
 mod reminders;
@@ -23,6 +24,7 @@ pub fn list_rules() -> Vec<Rule> {
     rules.extend(accounts::list_rules());
     rules.extend(devices::list_rules());
     rules.extend(front_desk::list_rules());
+    rules.extend(member_imports::list_rules());
     rules.extend(money::list_rules());
     rules.extend(offline::list_rules());
     rules.extend(reminders::list_rules());
