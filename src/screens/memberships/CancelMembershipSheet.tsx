@@ -9,7 +9,7 @@ import {
 } from '../../api';
 import type { MembershipDetails } from '../../api';
 import { FormSheet, IconTile, KeyValueRow, MoneyField } from '../../components';
-import { isPositiveMoney, subtractMoney, useFormatters } from '../../utils';
+import { isPositiveMoney, optionalMoneyInputSchema, subtractMoney, useFormatters } from '../../utils';
 import { BalanceRow } from '../payments/BalanceRow';
 import { formatBalance } from '../payments/formatBalance';
 import { ReasonField, reasonSchema } from '../payments/ReasonField';
@@ -45,7 +45,7 @@ export function CancelMembershipSheet({
   });
   const { control } = form;
   const saveOnce = useSaveOnce(form);
-  const creditAmount = creditInput.schema.safeParse(
+  const creditAmount = optionalMoneyInputSchema.safeParse(
     useWatch({ control, name: 'creditAmount' }),
   ).data;
 
