@@ -1,11 +1,30 @@
 import { randomUUID } from 'node:crypto';
-import { captureNarrowScreen, captureScreen, createPlan, fillField, getLocalDate, openDrawerItem, pressButton, sellPlan, test } from '../support';
-import { createSoldMember, openProfile, pickProfileAction } from '../support/corrections';
+import {
+  captureNarrowScreen,
+  captureScreen,
+  createPlan,
+  fillField,
+  getLocalDate,
+  openDrawerItem,
+  pressButton,
+  sellPlan,
+  test,
+} from '../support';
+import {
+  createSoldMember,
+  openProfile,
+  pickProfileAction,
+} from '../support/corrections';
 
 test('freeze and unfreeze', async ({ page, gym }) => {
   const { member, sale } = await createSoldMember(gym, { paidAmount: '20.00' });
   await sellPlan(gym, { memberId: member.id, planId: sale.planId });
-  await gym.api.post(`/memberships/${sale.id}/freezes`, { id: randomUUID(), startDate: getLocalDate(16), dayCount: 3, reason: 'Conference' });
+  await gym.api.post(`/memberships/${sale.id}/freezes`, {
+    id: randomUUID(),
+    startDate: getLocalDate(16),
+    dayCount: 3,
+    reason: 'Conference',
+  });
   await openProfile(page, gym, member);
   await captureScreen(page, 'profile');
   await captureNarrowScreen(page, 'profile');
@@ -34,7 +53,12 @@ test('freeze and unfreeze', async ({ page, gym }) => {
 test('change and cancel', async ({ page, gym }) => {
   const { member } = await createSoldMember(gym);
   await createPlan(gym, { name: 'Annual', durationValue: 12, price: '540.00' });
-  await createPlan(gym, { name: '10-class pack', type: 'sessions', durationValue: 10, price: '90.00' });
+  await createPlan(gym, {
+    name: '10-class pack',
+    type: 'sessions',
+    durationValue: 10,
+    price: '90.00',
+  });
   await openProfile(page, gym, member);
   await pickProfileAction(page, 'Change or cancel plan');
   await pressButton(page, 'Change plan');

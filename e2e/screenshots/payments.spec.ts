@@ -1,6 +1,21 @@
 import { randomUUID } from 'node:crypto';
-import { captureNarrowScreen, captureScreen, DEMO_OWNER, failRequests, fillField, openApp, openDrawerItem, pressButton, test } from '../support';
-import { createSoldMember, openProfile, pickProfileAction, recordPendingPayment } from '../support/corrections';
+import {
+  captureNarrowScreen,
+  captureScreen,
+  DEMO_OWNER,
+  failRequests,
+  fillField,
+  openApp,
+  openDrawerItem,
+  pressButton,
+  test,
+} from '../support';
+import {
+  createSoldMember,
+  openProfile,
+  pickProfileAction,
+  recordPendingPayment,
+} from '../support/corrections';
 
 test('list and filters', async ({ page }) => {
   await openApp(page, DEMO_OWNER);
@@ -29,8 +44,18 @@ test('list error', async ({ page, gym }) => {
 
 test('statement, details, refund and correction', async ({ page, gym }) => {
   const { member, sale } = await createSoldMember(gym);
-  await gym.api.post('/adjustments', { id: randomUUID(), memberId: member.id, kind: 'joining_fee', amount: '25.00', reason: 'Includes key fob' });
-  await gym.api.post(`/payments/${sale.payment?.id}/refunds`, { id: randomUUID(), amount: '15.00', reason: 'Short of cash this week' });
+  await gym.api.post('/adjustments', {
+    id: randomUUID(),
+    memberId: member.id,
+    kind: 'joining_fee',
+    amount: '25.00',
+    reason: 'Includes key fob',
+  });
+  await gym.api.post(`/payments/${sale.payment?.id}/refunds`, {
+    id: randomUUID(),
+    amount: '15.00',
+    reason: 'Short of cash this week',
+  });
   await recordPendingPayment(gym, member, '40.00');
   await openProfile(page, gym, member);
   await pickProfileAction(page, 'Statement');
@@ -64,7 +89,11 @@ test('statement, details, refund and correction', async ({ page, gym }) => {
 });
 
 test('long name and large amount', async ({ page, gym }) => {
-  const { member } = await createSoldMember(gym, { name: 'Alexandria Venkatanarasimharaju-Whitmore', price: '1234567.00', paidAmount: '234567.00' });
+  const { member } = await createSoldMember(gym, {
+    name: 'Alexandria Venkatanarasimharaju-Whitmore',
+    price: '1234567.00',
+    paidAmount: '234567.00',
+  });
   await openProfile(page, gym, member);
   await pickProfileAction(page, 'Statement');
   await page.getByText('Balance due').waitFor();

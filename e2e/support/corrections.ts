@@ -12,19 +12,55 @@ interface SoldMemberOptions {
 }
 
 /** Creates a member who is on day 11 of a 30-day plan, and checks them in. */
-export async function createSoldMember(gym: TestGym, { name = 'Ben Okafor', price = '60.00', paidAmount = price }: SoldMemberOptions = {}): Promise<{ member: Member; sale: Sale }> {
-  const plan = await createPlan(gym, { type: 'days', durationValue: 30, price });
+export async function createSoldMember(
+  gym: TestGym,
+  {
+    name = 'Ben Okafor',
+    price = '60.00',
+    paidAmount = price,
+  }: SoldMemberOptions = {},
+): Promise<{ member: Member; sale: Sale }> {
+  const plan = await createPlan(gym, {
+    type: 'days',
+    durationValue: 30,
+    price,
+  });
   const member = await createMember(gym, { name });
-  const sale = await sellPlan(gym, { memberId: member.id, planId: plan.id, startDate: getLocalDate(-10), paidAmount });
-  await gym.api.post('/attendance', { id: randomUUID(), memberId: member.id, branchId: gym.branchId });
+  const sale = await sellPlan(gym, {
+    memberId: member.id,
+    planId: plan.id,
+    startDate: getLocalDate(-10),
+    paidAmount,
+  });
+  await gym.api.post('/attendance', {
+    id: randomUUID(),
+    memberId: member.id,
+    branchId: gym.branchId,
+  });
   return { member, sale };
 }
 
-export function recordPendingPayment(gym: TestGym, member: Member, amount: string): Promise<Payment> {
-  return gym.api.post('/payments', { id: randomUUID(), memberId: member.id, branchId: gym.branchId, amount, method: 'bank', externalRef: 'ACH-48213', isPending: true });
+export function recordPendingPayment(
+  gym: TestGym,
+  member: Member,
+  amount: string,
+): Promise<Payment> {
+  return gym.api.post('/payments', {
+    id: randomUUID(),
+    memberId: member.id,
+    branchId: gym.branchId,
+    amount,
+    method: 'bank',
+    externalRef: 'ACH-48213',
+    isPending: true,
+  });
 }
 
-export async function openProfile(page: Page, gym: TestGym, member: Member): Promise<void> {
+export async function openProfile(
+  page: Page,
+  gym: TestGym,
+  member: Member,
+): Promise<void> {
   await openApp(page, gym.ownerEmail);
   await openTab(page, 'Members');
   await pressButton(page, member.name);
@@ -32,7 +68,10 @@ export async function openProfile(page: Page, gym: TestGym, member: Member): Pro
 }
 
 /** Opens the profile's menu and picks `action`. */
-export async function pickProfileAction(page: Page, action: string): Promise<void> {
+export async function pickProfileAction(
+  page: Page,
+  action: string,
+): Promise<void> {
   await pressButton(page, 'More actions');
   await page.getByRole('dialog').getByRole('button', { name: action }).click();
 }

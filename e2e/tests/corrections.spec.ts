@@ -1,7 +1,22 @@
-import { createMember, createPlan, expect, fillField, getLocalDate, pressButton, test } from '../support';
-import { createSoldMember, openProfile, pickProfileAction } from '../support/corrections';
+import {
+  createMember,
+  createPlan,
+  expect,
+  fillField,
+  getLocalDate,
+  pressButton,
+  test,
+} from '../support';
+import {
+  createSoldMember,
+  openProfile,
+  pickProfileAction,
+} from '../support/corrections';
 
-test('a freeze moves the end date and an unfreeze takes it back', async ({ page, gym }) => {
+test('a freeze moves the end date and an unfreeze takes it back', async ({
+  page,
+  gym,
+}) => {
   const { member } = await createSoldMember(gym);
   await openProfile(page, gym, member);
 
@@ -9,16 +24,25 @@ test('a freeze moves the end date and an unfreeze takes it back', async ({ page,
   await pressButton(page, 'Freeze for 14 days');
 
   await expect(page.getByRole('button', { name: 'Unfreeze' })).toBeVisible();
-  expect(await gym.api.get(`/members/${member.id}`)).toMatchObject({ status: 'frozen', endDate: getLocalDate(33) });
+  expect(await gym.api.get(`/members/${member.id}`)).toMatchObject({
+    status: 'frozen',
+    endDate: getLocalDate(33),
+  });
 
   await pressButton(page, 'Unfreeze');
   await pressButton(page, 'Unfreeze from today');
 
   await expect(page.getByRole('button', { name: /^Freeze$/ })).toBeVisible();
-  expect(await gym.api.get(`/members/${member.id}`)).toMatchObject({ status: 'active', endDate: getLocalDate(19) });
+  expect(await gym.api.get(`/members/${member.id}`)).toMatchObject({
+    status: 'active',
+    endDate: getLocalDate(19),
+  });
 });
 
-test('a refund retried after a lost response is saved once', async ({ page, gym }) => {
+test('a refund retried after a lost response is saved once', async ({
+  page,
+  gym,
+}) => {
   const { member } = await createSoldMember(gym);
   await openProfile(page, gym, member);
   await pressButton(page, '$60.00 · Cash');
@@ -40,10 +64,15 @@ test('a refund retried after a lost response is saved once', async ({ page, gym 
   await pressButton(page, 'Refund $45.00');
 
   await expect(page.getByText('Refunded $45.00')).toBeVisible();
-  expect(await gym.api.get(`/members/${member.id}`)).toMatchObject({ balance: '45.00' });
+  expect(await gym.api.get(`/members/${member.id}`)).toMatchObject({
+    balance: '45.00',
+  });
 });
 
-test('a correction moves a payment to the right member with the next receipt', async ({ page, gym }) => {
+test('a correction moves a payment to the right member with the next receipt', async ({
+  page,
+  gym,
+}) => {
   const { member } = await createSoldMember(gym);
   const payer = await createMember(gym, { name: 'Carla Mendes' });
   await openProfile(page, gym, member);
@@ -52,17 +81,25 @@ test('a correction moves a payment to the right member with the next receipt', a
   await pressButton(page, 'Correct payment');
   await fillField(page, 'Amount', '50');
   await pressButton(page, 'Change who paid');
-  await page.getByRole('dialog').getByRole('button', { name: payer.name }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: payer.name })
+    .click();
   await fillField(page, 'Reason', 'Wrong member');
 
   await pressButton(page, 'Replace with $50.00');
 
   await expect(page.getByText('received from Carla Mendes')).toBeVisible();
   await expect(page.getByText('IRON-000002')).toBeVisible();
-  expect(await gym.api.get(`/members/${member.id}`)).toMatchObject({ balance: '60.00' });
+  expect(await gym.api.get(`/members/${member.id}`)).toMatchObject({
+    balance: '60.00',
+  });
 });
 
-test('a pending payment gets its receipt when it arrives', async ({ page, gym }) => {
+test('a pending payment gets its receipt when it arrives', async ({
+  page,
+  gym,
+}) => {
   const { member } = await createSoldMember(gym, { paidAmount: '0' });
   await openProfile(page, gym, member);
   await pressButton(page, /^Collect$/);
@@ -73,10 +110,15 @@ test('a pending payment gets its receipt when it arrives', async ({ page, gym })
   await pressButton(page, 'It arrived');
 
   await expect(page.getByText('Receipt IRON-000001 issued')).toBeVisible();
-  expect(await gym.api.get(`/members/${member.id}`)).toMatchObject({ balance: '0.00' });
+  expect(await gym.api.get(`/members/${member.id}`)).toMatchObject({
+    balance: '0.00',
+  });
 });
 
-test('a plan change returns to the profile with the difference due', async ({ page, gym }) => {
+test('a plan change returns to the profile with the difference due', async ({
+  page,
+  gym,
+}) => {
   const { member } = await createSoldMember(gym);
   await createPlan(gym, { name: 'Annual', durationValue: 12, price: '540.00' });
   await openProfile(page, gym, member);
@@ -85,7 +127,9 @@ test('a plan change returns to the profile with the difference due', async ({ pa
 
   await pressButton(page, 'Change to Annual');
 
-  await expect(page.getByRole('button', { name: /^\$500.00 due/ })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: /^\$500.00 due/ }),
+  ).toBeVisible();
 });
 
 test('Undo restores a deleted member', async ({ page, gym }) => {

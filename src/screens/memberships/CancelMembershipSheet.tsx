@@ -9,7 +9,12 @@ import {
 } from '../../api';
 import type { MembershipDetails } from '../../api';
 import { FormSheet, IconTile, KeyValueRow, MoneyField } from '../../components';
-import { isPositiveMoney, optionalMoneyInputSchema, subtractMoney, useFormatters } from '../../utils';
+import {
+  isPositiveMoney,
+  optionalMoneyInputSchema,
+  subtractMoney,
+  useFormatters,
+} from '../../utils';
 import { BalanceRow } from '../payments/BalanceRow';
 import { formatBalance } from '../payments/formatBalance';
 import { ReasonField, reasonSchema } from '../payments/ReasonField';

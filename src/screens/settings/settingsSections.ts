@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Bell from 'lucide-react-native/icons/bell';
 import Building from 'lucide-react-native/icons/building';
 import Clock from 'lucide-react-native/icons/clock';
@@ -90,6 +91,13 @@ export const SETTINGS_SECTIONS: readonly SettingsSection[] = [
         icon: ScrollText,
         tone: 'violet',
         route: 'AuditLog',
+      },
+      {
+        title: 'Deleted members',
+        describe: () => 'Restore a member with their history',
+        icon: ArchiveRestore,
+        tone: 'neutral',
+        route: 'DeletedMembers',
       },
     ],
   },

@@ -1,12 +1,28 @@
 import { screen } from '@testing-library/react-native';
 import type { Member, Role } from '../../../api';
-import { buildMember, buildPage, buildUser, createFakeApi, pressButton, renderScreen, TEST_NOW } from '../../../test-utils';
+import {
+  buildMember,
+  buildPage,
+  buildUser,
+  createFakeApi,
+  pressButton,
+  renderScreen,
+  TEST_NOW,
+} from '../../../test-utils';
 import { MemberProfileScreen } from '../profile/MemberProfileScreen';
 
 function renderProfile(overrides: Partial<Member>, role: Role = 'admin') {
   const member = buildMember(overrides);
-  const api = createFakeApi({ getMember: member, listPayments: buildPage([]), restoreMember: member });
-  return renderScreen(MemberProfileScreen, { api, user: buildUser({ role }), params: { memberId: member.id } });
+  const api = createFakeApi({
+    getMember: member,
+    listPayments: buildPage([]),
+    restoreMember: member,
+  });
+  return renderScreen(MemberProfileScreen, {
+    api,
+    user: buildUser({ role }),
+    params: { memberId: member.id },
+  });
 }
 
 it('warns about dues before a deletion', async () => {

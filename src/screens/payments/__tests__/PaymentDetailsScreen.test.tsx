@@ -1,37 +1,67 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import type { PaymentDetails, Role } from '../../../api';
-import { buildPayment, buildUser, createErrorReply, createFakeApi, pressButton, renderScreen } from '../../../test-utils';
+import {
+  buildPayment,
+  buildUser,
+  createErrorReply,
+  createFakeApi,
+  pressButton,
+  renderScreen,
+} from '../../../test-utils';
 import type { FakeHandlers } from '../../../test-utils';
 import { buildPaymentDetails } from '../../../test-utils/correctionFixtures';
 import { PaymentDetailsScreen } from '../details/PaymentDetailsScreen';
 
-const PENDING = { payment: buildPayment({ status: 'pending', method: 'bank', receiptNo: null }), isCorrectable: false };
+const PENDING = {
+  payment: buildPayment({ status: 'pending', method: 'bank', receiptNo: null }),
+  isCorrectable: false,
+};
 
-function renderDetails(overrides: Partial<PaymentDetails>, handlers: FakeHandlers = {}, role: Role = 'admin') {
-  const api = createFakeApi({ getPaymentDetails: buildPaymentDetails(overrides), ...handlers });
-  return renderScreen(PaymentDetailsScreen, { api, user: buildUser({ role }), params: { paymentId: buildPayment().id } });
+function renderDetails(
+  overrides: Partial<PaymentDetails>,
+  handlers: FakeHandlers = {},
+  role: Role = 'admin',
+) {
+  const api = createFakeApi({
+    getPaymentDetails: buildPaymentDetails(overrides),
+    ...handlers,
+  });
+  return renderScreen(PaymentDetailsScreen, {
+    api,
+    user: buildUser({ role }),
+    params: { paymentId: buildPayment().id },
+  });
 }
 
 it('refuses a refund above what is left of the payment', async () => {
-  const { api } = await renderDetails({ payment: buildPayment({ refundedAmount: '15.00' }) });
+  const { api } = await renderDetails({
+    payment: buildPayment({ refundedAmount: '15.00' }),
+  });
   await pressButton(/Refund payment/);
 
   fireEvent.changeText(await screen.findByLabelText('Amount'), '45.01');
   fireEvent.changeText(screen.getByLabelText('Reason'), 'Charged twice');
   await pressButton('Refund $45.01');
 
-  expect(await screen.findByText('Up to $45.00 can be refunded.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Up to $45.00 can be refunded.'),
+  ).toBeOnTheScreen();
   expect(api.getRequests('refundPayment')).toEqual([]);
 });
 
 it('keeps the reason when the server refuses a refund', async () => {
-  await renderDetails({}, { refundPayment: createErrorReply(409, 'refund_exceeds_payment') });
+  await renderDetails(
+    {},
+    { refundPayment: createErrorReply(409, 'refund_exceeds_payment') },
+  );
   await pressButton(/Refund payment/);
   fireEvent.changeText(await screen.findByLabelText('Reason'), 'Charged twice');
 
   await pressButton('Refund $60.00');
 
-  expect(await screen.findByText('That is more than is left of this payment.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('That is more than is left of this payment.'),
+  ).toBeOnTheScreen();
   expect(screen.getByDisplayValue('Charged twice')).toBeOnTheScreen();
 });
 
@@ -51,7 +81,9 @@ it('sends the corrected amount and method', async () => {
   fireEvent.changeText(screen.getByLabelText('Reason'), 'Typo');
   await pressButton('Replace with $6.00');
 
-  expect(api.getRequests('correctPayment')).toMatchObject([{ body: { amount: '6.00', method: 'card', reason: 'Typo' } }]);
+  expect(api.getRequests('correctPayment')).toMatchObject([
+    { body: { amount: '6.00', method: 'card', reason: 'Typo' } },
+  ]);
 });
 
 it('names the receipt of a confirmed payment', async () => {
@@ -59,7 +91,9 @@ it('names the receipt of a confirmed payment', async () => {
 
   await pressButton('It arrived');
 
-  expect(await screen.findByText('Receipt IRON-001044 issued')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Receipt IRON-001044 issued'),
+  ).toBeOnTheScreen();
 });
 
 it('asks before marking a payment as failed', async () => {

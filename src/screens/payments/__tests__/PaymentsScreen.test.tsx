@@ -1,5 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { buildPage, buildPayment, createFakeApi, pressButton, renderScreen, TEST_NOW } from '../../../test-utils';
+import {
+  buildPage,
+  buildPayment,
+  createFakeApi,
+  pressButton,
+  renderScreen,
+  TEST_NOW,
+} from '../../../test-utils';
 import { PaymentsScreen } from '../list/PaymentsScreen';
 
 beforeEach(() => jest.setSystemTime(TEST_NOW));
@@ -13,7 +20,13 @@ it('requests the chosen period and method', async () => {
   fireEvent.press(screen.getByRole('radio', { name: 'Last month' }));
   await pressButton('Show payments');
 
-  await waitFor(() => expect(api.getRequests('listPayments').at(-1)?.params).toMatchObject({ method: 'card', from: '2026-12-01', to: '2026-12-31' }));
+  await waitFor(() =>
+    expect(api.getRequests('listPayments').at(-1)?.params).toMatchObject({
+      method: 'card',
+      from: '2026-12-01',
+      to: '2026-12-31',
+    }),
+  );
 });
 
 it('offers to clear a filter that matches nothing', async () => {

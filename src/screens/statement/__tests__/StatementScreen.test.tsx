@@ -1,19 +1,61 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import type { Role, StatementLine } from '../../../api';
-import { buildId, buildMember, buildUser, createFakeApi, NETWORK_FAILURE, pressButton, renderScreen, TEST_NOW } from '../../../test-utils';
+import {
+  buildId,
+  buildMember,
+  buildUser,
+  createFakeApi,
+  NETWORK_FAILURE,
+  pressButton,
+  renderScreen,
+  TEST_NOW,
+} from '../../../test-utils';
 import { StatementScreen } from '../StatementScreen';
 
-const SALE_LINE: StatementLine = { id: buildId(1), kind: 'sale', date: '2027-01-03', amount: '60.00', balance: '60.00', planName: 'Monthly', discount: '0.00', adjustmentKind: null, reason: null, paymentId: null, method: null, receiptNo: null };
-const PAYMENT_LINE: StatementLine = { ...SALE_LINE, id: buildId(2), kind: 'payment', amount: '-20.00', balance: '40.00', planName: null, discount: null, paymentId: buildId(2), method: 'cash' };
+const SALE_LINE: StatementLine = {
+  id: buildId(1),
+  kind: 'sale',
+  date: '2027-01-03',
+  amount: '60.00',
+  balance: '60.00',
+  planName: 'Monthly',
+  discount: '0.00',
+  adjustmentKind: null,
+  reason: null,
+  paymentId: null,
+  method: null,
+  receiptNo: null,
+};
+const PAYMENT_LINE: StatementLine = {
+  ...SALE_LINE,
+  id: buildId(2),
+  kind: 'payment',
+  amount: '-20.00',
+  balance: '40.00',
+  planName: null,
+  discount: null,
+  paymentId: buildId(2),
+  method: 'cash',
+};
 
 function renderStatement(role: Role = 'admin') {
   const member = buildMember({ balance: '40.00' });
   const api = createFakeApi({
     getMember: member,
-    getStatement: { balance: '40.00', chargedAmount: '60.00', paidAmount: '20.00', pendingPayments: [], lines: [PAYMENT_LINE, SALE_LINE] },
+    getStatement: {
+      balance: '40.00',
+      chargedAmount: '60.00',
+      paidAmount: '20.00',
+      pendingPayments: [],
+      lines: [PAYMENT_LINE, SALE_LINE],
+    },
     addAdjustment: NETWORK_FAILURE,
   });
-  return renderScreen(StatementScreen, { api, user: buildUser({ role }), params: { memberId: member.id } });
+  return renderScreen(StatementScreen, {
+    api,
+    user: buildUser({ role }),
+    params: { memberId: member.id },
+  });
 }
 
 async function submitWriteOff(amount: string) {
@@ -30,7 +72,9 @@ beforeEach(() => jest.setSystemTime(TEST_NOW));
 it('shows each line with its sign and the balance after it', async () => {
   await renderStatement();
 
-  expect(await screen.findByRole('button', { name: /Cash payment/ })).toHaveTextContent(/−\$20.00\$40.00 due/);
+  expect(
+    await screen.findByRole('button', { name: /Cash payment/ }),
+  ).toHaveTextContent(/−\$20.00\$40.00 due/);
 });
 
 it('sends a write-off as a negative amount', async () => {
@@ -38,7 +82,9 @@ it('sends a write-off as a negative amount', async () => {
 
   await submitWriteOff('40.00');
 
-  expect(api.getRequests('addAdjustment')).toMatchObject([{ body: { kind: 'write_off', amount: '-40.00' } }]);
+  expect(api.getRequests('addAdjustment')).toMatchObject([
+    { body: { kind: 'write_off', amount: '-40.00' } },
+  ]);
 });
 
 it('refuses a write-off above the balance', async () => {
