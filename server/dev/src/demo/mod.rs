@@ -1,5 +1,6 @@
 //! The demo gym, made through the real services with a clock set to the past.
 
+mod cash_reconciliations;
 mod corrections;
 mod devices;
 mod gym;
@@ -9,6 +10,7 @@ mod reminders;
 mod staff;
 
 use diesel_async::SimpleAsyncConnection;
+use frontrack_server::db::reports::figures::merge_changes;
 use frontrack_server::services::member_summary::refresh_expired_summaries;
 use frontrack_server::services::state::AppState;
 use frontrack_server::services::users::create_owner;
@@ -27,8 +29,10 @@ pub async fn seed_demo_data(state: &AppState) -> anyhow::Result<()> {
     corrections::seed_corrections(&demo).await?;
     devices::seed_devices(&demo).await?;
     reminders::send_demo_reminders(&demo).await?;
+    cash_reconciliations::seed_cash_reconciliations(&demo).await?;
 
     let mut connection = state.get_connection().await?;
+    merge_changes(&connection, demo.gym().id).await?;
     let new_owner = find_demo_account("newOwner")?;
     create_owner(&connection, &new_owner.email, state.clock.now()).await?;
     Ok(connection.batch_execute("ANALYZE").await?)

@@ -7,6 +7,7 @@ mod member_imports;
 mod money;
 mod offline;
 mod reminders;
+mod reports;
 
 use super::rule::Rule;
 use super::site::Site;
@@ -28,5 +29,6 @@ pub fn list_rules() -> Vec<Rule> {
     rules.extend(money::list_rules());
     rules.extend(offline::list_rules());
     rules.extend(reminders::list_rules());
+    rules.extend(reports::list_rules());
     rules
 }
