@@ -3,6 +3,7 @@ const preset = require('@react-native/jest-preset');
 // Packages that publish untranspiled code, as prefixes of their names.
 const TRANSFORMED_PACKAGES = [
   'react-native',
+  '@notifee/react-native',
   '@react-native',
   '@react-navigation',
   '@shopify/flash-list',

@@ -14,9 +14,10 @@ const APP_NAMES = {
   openWhatsApp: 'WhatsApp',
 };
 
+type ContactArgs = [phone: string, message?: string];
 type OpenContactApp = (
   method: keyof typeof APP_NAMES,
-  ...args: [phone: string, message?: string]
+  ...args: ContactArgs
 ) => void;
 
 /** Returns the function that opens another app for a phone number and reports a failure. */
@@ -24,7 +25,7 @@ export function useOpenContactApp(): OpenContactApp {
   const { externalApps } = useServices();
   const toast = useToast();
   return (method, ...args) => {
-    const openApp: (phone: string, message?: string) => Promise<void> =
+    const openApp: (...contactArgs: ContactArgs) => Promise<void> =
       externalApps[method];
     openApp(...args).catch(() =>
       toast.showError(`Couldn’t open ${APP_NAMES[method]} on this phone.`),
@@ -47,6 +48,7 @@ export function ContactMemberSheet({
   ...visibilityProps
 }: ContactMemberSheetProps): ReactElement {
   const openApp = useOpenContactApp();
+  const recipient: ContactArgs = message ? [phone, message] : [phone];
   const description = message && 'With the reminder filled in';
   return (
     <ActionMenuSheet
@@ -58,13 +60,13 @@ export function ContactMemberSheet({
           label: 'WhatsApp',
           description,
           icon: MessageCircle,
-          onPress: () => openApp('openWhatsApp', phone, message),
+          onPress: () => openApp('openWhatsApp', ...recipient),
         },
         {
           label: 'Text message',
           description,
           icon: MessageSquareText,
-          onPress: () => openApp('openSms', phone, message),
+          onPress: () => openApp('openSms', ...recipient),
         },
         {
           label: 'Call instead',

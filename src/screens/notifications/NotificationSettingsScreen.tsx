@@ -24,7 +24,7 @@ import {
 } from '../../components';
 import { useAppDispatch, useCurrentUser } from '../../store';
 import { useNotificationPermission } from './useNotificationPermission';
-import { useOpenAppSettings } from './useOpenAppSettings';
+import { useOpenAppSettings } from '../settings/useOpenAppSettings';
 
 export function NotificationSettingsScreen(): ReactElement {
   const query = useGetNotificationPreferencesQuery();

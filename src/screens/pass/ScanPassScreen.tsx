@@ -15,7 +15,7 @@ import { useNavigateToTab } from '../../navigation/useNavigateToTab';
 import { useServices } from '../../services';
 import { useSelectedBranch } from '../../store';
 import { colors, radii } from '../../theme';
-import { useOpenAppSettings } from '../notifications/useOpenAppSettings';
+import { useOpenAppSettings } from '../settings/useOpenAppSettings';
 import { ScanResultCard } from './ScanResultCard';
 import { usePassScan } from './usePassScan';
 

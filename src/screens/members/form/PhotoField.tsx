@@ -18,6 +18,7 @@ import {
 } from '../../../components';
 import { useServices } from '../../../services';
 import { spacing } from '../../../theme';
+import { useOpenAppSettings } from '../../settings/useOpenAppSettings';
 import { buildJpegUri, MemberAvatar } from '../MemberAvatar';
 import type {
   MemberFormInput,
@@ -32,7 +33,8 @@ interface PhotoFieldProps {
 const PHOTO_SIZE = 84;
 
 export function PhotoField({ control }: PhotoFieldProps): ReactElement {
-  const { camera, photoLibrary, externalApps } = useServices();
+  const { camera, photoLibrary } = useServices();
+  const openSettings = useOpenAppSettings();
   const toast = useToast();
   const { field } = useController({ control, name: 'photo' });
   const name = useWatch({ control, name: 'name' });
@@ -61,12 +63,6 @@ export function PhotoField({ control }: PhotoFieldProps): ReactElement {
         isGranted => setCameraState(isGranted ? 'open' : 'denied'),
         showFailure,
       );
-  }
-
-  function openSettings(): void {
-    externalApps
-      .openAppSettings()
-      .catch(() => toast.showError('Couldn’t open the phone’s settings.'));
   }
 
   return (

@@ -1,39 +1,22 @@
 import LogIn from 'lucide-react-native/icons/log-in';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Phone from 'lucide-react-native/icons/phone';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import type { Member } from '../../../api';
-import {
-  ActionMenuSheet,
-  ActionTile,
-  Row,
-  useToast,
-} from '../../../components';
-import { useServices } from '../../../services';
-import { formatPhone, getFirstName } from '../../../utils';
+import { ActionTile, Row } from '../../../components';
 import { useCheckIn } from '../../attendance/useCheckIn';
 import { FreezeTile } from '../../memberships/FreezeTile';
+import { ContactMemberSheet, useOpenContactApp } from '../ContactMemberSheet';
 
 export function MemberActionTiles({
   member,
 }: {
   member: Member;
 }): ReactElement {
-  const { externalApps } = useServices();
-  const toast = useToast();
+  const openApp = useOpenContactApp();
   const { checkIn, pendingMemberId, refusalSheet } = useCheckIn();
   const [isMessageMenuOpen, setIsMessageMenuOpen] = useState(false);
-
-  function openApp(
-    method: 'openDialer' | 'openSms' | 'openWhatsApp',
-    appName: string,
-  ): void {
-    externalApps[method](member.phone).catch(() =>
-      toast.showError(`Couldn’t open ${appName} on this phone.`),
-    );
-  }
 
   return (
     <Row gap="sm">
@@ -47,7 +30,7 @@ export function MemberActionTiles({
       <ActionTile
         icon={Phone}
         label="Call"
-        onPress={() => openApp('openDialer', 'the dialler')}
+        onPress={() => openApp('openDialer', member.phone)}
       />
       <ActionTile
         icon={MessageCircle}
@@ -55,23 +38,10 @@ export function MemberActionTiles({
         onPress={() => setIsMessageMenuOpen(true)}
       />
       {refusalSheet}
-      <ActionMenuSheet
-        title={`Message ${getFirstName(member.name)}`}
-        subtitle={formatPhone(member.phone)}
+      <ContactMemberSheet
+        member={member}
         isVisible={isMessageMenuOpen}
         onClose={() => setIsMessageMenuOpen(false)}
-        actions={[
-          {
-            label: 'WhatsApp',
-            icon: MessageCircle,
-            onPress: () => openApp('openWhatsApp', 'WhatsApp'),
-          },
-          {
-            label: 'Text message',
-            icon: MessageSquareText,
-            onPress: () => openApp('openSms', 'Messages'),
-          },
-        ]}
       />
     </Row>
   );
