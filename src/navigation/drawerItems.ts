@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import FingerprintPattern from 'lucide-react-native/icons/fingerprint-pattern';
 import House from 'lucide-react-native/icons/house';
 import IdCard from 'lucide-react-native/icons/id-card';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
@@ -41,6 +42,7 @@ export const DRAWER_SECTIONS: readonly DrawerSection[] = [
     items: [
       { label: 'Plans', icon: Tags, route: 'Plans' },
       { label: 'Staff and trainers', icon: IdCard, route: 'Staff' },
+      { label: 'Terminals', icon: FingerprintPattern, route: 'Devices' },
       { label: 'Settings', icon: Settings, route: 'Settings' },
     ],
   },

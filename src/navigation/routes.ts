@@ -1,3 +1,4 @@
+import { DEVICE_ROUTES } from '../screens/devices/routes';
 import { MEMBER_HOME_ROUTES } from '../screens/memberHome/routes';
 import { MEMBER_ROUTES } from '../screens/members/routes';
 import { NOTIFICATION_ROUTES } from '../screens/notifications/routes';
@@ -12,6 +13,7 @@ import type { StackRoutes } from './types';
 
 /** The stack screens of every area, one line each. */
 export const STACK_ROUTES: StackRoutes = {
+  ...DEVICE_ROUTES,
   ...MEMBER_HOME_ROUTES,
   ...MEMBER_ROUTES,
   ...NOTIFICATION_ROUTES,

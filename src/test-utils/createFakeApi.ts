@@ -44,6 +44,8 @@ export const NETWORK_FAILURE = new FakeFailure();
 const DEFAULT_HANDLERS: FakeHandlers = {
   checkHealth: '',
   getNotificationSummary: { unreadCount: 0, undelivered: [] },
+  getUnmatchedCounts: { unmatchedCount: 0, ignoredCount: 0 },
+  listDevices: { items: [], nextCursor: null },
 };
 
 export function createErrorReply(

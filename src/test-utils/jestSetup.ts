@@ -8,3 +8,7 @@ jest.mock('react-native-worklets', () =>
 jest.mock('react-native-reanimated', () =>
   require('react-native-reanimated/mock'),
 );
+
+Object.assign(globalThis, {
+  WebSocket: require('./FakeWebSocket').FakeWebSocket,
+});

@@ -2,7 +2,10 @@ import { useEffect, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import type { TextInput } from 'react-native';
-import { useGetAttendanceCountsQuery } from '../../api';
+import {
+  useGetAttendanceCountsQuery,
+  useGetUnmatchedCountsQuery,
+} from '../../api';
 import {
   Row,
   Screen,
@@ -11,15 +14,23 @@ import {
   SegmentedControl,
   Stack,
 } from '../../components';
+import type { Option } from '../../components';
 import type { TabScreenProps } from '../../navigation/types';
 import { useBranches, useSelectedBranch } from '../../store/session';
+import { SyncBadge } from '../devices/SyncBadge';
+import { useDevices } from '../devices/useDevices';
 import { ScanPassButton } from '../pass/ScanPassButton';
+import { UnmatchedPunchList } from '../punches/UnmatchedPunchList';
 import { CheckInSearchResults } from './CheckInSearchResults';
 import { OpenAttendanceList } from './OpenAttendanceList';
 import { TodayAttendanceList } from './TodayAttendanceList';
 import { useCheckIn } from './useCheckIn';
 
-const SEGMENT_LISTS = { open: OpenAttendanceList, today: TodayAttendanceList };
+const SEGMENT_LISTS = {
+  open: OpenAttendanceList,
+  today: TodayAttendanceList,
+  unmatched: UnmatchedPunchList,
+};
 
 type Segment = keyof typeof SEGMENT_LISTS;
 
@@ -32,6 +43,9 @@ export function AttendanceScreen({
   const counts = useGetAttendanceCountsQuery({
     branchId: branch.id,
   }).currentData;
+  const devices = useDevices(branch.id).currentData ?? [];
+  const unmatchedCount = useGetUnmatchedCountsQuery({ branchId: branch.id })
+    .currentData?.unmatchedCount;
   const [segment, setSegment] = useState<Segment>('open');
   const [searchText, setSearchText] = useState('');
   const searchInput = useRef<TextInput>(null);
@@ -51,6 +65,17 @@ export function AttendanceScreen({
 
   const search = searchText.trim();
   const SegmentList = SEGMENT_LISTS[segment];
+  const segments: Option<Segment>[] = [
+    { value: 'open', label: 'Inside now', count: counts?.openCount },
+    { value: 'today', label: 'Today', count: counts?.todayCount },
+  ];
+  if (devices.length > 0 || unmatchedCount || segment === 'unmatched') {
+    segments.push({
+      value: 'unmatched',
+      label: 'Unmatched',
+      count: unmatchedCount,
+    });
+  }
 
   return (
     <Screen
@@ -59,6 +84,7 @@ export function AttendanceScreen({
           title="Check-in"
           subtitle={hasManyBranches ? branch.name : undefined}
           leading="drawer"
+          actions={<SyncBadge devices={devices} />}
         />
       }
       toolbar={
@@ -77,14 +103,7 @@ export function AttendanceScreen({
           {search === '' && (
             <SegmentedControl<Segment>
               label="Visits"
-              options={[
-                {
-                  value: 'open',
-                  label: 'Inside now',
-                  count: counts?.openCount,
-                },
-                { value: 'today', label: 'Today', count: counts?.todayCount },
-              ]}
+              options={segments}
               value={segment}
               onChange={setSegment}
             />

@@ -234,6 +234,18 @@ export const AUDIT_ACTIONS: Record<AuditAction, AuditActionStyle> = {
     tone: 'teal',
     describe: ({ subject }) => [`Added the terminal ${subject}`],
   },
+  device_changed: {
+    icon: FingerprintPattern,
+    tone: 'teal',
+    describe: ({ subject }) => [`Edited the terminal ${subject}`],
+  },
+  device_address_approved: {
+    icon: FingerprintPattern,
+    tone: 'teal',
+    describe: ({ subject }) => [
+      `Approved a new address for the terminal ${subject}`,
+    ],
+  },
   device_key_rotated: {
     icon: KeyRound,
     tone: 'teal',

@@ -37,7 +37,7 @@ pub fn list_rules() -> Vec<Rule> {
         allow_public("record_punch"),
         allow_roles("list_devices", DESK).with_query(branch.clone()),
         allow_roles("create_device", ADMIN)
-            .with_body(json!({"branchId": "$branch", "name": "Door"})),
+            .with_body(json!({"id": NEW_ID, "branchId": "$branch", "name": "Door"})),
         allow_roles("update_device", ADMIN)
             .with_id("$device")
             .with_body(json!({"name": "Door", "direction": "exit"})),

@@ -1,0 +1,41 @@
+import FingerprintPattern from 'lucide-react-native/icons/fingerprint-pattern';
+import type { ReactElement } from 'react';
+import type { Device } from '../../api';
+import {
+  EmptyState,
+  QueryScreen,
+  ScreenHeader,
+  ScrollScreen,
+} from '../../components';
+import { useDevice } from './useDevices';
+
+interface DeviceQueryScreenProps {
+  deviceId: string;
+  children: (device: Device, refetch: () => unknown) => ReactElement;
+}
+
+/** Shows the loading, error and removed states of one device. */
+export function DeviceQueryScreen({
+  deviceId,
+  children,
+}: DeviceQueryScreenProps): ReactElement {
+  const query = useDevice(deviceId);
+  const header = <ScreenHeader title="Terminal" />;
+  return (
+    <QueryScreen query={query} header={header}>
+      {device =>
+        device ? (
+          children(device, query.refetch)
+        ) : (
+          <ScrollScreen header={header}>
+            <EmptyState
+              icon={FingerprintPattern}
+              title="This terminal was removed"
+              message="The visits that it recorded are kept."
+            />
+          </ScrollScreen>
+        )
+      }
+    </QueryScreen>
+  );
+}

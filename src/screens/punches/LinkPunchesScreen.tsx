@@ -1,0 +1,117 @@
+import Users from 'lucide-react-native/icons/users';
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import {
+  getErrorMessage,
+  hasErrorCode,
+  useLinkBiometricIdMutation,
+  usePagedList,
+} from '../../api';
+import type { Member } from '../../api';
+import {
+  Banner,
+  ConfirmSheet,
+  EmptyState,
+  NoResultsState,
+  QueryList,
+  Screen,
+  ScreenHeader,
+  SearchField,
+  useToast,
+} from '../../components';
+import type { RootScreenProps } from '../../navigation/types';
+import { useDebouncedValue } from '../../utils';
+import { MemberAvatar } from '../members/MemberAvatar';
+import { MemberRow } from '../members/MemberRow';
+
+function describeLinkError(error: unknown): string {
+  return hasErrorCode(error, 'invalid_field')
+    ? 'This ID was just linked to someone else, or the member has changed branch.'
+    : getErrorMessage(error);
+}
+
+export function LinkPunchesScreen({
+  navigation,
+  route,
+}: RootScreenProps<'LinkPunches'>): ReactElement {
+  const { branchId, biometricId } = route.params;
+  const toast = useToast();
+  const [searchText, setSearchText] = useState('');
+  const search = useDebouncedValue(searchText.trim()) || undefined;
+  const members = usePagedList('listMembers', { branchId, search });
+  const [member, setMember] = useState<Member | null>(null);
+  const [link, { isLoading, error, reset }] = useLinkBiometricIdMutation();
+
+  async function linkMember({ id, name }: Member): Promise<void> {
+    const result = await link({
+      linkPunchesRequest: { branchId, biometricId, memberId: id },
+    });
+    if (!result.error) {
+      setMember(null);
+      toast.showSuccess(`ID ${biometricId} linked to ${name}`);
+      navigation.goBack();
+    }
+  }
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader title={`Who is ID ${biometricId}?`} leading="close" />
+      }
+      toolbar={
+        <SearchField
+          placeholder="Search name or phone"
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      }
+    >
+      <QueryList
+        list={members}
+        scrollResetKey={search}
+        getKey={({ id }) => id}
+        renderItem={item => (
+          <MemberRow
+            member={item}
+            onPress={() => {
+              reset();
+              setMember(item);
+            }}
+          />
+        )}
+        empty={
+          search ? (
+            <NoResultsState search={search} />
+          ) : (
+            <EmptyState
+              icon={Users}
+              title="No members at this branch"
+              message={`Add the member with biometric ID ${biometricId}, and the punches link by themselves.`}
+              action={{
+                label: 'Add member',
+                onPress: () => navigation.replace('MemberForm'),
+              }}
+            />
+          )
+        }
+      />
+      <ConfirmSheet
+        isVisible={member !== null}
+        illustration={member && <MemberAvatar member={member} size={72} />}
+        title={member?.name ?? ''}
+        message={`The punches of ID ${biometricId}, earlier ones too, become their visits.`}
+        confirmLabel={`Link ID ${biometricId}`}
+        isLoading={isLoading}
+        errorMessage={error && describeLinkError(error)}
+        onConfirm={() => member && linkMember(member)}
+        onClose={() => setMember(null)}
+      >
+        {member?.biometricId && (
+          <Banner
+            message={`This replaces their current ID, ${member.biometricId}`}
+          />
+        )}
+      </ConfirmSheet>
+    </Screen>
+  );
+}

@@ -1,0 +1,74 @@
+import { api } from '../../api';
+import type { CacheTag } from '../../api';
+import { fetchAccessToken } from '../authThunks';
+import type { AppThunk } from '../createStore';
+import { LiveConnection } from './LiveConnection';
+import type { LiveTopic } from './LiveConnection';
+
+/** The events of this period cause one refetch. */
+const BATCH_WINDOW_MS = 500;
+
+const TAGS_BY_TOPIC: Record<LiveTopic, readonly CacheTag[]> = {
+  members: [
+    'members',
+    'memberships',
+    'payments',
+    'dues',
+    'dashboard',
+    'reports',
+    'cash_reconciliations',
+  ],
+  attendance: ['attendance', 'dashboard', 'reports', 'cash_reconciliations'],
+  devices: ['devices'],
+  schedule: ['schedule', 'reports'],
+  notifications: ['notifications'],
+  gym: ['me', 'gym', 'plans'],
+};
+
+const LIVE_TAGS = Object.values(TAGS_BY_TOPIC).flat();
+
+/** Invalidates cached queries as the server reports changes. Returns the function that stops it. */
+export function startLiveUpdates(): AppThunk<() => void> {
+  return (dispatch, getState, { httpClient, services }) => {
+    const pendingTags = new Set<CacheTag>();
+    let timer: ReturnType<typeof setTimeout> | undefined;
+
+    function invalidatePendingTags(): void {
+      dispatch(api.util.invalidateTags([...pendingTags]));
+      pendingTags.clear();
+      timer = undefined;
+    }
+
+    function enqueueTags(tags: readonly CacheTag[]): void {
+      tags.forEach(tag => pendingTags.add(tag));
+      timer ??= setTimeout(invalidatePendingTags, BATCH_WINDOW_MS);
+    }
+
+    const connection = new LiveConnection({
+      serverUrl: services.serverUrl,
+      async getAccessToken(shouldRefresh) {
+        const tokens = httpClient.getTokens();
+        return tokens && !shouldRefresh
+          ? tokens.accessToken
+          : dispatch(fetchAccessToken());
+      },
+      onChange(topics) {
+        enqueueTags(topics.flatMap(topic => TAGS_BY_TOPIC[topic]));
+        // GET /me includes the user's own member profiles.
+        if (
+          topics.includes('members') &&
+          getState().auth.user?.members.length
+        ) {
+          enqueueTags(['me']);
+        }
+      },
+      onGap: () => enqueueTags(LIVE_TAGS),
+    });
+    connection.start();
+
+    return () => {
+      connection.stop();
+      clearTimeout(timer);
+    };
+  };
+}
