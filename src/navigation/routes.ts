@@ -1,6 +1,7 @@
 import { DEVICE_ROUTES } from '../screens/devices/routes';
 import { MEMBER_HOME_ROUTES } from '../screens/memberHome/routes';
 import { MEMBER_ROUTES } from '../screens/members/routes';
+import { MEMBERSHIP_ROUTES } from '../screens/memberships/routes';
 import { NOTIFICATION_ROUTES } from '../screens/notifications/routes';
 import { PASS_ROUTES } from '../screens/pass/routes';
 import { PAYMENT_ROUTES } from '../screens/payments/routes';
@@ -9,6 +10,7 @@ import { REMINDER_ROUTES } from '../screens/reminders/routes';
 import { SALE_ROUTES } from '../screens/sales/routes';
 import { SETTINGS_ROUTES } from '../screens/settings/routes';
 import { STAFF_ROUTES } from '../screens/staff/routes';
+import { STATEMENT_ROUTES } from '../screens/statement/routes';
 import type { StackRoutes } from './types';
 
 /** The stack screens of every area, one line each. */
@@ -16,6 +18,7 @@ export const STACK_ROUTES: StackRoutes = {
   ...DEVICE_ROUTES,
   ...MEMBER_HOME_ROUTES,
   ...MEMBER_ROUTES,
+  ...MEMBERSHIP_ROUTES,
   ...NOTIFICATION_ROUTES,
   ...PASS_ROUTES,
   ...PAYMENT_ROUTES,
@@ -24,4 +27,5 @@ export const STACK_ROUTES: StackRoutes = {
   ...SALE_ROUTES,
   ...SETTINGS_ROUTES,
   ...STAFF_ROUTES,
+  ...STATEMENT_ROUTES,
 };
