@@ -11,14 +11,34 @@ const REVALIDATE_AFTER_SECONDS = 10;
 
 type ApiRequest = Omit<AxiosRequestConfig, 'data'> & { body?: unknown };
 
+export interface QueryRequest {
+  endpointName: string;
+  /** The query's parameters, and the last segment of its path as `id`. */
+  args: object;
+}
+
+/** Stands between every endpoint and the network, to answer offline and to apply queued changes. */
+export interface QueryResolver {
+  resolveQuery(
+    request: QueryRequest,
+    sendRequest: () => Promise<unknown>,
+  ): Promise<unknown>;
+}
+
 const sendRequest: BaseQueryFn<ApiRequest, unknown, ApiError> = async (
   { body, ...config },
-  { extra, signal },
+  { endpoint, extra, signal },
 ) => {
-  const { httpClient } = extra as { httpClient: HttpClient };
+  const { httpClient, offline } = extra as {
+    httpClient: HttpClient;
+    offline: QueryResolver;
+  };
+  const args = { id: config.url?.split('/').at(-1), ...config.params };
   try {
     return {
-      data: await httpClient.sendRequest({ ...config, data: body, signal }),
+      data: await offline.resolveQuery({ endpointName: endpoint, args }, () =>
+        httpClient.sendRequest({ ...config, data: body, signal }),
+      ),
     };
   } catch (error) {
     return { error: convertToApiError(error) };

@@ -6,6 +6,7 @@ import { ProfileLoadingScreen } from '../screens/auth/ProfileLoadingScreen';
 import { StartupScreen } from '../screens/auth/StartupScreen';
 import { NotificationHost } from '../screens/notifications/NotificationHost';
 import { usePushRegistration } from '../screens/notifications/usePushRegistration';
+import { OfflineProvider } from '../screens/offline/OfflineProvider';
 import { GymSetupScreen } from '../screens/setup/GymSetupScreen';
 import { hasGym, SessionProvider, useAppSelector } from '../store';
 import { useRefetchTriggers } from '../store/useRefetchTriggers';
@@ -32,11 +33,13 @@ function SignedInNavigator(): ReactElement {
   }
   return (
     <SessionProvider user={user}>
-      {DESK_ROLES.includes(user.role) ? (
-        <DrawerNavigator />
-      ) : (
-        <StackNavigator />
-      )}
+      <OfflineProvider>
+        {DESK_ROLES.includes(user.role) ? (
+          <DrawerNavigator />
+        ) : (
+          <StackNavigator />
+        )}
+      </OfflineProvider>
       <NotificationHost />
     </SessionProvider>
   );

@@ -4,6 +4,7 @@ import { MEMBER_ROUTES } from '../screens/members/routes';
 import { MEMBERSHIP_ROUTES } from '../screens/memberships/routes';
 import { NOTIFICATION_ROUTES } from '../screens/notifications/routes';
 import { PASS_ROUTES } from '../screens/pass/routes';
+import { OFFLINE_ROUTES } from '../screens/offline/routes';
 import { PAYMENT_ROUTES } from '../screens/payments/routes';
 import { PLAN_ROUTES } from '../screens/plans/routes';
 import { REMINDER_ROUTES } from '../screens/reminders/routes';
@@ -21,6 +22,7 @@ export const STACK_ROUTES: StackRoutes = {
   ...MEMBERSHIP_ROUTES,
   ...NOTIFICATION_ROUTES,
   ...PASS_ROUTES,
+  ...OFFLINE_ROUTES,
   ...PAYMENT_ROUTES,
   ...PLAN_ROUTES,
   ...REMINDER_ROUTES,

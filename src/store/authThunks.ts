@@ -6,10 +6,11 @@ import { clearProfile, loadProfile } from './profileStorage';
 
 /** Resumes the stored session, if any, without waiting for the network. */
 export function restoreSession(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { httpClient, services }) => {
+  return async (dispatch, _getState, { httpClient, offline, services }) => {
     const [tokens, profile] = await Promise.all([
       services.tokenStorage.loadTokens(),
       loadProfile(services.keyValueStorage),
+      offline.queue.load(),
     ]);
     httpClient.setTokens(tokens);
     dispatch(
@@ -20,8 +21,9 @@ export function restoreSession(): AppThunk<Promise<void>> {
 
 /** Signs in with `tokens`, replacing the current session and its cached data. */
 export function startSession(tokens: AuthTokens): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { httpClient, services }) => {
+  return async (dispatch, _getState, { httpClient, offline, services }) => {
     await clearProfile(services.keyValueStorage);
+    await offline.clearCache();
     await services.tokenStorage.saveTokens(tokens);
     httpClient.setTokens(tokens);
     dispatch(sessionStarted(EMPTY_PROFILE));
@@ -29,17 +31,18 @@ export function startSession(tokens: AuthTokens): AppThunk<Promise<void>> {
   };
 }
 
-/** Removes the tokens, the profile and the cached data from this device. */
+/** Removes the tokens, the profile and the cached data from this device. The offline queue stays. */
 export function endSession(reason: {
   hasExpired: boolean;
 }): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { httpClient, services }) => {
+  return async (dispatch, _getState, { httpClient, offline, services }) => {
     httpClient.setTokens(null);
     dispatch(sessionEnded(reason));
     dispatch(api.util.resetApiState());
     await Promise.all([
       services.tokenStorage.clearTokens(),
       clearProfile(services.keyValueStorage),
+      offline.clearCache(),
     ]);
   };
 }

@@ -13,6 +13,8 @@ import { authSlice } from './authSlice';
 import { endSession } from './authThunks';
 import { connectionChanged, connectionSlice } from './connectionSlice';
 import { notificationPermissionSlice } from './notificationPermissionSlice';
+import { OfflineSupport } from './offline/OfflineSupport';
+import { queueSlice } from './offline/queueSlice';
 import { createProfileMiddleware } from './profileListeners';
 import { selectedMemberSlice } from './selectedMemberSlice';
 
@@ -21,11 +23,13 @@ const rootReducer = combineSlices(
   authSlice,
   connectionSlice,
   notificationPermissionSlice,
+  queueSlice,
   selectedMemberSlice,
 );
 
 export interface ThunkDependencies {
   httpClient: HttpClient;
+  offline: OfflineSupport;
   services: Services;
 }
 
@@ -54,12 +58,17 @@ export function createStore(
     onSessionExpired: () => store.dispatch(endSession({ hasExpired: true })),
     adapter,
   });
+  const offline = new OfflineSupport(
+    services.keyValueStorage,
+    httpClient,
+    () => store,
+  );
 
   const store: AppStore = configureStore({
     reducer: rootReducer,
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
-        thunk: { extraArgument: { httpClient, services } },
+        thunk: { extraArgument: { httpClient, offline, services } },
         // Both checks traverse the whole API cache after every action.
         immutableCheck: false,
         serializableCheck: false,

@@ -59,11 +59,18 @@ export function useBranches(): CurrentBranch[] {
   return useCurrentUser().branches;
 }
 
+export function findSelectedBranch(
+  branches: CurrentBranch[],
+  selectedBranchId: string | null,
+): CurrentBranch {
+  return branches.find(branch => branch.id === selectedBranchId) ?? branches[0];
+}
+
 /** The branch that the user works in: the one last selected, otherwise the first. */
 export function useSelectedBranch(): CurrentBranch {
   const branches = useBranches();
   const branchId = useAppSelector(state => state.auth.selectedBranchId);
-  return branches.find(branch => branch.id === branchId) ?? branches[0];
+  return findSelectedBranch(branches, branchId);
 }
 
 export function useSelectBranch(): (branchId: string) => void {

@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import type { Attendance } from '../../api';
 import { ListRow, Text } from '../../components';
-import { useBranches } from '../../store/session';
+import { useAppSelector, useBranches } from '../../store';
+import { selectPendingMutations } from '../../store/offline';
 import { joinDetails, useFormatters } from '../../utils';
 import { MemberAvatar } from '../members/MemberAvatar';
 import { ATTENDANCE_SOURCE_LABELS } from './attendanceSources';
@@ -23,6 +24,13 @@ export function AttendanceRow({
   const canOpenProfile = useBranches().some(
     branch => branch.id === memberBranchId,
   );
+  const isPending = useAppSelector(state =>
+    selectPendingMutations(state).some(
+      ({ request }) =>
+        request.id === attendance.id ||
+        (request.memberId === memberId && request.checkOut === checkOut),
+    ),
+  );
 
   return (
     <ListRow
@@ -36,6 +44,12 @@ export function AttendanceRow({
               : formatTime(checkIn),
             ATTENDANCE_SOURCE_LABELS[attendance.source],
             memberBranchId !== attendance.branchId && 'visitor',
+          )}
+          {isPending && (
+            <>
+              {' · '}
+              <Text color="warning">pending</Text>
+            </>
           )}
           {attendance.isFlagged && (
             <Text color="danger">{'\nNo active plan'}</Text>

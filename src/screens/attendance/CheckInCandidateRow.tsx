@@ -5,7 +5,8 @@ import { toneColors } from '../../theme';
 import { formatCount, isPositiveMoney, useFormatters } from '../../utils';
 import { MemberAvatar } from '../members/MemberAvatar';
 import { describeMemberStatus } from '../members/memberStatus';
-import { isVisitor } from './checkInCandidate';
+import { PendingAmount } from '../offline/UnsentPayments';
+import { hasActivePlan, isVisitor } from './checkInCandidate';
 import type { CheckInCandidate } from './checkInCandidate';
 
 interface CheckInCandidateRowProps {
@@ -20,15 +21,11 @@ export function CheckInCandidateRow({
   onCheckIn,
 }: CheckInCandidateRowProps): ReactElement {
   const navigation = useNavigation();
-  const hasActivePlan =
-    candidate.planPhase === 'current' && candidate.status !== 'frozen';
 
   return (
     <ListRow
       title={candidate.name}
-      subtitle={
-        <PlanStatus candidate={candidate} hasActivePlan={hasActivePlan} />
-      }
+      subtitle={<PlanStatus candidate={candidate} />}
       subtitleLineCount={0}
       leading={<MemberAvatar member={candidate} />}
       onPress={
@@ -40,7 +37,7 @@ export function CheckInCandidateRow({
       action={
         <Button
           size="small"
-          variant={hasActivePlan ? 'primary' : 'secondary'}
+          variant={hasActivePlan(candidate) ? 'primary' : 'secondary'}
           label="Check in"
           accessibilityLabel={`Check in ${candidate.name}`}
           isDisabled={isPending}
@@ -53,14 +50,12 @@ export function CheckInCandidateRow({
 
 function PlanStatus({
   candidate,
-  hasActivePlan,
 }: {
   candidate: CheckInCandidate;
-  hasActivePlan: boolean;
 }): ReactElement {
   const { formatShortMoney, getToday } = useFormatters();
   if (isVisitor(candidate)) {
-    return hasActivePlan ? (
+    return hasActivePlan(candidate) ? (
       <Text color="accent">Active plan</Text>
     ) : (
       <Text color="danger">No active plan</Text>
@@ -75,12 +70,13 @@ function PlanStatus({
     <>
       {planName && `${planName} · `}
       <Text style={{ color: toneColors[tone] }}>{label}</Text>
-      {hasActivePlan &&
+      {hasActivePlan(candidate) &&
         sessionsLeft !== null &&
         `\n${formatCount(sessionsLeft, 'session')} left`}
       {isPositiveMoney(balance) && (
         <Text color="danger">{`\n${formatShortMoney(balance)} due`}</Text>
       )}
+      <PendingAmount memberId={candidate.id} />
     </>
   );
 }

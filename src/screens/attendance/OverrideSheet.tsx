@@ -20,7 +20,7 @@ const overrideSchema = z.object({
 });
 
 interface OverrideSheetProps extends SheetVisibilityProps {
-  candidate: CheckInCandidate;
+  candidate: Pick<CheckInCandidate, 'name' | 'photoId'>;
   onOverride: (reason: string) => Promise<void>;
   onHidden: () => void;
 }

@@ -13,3 +13,11 @@ export function isVisitor(
 ): candidate is VisitorCandidate {
   return !('branchId' in candidate);
 }
+
+/** Judges by the member's summary. The server decides from the memberships themselves. */
+export function hasActivePlan({
+  planPhase,
+  status,
+}: CheckInCandidate): boolean {
+  return planPhase === 'current' && status !== 'frozen';
+}

@@ -1,17 +1,13 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import {
-  getErrorMessage,
-  hasErrorCode,
-  useRecordCheckInMutation,
-} from '../../api';
+import { getErrorMessage, hasErrorCode } from '../../api';
 import { useToast } from '../../components';
 import { useServices } from '../../services';
-import { useSelectedBranch } from '../../store/session';
-import { createUuid, useFormatters } from '../../utils';
-import { isVisitor } from './checkInCandidate';
+import { useAppDispatch, useGym, useSelectedBranch } from '../../store';
+import { useFormatters } from '../../utils';
 import type { CheckInCandidate } from './checkInCandidate';
 import { NoActivePlanSheet } from './NoActivePlanSheet';
+import { submitCheckIn } from './submitCheckIn';
 import { useUndoCheckIn } from './useUndoCheckIn';
 
 interface CheckInFlow {
@@ -24,48 +20,42 @@ interface CheckInFlow {
 
 /** Checks members in at the selected branch. `onCheckedIn` is called after an override too. */
 export function useCheckIn(onCheckedIn?: () => void): CheckInFlow {
+  const dispatch = useAppDispatch();
+  const gym = useGym();
   const branch = useSelectedBranch();
   const { haptics } = useServices();
   const { formatTime } = useFormatters();
   const toast = useToast();
   const undoCheckIn = useUndoCheckIn();
-  const [recordCheckIn, { isLoading, originalArgs }] =
-    useRecordCheckInMutation();
+  const [pendingMemberId, setPendingMemberId] = useState<string>();
   const [refusedCandidate, setRefusedCandidate] =
     useState<CheckInCandidate | null>(null);
 
-  async function submitCheckIn(
+  async function recordCheckIn(
     candidate: CheckInCandidate,
     overrideReason?: string,
   ): Promise<void> {
-    // A retry may use a new id: the server answers a repeated check-in with the existing attendance.
-    const id = createUuid();
-    const attendance = await recordCheckIn({
-      checkInRequest: {
-        id,
-        memberId: candidate.id,
-        branchId: branch.id,
-        overrideReason,
-        checkInToken: candidate.checkInToken,
-        visitorPhone: isVisitor(candidate) ? candidate.visitorPhone : undefined,
-      },
-    }).unwrap();
-    if (attendance.id === id) {
-      toast.showSuccess(`${candidate.name} checked in`, {
-        label: 'Undo',
-        onPress: () => undoCheckIn(attendance),
-      });
-    } else {
+    const { name } = candidate;
+    setPendingMemberId(candidate.id);
+    const result = await dispatch(
+      submitCheckIn({ gym, branchId: branch.id, candidate, overrideReason }),
+    ).finally(() => setPendingMemberId(undefined));
+    if (result.isDuplicate) {
       toast.showInfo(
-        `${candidate.name} already checked in at ${formatTime(attendance.checkIn)}`,
+        `${name} already checked in at ${formatTime(result.checkIn)}`,
       );
+    } else {
+      toast.showSuccess(`${name} checked in`, {
+        label: 'Undo',
+        onPress: () => undoCheckIn({ id: result.id, memberName: name }),
+      });
     }
     onCheckedIn?.();
   }
 
   async function checkIn(candidate: CheckInCandidate): Promise<void> {
     try {
-      await submitCheckIn(candidate);
+      await recordCheckIn(candidate);
     } catch (error) {
       if (hasErrorCode(error, 'no_active_plan')) {
         haptics.trigger('warning');
@@ -78,14 +68,12 @@ export function useCheckIn(onCheckedIn?: () => void): CheckInFlow {
 
   return {
     checkIn,
-    pendingMemberId: isLoading
-      ? originalArgs?.checkInRequest.memberId
-      : undefined,
+    pendingMemberId,
     refusalSheet: refusedCandidate && (
       <NoActivePlanSheet
         key={refusedCandidate.id}
         candidate={refusedCandidate}
-        onOverride={reason => submitCheckIn(refusedCandidate, reason)}
+        onOverride={reason => recordCheckIn(refusedCandidate, reason)}
         onHidden={() => setRefusedCandidate(null)}
       />
     ),

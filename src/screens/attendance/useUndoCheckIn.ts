@@ -1,15 +1,25 @@
 import { getErrorMessage, useUndoCheckInMutation } from '../../api';
 import type { Attendance } from '../../api';
 import { useToast } from '../../components';
+import { useAppDispatch } from '../../store';
+import { undoQueuedCheckIn } from '../../store/offline';
 
-/** Returns the function that undoes a check-in and reports the outcome in a toast. */
-export function useUndoCheckIn(): (attendance: Attendance) => Promise<void> {
+/**
+ * Returns the function that undoes a check-in and reports the outcome in a
+ * toast. Only a check-in that is still queued can be undone offline.
+ */
+export function useUndoCheckIn(): (
+  attendance: Pick<Attendance, 'id' | 'memberName'>,
+) => Promise<void> {
+  const dispatch = useAppDispatch();
   const toast = useToast();
   const [undoCheckIn] = useUndoCheckInMutation();
 
   return async ({ id, memberName }) => {
     try {
-      await undoCheckIn({ id }).unwrap();
+      if (!(await dispatch(undoQueuedCheckIn(id)))) {
+        await undoCheckIn({ id }).unwrap();
+      }
       toast.showInfo(`Check-in undone for ${memberName}`);
     } catch (error) {
       toast.showError(getErrorMessage(error));

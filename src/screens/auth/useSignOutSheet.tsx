@@ -1,8 +1,10 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { ConfirmSheet, IconHalo, useToast } from '../../components';
-import { signOut, useAppDispatch } from '../../store';
+import { Banner, ConfirmSheet, IconHalo, useToast } from '../../components';
+import { signOut, useAppDispatch, useAppSelector } from '../../store';
+import { selectPendingMutations } from '../../store/offline';
+import { formatCount } from '../../utils';
 
 interface SignOutSheet {
   open: () => void;
@@ -14,6 +16,7 @@ export function useSignOutSheet(): SignOutSheet {
   const dispatch = useAppDispatch();
   const toast = useToast();
   const [isVisible, setIsVisible] = useState(false);
+  const pendingCount = useAppSelector(selectPendingMutations).length;
 
   function confirmSignOut(): void {
     setIsVisible(false);
@@ -34,10 +37,17 @@ export function useSignOutSheet(): SignOutSheet {
         illustration={<IconHalo icon={LogOut} tone="neutral" size={56} />}
         title="Sign out?"
         message="To come back, you’ll need to sign in again."
-        confirmLabel="Sign out"
+        confirmLabel={pendingCount > 0 ? 'Sign out anyway' : 'Sign out'}
         isDestructive
         onConfirm={confirmSignOut}
-      />
+      >
+        {pendingCount > 0 && (
+          <Banner
+            message={`${formatCount(pendingCount, 'change')} not sent yet`}
+            detail="They stay on this phone until you sign in again, or a colleague records them. Signing in needs a connection."
+          />
+        )}
+      </ConfirmSheet>
     ),
   };
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import type { Due } from '../../api';
 import { Text } from '../../components';
 import { formatCount, useFormatters } from '../../utils';
+import { PendingAmount } from '../offline/UnsentPayments';
 import { ReminderCard } from '../reminders/ReminderCard';
 import type { ReminderFlow } from '../reminders/useReminderFlow';
 
@@ -27,6 +28,7 @@ export function DueCard({
         <>
           <DueAge due={due} />
           {member.planName && ` · ${member.planName}`}
+          <PendingAmount memberId={member.id} />
         </>
       }
       value={formatMoney(due.balance)}

@@ -5,7 +5,6 @@ import type { ReactElement } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { applySaveError, hasErrorCode } from '../../api';
-import type { Member } from '../../api';
 import {
   AmountField,
   Button,
@@ -28,6 +27,7 @@ import {
 } from '../../utils';
 import type { Formatters, Money } from '../../utils';
 import { MemberAvatar } from '../members/MemberAvatar';
+import { UnsentPaymentsBanner } from '../offline/UnsentPayments';
 import { formatBalance } from './formatBalance';
 import {
   buildPaymentMethodRequest,
@@ -38,6 +38,7 @@ import {
 import { hasExternalRef } from './paymentMethods';
 import { useOverpaymentPrompt } from './useOverpaymentPrompt';
 import { useRecordPayment } from './useRecordPayment';
+import type { Payer } from './useRecordPayment';
 
 const MAX_NOTE_LENGTH = 500;
 
@@ -46,8 +47,6 @@ const paymentSchema = paymentMethodSchema.extend({
   note: z.string().trim(),
   isPending: z.boolean(),
 });
-
-export type Payer = Pick<Member, 'id' | 'name' | 'photoId' | 'balance'>;
 
 interface CollectPaymentSheetProps {
   /** The sheet is open while this is set. */
@@ -80,8 +79,8 @@ function PaymentForm({
   const formatters = useFormatters();
   const recordPayment = useRecordPayment();
   const overpayment = useOverpaymentPrompt();
-  // Both are fixed while the sheet is open. After a lost response the refetched balance already
-  // includes the payment, and the retry must repeat the same request without another prompt.
+  // Both are fixed while the sheet is open: the balance changes as soon as the payment is
+  // queued, and a second press must not record a second payment.
   const [member] = useState(initialMember);
   const [paymentId] = useState(createUuid);
   const [isVisible, setIsVisible] = useState(true);
@@ -112,16 +111,21 @@ function PaymentForm({
       return;
     }
     try {
-      await recordPayment({
+      const payment = await recordPayment(member, {
         ...buildPaymentMethodRequest(values),
         id: paymentId,
-        memberId: member.id,
         amount: values.amount,
         note: values.note || null,
         isPending: isPending || undefined,
       });
-      haptics.trigger('success');
-      showReceipt();
+      if (payment === null && isPending) {
+        // It has no receipt, and its details are not on the server yet.
+        toast.showSuccess('Kept on this phone until it syncs');
+        setIsVisible(false);
+      } else {
+        haptics.trigger('success');
+        showReceipt();
+      }
     } catch (error) {
       if (hasErrorCode(error, 'idempotency_conflict')) {
         toast.showInfo('Your first attempt was saved. This is its receipt.');
@@ -161,6 +165,7 @@ function PaymentForm({
         />
       }
     >
+      <UnsentPaymentsBanner memberId={member.id} exceptId={paymentId} />
       <FormProvider {...form}>
         <AmountField
           control={control}

@@ -3,32 +3,40 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { useGetReceiptQuery } from '../../api';
 import type { Receipt } from '../../api';
 import {
   Banner,
   Button,
   CardsSkeleton,
-  Figure,
-  IconHalo,
   QueryView,
   Row,
   ScreenHeader,
   ScrollScreen,
-  Stack,
-  Text,
   useToast,
 } from '../../components';
 import type { RootScreenProps } from '../../navigation/types';
 import { useServices } from '../../services';
-import { spacing } from '../../theme';
 import { isPositiveMoney, useFormatters } from '../../utils';
 import { ReceiptMenu } from './details/ReceiptMenu';
+import {
+  PendingReceiptScreen,
+  useQueuedPayment,
+} from '../offline/PendingReceiptScreen';
 import { ReceiptCard } from './ReceiptCard';
 import { buildReceiptHtml } from './receiptHtml';
+import { ReceivedAmount } from './ReceivedAmount';
 
-export function ReceiptScreen({
+export function ReceiptScreen(props: RootScreenProps<'Receipt'>): ReactElement {
+  const queuedPayment = useQueuedPayment(props.route.params.paymentId);
+  return queuedPayment ? (
+    <PendingReceiptScreen payment={queuedPayment} />
+  ) : (
+    <SavedReceiptScreen {...props} />
+  );
+}
+
+function SavedReceiptScreen({
   navigation,
   route,
 }: RootScreenProps<'Receipt'>): ReactElement {
@@ -83,21 +91,12 @@ function ReceiptSummary({
   const { formatMoney } = useFormatters();
   return (
     <>
-      <Stack align="center" gap="sm" style={styles.summary}>
-        <IconHalo
-          icon={Check}
-          tone={payment.status === 'refunded' ? 'neutral' : 'accent'}
-          size={68}
-        />
-        <Stack align="center" gap="xxs">
-          <Figure variant="display" fitLength={13}>
-            {formatMoney(payment.amount)}
-          </Figure>
-          <Text color="textMuted" align="center">
-            received from {memberName}
-          </Text>
-        </Stack>
-      </Stack>
+      <ReceivedAmount
+        icon={Check}
+        tone={payment.status === 'refunded' ? 'neutral' : 'accent'}
+        amount={payment.amount}
+        memberName={memberName}
+      />
       {isPositiveMoney(payment.refundedAmount) && (
         <Banner
           icon={Undo2}
@@ -141,7 +140,3 @@ function ShareReceiptButton({ receipt }: { receipt: Receipt }): ReactElement {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  summary: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
-});

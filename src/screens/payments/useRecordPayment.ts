@@ -1,17 +1,39 @@
-import { useRecordPaymentMutation } from '../../api';
-import type { Payment, PaymentRequest } from '../../api';
-import { useSelectedBranch } from '../../store/session';
+import type { Member, Payment } from '../../api';
+import { useAppDispatch, useSelectedBranch } from '../../store';
+import { enqueueMutation } from '../../store/offline';
+import type { QueuedMutationOf } from '../../store/offline';
 
-type RecordPayment = (
-  request: Omit<PaymentRequest, 'branchId'>,
-) => Promise<Payment>;
+export type Payer = Pick<
+  Member,
+  'id' | 'name' | 'photoId' | 'branchId' | 'balance'
+>;
 
-/** Returns the function that saves a payment at the selected branch. A retry must reuse `id`. */
-export function useRecordPayment(): RecordPayment {
+type PaymentDetails = Pick<
+  QueuedMutationOf<'payment'>['request'],
+  'id' | 'amount' | 'method' | 'externalRef' | 'note' | 'isPending'
+>;
+
+/**
+ * Returns the function that queues a payment at the selected branch. It resolves
+ * to null while the payment waits on this phone, and rejects if it is refused.
+ */
+export function useRecordPayment(): (
+  payer: Payer,
+  details: PaymentDetails,
+) => Promise<Payment | null> {
+  const dispatch = useAppDispatch();
   const branch = useSelectedBranch();
-  const [recordPayment] = useRecordPaymentMutation();
-  return request =>
-    recordPayment({
-      paymentRequest: { ...request, branchId: branch.id },
-    }).unwrap();
+  return ({ id, name, photoId, branchId }, details) =>
+    dispatch(
+      enqueueMutation({
+        kind: 'payment',
+        request: {
+          ...details,
+          memberId: id,
+          branchId: branch.id,
+          paidAt: new Date().toISOString(),
+        },
+        member: { name, photoId, branchId },
+      }),
+    );
 }

@@ -10,6 +10,7 @@ import {
   SegmentedControl,
 } from '../../../components';
 import type { RootScreenProps } from '../../../navigation/types';
+import { UnsentPaymentsBanner } from '../../offline/UnsentPayments';
 import { CollectPaymentSheet } from '../../payments/CollectPaymentSheet';
 import { DeletedMemberCard } from '../deletion/DeletedMemberCard';
 import { BalanceCard } from './BalanceCard';
@@ -77,6 +78,7 @@ export function MemberProfileScreen({
                   <>
                     <CurrentPlanCard member={member} />
                     <BalanceCard member={member} onCollect={collectPayment} />
+                    <UnsentPaymentsBanner memberId={member.id} />
                     <MemberActionTiles member={member} />
                   </>
                 )}
