@@ -43,6 +43,13 @@ export const NETWORK_FAILURE = new FakeFailure();
 /** The requests that the app sends by itself, whatever the screen. */
 const DEFAULT_HANDLERS: FakeHandlers = {
   checkHealth: '',
+  listDirectoryChanges: {
+    isReset: true,
+    members: [],
+    removedIds: [],
+    cursor: null,
+    hasMore: false,
+  },
   getNotificationSummary: { unreadCount: 0, undelivered: [] },
   getUnmatchedCounts: { unmatchedCount: 0, ignoredCount: 0 },
   listDevices: { items: [], nextCursor: null },
