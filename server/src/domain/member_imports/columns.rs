@@ -6,6 +6,9 @@ use utoipa::ToSchema;
 use super::sheet::{HEADER_SEARCH_ROWS, SheetRow};
 use super::values::{build_comparison_key, has_phone_length, is_placeholder};
 
+/// A member's row may contain one word that is also a header, such as `Member`.
+pub const MIN_KNOWN_HEADERS: usize = 2;
+
 #[derive(Debug, Clone, Copy, PartialEq, Eq, Hash, Serialize, Deserialize, ToSchema)]
 #[serde(rename_all = "snake_case")]
 pub enum ImportField {
@@ -71,8 +74,8 @@ fn look_up_header(header: &str) -> Option<(ImportField, usize)> {
         .find_map(|(rank, (field, known))| (known == key).then_some((field, rank)))
 }
 
-pub fn count_known_headers(row: &SheetRow) -> usize {
-    row.iter_filled_cells().filter_map(look_up_header).count()
+pub fn count_known_headers<'a>(cells: impl Iterator<Item = &'a str>) -> usize {
+    cells.filter_map(look_up_header).count()
 }
 
 /// Returns the index of the header in `rows`, or `None` when the members have no header.
@@ -80,7 +83,7 @@ pub fn find_header_index(rows: &[SheetRow]) -> Option<usize> {
     let candidates = &rows[..rows.len().min(HEADER_SEARCH_ROWS)];
     if let Some(index) = candidates
         .iter()
-        .position(|row| count_known_headers(row) >= 2)
+        .position(|row| count_known_headers(row.iter_filled_cells()) >= MIN_KNOWN_HEADERS)
     {
         return Some(index);
     }

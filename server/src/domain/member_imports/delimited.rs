@@ -4,16 +4,21 @@ use chardetng::{EncodingDetector, Iso2022JpDetection, Utf8Detection};
 use csv_nose::{Quote, Sniffer};
 use encoding_rs::Encoding;
 
+use super::columns::{MIN_KNOWN_HEADERS, count_known_headers};
 use super::sheet::{MAX_CELLS, Sheet, SheetRow, build_unreadable_error, check_limit, clean_cell};
 use crate::domain::contact::CountryCode;
 use crate::error::AppResult;
 
 const SAMPLE_BYTES: usize = 32 * 1024;
+const DELIMITERS: [char; 4] = [',', ';', '\t', '|'];
+/// Binary formats have a NUL byte this early.
+const SIGNATURE_BYTES: usize = 32;
 
 pub fn read_delimited(bytes: &[u8], country_code: &CountryCode) -> AppResult<Sheet> {
     let text = decode_text(bytes, country_code);
     let text = text.replace("\r\n", "\n").replace('\r', "\n");
-    if text.contains('\0') || text.starts_with("%PDF") || text.trim_start().starts_with('<') {
+    let is_binary = text.bytes().take(SIGNATURE_BYTES).any(|byte| byte == 0);
+    if is_binary || text.starts_with("%PDF") || text.trim_start().starts_with('<') {
         return Err(build_unreadable_error("found binary data or markup"));
     }
     let mut sheet = Sheet::default();
@@ -66,9 +71,61 @@ fn decode_text(bytes: &[u8], country_code: &CountryCode) -> String {
 }
 
 fn sniff_delimiter(text: &str) -> AppResult<u8> {
-    let sample = &text[..text.floor_char_boundary(SAMPLE_BYTES)];
+    let sample = select_table_lines(&text[..text.floor_char_boundary(SAMPLE_BYTES)]);
+    // The sniffer also tries these characters, which are common inside cells.
+    let sample = sample.replace([' ', '^', '~', '#', '&', '/'], "_");
     let metadata = Sniffer::new()
         .quote(Quote::Some(b'"'))
         .sniff_bytes(sample.as_bytes());
     Ok(metadata.map_err(build_unreadable_error)?.dialect.delimiter)
+}
+
+/// The sniffer expects a uniform table, so title rows and footers mislead it. A known header is
+/// the best sample, since it has no decimal commas.
+fn select_table_lines(text: &str) -> String {
+    let mut lines: Vec<&str> = text.trim_start().lines().collect();
+    let is_header = |line: &&&str| count_known_headers(line.split(DELIMITERS)) >= MIN_KNOWN_HEADERS;
+    if let Some(header) = lines.iter().find(is_header) {
+        return (*header).to_owned();
+    }
+    let mut counts: Vec<usize> = lines
+        .iter()
+        .map(|line| line.matches(DELIMITERS).count())
+        .collect();
+    counts.sort_unstable();
+    let median_count = counts.get(counts.len() / 2).copied().unwrap_or_default();
+    lines.retain(|line| median_count == 0 || 2 * line.matches(DELIMITERS).count() > median_count);
+    lines.join("\n")
+}
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    #[test]
+    fn delimiter_is_found_among_lines_that_are_not_part_of_the_table() {
+        for header in [
+            "Member Name;Mobile No;Due",
+            "Voller Name;Handy Nr.;Offener Betrag",
+        ] {
+            for (title, separator) in [("sep=;\n", ""), ("Stand 10/01/2027, Seite 1\n", "   \n")] {
+                let rows =
+                    format!("Meera Nair;98765 43210;0,00\n{separator}Zoe Lee;99001 12233;1,50\n");
+                for delimiter in [";", "\t"] {
+                    let text = format!("{title}{header}\n{rows}Ende\n").replace(';', delimiter);
+                    assert_eq!(
+                        sniff_delimiter(&text).unwrap(),
+                        delimiter.as_bytes()[0],
+                        "{text}"
+                    );
+                }
+            }
+        }
+    }
+
+    #[test]
+    fn delimiter_is_found_when_rows_omit_their_last_cells() {
+        let text = "Name;Phone;Due\nNair, Meera;98765 43210\nLee, Zoe;99001 12233;5\n";
+        assert_eq!(sniff_delimiter(text).unwrap(), b';');
+    }
 }

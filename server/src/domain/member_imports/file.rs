@@ -93,7 +93,7 @@ pub fn parse_file(
     let header = find_header_index(&rows).and_then(|index| rows.drain(..=index).next_back());
     let mut headers = header.map(|row| row.cells).unwrap_or_default();
     let max_cell_count = (sheet_name.is_none() && !headers.is_empty()).then_some(headers.len());
-    rows.retain(|row| row.cells != headers);
+    rows.retain(|row| row.cells != headers && !is_decoration(row));
     let column_count = rows
         .iter()
         .map(|row| row.cells.len())
@@ -171,13 +171,21 @@ fn select_sheet(sheets: Vec<Sheet>, name: Option<String>) -> AppResult<Sheet> {
             .ok_or_else(|| AppError::invalid_field("sheetName", "must be one of sheetNames"));
     }
     let count_headers = |sheet: &Sheet| {
-        find_header_index(&sheet.rows).map_or(0, |index| count_known_headers(&sheet.rows[index]))
+        find_header_index(&sheet.rows).map_or(0, |index| {
+            count_known_headers(sheet.rows[index].iter_filled_cells())
+        })
     };
     sheets
         .into_iter()
         .rev()
         .max_by_key(count_headers)
         .ok_or_else(build_empty_error)
+}
+
+/// A rule such as `-----`, or a code fence.
+fn is_decoration(row: &SheetRow) -> bool {
+    !row.iter_filled_cells()
+        .any(|cell| cell.contains(char::is_alphanumeric))
 }
 
 /// A total has no phone number, unlike a customer called Total Fitness.

@@ -19,7 +19,8 @@ pub fn build_comparison_key(text: &str) -> String {
     for character in text.chars().flat_map(char::to_lowercase) {
         if character.is_ascii_alphanumeric() {
             key.push(character);
-        } else if matches!(character, '\u{c0}'..='\u{36f}' | '\u{1e00}'..='\u{1eff}') {
+        } else if matches!(character, '\u{c0}'..='\u{36f}' | '\u{1e00}'..='\u{1eff}' | '\u{ff01}'..='\u{ff5e}')
+        {
             let ascii = deunicode_char(character).unwrap_or_default();
             key.extend(ascii.chars().filter(char::is_ascii_alphanumeric));
         } else if character.is_alphanumeric() {
@@ -201,6 +202,11 @@ mod tests {
             build_comparison_key("ZOE\u{308}  D’Souza"),
             build_comparison_key("Zoë D'Souza")
         );
+    }
+
+    #[test]
+    fn comparison_key_folds_full_width_letters() {
+        assert_eq!(build_comparison_key("Ｍｏｎｔｈｌｙ"), "monthly");
     }
 
     #[test]

@@ -119,6 +119,11 @@ async fn title_rows_and_totals_are_skipped() {
 }
 
 #[tokio::test(flavor = "multi_thread")]
+async fn rows_of_punctuation_are_skipped() {
+    assert_reads_as_clean(read_clean_csv().replace("José", "---,---\nJosé") + "=====\n").await;
+}
+
+#[tokio::test(flavor = "multi_thread")]
 async fn repeated_header_is_skipped() {
     let file = read_clean_csv();
     let header = file.lines().next().unwrap();

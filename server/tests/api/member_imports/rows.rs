@@ -60,6 +60,15 @@ async fn unclosed_quote_is_reported_instead_of_swallowing_rows() {
 }
 
 #[tokio::test(flavor = "multi_thread")]
+async fn nul_character_rejects_only_its_row() {
+    let file = "Name,Phone\nZoe D'Souza,9900112233\nMee\0ra,9876543210\n";
+
+    let report = import_file(&TestGym::create().await, file).await;
+
+    assert_eq!(list_rejections(&report), json!([[3, "invalid_text"]]));
+}
+
+#[tokio::test(flavor = "multi_thread")]
 async fn customer_named_total_is_not_a_footer() {
     let report = preview_file(
         &TestGym::create().await,

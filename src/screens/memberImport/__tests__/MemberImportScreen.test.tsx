@@ -1,3 +1,4 @@
+import '../../../test-utils/installNativeFormData';
 import { screen, userEvent } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 import type { MemberImport } from '../../../api';
@@ -16,15 +17,7 @@ import {
 } from '../../../test-utils/importFixtures';
 import { MemberImportScreen } from '../MemberImportScreen';
 
-// Jest's global FormData is Node's. A phone has this one.
-const NativeFormData = jest.requireActual(
-  'react-native/Libraries/Network/FormData',
-).default;
 const FILE_PART = { uri: 'content://1', name: 'list.csv', type: 'text/csv' };
-
-beforeAll(() => {
-  Object.assign(globalThis, { FormData: NativeFormData });
-});
 
 async function chooseFile(
   reply: FakeHandlers['importMembers'] = buildMemberImport(),
