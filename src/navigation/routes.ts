@@ -1,5 +1,6 @@
 import { DEVICE_ROUTES } from '../screens/devices/routes';
 import { MEMBER_HOME_ROUTES } from '../screens/memberHome/routes';
+import { MEMBER_IMPORT_ROUTES } from '../screens/memberImport/routes';
 import { MEMBER_ROUTES } from '../screens/members/routes';
 import { MEMBERSHIP_ROUTES } from '../screens/memberships/routes';
 import { NOTIFICATION_ROUTES } from '../screens/notifications/routes';
@@ -18,6 +19,7 @@ import type { StackRoutes } from './types';
 export const STACK_ROUTES: StackRoutes = {
   ...DEVICE_ROUTES,
   ...MEMBER_HOME_ROUTES,
+  ...MEMBER_IMPORT_ROUTES,
   ...MEMBER_ROUTES,
   ...MEMBERSHIP_ROUTES,
   ...NOTIFICATION_ROUTES,

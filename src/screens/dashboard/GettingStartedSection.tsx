@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import Tags from 'lucide-react-native/icons/tags';
+import Upload from 'lucide-react-native/icons/upload';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement } from 'react';
 import { useListPlansQuery } from '../../api';
@@ -45,6 +46,14 @@ export function GettingStartedSection(): ReactElement {
           leading={<IconTile icon={UserPlus} tone="info" />}
           onPress={() => navigation.navigate('MemberForm')}
         />
+        {isAdmin && (
+          <ListRow
+            title="Import your members"
+            subtitle="From a spreadsheet or another app"
+            leading={<IconTile icon={Upload} tone="teal" />}
+            onPress={() => navigation.navigate('MemberImport')}
+          />
+        )}
       </ListGroup>
     </>
   );

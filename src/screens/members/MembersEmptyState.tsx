@@ -3,6 +3,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { EmptyState, NoResultsState } from '../../components';
+import { useCurrentUser } from '../../store';
 import type { MemberFilter } from './memberFilters';
 
 interface MembersEmptyStateProps {
@@ -17,6 +18,11 @@ export function MembersEmptyState({
   onClearFilter,
 }: MembersEmptyStateProps): ReactElement {
   const navigation = useNavigation();
+  const isAdmin = useCurrentUser().role === 'admin';
+  const importAction = {
+    label: 'Import a spreadsheet',
+    onPress: () => navigation.navigate('MemberImport'),
+  };
   const addAction = {
     label: 'Add member',
     onPress: () => navigation.navigate('MemberForm'),
@@ -50,8 +56,13 @@ export function MembersEmptyState({
     <EmptyState
       icon={UserPlus}
       title="Add your first member"
-      message="All you need is a name and a phone number. The rest can wait until later."
+      message={
+        isAdmin
+          ? 'Start with one person, or bring your whole list from a spreadsheet.'
+          : 'All you need is a name and a phone number. The rest can wait until later.'
+      }
       action={addAction}
+      secondaryAction={isAdmin ? importAction : undefined}
     />
   );
 }

@@ -1,16 +1,18 @@
+import Upload from 'lucide-react-native/icons/upload';
 import { useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useGetMemberTotalsQuery, usePagedList } from '../../api';
 import {
   ChipRow,
   Fab,
+  IconButton,
   QueryList,
   Screen,
   ScreenHeader,
   SearchField,
 } from '../../components';
 import type { TabScreenProps } from '../../navigation/types';
-import { useBranches, useSelectedBranch } from '../../store';
+import { useBranches, useCurrentUser, useSelectedBranch } from '../../store';
 import { useDebouncedValue } from '../../utils';
 import { BranchChip } from '../branches/BranchPicker';
 import { buildFilterOptions } from './memberFilters';
@@ -24,6 +26,7 @@ export function MembersScreen({
 }: TabScreenProps<'Members'>): ReactElement {
   const requestedFilter = route.params?.status;
   const hasManyBranches = useBranches().length > 1;
+  const isAdmin = useCurrentUser().role === 'admin';
   const branch = useSelectedBranch();
   const [filter, setFilter] = useState<MemberFilter>(requestedFilter ?? 'all');
   const [searchText, setSearchText] = useState('');
@@ -55,7 +58,18 @@ export function MembersScreen({
         <ScreenHeader
           leading="drawer"
           title="Members"
-          actions={hasManyBranches && <BranchChip label={scopeLabel} />}
+          actions={
+            <>
+              {hasManyBranches && <BranchChip label={scopeLabel} />}
+              {isAdmin && !isBranchEmpty && (
+                <IconButton
+                  icon={Upload}
+                  label="Import members"
+                  onPress={() => navigation.navigate('MemberImport')}
+                />
+              )}
+            </>
+          }
         />
       }
       toolbar={
