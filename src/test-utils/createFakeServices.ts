@@ -1,8 +1,8 @@
 import { createPushGateway } from '../services';
+import { createMemoryStorage } from './createMemoryStorage';
 import type {
   AuthTokens,
   Connectivity,
-  KeyValueStorage,
   PdfRequest,
   Services,
   TokenStorage,
@@ -29,25 +29,6 @@ function createFakeConnectivity(): FakeConnectivity {
       isCurrentlyOnline = isOnline;
       listeners.forEach(listener => listener(isOnline));
     },
-  };
-}
-
-function createFakeKeyValueStorage(): KeyValueStorage {
-  const items = new Map<string, string>();
-  return {
-    getItem: async key => items.get(key) ?? null,
-    setItem: async (key, value) => {
-      items.set(key, value);
-    },
-    removeItem: async key => {
-      items.delete(key);
-    },
-    getMany: async keys =>
-      Object.fromEntries(keys.map(key => [key, items.get(key) ?? null])),
-    setMany: async entries =>
-      Object.entries(entries).forEach(([key, value]) => items.set(key, value)),
-    removeMany: async keys => keys.forEach(key => items.delete(key)),
-    getAllKeys: async () => [...items.keys()],
   };
 }
 
@@ -105,7 +86,7 @@ export function createFakeServices(
       shareRemoteFile: createAsyncMock(),
     },
     haptics: { trigger: jest.fn() },
-    keyValueStorage: createFakeKeyValueStorage(),
+    keyValueStorage: createMemoryStorage(),
     localNotifications,
     pdfRenderer: {
       renderPdf: jest.fn(async ({ baseName }: PdfRequest) => ({
