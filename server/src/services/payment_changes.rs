@@ -99,9 +99,11 @@ pub async fn correct_payment(
                 let message = "staff may correct only a payment that they collected today";
                 return Err(AppError::refused(ErrorCode::Forbidden, message));
             }
-            // Two opposite corrections may deadlock here; the transaction is then retried.
-            let payer_id = request.member_id.unwrap_or(member.id);
-            let payer = db::members::lock_member(transaction, scope, payer_id).await?;
+            let payer = match request.member_id.filter(|id| *id != member.id) {
+                // Two opposite corrections may deadlock here; the transaction is then retried.
+                Some(payer_id) => db::members::lock_member(transaction, scope, payer_id).await?,
+                None => member.clone(),
+            };
 
             let (amount, reason) = (request.amount.get(), request.reason.as_str());
             let refund = NewRefund {

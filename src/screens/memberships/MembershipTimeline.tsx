@@ -86,7 +86,7 @@ function EventRow({ event }: { event: MembershipEvent }): ReactElement {
   return (
     <ListRow
       title={title}
-      subtitle={`${details}\n${joinDetails(formatDateTime(event.createdAt), event.userName)}`}
+      subtitle={`${details}\nBy ${event.userName} on ${formatDateTime(event.createdAt)}`}
       subtitleLineCount={0}
       leading={<IconTile icon={icon} tone={tone} />}
     />

@@ -46,7 +46,7 @@ export function useCreditInput(
         ),
     defaultText: formatMoneyInput(defaultAmount),
     hint: hasAttendance
-      ? `${unusedCount} of ${totalCount} ${unit} unused is ${formatMoney(defaultAmount)}`
-      : `No visit on this plan, so all ${formatMoney(maxAmount)} is credited`,
+      ? `${unusedCount} of ${totalCount} ${unit} unused`
+      : 'No visit on this plan',
   };
 }

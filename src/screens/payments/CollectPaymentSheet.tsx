@@ -136,6 +136,9 @@ function PaymentForm({
     }
   });
 
+  const remainderHint = typedAmount
+    ? describeRemainder(subtractMoney(member.balance, typedAmount), formatters)
+    : 'Enter the amount received';
   const collectLabel = typedAmount
     ? `Collect ${formatters.formatMoney(typedAmount)}`
     : 'Collect';
@@ -172,12 +175,7 @@ function PaymentForm({
           name="amount"
           label="Amount"
           hint={
-            typedAmount
-              ? describeRemainder(
-                  subtractMoney(member.balance, typedAmount),
-                  formatters,
-                )
-              : 'Enter the amount received'
+            isPending ? 'The balance stays as it is for now' : remainderHint
           }
         />
         <PaymentMethodFields />

@@ -21,6 +21,7 @@ import {
 } from '../../utils';
 import type { Formatters, Money } from '../../utils';
 import { formatBalance } from '../payments/formatBalance';
+import { formatInlineReceiptNo } from '../payments/formatInlineReceiptNo';
 import { PAYMENT_METHOD_LABELS } from '../payments/paymentMethods';
 
 const LINE_TILES: Record<StatementLineKind, { icon: LucideIcon; tone: Tone }> =
@@ -83,7 +84,7 @@ export function StatementLineRow({
         discount !== null &&
           isPositiveMoney(discount) &&
           `${formatShortMoney(discount)} off`,
-        line.receiptNo,
+        formatInlineReceiptNo(line.receiptNo),
         line.reason,
       )}
       subtitleLineCount={0}

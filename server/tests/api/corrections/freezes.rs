@@ -296,3 +296,17 @@ async fn plan_history_lists_the_freeze_and_its_early_end() {
     );
     assert_eq!(events[0]["userName"], "Nadia");
 }
+
+#[tokio::test(flavor = "multi_thread")]
+async fn unfreeze_returns_404_for_a_freeze_of_another_membership() {
+    let fixture = Fixture::create().await;
+    let current = fixture.sell(json!({})).await;
+    let renewal = fixture.sell(json!({})).await;
+    fixture.freeze(&current, "2027-01-20", 5).await.expect_ok();
+    let freeze_id = fixture.reload(&current).await["freezes"][0]["id"].clone();
+
+    let body = json!({"id": generate_id(), "freezeId": freeze_id});
+    let reply = fixture.post_membership(&renewal, "unfreeze", body).await;
+
+    reply.assert_error(404, "not_found");
+}

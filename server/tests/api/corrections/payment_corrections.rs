@@ -148,3 +148,16 @@ async fn retried_correction_returns_the_same_payment() {
     assert_eq!(first, second);
     assert_eq!(fixture.count_audit_entries("payment_corrected").await, 1);
 }
+
+#[tokio::test(flavor = "multi_thread")]
+async fn payment_of_a_deleted_member_can_be_corrected() {
+    let fixture = Fixture::create().await;
+    let payment = fixture.pay("1000").await;
+    let path = format!("/members/{}", get_id(&fixture.member));
+    fixture.gym.admin.delete(&path).await.expect_ok();
+
+    let reply = correct_payment(&fixture.gym.admin, &payment, json!({})).await;
+
+    reply.expect_ok();
+    assert_eq!(fixture.get_balance().await, "-100.00");
+}

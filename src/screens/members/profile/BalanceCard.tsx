@@ -85,7 +85,7 @@ export function BalanceCard({
 }
 
 function StatementLink(): ReactElement {
-  return <Text color="textSoft">Statement ›</Text>;
+  return <Text color="textSoft">{'Details\u00a0›'}</Text>;
 }
 
 const styles = StyleSheet.create({

@@ -5,11 +5,15 @@ import {
   createFakeApi,
   renderScreen,
 } from '../../../test-utils';
+import { buildPaymentDetails } from '../../../test-utils/correctionFixtures';
 import { ReceiptScreen } from '../ReceiptScreen';
 
 function renderReceipt(receipt = buildReceipt()) {
   return renderScreen(ReceiptScreen, {
-    api: createFakeApi({ getReceipt: receipt }),
+    api: createFakeApi({
+      getReceipt: receipt,
+      getPaymentDetails: buildPaymentDetails({ payment: receipt.payment }),
+    }),
     params: { paymentId: receipt.payment.id },
   });
 }

@@ -101,7 +101,7 @@ export function CorrectPaymentSheet({
   return (
     <FormSheet
       title="Correct payment"
-      subtitle={`Refunds ${payment.receiptNo} and issues a new receipt`}
+      subtitle={`A new receipt replaces ${payment.receiptNo}`}
       leading={<PaymentMethodTile method={payment.method} />}
       form={form}
       submitLabel={

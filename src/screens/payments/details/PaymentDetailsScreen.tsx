@@ -21,7 +21,7 @@ import {
 import { DESK_ROLES } from '../../../navigation/roles';
 import type { RootScreenProps } from '../../../navigation/types';
 import { useCurrentUser } from '../../../store';
-import { joinDetails, useFormatters } from '../../../utils';
+import { useFormatters } from '../../../utils';
 import { PaymentSummary } from './PaymentSummary';
 import { PendingPaymentButtons } from './PendingPaymentButtons';
 import { usePaymentActions } from './usePaymentActions';
@@ -156,7 +156,7 @@ function RefundRow({
           ? 'Replaced by a correction'
           : `${formatMoney(refund.amount)} refunded`
       }
-      subtitle={`${refund.reason}\n${joinDetails(formatDateTime(refund.refundedAt), refund.userName)}`}
+      subtitle={`${refund.reason}\nBy ${refund.userName} on ${formatDateTime(refund.refundedAt)}`}
       subtitleLineCount={0}
       leading={
         <IconTile

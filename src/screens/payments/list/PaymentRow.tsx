@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import type { Payment } from '../../../api';
 import { ListRow, Pill, Stack, Text } from '../../../components';
 import { joinDetails, useFormatters } from '../../../utils';
+import { formatInlineReceiptNo } from '../formatInlineReceiptNo';
 import { PAYMENT_METHOD_LABELS } from '../paymentMethods';
 import { PaymentMethodTile } from '../PaymentMethodTile';
 import { describePaymentStatus } from '../paymentStatus';
@@ -17,7 +18,7 @@ export function PaymentRow({ payment }: { payment: Payment }): ReactElement {
       subtitle={joinDetails(
         formatTime(payment.paidAt),
         PAYMENT_METHOD_LABELS[payment.method],
-        payment.receiptNo,
+        formatInlineReceiptNo(payment.receiptNo),
       )}
       leading={<PaymentMethodTile method={payment.method} />}
       trailing={
