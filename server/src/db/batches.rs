@@ -136,6 +136,9 @@ pub async fn list_batches(
     } else {
         query = query.filter(batches::trainer_id.eq(scope.user_id));
         if let Some(branch_id) = filter.branch_id {
+            if !scope.branch_ids.contains(&branch_id) {
+                return Err(AppError::not_found("branch", branch_id));
+            }
             query = query.filter(batches::branch_id.eq(branch_id));
         }
     }

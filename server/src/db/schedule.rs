@@ -1,14 +1,16 @@
 //! Slots as the API returns them, with names and the state at the time of the request.
 
 use diesel::dsl::auto_type;
+use futures_util::try_join;
 use jiff::Timestamp;
 use jiff::civil::Date;
 use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
 
-use super::branches::Branch;
+use super::branches::{Branch, find_branch};
 use super::prelude::*;
 use super::schema::{branches, slots, users};
+use super::users::find_user;
 use crate::domain::access::{AccessScope, Role};
 use crate::domain::gyms::Gym;
 use crate::domain::ids::{BranchId, GymId, MemberId, SlotId, UserId};
@@ -65,6 +67,12 @@ pub struct SlotFilter {
     pub is_upcoming: Option<bool>,
 }
 
+impl SlotFilter {
+    fn is_member_view(&self, scope: &AccessScope) -> bool {
+        scope.role == Role::Member || self.member_id.is_some()
+    }
+}
+
 /// The tables that a `SlotRow` is selected from.
 #[auto_type]
 pub fn join_slot_tables() -> _ {
@@ -99,34 +107,24 @@ pub async fn find_slot(
 /// Lists slots by start: every branch's for a member, their own for a trainer, and for the desk
 /// those of its branches and any that it teaches.
 pub async fn list_slots(
-    mut connection: &AsyncPgConnection,
+    connection: &AsyncPgConnection,
     scope: &AccessScope,
     filter: &SlotFilter,
     now: Timestamp,
     page: &PageRequest,
 ) -> AppResult<Page<Slot>> {
     let (from, to) = (filter.from.get(), filter.to.get());
-    if to < from {
-        let message = format!("must not be before from ({from}), got {to}");
-        return Err(AppError::invalid_field("to", message));
-    }
     let mut query = join_slot_tables()
         .filter(slots::gym_id.eq(scope.gym.id))
         .filter(slots::local_date.between(from, to))
         .select(SlotRow::as_select())
         .into_boxed();
     let is_own_slot = slots::trainer_id.eq(scope.user_id);
-    match (filter.member_id, scope.role) {
-        (Some(member_id), _) if !scope.member_ids.contains(&member_id) => {
-            return Err(AppError::not_found("member", member_id));
-        }
-        (Some(_), _) | (None, Role::Member) => {}
-        (None, Role::Trainer) => query = query.filter(is_own_slot),
-        (None, Role::Admin | Role::Staff) => {
-            let branch_ids = scope.select_branches(filter.branch_id)?;
-            query = query.filter(slots::branch_id.eq_any(branch_ids).or(is_own_slot));
-        }
-    }
+    query = match scope.role {
+        _ if filter.is_member_view(scope) => query,
+        Role::Trainer => query.filter(is_own_slot),
+        _ => query.filter(slots::branch_id.eq_any(&scope.branch_ids).or(is_own_slot)),
+    };
     if let Some(branch_id) = filter.branch_id {
         query = query.filter(slots::branch_id.eq(branch_id));
     }
@@ -141,11 +139,11 @@ pub async fn list_slots(
             .filter(slots::local_date.ge(date).and(slots::starts_at.ge(time)))
             .filter(slots::starts_at.gt(time).or(slots::id.gt(id)));
     }
-    let rows = query
+    let query = query
         .order((slots::local_date, slots::starts_at, slots::id))
-        .limit(page.fetch_limit())
-        .load(&mut connection)
-        .await?;
+        .limit(page.fetch_limit());
+    let load_rows = async { Ok(query.load(&mut &*connection).await?) };
+    let ((), rows) = try_join!(validate_filter(connection, scope, filter), load_rows)?;
     let slots = rows.into_iter().map(|row| row.into_slot(&scope.gym, now));
     page.build_page(slots.collect(), |Slot { record, .. }| {
         (record.local_date, record.starts_at, record.id)
@@ -163,4 +161,29 @@ pub async fn list_gym_branches(
         .select(Branch::as_select())
         .load(&mut connection)
         .await?)
+}
+
+async fn validate_filter(
+    connection: &AsyncPgConnection,
+    scope: &AccessScope,
+    filter: &SlotFilter,
+) -> AppResult<()> {
+    let (from, to) = (filter.from.get(), filter.to.get());
+    if to < from {
+        let message = format!("must not be before from ({from}), got {to}");
+        return Err(AppError::invalid_field("to", message));
+    }
+    if let Some(member_id) = filter.member_id.filter(|id| !scope.member_ids.contains(id)) {
+        return Err(AppError::not_found("member", member_id));
+    }
+    if let Some(branch_id) = filter.branch_id.filter(|id| !scope.branch_ids.contains(id)) {
+        if !filter.is_member_view(scope) {
+            return Err(AppError::not_found("branch", branch_id));
+        }
+        find_branch(connection, scope.gym.id, branch_id).await?;
+    }
+    if let Some(trainer_id) = filter.trainer_id {
+        find_user(connection, scope.gym.id, trainer_id).await?;
+    }
+    Ok(())
 }

@@ -179,14 +179,11 @@ pub async fn require_trainer(
     gym_id: GymId,
     trainer_id: UserId,
 ) -> AppResult<()> {
-    let users = db::users::list_employees(transaction, gym_id).await?;
-    if users
-        .iter()
-        .any(|user| user.id == trainer_id && user.active)
-    {
+    let trainer = db::users::find_employee(transaction, gym_id, trainer_id).await?;
+    if trainer.active {
         return Ok(());
     }
-    let message = format!("must be an active admin, staff user or trainer, got {trainer_id}");
+    let message = format!("must be an active user, got deactivated user {trainer_id}");
     Err(AppError::invalid_field("trainerId", message))
 }
 

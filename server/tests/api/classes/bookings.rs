@@ -1,0 +1,330 @@
+use crate::support::classes::*;
+use crate::support::*;
+
+#[tokio::test(flavor = "multi_thread")]
+async fn member_books_for_themselves_at_any_branch() {
+    let gym = TestGym::create().await;
+    let branch_id = gym.create_branch("Hillcrest").await;
+    let slot = gym.create_slot(json!({"branchId": branch_id})).await;
+    let member = gym.create_class_member(json!({})).await;
+    let client = gym.sign_in_as(&member).await;
+
+    let booking = client
+        .post("/bookings", build_booking_request(&slot, &member))
+        .await
+        .expect_ok();
+
+    assert_eq!(booking["state"], "booked");
+    assert_eq!(booking["slot"]["bookedCount"], 1);
+}
+
+#[tokio::test(flavor = "multi_thread")]
+async fn booking_publishes_a_schedule_event() {
+    let gym = TestGym::create().await;
+    let slot = gym.create_slot(json!({})).await;
+    let member = gym.create_class_member(json!({})).await;
+    let mut socket = gym.server.subscribe(&gym.admin).await;
+
+    gym.book_slot(&slot, &member).await.expect_ok();
+
+    assert!(
+        socket
+            .receive_topics_until("schedule")
+            .await
+            .contains(&"schedule".to_owned())
+    );
+}
+
+#[tokio::test(flavor = "multi_thread")]
+async fn repeating_a_booking_request_takes_one_seat() {
+    let gym = TestGym::create().await;
+    let slot = gym.create_slot(json!({})).await;
+    let body = build_booking_request(&slot, &gym.create_class_member(json!({})).await);
+
+    let first = gym.admin.post("/bookings", body.clone()).await.expect_ok();
+    let second = gym.admin.post("/bookings", body).await.expect_ok();
+
+    assert_eq!(second, first);
+    assert_eq!(second["slot"]["bookedCount"], 1);
+}
+
+#[tokio::test(flavor = "multi_thread")]
+async fn capacity_1_counts_1_0_0_1_for_book_cancel_cancel_book() {
+    let gym = TestGym::create().await;
+    let slot = gym.create_slot(json!({"capacity": 1})).await;
+
+    let (_, booked_a) = gym.add_booked_member(&slot).await;
+    let cancelled = gym.cancel_booking(&booked_a).await.expect_ok();
+    let cancelled_again = gym.cancel_booking(&booked_a).await.expect_ok();
+    let (_, booked_b) = gym.add_booked_member(&slot).await;
+
+    let counts = [booked_a, cancelled, cancelled_again, booked_b]
+        .map(|booking| booking["slot"]["bookedCount"].clone());
+    assert_eq!(counts, [1, 0, 0, 1]);
+}
+
+#[tokio::test(flavor = "multi_thread")]
+async fn booking_is_refused_when_the_plan_ends_before_the_slot() {
+    let gym = TestGym::create().await;
+    let slot = gym.create_slot(json!({})).await;
+    let member = gym
+        .create_class_member(json!({"type": "days", "durationValue": 1}))
+        .await;
+
+    gym.book_slot(&slot, &member)
+        .await
+        .assert_error(409, "no_active_plan");
+
+    assert_eq!(gym.get_slot(&slot).await["bookedCount"], 0);
+}
+
+#[tokio::test(flavor = "multi_thread")]
+async fn plan_that_starts_by_the_date_of_the_slot_allows_booking() {
+    let gym = TestGym::create().await;
+    let slot = gym.create_slot(json!({})).await;
+    let (member, plan) = (
+        gym.create_member(json!({})).await,
+        gym.create_plan(json!({})).await,
+    );
+    gym.sell_plan(&member, &plan, json!({"startDate": MONDAY}))
+        .await
+        .expect_ok();
+
+    assert_eq!(gym.book_slot(&slot, &member).await.status, 200);
+}
+
+#[tokio::test(flavor = "multi_thread")]
+async fn booking_is_refused_once_the_slot_has_started() {
+    let gym = TestGym::create().await;
+    let slot = gym.create_slot(json!({})).await;
+    let member = gym.create_class_member(json!({})).await;
+    gym.set_local_time(MONDAY, "18:00");
+
+    gym.book_slot(&slot, &member)
+        .await
+        .assert_error(409, "slot_started");
+}
+
+#[tokio::test(flavor = "multi_thread")]
+async fn booking_is_refused_for_a_cancelled_slot() {
+    let gym = TestGym::create().await;
+    let slot = gym.create_slot(json!({})).await;
+    let member = gym.create_class_member(json!({})).await;
+    gym.cancel_slot(&slot).await.expect_ok();
+
+    gym.book_slot(&slot, &member)
+        .await
+        .assert_error(409, "slot_cancelled");
+}
+
+#[tokio::test(flavor = "multi_thread")]
+async fn weekly_limit_applies_from_monday_to_sunday() {
+    let gym = TestGym::create().await;
+    let batch = gym.create_batch(json!({})).await;
+    let member = gym
+        .create_class_member(json!({"maxBookingsPerWeek": 1}))
+        .await;
+
+    let mut codes = Vec::new();
+    for date in ["2027-01-10", MONDAY, "2027-01-17", "2027-01-18"] {
+        let reply = gym
+            .book_slot(&gym.find_slot(&batch, date).await, &member)
+            .await;
+        codes.push(reply.body["code"].clone());
+    }
+
+    assert_eq!(
+        json!(codes),
+        json!([null, null, "weekly_limit_reached", null])
+    );
+}
+
+#[tokio::test(flavor = "multi_thread")]
+async fn cancellation_at_the_cutoff_returns_the_weekly_allowance() {
+    let gym = TestGym::create().await;
+    let batch = gym.create_batch(json!({})).await;
+    let member = gym
+        .create_class_member(json!({"maxBookingsPerWeek": 1}))
+        .await;
+    let booking = gym
+        .book_slot(&gym.find_slot(&batch, MONDAY).await, &member)
+        .await
+        .expect_ok();
+
+    gym.set_local_time(MONDAY, "16:00");
+    gym.cancel_booking(&booking).await.expect_ok();
+
+    assert_eq!(
+        gym.book_slot(&gym.find_slot(&batch, TUESDAY).await, &member)
+            .await
+            .status,
+        200
+    );
+}
+
+#[tokio::test(flavor = "multi_thread")]
+async fn late_cancellation_frees_the_seat_and_counts_toward_the_weekly_limit() {
+    let gym = TestGym::create().await;
+    let batch = gym.create_batch(json!({})).await;
+    let member = gym
+        .create_class_member(json!({"maxBookingsPerWeek": 1}))
+        .await;
+    let booking = gym
+        .book_slot(&gym.find_slot(&batch, MONDAY).await, &member)
+        .await
+        .expect_ok();
+
+    gym.set_local_time(MONDAY, "16:01");
+    let cancelled = gym.cancel_booking(&booking).await.expect_ok();
+
+    assert_eq!(cancelled["slot"]["bookedCount"], 0);
+    let reply = gym
+        .book_slot(&gym.find_slot(&batch, TUESDAY).await, &member)
+        .await;
+    reply.assert_error(409, "weekly_limit_reached");
+}
+
+#[tokio::test(flavor = "multi_thread")]
+async fn late_cancellation_becomes_a_no_show_when_the_slot_passes_even_before_the_job() {
+    let gym = TestGym::create().await;
+    let slot = gym.create_slot(json!({})).await;
+    let (member, booking) = gym.add_booked_member(&slot).await;
+    gym.set_local_time(MONDAY, "17:00");
+    gym.cancel_booking(&booking).await.expect_ok();
+    assert_eq!(gym.list_booking_states(&member).await, ["cancelled"]);
+
+    gym.set_local_time(MONDAY, "19:00");
+
+    assert_eq!(gym.list_booking_states(&member).await, ["no_show"]);
+}
+
+#[tokio::test(flavor = "multi_thread")]
+async fn job_counts_a_late_cancellation_as_a_no_show_that_holds_no_seat() {
+    let gym = TestGym::create().await;
+    let slot = gym.create_slot(json!({})).await;
+    let (_, booking) = gym.add_booked_member(&slot).await;
+    gym.set_local_time(MONDAY, "17:00");
+    gym.cancel_booking(&booking).await.expect_ok();
+
+    gym.set_date(WEDNESDAY);
+    gym.server.run_jobs().await;
+
+    let slot = gym.get_slot(&slot).await;
+    assert_eq!([&slot["noShowCount"], &slot["bookedCount"]], [1, 0]);
+}
+
+#[tokio::test(flavor = "multi_thread")]
+async fn booking_again_replaces_a_late_cancellation() {
+    let gym = TestGym::create().await;
+    let slot = gym.create_slot(json!({})).await;
+    let member = gym
+        .create_class_member(json!({"maxBookingsPerWeek": 1}))
+        .await;
+    let booking = gym.book_slot(&slot, &member).await.expect_ok();
+    gym.set_local_time(MONDAY, "17:00");
+    gym.cancel_booking(&booking).await.expect_ok();
+
+    gym.book_slot(&slot, &member).await.expect_ok();
+    gym.set_date(TUESDAY);
+
+    assert!(
+        !gym.list_booking_states(&member)
+            .await
+            .contains(&json!("no_show"))
+    );
+}
+
+#[tokio::test(flavor = "multi_thread")]
+async fn booking_cannot_be_cancelled_once_the_slot_has_started() {
+    let gym = TestGym::create().await;
+    let (member, booking) = gym
+        .add_booked_member(&gym.create_slot(json!({})).await)
+        .await;
+    gym.set_local_time(MONDAY, "18:00");
+
+    gym.cancel_booking(&booking)
+        .await
+        .assert_error(409, "slot_started");
+
+    assert_eq!(gym.list_booking_states(&member).await, ["booked"]);
+}
+
+#[tokio::test(flavor = "multi_thread")]
+async fn pack_holder_cannot_hold_more_future_bookings_than_sessions_left() {
+    let gym = TestGym::create().await;
+    let slots = gym
+        .list_batch_slots(&gym.create_batch(json!({})).await)
+        .await;
+    let member = gym.create_pack_holder(2).await;
+    gym.book_slot(&slots[2], &member).await.expect_ok();
+    gym.book_slot(&slots[3], &member).await.expect_ok();
+
+    gym.book_slot(&slots[1], &member)
+        .await
+        .assert_error(409, "no_sessions_left");
+}
+
+#[tokio::test(flavor = "multi_thread")]
+async fn bookings_that_a_time_plan_covers_hold_no_session() {
+    let gym = TestGym::create().await;
+    let slots = gym
+        .list_batch_slots(&gym.create_batch(json!({})).await)
+        .await;
+    let member = gym.create_pack_holder(1).await;
+    let plan = gym
+        .create_plan(json!({"type": "days", "durationValue": 2}))
+        .await;
+    gym.sell_plan(&member, &plan, json!({})).await.expect_ok();
+
+    let mut statuses = Vec::new();
+    for slot in &slots[..4] {
+        statuses.push(gym.book_slot(slot, &member).await.status);
+    }
+
+    assert_eq!(statuses, [200, 200, 200, 409]);
+}
+
+#[tokio::test(flavor = "multi_thread")]
+async fn booking_week_reports_the_limit_and_the_free_sessions() {
+    let gym = TestGym::create().await;
+    let slot = gym.create_slot(json!({})).await;
+    let plan = json!({"type": "sessions", "durationValue": 5, "maxBookingsPerWeek": 3});
+    let member = gym.create_class_member(plan).await;
+    gym.book_slot(&slot, &member).await.expect_ok();
+
+    let path = format!(
+        "/bookings/week?memberId={}&date={WEDNESDAY}",
+        get_id(&member)
+    );
+    let week = gym.admin.get(&path).await.expect_ok();
+
+    assert_eq!(week["usedCount"], 1);
+    assert_eq!(week["bookings"][0]["slotId"], slot["id"]);
+    let expected =
+        json!({"date": MONDAY, "hasPlan": true, "weeklyLimit": 3, "freeSessionCount": 4});
+    assert_eq!(week["days"][0], expected);
+}
+
+#[tokio::test(flavor = "multi_thread")]
+async fn list_bookings_pages_upcoming_soonest_first_and_all_latest_first() {
+    let gym = TestGym::create().await;
+    let slots = gym
+        .list_batch_slots(&gym.create_batch(json!({})).await)
+        .await;
+    let member = gym.create_class_member(json!({})).await;
+    for slot in &slots[1..4] {
+        gym.book_slot(slot, &member).await.expect_ok();
+    }
+    gym.set_date(TUESDAY);
+    let path = format!("/bookings?memberId={}&limit=1", get_id(&member));
+
+    let upcoming = gym
+        .admin
+        .list_all_pages(&format!("{path}&period=upcoming"))
+        .await;
+    let all = gym.admin.list_all_pages(&path).await;
+
+    let list_dates = |bookings| pluck_field(&pluck_field(bookings, "slot"), "localDate");
+    assert_eq!(list_dates(&upcoming), [TUESDAY, WEDNESDAY]);
+    assert_eq!(list_dates(&all), [WEDNESDAY, TUESDAY, MONDAY]);
+}

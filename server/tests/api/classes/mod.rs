@@ -1,0 +1,12 @@
+//! The clock starts on Sunday at 10:00, and the default slot is on Monday from 18:00 to 19:00.
+//! Its cancel cut-off is 16:00.
+
+mod batches;
+mod bookings;
+mod closures;
+mod races;
+mod release;
+mod rosters;
+mod slots;
+mod trainers;
+mod waitlist;
