@@ -1,4 +1,9 @@
 import { ATTENDANCE_TAB } from '../screens/attendance/routes';
+import {
+  MEMBER_CLASSES_TAB,
+  STAFF_CLASSES_TAB,
+  TRAINER_TODAY_TAB,
+} from '../screens/classes/routes';
 import { DASHBOARD_TAB } from '../screens/dashboard/routes';
 import { DUES_TAB } from '../screens/dues/routes';
 import {
@@ -13,6 +18,7 @@ const DESK_TABS: readonly TabRoute[] = [
   DASHBOARD_TAB,
   MEMBERS_TAB,
   ATTENDANCE_TAB,
+  STAFF_CLASSES_TAB,
   DUES_TAB,
 ];
 
@@ -20,6 +26,11 @@ const DESK_TABS: readonly TabRoute[] = [
 export const TABS_BY_ROLE: Record<Role, readonly TabRoute[]> = {
   admin: DESK_TABS,
   staff: DESK_TABS,
-  trainer: [],
-  member: [MEMBER_HOME_TAB, MEMBER_PAYMENTS_TAB, PROFILE_TAB],
+  trainer: [TRAINER_TODAY_TAB, STAFF_CLASSES_TAB, PROFILE_TAB],
+  member: [
+    MEMBER_HOME_TAB,
+    MEMBER_CLASSES_TAB,
+    MEMBER_PAYMENTS_TAB,
+    PROFILE_TAB,
+  ],
 };

@@ -12,6 +12,7 @@ import {
 } from '../../components';
 import { useBranches, useCurrentUser, useSelectedBranch } from '../../store';
 import { BranchPickerSheet } from '../branches/BranchPicker';
+import { NextClassSection, useNextSlots } from '../classes/NextClassSection';
 import { NotificationBell } from '../notifications/NotificationBell';
 import { AttentionSection } from './AttentionSection';
 import { GettingStartedSection } from './GettingStartedSection';
@@ -33,10 +34,11 @@ export function DashboardScreen(): ReactElement {
       skipPollingIfUnfocused: true,
     },
   );
+  const nextSlotsQuery = useNextSlots(branch.id);
 
   return (
     <ScrollScreen
-      onRefresh={query.refetch}
+      onRefresh={() => Promise.all([query.refetch(), nextSlotsQuery.refetch()])}
       header={
         <GreetingHeader
           name={user.name}
@@ -60,6 +62,7 @@ export function DashboardScreen(): ReactElement {
             ) : (
               <AttentionSection dashboard={dashboard} />
             )}
+            <NextClassSection query={nextSlotsQuery} />
           </>
         )}
       </QueryView>

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { GreetingHeader, ScrollScreen } from '../../components';
 import { useCurrentUser } from '../../store';
 import { joinDetails } from '../../utils';
+import { UpcomingBookings } from '../classes/booking/UpcomingBookings';
 import { NotificationBell } from '../notifications/NotificationBell';
 import { PermissionPrompt } from '../notifications/PermissionPrompt';
 import { DueBanner } from './DueBanner';
@@ -43,6 +44,7 @@ export function MemberHomeScreen(): ReactElement {
       <PlanCard member={member} />
       <DueBanner member={member} />
       <RecentVisitsCard memberId={member.id} />
+      <UpcomingBookings memberId={member.id} />
       {member.endDate !== null && <PermissionPrompt />}
       <RecentReceipts memberId={member.id} />
       <ProfilePickerSheet

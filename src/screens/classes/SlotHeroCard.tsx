@@ -1,0 +1,66 @@
+import type { ReactElement, ReactNode } from 'react';
+import type { Slot } from '../../api';
+import { HeroCard, ProgressRing, Row, Stack, Text } from '../../components';
+import { joinDetails, useFormatters } from '../../utils';
+import { formatSlotTime } from './slotStatus';
+
+interface SlotHeroCardProps {
+  slot: Slot;
+  /** Makes the ring show who is present instead of how full the slot is. */
+  presentCount?: number;
+  /** A second line of details. */
+  note?: string;
+  children?: ReactNode;
+}
+
+export function SlotHeroCard({
+  slot,
+  presentCount,
+  note,
+  children,
+}: SlotHeroCardProps): ReactElement {
+  const { bookedCount, capacity } = slot;
+  const isCancelled = slot.state === 'cancelled';
+  const [count, total, unit] =
+    presentCount === undefined
+      ? [bookedCount, capacity, 'booked']
+      : [presentCount, bookedCount, 'present'];
+  return (
+    <HeroCard>
+      <Row>
+        <Stack fill gap="xs">
+          <Text variant="overline" color="accent">
+            {formatSlotTime(slot, useFormatters())}
+          </Text>
+          <Text role="heading" variant="title" numberOfLines={3}>
+            {slot.name}
+          </Text>
+          <Text variant="caption" color="textSoft">
+            {joinDetails(
+              slot.room,
+              isCancelled
+                ? 'Cancelled'
+                : `${bookedCount} of ${capacity} booked`,
+            )}
+          </Text>
+          {note ? (
+            <Text variant="caption" color="textSoft">
+              {note}
+            </Text>
+          ) : null}
+        </Stack>
+        {!isCancelled && (
+          <ProgressRing fraction={count / total}>
+            <Text variant="title" maxFontSizeMultiplier={1.15}>
+              {count}
+            </Text>
+            <Text variant="micro" color="textSoft" maxFontSizeMultiplier={1.15}>
+              {unit}
+            </Text>
+          </ProgressRing>
+        )}
+      </Row>
+      {children}
+    </HeroCard>
+  );
+}

@@ -1,0 +1,226 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import {
+  applySaveError,
+  hasErrorCode,
+  saveRecord,
+  useCreateBatchMutation,
+  useGetBatchQuery,
+  useListTrainersQuery,
+  useUpdateBatchMutation,
+} from '../../../api';
+import type { Batch, Trainer } from '../../../api';
+import {
+  Button,
+  ChoiceField,
+  FormScreen,
+  NumberField,
+  QueryScreen,
+  Row,
+  ScreenHeader,
+  SelectField,
+  Text,
+  TextField,
+  TimeField,
+  useDiscardGuard,
+  useToast,
+} from '../../../components';
+import type { RootScreenProps } from '../../../navigation/types';
+import { useBranches, useSelectedBranch } from '../../../store';
+import { createUuid } from '../../../utils';
+import { findClash } from '../clashes';
+import { buildTrainerOptions } from '../trainerOptions';
+import {
+  batchFormSchema,
+  buildBatchFormInput,
+  MAX_NAME_LENGTH,
+} from './batchFormSchema';
+import type { BatchFormOutput } from './batchFormSchema';
+import { EndBatchButton } from './EndBatchButton';
+import { WEEKDAY_OPTIONS } from './weekdays';
+
+export function BatchFormScreen({
+  route,
+}: RootScreenProps<'BatchForm'>): ReactElement {
+  const batchId = route.params?.batchId;
+  const trainersQuery = useListTrainersQuery();
+  const batchQuery = useGetBatchQuery(batchId ? { id: batchId } : skipToken);
+  const batch = batchQuery.currentData;
+  const header = (
+    <ScreenHeader
+      title={batchId ? 'Edit batch' : 'New batch'}
+      leading="close"
+    />
+  );
+  return (
+    <QueryScreen
+      header={header}
+      query={{
+        currentData: batchId && !batch ? undefined : trainersQuery.currentData,
+        error: batchQuery.error ?? trainersQuery.error,
+        isFetching: batchQuery.isFetching || trainersQuery.isFetching,
+        refetch: () =>
+          Promise.all([
+            trainersQuery.refetch(),
+            batchId && batchQuery.refetch(),
+          ]),
+      }}
+    >
+      {({ items }) => (
+        <BatchForm batch={batch} trainers={items} header={header} />
+      )}
+    </QueryScreen>
+  );
+}
+
+interface BatchFormProps {
+  batch: Batch | undefined;
+  trainers: readonly Trainer[];
+  header: ReactElement;
+}
+
+function BatchForm({ batch, trainers, header }: BatchFormProps): ReactElement {
+  const navigation = useNavigation();
+  const toast = useToast();
+  const branches = useBranches();
+  const [id] = useState(() => batch?.id ?? createUuid());
+  const [createBatch] = useCreateBatchMutation();
+  const [updateBatch] = useUpdateBatchMutation();
+  const form = useForm({
+    resolver: zodResolver(batchFormSchema),
+    defaultValues: buildBatchFormInput(batch, useSelectedBranch().id),
+  });
+  const { control, formState } = form;
+  const guard = useDiscardGuard(formState.isDirty);
+  const branchId = useWatch({ control, name: 'branchId' });
+
+  function closeForm(): void {
+    guard.allowLeave();
+    navigation.goBack();
+  }
+
+  function showError(error: unknown): void {
+    const clash = findClash(error);
+    if (clash) {
+      form.setError(clash.field, { message: clash.message });
+    } else if (hasErrorCode(error, 'capacity_below_booked')) {
+      form.setError('capacity', {
+        message: 'An upcoming class has more bookings than this.',
+      });
+    } else {
+      applySaveError(error, form);
+    }
+  }
+
+  async function saveBatch(values: BatchFormOutput): Promise<void> {
+    const batchRequest = { ...values, id };
+    const { error } = await saveRecord({
+      isNew: batch === undefined,
+      create: () => createBatch({ batchRequest }),
+      update: () => updateBatch({ id, batchRequest }),
+    });
+    if (error) {
+      showError(error);
+      return;
+    }
+    toast.showSuccess(batch ? 'Batch saved' : 'Batch added to the schedule');
+    closeForm();
+  }
+
+  return (
+    <FormScreen
+      header={header}
+      errorMessage={formState.errors.root?.message}
+      footer={
+        <Button
+          label={batch ? 'Save changes' : 'Save batch'}
+          isLoading={formState.isSubmitting}
+          onPress={form.handleSubmit(saveBatch)}
+        />
+      }
+    >
+      <TextField
+        control={control}
+        name="name"
+        label="Name"
+        placeholder="Sunrise Yoga"
+        autoCapitalize="words"
+        autoComplete="off"
+        maxLength={MAX_NAME_LENGTH}
+      />
+      {batch === undefined && branches.length > 1 && (
+        <SelectField
+          control={control}
+          name="branchId"
+          label="Branch"
+          options={branches.map(branch => ({
+            value: branch.id,
+            label: branch.name,
+          }))}
+        />
+      )}
+      <SelectField
+        control={control}
+        name="trainerId"
+        label="Trainer"
+        placeholder="Choose a trainer"
+        options={buildTrainerOptions(trainers, branchId)}
+      />
+      <ChoiceField
+        control={control}
+        name="weekdays"
+        label="Days"
+        mode="multiple"
+        options={WEEKDAY_OPTIONS}
+      />
+      <Row align="flex-start">
+        <TimeField
+          fill
+          control={control}
+          name="startTime"
+          label="Starts at"
+          placeholder="Choose"
+        />
+        <NumberField
+          fill
+          control={control}
+          name="durationMin"
+          label="Duration"
+          unit="min"
+          onNext={() => form.setFocus('capacity')}
+        />
+      </Row>
+      <Row align="flex-start">
+        <NumberField
+          fill
+          control={control}
+          name="capacity"
+          label="Capacity"
+          unit="spots"
+          onNext={() => form.setFocus('room')}
+        />
+        <TextField
+          fill
+          control={control}
+          name="room"
+          label="Room"
+          placeholder="Optional"
+          autoCapitalize="words"
+          autoComplete="off"
+          maxLength={MAX_NAME_LENGTH}
+        />
+      </Row>
+      <Text variant="caption" color="textMuted">
+        {batch
+          ? 'Changes apply to future classes. Bookings are kept and those members are told. Removing a day cancels its classes.'
+          : 'Classes appear on the schedule four weeks ahead.'}
+      </Text>
+      {batch && <EndBatchButton batch={batch} onEnded={closeForm} />}
+      {guard.sheet}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,42 @@
+import { z } from 'zod';
+import type { Batch } from '../../../api';
+import {
+  allowBlankInput,
+  createIntegerInputSchema,
+  createTextInputSchema,
+} from '../../../utils';
+
+export const MAX_CAPACITY = 500;
+export const MAX_NAME_LENGTH = 100;
+
+export const batchFormSchema = z.object({
+  name: createTextInputSchema(MAX_NAME_LENGTH, 'Enter a name for the class.'),
+  branchId: z.string(),
+  trainerId: z.string().min(1, 'Choose a trainer.'),
+  weekdays: z.array(z.number()).min(1, 'Choose at least one day.'),
+  startTime: z.string().min(1, 'Choose a time.'),
+  durationMin: createIntegerInputSchema(5, 720),
+  capacity: createIntegerInputSchema(1, MAX_CAPACITY),
+  room: allowBlankInput(
+    createTextInputSchema(MAX_NAME_LENGTH, 'Enter a room.'),
+  ),
+});
+
+export type BatchFormInput = z.input<typeof batchFormSchema>;
+export type BatchFormOutput = z.output<typeof batchFormSchema>;
+
+export function buildBatchFormInput(
+  batch: Batch | undefined,
+  defaultBranchId: string,
+): BatchFormInput {
+  return {
+    name: batch?.name ?? '',
+    branchId: batch?.branchId ?? defaultBranchId,
+    trainerId: batch?.isTrainerActive ? batch.trainerId : '',
+    weekdays: batch?.weekdays ?? [],
+    startTime: batch?.startTime ?? '',
+    durationMin: String(batch?.durationMin ?? 60),
+    capacity: String(batch?.capacity ?? ''),
+    room: batch?.room ?? '',
+  };
+}

@@ -1,0 +1,24 @@
+import { hasErrorCode, isApiError } from '../../api';
+
+export interface Clash {
+  field: 'trainerId' | 'room';
+  message: string;
+}
+
+/** Names the other class when `error` refuses a trainer or a room that is taken. */
+export function findClash(error: unknown): Clash | undefined {
+  const fields = isApiError(error) ? error.fields : undefined;
+  if (hasErrorCode(error, 'trainer_clash') && fields?.trainerId) {
+    return {
+      field: 'trainerId',
+      message: `This trainer teaches ${fields.trainerId} at that time.`,
+    };
+  }
+  if (hasErrorCode(error, 'room_clash') && fields?.room) {
+    return {
+      field: 'room',
+      message: `${fields.room} is in this room at that time.`,
+    };
+  }
+  return undefined;
+}

@@ -1,0 +1,30 @@
+import { z } from 'zod';
+import { countDaysBetween, createTextInputSchema } from '../../../utils';
+import type { CalendarDate } from '../../../utils';
+
+export const MAX_CLOSURE_DAYS = 90;
+export const MAX_REASON_LENGTH = 500;
+
+/** Counts both ends. Returns 0 unless the dates form a period that can be closed. */
+export function countClosedDays(
+  startDate: CalendarDate,
+  endDate: CalendarDate,
+): number {
+  const dayCount = countDaysBetween(startDate, endDate) + 1;
+  return dayCount >= 1 && dayCount <= MAX_CLOSURE_DAYS ? dayCount : 0;
+}
+
+export const closureFormSchema = z
+  .object({
+    branchId: z.string(),
+    startDate: z.string().min(1, 'Choose a day.'),
+    endDate: z.string().min(1, 'Choose a day.'),
+    reason: createTextInputSchema(MAX_REASON_LENGTH, 'Enter a reason.'),
+    extendsPlans: z.boolean(),
+  })
+  .refine(({ startDate, endDate }) => countClosedDays(startDate, endDate) > 0, {
+    path: ['endDate'],
+    message: `Choose a day within ${MAX_CLOSURE_DAYS} days from the first.`,
+  });
+
+export type ClosureFormOutput = z.output<typeof closureFormSchema>;

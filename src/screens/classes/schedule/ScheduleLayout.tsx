@@ -1,0 +1,156 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import type { ReactElement, ReactNode } from 'react';
+import { useGetScheduleOptionsQuery } from '../../../api';
+import type { Slot } from '../../../api';
+import {
+  CardsSkeleton,
+  EmptyState,
+  ListSkeleton,
+  QueryList,
+  Screen,
+  ScreenHeader,
+  SectionLabel,
+  SegmentedControl,
+} from '../../../components';
+import type { ButtonProps, ListState, Option } from '../../../components';
+import { joinDetails, useFormatters } from '../../../utils';
+import { SlotCard, SlotRow } from '../SlotCard';
+import type { SlotItemProps } from '../SlotCard';
+import { ScheduleToolbar } from './ScheduleToolbar';
+import type { Schedule, ScheduleView } from './useSchedule';
+
+const DAY_PATTERN = 'dddd D MMMM';
+const SKELETON_HEIGHTS = [92, 92, 92, 92];
+const VIEW_OPTIONS: readonly Option<ScheduleView>[] = [
+  { value: 'day', label: 'Day' },
+  { value: 'week', label: 'Week' },
+];
+
+interface ScheduleLayoutProps {
+  schedule: Schedule;
+  /** Replaces `schedule.list`. */
+  list?: ListState<Slot>;
+  title: string;
+  /** Whom the schedule books for; starts the subtitle. */
+  subject?: string;
+  leading: 'drawer' | 'back' | 'none';
+  getSlotProps: (slot: Slot) => SlotItemProps;
+  /** Shown at the end of the list's heading. */
+  detail?: string;
+  /** Drawn between the heading and the slots. */
+  notice?: ReactNode;
+  emptyAction?: ButtonProps;
+  footer?: ReactNode;
+  /** The screen's sheets. */
+  children?: ReactNode;
+}
+
+/** The day and week views that every role shares. */
+export function ScheduleLayout({
+  schedule,
+  list = schedule.list,
+  title,
+  subject,
+  leading,
+  getSlotProps,
+  detail,
+  notice,
+  emptyAction,
+  footer,
+  children,
+}: ScheduleLayoutProps): ReactElement {
+  const { date, week, view, filters } = schedule;
+  const { formatDate, formatShortDate } = useFormatters();
+  const options = useGetScheduleOptionsQuery().currentData;
+  const hasManyBranches = (options?.branches.length ?? 0) > 1;
+  const branch = options?.branches.find(({ id }) => id === filters.branchId);
+  const trainer = options?.trainers.find(({ id }) => id === filters.trainerId);
+  const isDayView = view === 'day';
+  const SlotItem = isDayView ? SlotCard : SlotRow;
+  const heading = isDayView
+    ? formatDate(date, DAY_PATTERN)
+    : `${formatShortDate(week.from)} – ${formatShortDate(week.to)}`;
+  const clearFilterAction: ButtonProps = {
+    label: 'Show all trainers',
+    variant: 'secondary',
+    onPress: () => schedule.changeFilters({ trainerId: undefined }),
+  };
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={title}
+          subtitle={joinDetails(
+            subject,
+            hasManyBranches && (branch?.name ?? 'All branches'),
+            trainer?.name,
+          )}
+          leading={leading}
+          actions={
+            <SegmentedControl
+              label="View"
+              options={VIEW_OPTIONS}
+              value={view}
+              onChange={schedule.selectView}
+            />
+          }
+        />
+      }
+      toolbar={<ScheduleToolbar schedule={schedule} options={options} />}
+    >
+      <QueryList
+        key={view}
+        list={list}
+        layout={isDayView ? 'separate' : 'grouped'}
+        scrollResetKey={heading}
+        getKey={slot => slot.id}
+        getSectionKey={slot => slot.localDate}
+        renderSectionHeader={
+          isDayView
+            ? undefined
+            : slot => (
+                <SectionLabel title={formatDate(slot.localDate, DAY_PATTERN)} />
+              )
+        }
+        renderItem={slot => (
+          <SlotItem
+            {...getSlotProps(slot)}
+            hasBranchName={hasManyBranches && !branch}
+          />
+        )}
+        header={
+          <>
+            <SectionLabel title={heading} detail={detail} />
+            {notice}
+          </>
+        }
+        footer={footer}
+        skeleton={
+          isDayView ? (
+            <CardsSkeleton heights={SKELETON_HEIGHTS} />
+          ) : (
+            <ListSkeleton />
+          )
+        }
+        empty={
+          <EmptyState
+            isCompact
+            icon={CalendarDays}
+            tone="neutral"
+            title={
+              isDayView ? 'No classes on this day' : 'No classes in this week'
+            }
+            message={
+              trainer
+                ? `${trainer.name} isn’t teaching then.`
+                : `Try another ${view}${hasManyBranches && branch ? ' or branch' : ''}.`
+            }
+            action={trainer ? clearFilterAction : emptyAction}
+          />
+        }
+      />
+      {children}
+    </Screen>
+  );
+}
