@@ -10,6 +10,7 @@ mod attendance;
 mod audit_log;
 mod auth;
 mod check_in_tokens;
+mod classes;
 mod corrections;
 mod dashboard;
 mod devices;

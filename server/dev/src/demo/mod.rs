@@ -1,6 +1,7 @@
 //! The demo gym, made through the real services with a clock set to the past.
 
 mod cash_reconciliations;
+mod classes;
 mod corrections;
 mod devices;
 mod gym;
@@ -28,6 +29,7 @@ pub async fn seed_demo_data(state: &AppState) -> anyhow::Result<()> {
     refresh_expired_summaries(state, demo.gym()).await?;
     corrections::seed_corrections(&demo).await?;
     devices::seed_devices(&demo).await?;
+    classes::seed_classes(&demo).await?;
     reminders::send_demo_reminders(&demo).await?;
     cash_reconciliations::seed_cash_reconciliations(&demo).await?;
 

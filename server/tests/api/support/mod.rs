@@ -1,3 +1,4 @@
+pub mod classes;
 pub mod client;
 pub mod database;
 pub mod devices;

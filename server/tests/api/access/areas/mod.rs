@@ -1,6 +1,7 @@
 //! One file per area: the rules of its operations, and the records that they name.
 
 mod accounts;
+mod classes;
 mod devices;
 mod front_desk;
 mod member_imports;
@@ -16,6 +17,7 @@ use super::site::Site;
 pub async fn create_records(site: &mut Site) {
     front_desk::create_records(site).await;
     money::create_records(site).await;
+    classes::create_records(site).await;
     devices::create_records(site).await;
     reminders::create_records(site).await;
 }
@@ -23,6 +25,7 @@ pub async fn create_records(site: &mut Site) {
 pub fn list_rules() -> Vec<Rule> {
     let mut rules = Vec::new();
     rules.extend(accounts::list_rules());
+    rules.extend(classes::list_rules());
     rules.extend(devices::list_rules());
     rules.extend(front_desk::list_rules());
     rules.extend(member_imports::list_rules());
