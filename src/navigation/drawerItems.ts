@@ -1,8 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import FingerprintPattern from 'lucide-react-native/icons/fingerprint-pattern';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import House from 'lucide-react-native/icons/house';
 import IdCard from 'lucide-react-native/icons/id-card';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import Repeat from 'lucide-react-native/icons/repeat';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import Settings from 'lucide-react-native/icons/settings';
 import Tags from 'lucide-react-native/icons/tags';
@@ -36,7 +39,14 @@ export const DRAWER_SECTIONS: readonly DrawerSection[] = [
       { label: 'Payments', icon: ReceiptText, route: 'Payments' },
     ],
   },
-  { title: 'Classes', items: [] },
+  {
+    title: 'Classes',
+    items: [
+      { label: 'Schedule', icon: CalendarDays, tab: 'Classes' },
+      { label: 'Batches', icon: Repeat, route: 'Batches' },
+      { label: 'Closures', icon: CalendarOff, route: 'Closures' },
+    ],
+  },
   {
     title: 'Manage',
     items: [

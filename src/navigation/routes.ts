@@ -1,3 +1,4 @@
+import { CLASS_ROUTES } from '../screens/classes/routes';
 import { DEVICE_ROUTES } from '../screens/devices/routes';
 import { MEMBER_HOME_ROUTES } from '../screens/memberHome/routes';
 import { MEMBER_IMPORT_ROUTES } from '../screens/memberImport/routes';
@@ -17,6 +18,7 @@ import type { StackRoutes } from './types';
 
 /** The stack screens of every area, one line each. */
 export const STACK_ROUTES: StackRoutes = {
+  ...CLASS_ROUTES,
   ...DEVICE_ROUTES,
   ...MEMBER_HOME_ROUTES,
   ...MEMBER_IMPORT_ROUTES,

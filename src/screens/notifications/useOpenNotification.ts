@@ -15,7 +15,7 @@ export function useOpenNotification(): (target: NotificationTarget) => void {
   const [markRead] = useMarkNotificationsReadMutation();
 
   return useCallback(
-    ({ ids, kind, memberId }) => {
+    ({ ids, kind, memberId, slotId, slotDate }) => {
       if (kind === undefined) {
         return navigation.navigate('Notifications');
       }
@@ -30,6 +30,10 @@ export function useOpenNotification(): (target: NotificationTarget) => void {
 
       if (kind === 'check_in_flagged') {
         navigateToTab('Attendance');
+      } else if (slotId && kind === 'class_assigned') {
+        navigation.navigate('Roster', { slotId });
+      } else if (slotId && slotDate && isMember) {
+        navigateToTab('Classes', { date: slotDate, slotId });
       } else if (kind !== 'due' && kind !== 'renewal') {
         navigation.navigate('Notifications');
       } else if (isMember) {

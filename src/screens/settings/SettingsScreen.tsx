@@ -1,4 +1,4 @@
-import { useNavigationState } from '@react-navigation/native';
+import { CommonActions, useNavigationState } from '@react-navigation/native';
 import { Fragment } from 'react';
 import type { ReactElement } from 'react';
 import {
@@ -65,7 +65,9 @@ export function SettingsScreen({
                 subtitle={item.describe(user)}
                 subtitleLineCount={2}
                 leading={<IconTile icon={item.icon} tone={item.tone} />}
-                onPress={() => navigation.navigate(item.route)}
+                onPress={() =>
+                  navigation.dispatch(CommonActions.navigate(item.route))
+                }
               />
             ))}
           </ListGroup>

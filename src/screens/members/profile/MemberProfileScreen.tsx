@@ -19,6 +19,7 @@ import { MemberActionTiles } from './MemberActionTiles';
 import { MemberHeaderActions } from './MemberHeaderActions';
 import { MemberIdentity } from './MemberIdentity';
 import { useAttendanceTab } from './useAttendanceTab';
+import { useBookingsTab } from './useBookingsTab';
 import { usePaymentsTab } from './usePaymentsTab';
 import { usePlanHistoryTab } from './usePlanHistoryTab';
 
@@ -34,6 +35,7 @@ export function MemberProfileScreen({
   const tabs = {
     payments: usePaymentsTab(memberId, tabName === 'payments'),
     attendance: useAttendanceTab(memberId, tabName === 'attendance'),
+    bookings: useBookingsTab(memberId, tabName === 'bookings'),
     planHistory: usePlanHistoryTab(memberId, tabName === 'planHistory'),
   };
   const tab = tabs[tabName as keyof typeof tabs];
