@@ -15,7 +15,7 @@ export function QrScanner({ isActive, onScan }: QrScannerProps): ReactElement {
     >
       <input
         aria-label="QR code text"
-        placeholder="Paste a pass’s text"
+        placeholder="Paste a pass"
         disabled={!isActive}
         value={text}
         onChange={event => setText(event.target.value)}
@@ -34,7 +34,7 @@ const styles = {
     background: 'radial-gradient(#2B2F35, #000)',
   },
   input: {
-    width: 150,
+    width: 120,
     height: 44,
     border: 0,
     background: 'none',

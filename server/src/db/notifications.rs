@@ -1,6 +1,6 @@
 use diesel::dsl::auto_type;
-use jiff::Timestamp;
 use jiff::civil::Date;
+use jiff::{SignedDuration, Timestamp};
 use serde::Serialize;
 use utoipa::ToSchema;
 
@@ -12,6 +12,8 @@ use crate::domain::notifications::{DeliveryChannel, NotificationKind};
 use crate::domain::pagination::{Page, PageRequest};
 
 const MAX_UNDELIVERED_COUNT: i64 = 50;
+/// An older notification is no longer news: it appears only in the list.
+const MAX_UNDELIVERED_AGE: SignedDuration = SignedDuration::from_mins(2);
 const UNDELIVERED_CHANNELS: [DeliveryChannel; 2] =
     [DeliveryChannel::Pending, DeliveryChannel::None];
 
@@ -118,13 +120,15 @@ pub async fn list_notifications(
     page.build_page(rows, |row| (row.created_at, row.id))
 }
 
-/// Lists the caller's newest notifications that neither an app nor an e-mail has delivered.
+/// Lists the caller's recent notifications that neither an app nor an e-mail has delivered.
 pub async fn list_undelivered(
     mut connection: &AsyncPgConnection,
     scope: &AccessScope,
+    now: Timestamp,
 ) -> AppResult<Vec<Notification>> {
     Ok(join_members()
         .filter(is_addressed_to(scope))
+        .filter(notifications::created_at.gt(now - MAX_UNDELIVERED_AGE))
         .filter(notifications::read_at.is_null())
         .filter(notifications::channel.eq_any(UNDELIVERED_CHANNELS))
         .order((notifications::created_at.desc(), notifications::id.desc()))

@@ -54,7 +54,7 @@ async fn get_notification_summary(
     let connection = state.get_connection().await?;
     let (unread_count, undelivered) = try_join!(
         db::notifications::count_unread(&connection, &scope),
-        db::notifications::list_undelivered(&connection, &scope),
+        db::notifications::list_undelivered(&connection, &scope, state.clock.now()),
     )?;
     Ok(Json(NotificationSummary {
         unread_count,

@@ -78,6 +78,17 @@ async fn acknowledged_notification_stays_unread_and_is_not_emailed() {
 }
 
 #[tokio::test(flavor = "multi_thread")]
+async fn old_notification_is_unread_but_no_longer_offered_as_a_push() {
+    let gym = TestGym::create().await;
+    let member = create_reminded_member(&gym, json!({})).await;
+    gym.set_date("2027-01-11");
+
+    let summary = get_summary(&gym.sign_in_as(&member).await).await;
+
+    assert_eq!(summary, json!({"unreadCount": 1, "undelivered": []}));
+}
+
+#[tokio::test(flavor = "multi_thread")]
 async fn acknowledgement_by_another_user_is_ignored() {
     let gym = TestGym::create().await;
     let member = create_reminded_member(&gym, json!({})).await;

@@ -19,14 +19,17 @@ interface CheckInFlow {
 }
 
 /** Checks members in at the selected branch. `onCheckedIn` is called after an override too. */
-export function useCheckIn(onCheckedIn?: () => void): CheckInFlow {
+export function useCheckIn(
+  onCheckedIn?: () => void,
+  onUndone?: () => void,
+): CheckInFlow {
   const dispatch = useAppDispatch();
   const gym = useGym();
   const branch = useSelectedBranch();
   const { haptics } = useServices();
   const { formatTime } = useFormatters();
   const toast = useToast();
-  const undoCheckIn = useUndoCheckIn();
+  const undoCheckIn = useUndoCheckIn(onUndone);
   const [pendingMemberId, setPendingMemberId] = useState<string>();
   const [refusedCandidate, setRefusedCandidate] =
     useState<CheckInCandidate | null>(null);

@@ -8,9 +8,9 @@ import { undoQueuedCheckIn } from '../../store/offline';
  * Returns the function that undoes a check-in and reports the outcome in a
  * toast. Only a check-in that is still queued can be undone offline.
  */
-export function useUndoCheckIn(): (
-  attendance: Pick<Attendance, 'id' | 'memberName'>,
-) => Promise<void> {
+export function useUndoCheckIn(
+  onUndone?: () => void,
+): (attendance: Pick<Attendance, 'id' | 'memberName'>) => Promise<void> {
   const dispatch = useAppDispatch();
   const toast = useToast();
   const [undoCheckIn] = useUndoCheckInMutation();
@@ -21,6 +21,7 @@ export function useUndoCheckIn(): (
         await undoCheckIn({ id }).unwrap();
       }
       toast.showInfo(`Check-in undone for ${memberName}`);
+      onUndone?.();
     } catch (error) {
       toast.showError(getErrorMessage(error));
     }

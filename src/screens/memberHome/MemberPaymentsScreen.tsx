@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactElement } from 'react';
 import { usePagedList } from '../../api';
@@ -45,6 +46,7 @@ export function MemberPaymentsScreen(): ReactElement {
 }
 
 function PaymentList({ member }: { member: Member }): ReactElement {
+  const navigation = useNavigation();
   const list = usePagedList('listPayments', { memberId: member.id });
   const storedItems = useRecentPayments(member.id).currentData?.items;
   const refetch = useRefreshMemberData();
@@ -56,7 +58,14 @@ function PaymentList({ member }: { member: Member }): ReactElement {
       header={
         <>
           <BalanceSummary member={member} />
-          <SectionLabel title="Receipts" />
+          <SectionLabel
+            title="Receipts"
+            action={{
+              label: 'Full statement',
+              onPress: () =>
+                navigation.navigate('Statement', { memberId: member.id }),
+            }}
+          />
         </>
       }
       empty={
@@ -65,7 +74,7 @@ function PaymentList({ member }: { member: Member }): ReactElement {
           icon={ReceiptText}
           tone="neutral"
           title="No payments yet"
-          message="When you pay at the front desk, the receipt appears here."
+          message="Each payment appears here with its receipt."
         />
       }
     />

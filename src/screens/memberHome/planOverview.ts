@@ -62,7 +62,7 @@ export function buildPlanOverview(
     statusLabel: isExpiring && dayCount > 0 ? 'Ending soon' : label,
     tone,
     detail: isExpiring
-      ? `Ends ${lastDay}. ${RENEWAL_HINT}.`
+      ? `Ends ${lastDay}\n${RENEWAL_HINT}`
       : joinDetails(
           `Ends ${lastDay}`,
           !isPositiveMoney(member.balance) && 'nothing due',

@@ -50,17 +50,21 @@ export function PassScreen({
           />
         )
       }
-      footer={
-        <Button
-          variant="secondary"
-          icon={RefreshCw}
-          label="Get a new pass"
-          onPress={() => setIsReissueOpen(true)}
-        />
-      }
     >
       <QueryView query={query} skeleton={<CardsSkeleton heights={[440]} />}>
-        {({ token }) => member && <PassCard member={member} token={token} />}
+        {({ token }) =>
+          member && (
+            <>
+              <PassCard member={member} token={token} />
+              <Button
+                variant="text"
+                icon={RefreshCw}
+                label="Get a new pass"
+                onPress={() => setIsReissueOpen(true)}
+              />
+            </>
+          )
+        }
       </QueryView>
       <ReissuePassSheet
         memberId={memberId}
@@ -83,6 +87,8 @@ function PassCard({
   return (
     <>
       <PaperCard>
+        <QrCode text={token} label={`Pass of ${member.name}`} />
+        <DashedDivider />
         <Row>
           {member.photoId !== null && (
             <MemberAvatar member={member} size={48} />
@@ -102,8 +108,6 @@ function PassCard({
             </Text>
           </Stack>
         </Row>
-        <DashedDivider />
-        <QrCode text={token} label={`Pass of ${member.name}`} />
       </PaperCard>
       <Text variant="caption" color="textMuted" align="center">
         Show this at the front desk to check in.{'\n'}It opens without a

@@ -28,7 +28,7 @@ export function ReissuePassSheet({
       onHidden={reset}
       illustration={<IconHalo icon={RefreshCw} tone="warning" size={56} />}
       title="Replace this pass?"
-      message="The current pass stops working at once, and so does every picture of it. The app shows the new one."
+      message="The current pass and every picture of it stop working at once."
       confirmLabel="Replace pass"
       isLoading={isLoading}
       errorMessage={error && getErrorMessage(error)}

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import { useCallback, useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
-import { AppState, StyleSheet, View } from 'react-native';
+import { AppState, StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   Button,
   CardsSkeleton,
@@ -19,8 +19,9 @@ import { useOpenAppSettings } from '../settings/useOpenAppSettings';
 import { ScanResultCard } from './ScanResultCard';
 import { usePassScan } from './usePassScan';
 
-const VIEWFINDER_HEIGHT = 300;
-const TARGET_SIZE = 200;
+// What the header, the result, the toast and the footer need.
+const RESERVED_HEIGHT = 450;
+const MIN_VIEWFINDER_HEIGHT = 160;
 
 type CameraStatus = 'requesting' | 'ready' | 'denied' | 'failed';
 
@@ -58,6 +59,10 @@ export function ScanPassScreen(): ReactElement {
     openAppSettings();
   }
 
+  const viewfinderHeight = Math.max(
+    useWindowDimensions().height - RESERVED_HEIGHT,
+    MIN_VIEWFINDER_HEIGHT,
+  );
   const isUnavailable = status === 'denied' || status === 'failed';
   return (
     <ScrollScreen
@@ -80,9 +85,11 @@ export function ScanPassScreen(): ReactElement {
       }
     >
       {status === 'requesting' && (
-        <CardsSkeleton heights={[VIEWFINDER_HEIGHT]} />
+        <CardsSkeleton heights={[viewfinderHeight]} />
       )}
-      {status === 'ready' && <Scanner onError={handleError} />}
+      {status === 'ready' && (
+        <Scanner height={viewfinderHeight} onError={handleError} />
+      )}
       {status === 'denied' && (
         <PermissionDeniedState
           icon={CameraOff}
@@ -105,15 +112,17 @@ export function ScanPassScreen(): ReactElement {
 }
 
 function Scanner({
+  height,
   onError,
 }: {
+  height: number;
   onError: (error: unknown) => void;
 }): ReactElement {
   const { QrScanner } = useServices().camera;
   const { result, handleScan, refusalSheet } = usePassScan();
   return (
     <>
-      <View style={styles.viewfinder}>
+      <View style={[styles.viewfinder, { height }]}>
         <QrScanner
           isActive={useIsFocused()}
           onScan={handleScan}
@@ -130,7 +139,6 @@ function Scanner({
 const styles = StyleSheet.create({
   centered: { flexGrow: 1, justifyContent: 'center' },
   viewfinder: {
-    height: VIEWFINDER_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
@@ -138,8 +146,9 @@ const styles = StyleSheet.create({
     backgroundColor: colors.backdrop,
   },
   target: {
-    width: TARGET_SIZE,
-    height: TARGET_SIZE,
+    height: '80%',
+    maxHeight: 220,
+    aspectRatio: 1,
     borderWidth: 3,
     borderColor: colors.accent,
     borderRadius: radii.sheet,

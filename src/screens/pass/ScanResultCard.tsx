@@ -49,7 +49,7 @@ export function ScanResultCard({
         isCompact
         icon={QrCode}
         title="Point the camera at a pass"
-        message="Each member is checked in as soon as their pass is read."
+        message="Members are checked in as you scan."
       />
     );
   }
@@ -59,7 +59,7 @@ export function ScanResultCard({
   return (
     <Card tone={outcome.tone}>
       <Row gap="base" aria-live="polite">
-        <MemberAvatar member={candidate} size={112} />
+        <MemberAvatar member={candidate} size={96} />
         <Stack fill gap="xs" align="flex-start">
           <Pill {...outcome} />
           <Text variant="subtitle">{candidate.name}</Text>

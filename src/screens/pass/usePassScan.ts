@@ -59,10 +59,12 @@ export function usePassScan(): PassScan {
   const [result, setResult] = useState<ScanResult>({ status: 'idle' });
   const lastScan = useRef({ text: '', timeMs: 0 });
   const isBusy = useRef(false);
-  const { checkIn, refusalSheet } = useCheckIn(() =>
-    setResult(current =>
-      'candidate' in current ? { ...current, status: 'checkedIn' } : current,
-    ),
+  const { checkIn, refusalSheet } = useCheckIn(
+    () =>
+      setResult(current =>
+        'candidate' in current ? { ...current, status: 'checkedIn' } : current,
+      ),
+    () => setResult({ status: 'idle' }),
   );
 
   function showFailure(failure: ScanResult): void {

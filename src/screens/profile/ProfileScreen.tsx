@@ -91,7 +91,7 @@ function AccountIdentity(): ReactElement {
         <Avatar name={name} size={68} />
       )}
       <Stack fill gap="xxs">
-        <Text variant="title">{profile?.name ?? name}</Text>
+        <Text variant="subtitle">{profile?.name ?? name}</Text>
         <Text variant="caption" color="textMuted">
           {joinDetails(ROLE_LABELS[role], email)}
         </Text>

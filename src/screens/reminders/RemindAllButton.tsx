@@ -72,7 +72,7 @@ export function RemindAllButton({
         onHidden={reset}
         illustration={<IconHalo icon={BellRing} size={56} />}
         title={`Remind ${formatCount(memberCount, 'member')}?`}
-        message="Each gets their own balance in the app, or else by e-mail. Anyone already reminded today is skipped."
+        message="Each gets their balance in the app or by e-mail. Nobody is reminded twice in a day."
         confirmLabel="Send reminders"
         isLoading={processedCount !== null}
         errorMessage={error && getErrorMessage(error)}

@@ -59,23 +59,25 @@ export function ReminderCard({
       >
         <Row style={styles.summary}>
           <MemberAvatar member={member} />
-          <Row fill wrap gap="xs">
-            <Stack gap="xxs" style={styles.identity}>
-              <Text variant="bodyStrong" numberOfLines={2}>
-                {member.name}
-              </Text>
-              <Text variant="caption" color="textMuted" numberOfLines={2}>
-                {detail}
-              </Text>
-              {lastReminder && sentOn && (
-                <DeliveryLine
-                  channel={lastReminder.channel}
-                  day={isRemindedToday ? 'today' : formatShortDate(sentOn)}
-                />
-              )}
-            </Stack>
-            {value ? <Text variant="heading">{value}</Text> : null}
-          </Row>
+          <Stack fill gap="xxs">
+            <Row wrap gap="xs">
+              <Stack gap="xxs" style={styles.identity}>
+                <Text variant="bodyStrong" numberOfLines={2}>
+                  {member.name}
+                </Text>
+                <Text variant="caption" color="textMuted" numberOfLines={2}>
+                  {detail}
+                </Text>
+              </Stack>
+              {value ? <Text variant="heading">{value}</Text> : null}
+            </Row>{' '}
+            {lastReminder && sentOn && (
+              <DeliveryLine
+                channel={lastReminder.channel}
+                day={isRemindedToday ? 'today' : formatShortDate(sentOn)}
+              />
+            )}
+          </Stack>
         </Row>
       </Touchable>
       <Row gap="sm">

@@ -11,7 +11,7 @@ it.each<[string, Partial<Member>, string, string]>([
     'an expiring plan',
     { status: 'expiring', endDate: '2027-01-14' },
     'Ending soon',
-    'Ends 14 Jan. Renew at the front desk.',
+    'Ends 14 Jan\nRenew at the front desk',
   ],
   [
     'a frozen plan',

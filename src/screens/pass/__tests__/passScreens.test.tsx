@@ -93,6 +93,19 @@ describe('ScanPassScreen', () => {
     ]);
   });
 
+  it('clears the result when the check-in is undone', async () => {
+    const { scanCode } = await renderScanner({
+      undoCheckIn: buildAttendance(),
+    });
+    await scanCode(TOKEN);
+
+    await pressButton('Undo');
+
+    expect(
+      await screen.findByText('Point the camera at a pass'),
+    ).toBeOnTheScreen();
+  });
+
   it('admits a member of another branch', async () => {
     const { scanCode } = await renderScanner({
       previewCheckInToken: buildHolder(null),
