@@ -6,6 +6,7 @@ use std::sync::Arc;
 use actix_web::HttpServer;
 use actix_web::dev::Server;
 use anyhow::Context;
+use tokio::signal::unix::{SignalKind, signal};
 
 use crate::config::Config;
 use crate::db::connection::build_pool;
@@ -33,9 +34,21 @@ pub fn build_state(config: &Config) -> anyhow::Result<AppState> {
     Ok(state)
 }
 
-/// On SIGTERM the returned server stops accepting and finishes the requests in progress.
+/// On SIGTERM or SIGINT the returned server stops accepting and finishes the requests in progress.
 pub fn build_server(listener: TcpListener, state: AppState) -> anyhow::Result<Server> {
+    let mut terminate = signal(SignalKind::terminate())?;
+    let mut interrupt = signal(SignalKind::interrupt())?;
+    let live_hub = state.live_hub.clone();
+    let shutdown_signal = async move {
+        tokio::select! {
+            _ = terminate.recv() => {}
+            _ = interrupt.recv() => {}
+        }
+        // An open WebSocket would hold the shutdown until its timeout.
+        live_hub.close();
+    };
     Ok(HttpServer::new(move || build_app(state.clone()))
+        .shutdown_signal(shutdown_signal)
         .shutdown_timeout(SHUTDOWN_TIMEOUT_SECONDS)
         .listen(listener)?
         .run())

@@ -4,6 +4,7 @@ use jiff::civil::Date;
 
 use super::booking_release::release_uncovered_bookings;
 use super::member_summary::refresh_member_summary;
+use super::punches::flags::resolve_covered_flags;
 use super::transaction::Transaction;
 use crate::db;
 use crate::db::members::Member;
@@ -20,6 +21,7 @@ pub async fn refresh_coverage(
     gym: &Gym,
     member: &Member,
 ) -> AppResult<()> {
+    resolve_covered_flags(transaction, gym, member.id).await?;
     refresh_member_summary(transaction, gym, member).await?;
     release_uncovered_bookings(transaction, gym, member).await
 }

@@ -1,6 +1,7 @@
 //! Deleting and restoring a member. Repeating either changes nothing.
 
 use super::coverage::refresh_coverage;
+use super::punches::unmatched::link_member_punches;
 use super::state::AppState;
 use super::transaction::Transaction;
 use crate::db;
@@ -50,13 +51,8 @@ pub async fn restore_member(
                 return Ok(member);
             }
             let restored = db::deleted_members::mark_member_restored(transaction, gym_id, &member);
-            finish_change(
-                transaction,
-                scope,
-                &restored.await?,
-                AuditAction::MemberRestored,
-            )
-            .await
+            let restored = link_member_punches(transaction, &scope.gym, restored.await?).await?;
+            finish_change(transaction, scope, &restored, AuditAction::MemberRestored).await
         })
         .await
 }

@@ -151,6 +151,24 @@ async fn sign_out_closes_the_socket_on_another_instance() {
 }
 
 #[tokio::test(flavor = "multi_thread")]
+async fn deactivation_closes_the_socket_on_another_instance_for_good() {
+    let gym = TestGym::create().await;
+    let second_instance = gym.server.start_second_instance();
+    let staff = gym.create_user("staff", &gym.branch_id).await;
+    let path = format!("/users/{}", get_id(&staff.get("/me").await.expect_ok()));
+    let mut socket = second_instance.subscribe(&staff).await;
+
+    let body = json!({"active": false});
+    let reply = gym.admin.send_json(reqwest::Method::PATCH, &path, body);
+    reply.await.expect_ok();
+
+    assert_eq!(socket.receive_close_code().await, RECONNECT_CODE);
+    let mut socket = second_instance.open_socket().await;
+    socket.send_token(&staff.get_access_token().unwrap()).await;
+    assert_eq!(socket.receive_close_code().await, UNAUTHENTICATED_CODE);
+}
+
+#[tokio::test(flavor = "multi_thread")]
 async fn expired_token_closes_the_socket() {
     let gym = TestGym::create().await;
     let token = gym.admin.get_access_token().unwrap();

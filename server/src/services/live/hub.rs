@@ -115,7 +115,7 @@ impl LiveHub {
     }
 
     /// Ends every subscription, and makes new ones wait until `open`.
-    pub(super) fn close(&self) {
+    pub fn close(&self) {
         *self.lock_registry() = Registry::default();
     }
 

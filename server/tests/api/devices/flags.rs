@@ -96,3 +96,28 @@ async fn removed_attendance_uses_no_session_of_a_later_renewal() {
     assert!(gym.admin.list("/attendance/open").await.is_empty());
     assert_eq!(gym.get_member(&member).await["sessionsLeft"], 10);
 }
+
+#[tokio::test(flavor = "multi_thread")]
+async fn ending_a_freeze_resolves_the_flag() {
+    let (gym, device) = create_gym_with_device().await;
+    let member = gym.create_member(json!({"biometricId": "42"})).await;
+    let plan = gym.create_plan(json!({})).await;
+    let membership = gym.sell_plan(&member, &plan, json!({})).await.expect_ok();
+    let path = format!("/memberships/{}", get_id(&membership));
+    let freeze = json!({"id": generate_id(), "startDate": "2027-01-12", "dayCount": 10});
+    let reply = gym
+        .admin
+        .post(&format!("{path}/freezes"), freeze.clone())
+        .await;
+    reply.expect_ok();
+    gym.set_date("2027-01-14");
+    let reply = gym.post_punch(&device, "42", "2027-01-14T04:00:00Z").await;
+    assert_eq!(reply.expect_ok()["outcome"], "no_active_plan");
+
+    let body = json!({"id": generate_id(), "freezeId": freeze["id"]});
+    let reply = gym.admin.post(&format!("{path}/unfreeze"), body).await;
+
+    reply.expect_ok();
+    let open = gym.admin.list("/attendance/open").await;
+    assert_eq!(pluck_field(&open, "isFlagged"), [false]);
+}

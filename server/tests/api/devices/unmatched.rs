@@ -156,3 +156,20 @@ async fn member_who_reuses_an_ignored_id_gets_none_of_its_punches() {
 
     assert!(gym.list_attendance_times(&member).await.is_empty());
 }
+
+#[tokio::test(flavor = "multi_thread")]
+async fn restoring_a_member_links_the_punches_since_their_deletion() {
+    let (gym, device) = create_gym_with_device().await;
+    let member = gym.create_enrolled_member("99").await;
+    let path = format!("/members/{}", get_id(&member));
+    gym.admin.delete(&path).await.expect_ok();
+    assert_eq!(gym.punch_at(&device, "99", &["06:00"]).await, ["unmatched"]);
+
+    let reply = gym
+        .admin
+        .post(&format!("{path}/restoration"), json!({}))
+        .await;
+
+    reply.expect_ok();
+    assert_eq!(gym.list_attendance_times(&member).await, ["06:00-"]);
+}
