@@ -9,6 +9,7 @@ import { usePushRegistration } from '../screens/notifications/usePushRegistratio
 import { OfflineProvider } from '../screens/offline/OfflineProvider';
 import { GymSetupScreen } from '../screens/setup/GymSetupScreen';
 import { hasGym, SessionProvider, useAppSelector } from '../store';
+import { useLiveUpdates } from '../store/live/useLiveUpdates';
 import { useRefetchTriggers } from '../store/useRefetchTriggers';
 import { AuthNavigator } from './AuthNavigator';
 import { DrawerNavigator } from './DrawerNavigator';
@@ -49,6 +50,7 @@ export function RootNavigator(): ReactElement {
   const status = useAppSelector(state => state.auth.status);
   const userId = useAppSelector(state => state.auth.user?.id);
   useRefetchTriggers();
+  useLiveUpdates();
   usePushRegistration();
 
   if (status === 'restoring') {

@@ -3,6 +3,7 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Bell from 'lucide-react-native/icons/bell';
 import Building from 'lucide-react-native/icons/building';
 import Clock from 'lucide-react-native/icons/clock';
+import FingerprintPattern from 'lucide-react-native/icons/fingerprint-pattern';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
@@ -60,6 +61,13 @@ export const SETTINGS_SECTIONS: readonly SettingsSection[] = [
         icon: MapPin,
         tone: 'coral',
         route: 'Branches',
+      },
+      {
+        title: 'Terminals',
+        describe: () => 'Check-in by fingerprint or face',
+        icon: FingerprintPattern,
+        tone: 'teal',
+        route: 'Devices',
       },
       {
         title: 'Receipts and tax',
