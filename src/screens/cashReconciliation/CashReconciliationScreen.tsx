@@ -1,0 +1,129 @@
+import Calendar from 'lucide-react-native/icons/calendar';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import History from 'lucide-react-native/icons/history';
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { useGetDailyRevenueQuery } from '../../api';
+import {
+  Button,
+  CardsSkeleton,
+  Chip,
+  IconButton,
+  QueryView,
+  Row,
+  ScreenHeader,
+  ScrollScreen,
+} from '../../components';
+import type { RootScreenProps } from '../../navigation/types';
+import { useServices } from '../../services';
+import { useBranches, useSelectedBranch } from '../../store';
+import { addDays, useFormatters } from '../../utils';
+import type { CalendarDate } from '../../utils';
+import { BranchChip } from '../branches/BranchPicker';
+import { CountCashSheet } from './CountCashSheet';
+import { DailyRevenueView } from './DailyRevenueView';
+
+export function CashReconciliationScreen({
+  navigation,
+  route,
+}: RootScreenProps<'CashReconciliation'>): ReactElement {
+  const branch = useSelectedBranch();
+  const hasManyBranches = useBranches().length > 1;
+  const { getToday } = useFormatters();
+  const [date, setDate] = useState(route.params?.date ?? getToday);
+  const [isCounting, setIsCounting] = useState(false);
+  const query = useGetDailyRevenueQuery(
+    { branchId: branch.id, date },
+    { refetchOnMountOrArgChange: true },
+  );
+  const day = query.currentData;
+  const isClosed = day !== undefined && day.reconciliations.length > 0;
+
+  return (
+    <ScrollScreen
+      header={
+        <ScreenHeader
+          title="Day close"
+          actions={
+            <>
+              {hasManyBranches && <BranchChip />}
+              <IconButton
+                icon={History}
+                label="Past counts"
+                onPress={() => navigation.navigate('ReconciliationHistory')}
+              />
+            </>
+          }
+        />
+      }
+      toolbar={<DateStepper date={date} onChange={setDate} />}
+      footer={
+        day && (
+          <Button
+            label={isClosed ? 'Count again' : 'Count the cash'}
+            variant={isClosed ? 'secondary' : 'primary'}
+            onPress={() => setIsCounting(true)}
+          />
+        )
+      }
+      onRefresh={query.refetch}
+    >
+      <QueryView
+        query={query}
+        skeleton={<CardsSkeleton heights={[104, 168, 128]} />}
+      >
+        {data => <DailyRevenueView day={data} />}
+      </QueryView>
+      {day && isCounting && (
+        <CountCashSheet day={day} onClose={() => setIsCounting(false)} />
+      )}
+    </ScrollScreen>
+  );
+}
+
+function DateStepper({
+  date,
+  onChange,
+}: {
+  date: CalendarDate;
+  onChange: (date: CalendarDate) => void;
+}): ReactElement {
+  const { Dialog } = useServices().dateTimePicker;
+  const { getToday, formatRelativeDate } = useFormatters();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const today = getToday();
+  return (
+    <Row justify="space-between">
+      <IconButton
+        icon={ChevronLeft}
+        label="Previous day"
+        onPress={() => onChange(addDays(date, -1))}
+      />
+      <Chip
+        icon={Calendar}
+        label={formatRelativeDate(date)}
+        onPress={() => setIsPickerOpen(true)}
+      />
+      <IconButton
+        icon={ChevronRight}
+        label="Next day"
+        isDisabled={date >= today}
+        onPress={() => onChange(addDays(date, 1))}
+      />
+      {isPickerOpen && (
+        <Dialog
+          mode="date"
+          title="Day"
+          initialValue={date}
+          maximumDate={today}
+          onCancel={() => setIsPickerOpen(false)}
+          onConfirm={value => {
+            setIsPickerOpen(false);
+            onChange(value);
+          }}
+        />
+      )}
+    </Row>
+  );
+}

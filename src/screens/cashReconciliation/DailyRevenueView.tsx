@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import type { DailyRevenue } from '../../api';
+import {
+  Avatar,
+  DataCard,
+  Figure,
+  ListGroup,
+  ListRow,
+  Pill,
+  Row,
+  SectionLabel,
+  Stack,
+  Text,
+} from '../../components';
+import { formatCount, joinDetails, useFormatters } from '../../utils';
+import { MethodBreakdown } from '../reports/RevenueBreakdown';
+import { CountCard, LateSection } from './CountSection';
+
+export function DailyRevenueView({ day }: { day: DailyRevenue }): ReactElement {
+  const { formatMoney } = useFormatters();
+  const [latestCount, ...earlierCounts] = day.reconciliations;
+  const hasEntries = day.paymentCount + day.refundCount > 0;
+
+  return (
+    <>
+      <DataCard>
+        <Stack accessible gap="xxs">
+          <Row justify="space-between">
+            <Text variant="overline" color="textMuted">
+              Takings
+            </Text>
+            {latestCount ? (
+              <Pill label="Closed" tone="accent" />
+            ) : (
+              <Pill label="Not closed" tone="neutral" />
+            )}
+          </Row>
+          <Figure fitLength={14} testID="day-total">
+            {formatMoney(day.total)}
+          </Figure>
+          <Text variant="caption" color="textMuted">
+            {hasEntries
+              ? joinDetails(
+                  formatCount(day.paymentCount, 'payment'),
+                  day.refundCount > 0 &&
+                    `${formatMoney(day.refunded)} refunded`,
+                  `${formatMoney(day.cashTotal)} cash`,
+                )
+              : 'No payments on this day. You can still count the drawer.'}
+          </Text>
+        </Stack>
+      </DataCard>
+      {latestCount && <CountCard count={latestCount} />}
+      <LateSection day={day} />
+      <MethodBreakdown methods={day.byMethod} />
+      {hasEntries && (
+        <>
+          <SectionLabel title="By collector" />
+          <ListGroup>
+            {day.byCollector.map(collector => (
+              <ListRow
+                key={collector.userId}
+                title={collector.name}
+                subtitle={joinDetails(
+                  formatCount(collector.paymentCount, 'payment'),
+                  `${formatMoney(collector.cashTotal)} cash`,
+                )}
+                leading={<Avatar name={collector.name} />}
+                value={formatMoney(collector.total)}
+              />
+            ))}
+          </ListGroup>
+        </>
+      )}
+      {earlierCounts.length > 0 && <SectionLabel title="Earlier counts" />}
+      {earlierCounts.map(count => (
+        <CountCard key={count.id} count={count} />
+      ))}
+    </>
+  );
+}
