@@ -1,4 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
+import Calculator from 'lucide-react-native/icons/calculator';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import FingerprintPattern from 'lucide-react-native/icons/fingerprint-pattern';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
@@ -9,6 +11,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import Settings from 'lucide-react-native/icons/settings';
 import Tags from 'lucide-react-native/icons/tags';
+import Trophy from 'lucide-react-native/icons/trophy';
 import Users from 'lucide-react-native/icons/users';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ComponentType } from 'react';
@@ -37,6 +40,7 @@ export const DRAWER_SECTIONS: readonly DrawerSection[] = [
       { label: 'Attendance', icon: ScanLine, tab: 'Attendance' },
       { label: 'Dues', icon: Wallet, tab: 'Dues', Badge: DuesBadge },
       { label: 'Payments', icon: ReceiptText, route: 'Payments' },
+      { label: 'Day close', icon: Calculator, route: 'CashReconciliation' },
     ],
   },
   {
@@ -50,6 +54,8 @@ export const DRAWER_SECTIONS: readonly DrawerSection[] = [
   {
     title: 'Manage',
     items: [
+      { label: 'Reports', icon: ChartColumn, route: 'Reports' },
+      { label: 'Staff performance', icon: Trophy, route: 'StaffPerformance' },
       { label: 'Plans', icon: Tags, route: 'Plans' },
       { label: 'Staff and trainers', icon: IdCard, route: 'Staff' },
       { label: 'Terminals', icon: FingerprintPattern, route: 'Devices' },

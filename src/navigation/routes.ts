@@ -1,4 +1,5 @@
 import { CLASS_ROUTES } from '../screens/classes/routes';
+import { CASH_RECONCILIATION_ROUTES } from '../screens/cashReconciliation/routes';
 import { DEVICE_ROUTES } from '../screens/devices/routes';
 import { MEMBER_HOME_ROUTES } from '../screens/memberHome/routes';
 import { MEMBER_IMPORT_ROUTES } from '../screens/memberImport/routes';
@@ -10,6 +11,7 @@ import { OFFLINE_ROUTES } from '../screens/offline/routes';
 import { PAYMENT_ROUTES } from '../screens/payments/routes';
 import { PLAN_ROUTES } from '../screens/plans/routes';
 import { REMINDER_ROUTES } from '../screens/reminders/routes';
+import { REPORT_ROUTES } from '../screens/reports/routes';
 import { SALE_ROUTES } from '../screens/sales/routes';
 import { SETTINGS_ROUTES } from '../screens/settings/routes';
 import { STAFF_ROUTES } from '../screens/staff/routes';
@@ -19,6 +21,7 @@ import type { StackRoutes } from './types';
 /** The stack screens of every area, one line each. */
 export const STACK_ROUTES: StackRoutes = {
   ...CLASS_ROUTES,
+  ...CASH_RECONCILIATION_ROUTES,
   ...DEVICE_ROUTES,
   ...MEMBER_HOME_ROUTES,
   ...MEMBER_IMPORT_ROUTES,
@@ -30,6 +33,7 @@ export const STACK_ROUTES: StackRoutes = {
   ...PAYMENT_ROUTES,
   ...PLAN_ROUTES,
   ...REMINDER_ROUTES,
+  ...REPORT_ROUTES,
   ...SALE_ROUTES,
   ...SETTINGS_ROUTES,
   ...STAFF_ROUTES,

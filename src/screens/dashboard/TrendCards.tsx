@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -11,6 +12,7 @@ import {
   Text,
 } from '../../components';
 import { useNavigateToTab } from '../../navigation/useNavigateToTab';
+import { useCurrentUser, useSelectedBranch } from '../../store';
 import { colors, sizes, spacing } from '../../theme';
 import { convertToCents, formatCount, useFormatters } from '../../utils';
 
@@ -24,11 +26,23 @@ export function TrendCards({
 }: {
   dashboard: Dashboard;
 }): ReactElement {
+  const navigation = useNavigation();
+  const isAdmin = useCurrentUser().role === 'admin';
+  const branchId = useSelectedBranch().id;
   const navigateToTab = useNavigateToTab();
   const { formatNumber, formatShortMoney } = useFormatters();
   const { revenue, paymentCount, revenueByDay, joinsByDay, members } =
     dashboard;
   const joinTotals = calculateRunningTotals(joinsByDay);
+
+  function openRevenue(): void {
+    const { date } = dashboard;
+    if (isAdmin) {
+      navigation.navigate('Reports', { from: date, to: date, branchId });
+    } else {
+      navigation.navigate('CashReconciliation', { date });
+    }
+  }
 
   return (
     <Row align="stretch">
@@ -37,6 +51,7 @@ export function TrendCards({
         value={formatShortMoney(revenue)}
         caption={formatCount(paymentCount, 'payment')}
         trend={revenueByDay.map(convertToCents)}
+        onPress={openRevenue}
       />
       <TrendCard
         title="Active members"
@@ -54,7 +69,7 @@ interface TrendCardProps {
   value: string;
   caption: string;
   trend: readonly number[];
-  onPress?: () => void;
+  onPress: () => void;
 }
 
 function TrendCard({
@@ -76,9 +91,7 @@ function TrendCard({
           >
             {title}
           </Text>
-          {onPress && (
-            <ChevronRight size={sizes.iconSmall} color={colors.textMuted} />
-          )}
+          <ChevronRight size={sizes.iconSmall} color={colors.textMuted} />
         </Row>
         <Figure variant="title" fitLength={8}>
           {value}
