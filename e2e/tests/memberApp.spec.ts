@@ -43,9 +43,19 @@ test('a member signs in, books a class and shares a receipt', async ({
 
   await signIn(page, email);
   await pressButton(page, 'Book a class');
-  BOOKSTEPS
+  if (isoWeekday === 1) {
+    await pressButton(page, 'Next week');
+  }
+  const days = page.getByRole('radiogroup', { name: 'Day', exact: true });
+  await days
+    .getByRole('radio')
+    .nth(isoWeekday - 1)
+    .click();
+  await pressButton(page, 'Book: Spin');
   await openTab(page, 'Home');
-  await expect(page.getByRole('button', { name: /Spin.*Tomorrow/ })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: /Spin.*Tomorrow/ }),
+  ).toBeVisible();
 
   await pressButton(page, /IRON-000001/);
   const download = page.waitForEvent('download');
@@ -106,7 +116,10 @@ test('home and the pass open offline, until sign-out removes them', async ({
   await pressButton(page, /^Close$/);
   await openTab(page, 'Profile');
   await pressButton(page, 'Sign out');
-  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: 'Sign out' })
+    .click();
   await expect.poll(() => listStoredKeys(page)).not.toMatch(/cache\./);
 });
 

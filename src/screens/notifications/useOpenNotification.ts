@@ -30,12 +30,14 @@ export function useOpenNotification(): (target: NotificationTarget) => void {
 
       if (kind === 'check_in_flagged') {
         navigateToTab('Attendance');
-      } else if (slotId && kind === 'class_assigned') {
+      } else if (slotId && !memberId) {
+        // A class notification with no member is for its trainer.
         navigation.navigate('Roster', { slotId });
-      } else if (slotId && slotDate && isMember) {
-        navigateToTab('Classes', { date: slotDate, slotId });
       } else if (kind !== 'due' && kind !== 'renewal') {
-        navigation.navigate('Notifications');
+        navigateToTab('Classes', {
+          date: slotDate ?? undefined,
+          slotId: slotId ?? undefined,
+        });
       } else if (isMember) {
         navigateToTab(kind === 'due' ? 'MemberPayments' : 'MemberHome');
       } else if (memberId) {
