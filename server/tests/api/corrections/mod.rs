@@ -11,5 +11,6 @@ mod payment_corrections;
 mod pending_payments;
 mod plan_changes;
 mod refunds;
+mod revenue;
 mod statement;
 mod support;
