@@ -26,6 +26,7 @@ mod payments;
 mod photos;
 mod plans;
 mod reminders;
+mod reports;
 mod requests;
 mod settings;
 mod users;
