@@ -2,11 +2,13 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Columns from 'lucide-react-native/icons/columns-3';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import UserCheck from 'lucide-react-native/icons/user-check';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import {
   Banner,
   Button,
+  EmptyState,
   IconButton,
   IconTile,
   ListGroup,
@@ -55,6 +57,14 @@ export function PreviewStep(props: PreviewStepProps): ReactElement {
           ]}
           value={segment}
           onChange={setSegment}
+        />
+      )}
+      {createdCount === 0 && !isShowingRejected && (
+        <EmptyState
+          isCompact
+          icon={UserCheck}
+          title="Everyone is already here"
+          message="Each name and phone number matches a member. Their details stay as they are."
         />
       )}
       {isShowingRejected && <RejectedRowsLabel report={report} />}

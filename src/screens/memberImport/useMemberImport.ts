@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import {
   getErrorMessage,
@@ -51,7 +52,8 @@ function describeFailure(error: unknown, isDryRun: boolean): string {
 }
 
 export function useMemberImport(): MemberImportFlow {
-  const { documentPicker } = useServices();
+  const navigation = useNavigation();
+  const { documentPicker, haptics } = useServices();
   const branch = useSelectedBranch();
   const toast = useToast();
   const [uploadImport] = useUploadMemberImportMutation();
@@ -123,8 +125,9 @@ export function useMemberImport(): MemberImportFlow {
   async function saveMembers(): Promise<void> {
     const report =
       draft && (await upload(draft.document, draft.options, false));
-    // The toast also reaches a user who has left the screen.
-    if (report && report.createdCount > 0) {
+    if (report && navigation.isFocused()) {
+      haptics.trigger('success');
+    } else if (report) {
       toast.showSuccess(`${formatCount(report.createdCount, 'member')} added`);
     }
   }
