@@ -1,0 +1,176 @@
+import type { Slot } from '../../src/api/generated/endpoints';
+import {
+  createUser,
+  expect,
+  fillField,
+  openApp,
+  openDrawerItem,
+  openTab,
+  pressButton,
+  setOffline,
+  test,
+} from '../support';
+import {
+  bookSlot,
+  createSlots,
+  getLocalTime,
+  openScheduleDay,
+} from '../support/classes';
+import { pickDateTime } from '../support/deskSteps';
+import { createMemberWithPlan } from '../support/memberSteps';
+
+test('acceptance check 3: two members race for one seat', async ({
+  browser,
+  gym,
+}) => {
+  const [, slot] = await createSlots(gym, { capacity: 1 });
+  const pages = [await browser.newPage(), await browser.newPage()];
+  // Holds both requests until both members have pressed Book.
+  const heldRequests: (() => void)[] = [];
+  for (const page of pages) {
+    await openApp(page, (await createMemberWithPlan(gym)).email);
+    await openScheduleDay(page, slot);
+    await page.route('**/bookings', async route => {
+      await new Promise<void>(resolve => heldRequests.push(resolve));
+      await route.continue();
+    });
+    await pressButton(page, 'Book: Spin');
+  }
+  await expect.poll(() => heldRequests.length).toBe(2);
+
+  heldRequests.forEach(sendRequest => sendRequest());
+
+  const outcomes = await Promise.all(
+    pages.map(page => page.getByText(/^(Booked|Class full)$/).textContent()),
+  );
+  expect(outcomes.sort()).toEqual(['Booked', 'Class full']);
+  expect((await gym.api.get<Slot>(`/slots/${slot.id}`)).bookedCount).toBe(1);
+  await Promise.all(pages.map(page => page.close()));
+});
+
+test('acceptance check 7: a trainer sees only their own batch', async ({
+  page,
+  gym,
+}) => {
+  const trainer = await createUser(gym, 'trainer');
+  const [, slot] = await createSlots(gym, {
+    name: 'Batch X',
+    trainerId: trainer.id,
+  });
+  await createSlots(gym, { name: 'Batch Y' });
+
+  await openApp(page, trainer.email);
+  await openScheduleDay(page, slot);
+  await openTab(page, 'Week');
+
+  await expect(
+    page.getByRole('button', { name: /^Batch X at/ }).first(),
+  ).toBeVisible();
+  await expect(page.getByText('Batch Y')).toHaveCount(0);
+});
+
+test('a member books in two taps from Home and cancels from there', async ({
+  page,
+  gym,
+}) => {
+  const [slot] = await createSlots(gym, {
+    startTime: await getLocalTime(gym, 180),
+  });
+  await openApp(page, (await createMemberWithPlan(gym)).email);
+
+  await pressButton(page, 'Book a class');
+  await pressButton(page, 'Book: Spin');
+  await expect(page.getByText('Spin booked')).toBeVisible();
+
+  await openTab(page, 'Home');
+  await pressButton(page, /^Spin (Today|Tomorrow)/);
+  await pressButton(page, 'Cancel booking');
+  await expect(page.getByText('Nothing booked yet')).toBeVisible();
+  expect((await gym.api.get<Slot>(`/slots/${slot.id}`)).bookedCount).toBe(0);
+});
+
+test('a booking without a connection succeeds on retry', async ({
+  page,
+  gym,
+}) => {
+  const [, slot] = await createSlots(gym);
+  await openApp(page, (await createMemberWithPlan(gym)).email);
+  await openScheduleDay(page, slot);
+  await expect(page.getByRole('button', { name: 'Book: Spin' })).toBeVisible();
+
+  await setOffline(page, true);
+  await pressButton(page, 'Book: Spin');
+  await expect(page.getByText(/Booking Spin needs a connection/)).toBeVisible();
+  const reconnection = page.waitForResponse(/\/slots/);
+  await setOffline(page, false);
+  await reconnection;
+  await pressButton(page, 'Try again');
+
+  await expect(page.getByText('Spin booked')).toBeVisible();
+});
+
+test('a waiting member sees their promotion without refreshing', async ({
+  page,
+  gym,
+}) => {
+  const [, slot] = await createSlots(gym, { capacity: 1 });
+  const booking = await bookSlot(
+    gym,
+    slot.id,
+    (await createMemberWithPlan(gym)).id,
+  );
+  await openApp(page, (await createMemberWithPlan(gym)).email);
+  await openScheduleDay(page, slot);
+  await pressButton(page, 'Join waitlist: Spin');
+  await expect(
+    page.getByRole('button', { name: /^Spin at.*1st on waitlist$/ }),
+  ).toBeVisible();
+
+  await gym.api.post(`/bookings/${booking.id}/cancellation`);
+
+  await expect(
+    page.getByRole('button', { name: /^Spin at.*Booked$/ }),
+  ).toBeVisible();
+});
+
+test('a trainer marks a member present, who is then inside', async ({
+  page,
+  gym,
+}) => {
+  const trainer = await createUser(gym, 'trainer');
+  const [slot] = await createSlots(gym, {
+    trainerId: trainer.id,
+    startTime: await getLocalTime(gym, 30),
+  });
+  const member = await createMemberWithPlan(gym);
+  await bookSlot(gym, slot.id, member.id);
+  await openApp(page, trainer.email);
+
+  await pressButton(page, 'Open roster');
+  await page.getByRole('checkbox', { name: `${member.name} present` }).click();
+
+  await expect
+    .poll(() => gym.api.get('/attendance/open'))
+    .toMatchObject({ items: [{ memberId: member.id, source: 'roster' }] });
+});
+
+test('the desk creates a batch', async ({ page, gym }) => {
+  await createUser(gym, 'trainer', 'Priya Raman');
+  await openApp(page, gym.ownerEmail);
+  await openDrawerItem(page, 'Batches');
+  await pressButton(page, 'Add batch');
+
+  await fillField(page, 'Name', 'Sunrise Yoga');
+  await pressButton(page, /^Trainer/);
+  await page.getByRole('radio', { name: /Priya Raman/ }).click();
+  await page.getByRole('checkbox', { name: 'Tue' }).click();
+  await pickDateTime(page, 'Starts at', '06:30');
+  await fillField(page, 'Capacity', '14');
+  await pressButton(page, 'Save batch');
+
+  await expect(
+    page.getByRole('button', {
+      name: /^Sunrise Yoga Tue · 6:30 Priya · 14 spots/,
+    }),
+  ).toBeVisible();
+});
