@@ -8,7 +8,7 @@ use utoipa::ToSchema;
 use super::prelude::*;
 use super::schema::{slots, users};
 use super::users::list_employees;
-use crate::domain::access::Role;
+use crate::domain::access::{AccessScope, Role};
 use crate::domain::bookings::calculate_week_start;
 use crate::domain::ids::{BranchId, GymId, UserId};
 
@@ -19,7 +19,7 @@ pub struct Trainer {
     pub id: UserId,
     pub name: String,
     pub role: Role,
-    /// Empty for an admin, who has every branch.
+    /// Those of the caller's branches to which the user is assigned. Empty for an admin.
     pub branch_ids: Vec<BranchId>,
 }
 
@@ -41,16 +41,18 @@ pub struct TeachingTotals {
 
 pub async fn list_trainers(
     connection: &AsyncPgConnection,
-    gym_id: GymId,
+    scope: &AccessScope,
 ) -> AppResult<Vec<Trainer>> {
-    let employees = list_employees(connection, gym_id).await?;
+    let employees = list_employees(connection, scope.gym.id).await?;
     let active_employees = employees.into_iter().filter(|user| user.active);
     Ok(active_employees
         .map(|user| Trainer {
             id: user.id,
             name: user.name,
             role: user.role,
-            branch_ids: user.branch_ids,
+            branch_ids: (user.branch_ids.into_iter())
+                .filter(|branch_id| scope.manages_branch(*branch_id))
+                .collect(),
         })
         .collect())
 }

@@ -26,7 +26,7 @@ struct TeachingSummary {
 #[get("/trainers")]
 async fn list_trainers(state: State, scope: DeskScope) -> AppResult<Json<TrainerPage>> {
     let connection = state.get_connection().await?;
-    let trainers = db::trainers::list_trainers(&connection, scope.gym.id).await?;
+    let trainers = db::trainers::list_trainers(&connection, &scope).await?;
     Ok(Json(trainers.into()))
 }
 

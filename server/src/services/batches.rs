@@ -81,6 +81,7 @@ pub async fn update_batch(
                 let message = format!("batch {batch_id} has ended");
                 return Err(AppError::refused(ErrorCode::BatchEnded, message));
             }
+            scope.require_branch(request.branch_id)?;
             if request.branch_id != stored.branch_id {
                 let message = format!("must stay {}", stored.branch_id);
                 return Err(AppError::invalid_field("branchId", message));

@@ -39,6 +39,8 @@ pub fn list_rules() -> Vec<Rule> {
     let slot_filter = json!({
         "from": "2027-01-10", "to": "2027-01-10", "branchId": "$branch", "trainerId": "$trainer",
     });
+    let member_slot_filter =
+        json!({"from": "2027-01-10", "to": "2027-01-10", "memberId": "$member"});
     vec![
         allow_roles("list_batches", EMPLOYEES).with_query(branch_filter.clone()),
         allow_roles("get_batch", EMPLOYEES).with_id("$batch"),
@@ -50,11 +52,10 @@ pub fn list_rules() -> Vec<Rule> {
             .with_id("$batch")
             .with_body(json!({})),
         share_schedule(allow_roles("list_slots", EVERY_ROLE).with_query(slot_filter)),
-        share_schedule(
-            allow_roles("list_slots", &[Role::Member]).with_query(
-                json!({"from": "2027-01-10", "to": "2027-01-10", "memberId": "$member"}),
-            ),
-        ),
+        // Without memberId, the branch's own employees get their usual schedule.
+        share_schedule(allow_roles("list_slots", &[Role::Member]).with_query(member_slot_filter))
+            .with_shared(EMPLOYEES, "$batch")
+            .with_shared(EMPLOYEES, "$slot"),
         share_schedule(allow_roles("get_schedule_options", EVERY_ROLE)),
         share_schedule(allow_roles("get_slot", EVERY_ROLE).with_id("$slot")),
         allow_roles("update_slot", DESK)
