@@ -1,0 +1,122 @@
+import type {
+  AttendancePage,
+  PaymentPage,
+} from '../../src/api/generated/endpoints';
+import {
+  checkInMember,
+  expect,
+  getLocalDate,
+  openTab,
+  pressButton,
+  restoreRequests,
+  setOffline,
+  test,
+} from '../support';
+import type { TestGym } from '../support';
+import {
+  collectDue,
+  createDebtor,
+  disconnectServer,
+  listStorageKeys,
+  openDesk,
+} from '../support/offlineSteps';
+
+async function listPaidAmounts(gym: TestGym) {
+  const { items } = await gym.api.get<PaymentPage>('/payments');
+  return items.map(payment => payment.amount).sort();
+}
+
+async function listAttendance(gym: TestGym) {
+  return (await gym.api.get<AttendancePage>('/attendance')).items;
+}
+
+test('acceptance check 8: a cash payment recorded offline is saved exactly once', async ({
+  page,
+  gym,
+}) => {
+  await createDebtor(gym, 'Ben Okafor', '60.00');
+  await openDesk(page, gym.ownerEmail);
+  await setOffline(page, true);
+
+  await collectDue(page, 'Ben Okafor', '60');
+  await expect(page.getByText('Receipt pending')).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: 'Offline – 1 change pending' }),
+  ).toBeVisible();
+  expect(await listPaidAmounts(gym)).toEqual([]);
+  await setOffline(page, false);
+
+  await expect(page.getByText(/-000001$/)).toBeVisible();
+  expect(await listPaidAmounts(gym)).toEqual(['60.00']);
+  expect(await listStorageKeys(page, 'queue.')).toEqual([]);
+});
+
+test('the desk works after an offline restart, and syncs afterwards', async ({
+  page,
+  gym,
+}) => {
+  await createDebtor(gym, 'Ben Okafor', '60.00');
+  await openDesk(page, gym.ownerEmail);
+  await disconnectServer(page);
+  await collectDue(page, 'Ben Okafor', '25');
+  await page.getByText('Receipt pending').waitFor();
+
+  await page.reload();
+  await openTab(page, 'Check-in');
+  await page.getByRole('searchbox').fill('okaf');
+  await expect(page.getByText('$35 due · $25 pending')).toBeVisible();
+  await pressButton(page, 'Check in Ben Okafor');
+  await expect(page.getByText('desk · pending')).toBeVisible();
+  await pressButton(page, 'Check out Ben Okafor');
+  await pressButton(page, 'Offline – 3 changes pending');
+  await restoreRequests(page);
+
+  await expect(page.getByText('Nothing is waiting')).toBeVisible({
+    timeout: 30_000,
+  });
+  expect(await listPaidAmounts(gym)).toEqual(['25.00']);
+  expect(await listAttendance(gym)).toMatchObject([
+    { memberName: 'Ben Okafor', checkOut: expect.any(String) },
+  ]);
+});
+
+test('a member whose stored plan has ended needs an override offline', async ({
+  page,
+  gym,
+}) => {
+  await createDebtor(gym, 'Elena Petrova', '60.00', getLocalDate(-60));
+  await openDesk(page, gym.ownerEmail);
+  await setOffline(page, true);
+
+  await checkInMember(page, 'Elena Petrova');
+  await pressButton(page, 'Check in anyway');
+  await page.getByRole('radio', { name: 'Will renew' }).click();
+  await pressButton(page, 'Record check-in');
+  await page.getByText('desk · pending').waitFor();
+  await setOffline(page, false);
+
+  await expect
+    .poll(() => listAttendance(gym))
+    .toMatchObject([{ overrideReason: 'Will renew' }]);
+});
+
+test('the payment of a deleted member waits in Not saved and is recorded after a restore', async ({
+  page,
+  gym,
+}) => {
+  const member = await createDebtor(gym, 'Ben Okafor', '60.00');
+  await openDesk(page, gym.ownerEmail);
+  await setOffline(page, true);
+  await collectDue(page, 'Ben Okafor', '60');
+  await pressButton(page, 'Done');
+  await gym.api.delete(`/members/${member.id}`);
+  await setOffline(page, false);
+
+  await pressButton(page, '1 change not saved');
+  await gym.api.post(`/members/${member.id}/restoration`);
+  await pressButton(page, /Member not found/);
+  await pressButton(page, 'Record again');
+
+  await expect(page.getByText('Nothing is waiting')).toBeVisible();
+  expect(await listPaidAmounts(gym)).toEqual(['60.00']);
+});
