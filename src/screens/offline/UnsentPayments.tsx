@@ -37,7 +37,7 @@ export function PendingAmount(props: MemberProps): ReactElement | null {
   return amount === null ? null : (
     <>
       {' · '}
-      <Text color="warning">{`${formatShortMoney(amount)} pending`}</Text>
+      <Text color="warning">{`${formatShortMoney(amount)}\u00a0pending`}</Text>
     </>
   );
 }

@@ -111,7 +111,7 @@ function createListReader(
         ? readRows(list, branchId, context)
         : readTodayRows(branchId, context));
       const items = updateRows(list, rows ?? [], branchId, context);
-      // An empty list would claim that nobody came, which cannot be known offline.
+      // Without a stored list, an empty one would claim that nobody came.
       const isKnown = items.length > 0 || rows !== null;
       return isKnown ? { items, nextCursor: null } : null;
     },
