@@ -1,7 +1,5 @@
 //! Registering and managing biometric devices.
 
-use base64::Engine;
-use base64::prelude::BASE64_URL_SAFE_NO_PAD;
 use serde::{Deserialize, Serialize};
 use sha2::{Digest, Sha256};
 use utoipa::ToSchema;
@@ -184,7 +182,7 @@ pub async fn remove_device(
         .await
 }
 
-/// A key is 256 random bits, so a plain hash cannot be reversed.
+/// A key is 128 random bits, so a plain hash cannot be reversed.
 pub fn hash_key(device_key: &str) -> Vec<u8> {
     Sha256::digest(device_key).to_vec()
 }
@@ -194,8 +192,9 @@ pub fn publish_device_change(transaction: &Transaction, device: &DeviceRecord) {
     transaction.publish(device.gym_id, Change::Devices { branch_id });
 }
 
+/// Hexadecimal, because an installer may have to type it.
 fn generate_key() -> String {
-    BASE64_URL_SAFE_NO_PAD.encode(rand::random::<[u8; 32]>())
+    format!("{:032x}", rand::random::<u128>())
 }
 
 fn attach_key(

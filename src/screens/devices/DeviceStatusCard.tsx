@@ -41,24 +41,26 @@ export function DeviceStatusCard({ device }: { device: Device }): ReactElement {
 
   return (
     <Container>
-      <Row gap="base">
-        <IconHalo icon={FingerprintPattern} tone={tone} size={56} />
-        <Stack fill gap="xxs" aria-live="polite">
-          <Text role="heading" variant="heading">
-            {title}
-          </Text>
-          <Text variant="caption" color="textSoft">
-            {advice}
-          </Text>
-        </Stack>
-      </Row>
-      {pendingAddress && (
-        <Button
-          label={`Approve ${pendingAddress}`}
-          isLoading={isLoading}
-          onPress={() => approveAddress(pendingAddress)}
-        />
-      )}
+      <Stack gap="base">
+        <Row gap="base">
+          <IconHalo icon={FingerprintPattern} tone={tone} size={56} />
+          <Stack fill gap="xxs" aria-live="polite">
+            <Text role="heading" variant="heading">
+              {title}
+            </Text>
+            <Text variant="caption" color="textSoft">
+              {advice}
+            </Text>
+          </Stack>
+        </Row>
+        {pendingAddress && (
+          <Button
+            label={`Approve ${pendingAddress}`}
+            isLoading={isLoading}
+            onPress={() => approveAddress(pendingAddress)}
+          />
+        )}
+      </Stack>
     </Container>
   );
 }

@@ -67,7 +67,7 @@ export const SYNC_STATES: Record<SyncState, SyncStateDescription> = {
     tone: 'danger',
     title: 'Connecting from a new address',
     advice:
-      'This is normal after a router restart or a new internet line. Its punches wait until you approve.',
+      'Approve it if your router restarted or your internet line changed. Its punches wait until then.',
     priority: 5,
   },
 };
