@@ -23,6 +23,13 @@ function getSocket() {
   return FakeWebSocket.instances.at(-1)!;
 }
 
+/** RTK Query derives request ids from `Math.random`, so it is mocked for the close event only. */
+function closeSocket(code: number, jitter = 0.5) {
+  const random = jest.spyOn(Math, 'random').mockReturnValue(jitter);
+  getSocket().emitClose(code);
+  random.mockRestore();
+}
+
 function advanceTime(durationMs: number) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
@@ -58,10 +65,7 @@ function changeAppState(state: 'active' | 'background') {
 beforeEach(() => {
   FakeWebSocket.instances = [];
   jest.mocked(AppState.addEventListener).mockClear();
-  jest.spyOn(Math, 'random').mockReturnValue(0.5);
 });
-
-afterEach(() => jest.mocked(Math.random).mockRestore());
 
 it('sends the token in the first frame, not in the URL', async () => {
   await renderConnected();
@@ -89,7 +93,7 @@ it('refetches every live query after a reconnection', async () => {
   const { countRequests } = await renderConnected();
   const { attendance, plans } = countRequests();
 
-  getSocket().emitClose(1012);
+  closeSocket(1012);
   await advanceTime(1000);
   await acceptSocket();
 
@@ -114,11 +118,10 @@ it.each([
   [0.5, [1000, 2000, 4000, 8000, 16000, 30000, 30000]],
 ])('backs off with a jitter of %d', async (jitter, expectedDelaysMs) => {
   await renderConnected();
-  jest.mocked(Math.random).mockReturnValue(jitter);
 
   for (const delayMs of expectedDelaysMs) {
     const socket = getSocket();
-    socket.emitClose(1006);
+    closeSocket(1006, jitter);
     await advanceTime(delayMs - 1);
     expect(getSocket()).toBe(socket);
     await advanceTime(1);
@@ -150,7 +153,7 @@ it('stays connected while pings are answered', async () => {
 it('refreshes a refused token before reconnecting', async () => {
   await renderConnected();
 
-  getSocket().emitClose(4401);
+  closeSocket(4401);
   await advanceTime(1100);
   getSocket().emitOpen();
 
@@ -163,7 +166,7 @@ it('ends the session when the refresh is refused too', async () => {
   const { api, store } = await renderConnected();
   api.setHandlers({ refreshTokens: createErrorReply(401, 'unauthenticated') });
 
-  getSocket().emitClose(4401);
+  closeSocket(4401);
   await advanceTime(1100);
   await advanceTime(60_000);
 
