@@ -184,6 +184,16 @@ it('lists every day in the week view', async () => {
   expect(screen.getByText('Spin')).toBeOnTheScreen();
 });
 
+it('leaves past days out of the current week', async () => {
+  jest.setSystemTime(Date.parse('2027-01-12T15:00:00Z'));
+  await renderSchedule([slot, tuesdaySlot]);
+
+  fireEvent.press(screen.getByRole('tab', { name: 'Week' }));
+
+  expect(await screen.findByText('Yoga')).toBeOnTheScreen();
+  expect(screen.queryByText('Spin')).toBeNull();
+});
+
 it('filters by trainer', async () => {
   const { api } = await renderSchedule([slot]);
   await pressButton('Filter by trainer');

@@ -106,11 +106,19 @@ function BatchForm({ batch, trainers, header }: BatchFormProps): ReactElement {
   function showError(error: unknown): void {
     const clash = findClash(error);
     if (clash) {
-      form.setError(clash.field, { message: clash.message });
+      form.setError(
+        clash.field,
+        { message: clash.message },
+        { shouldFocus: true },
+      );
     } else if (hasErrorCode(error, 'capacity_below_booked')) {
-      form.setError('capacity', {
-        message: 'An upcoming class has more bookings than this.',
-      });
+      form.setError(
+        'capacity',
+        {
+          message: 'An upcoming class has more bookings than this.',
+        },
+        { shouldFocus: true },
+      );
     } else {
       applySaveError(error, form);
     }

@@ -56,7 +56,7 @@ export function ClosurePreviewCard({
             value={formatNumber(preview.bookedMemberCount)}
           />
           <KeyValueRow
-            label="Members with plans extended"
+            label="Plans extended"
             value={
               extendsPlans ? formatNumber(preview.coveredMemberCount) : 'None'
             }

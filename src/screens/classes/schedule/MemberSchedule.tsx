@@ -143,7 +143,7 @@ function MemberSchedule({
           <Banner
             tone="warning"
             message="No active plan on this day"
-            detail="A plan is needed to book. The front desk can renew it."
+            detail="Renew at the front desk to book."
           />
         )
       }

@@ -23,7 +23,7 @@ interface ScheduleConfig {
   ownMemberId?: string;
   /** Each new object moves the schedule to its date. */
   params?: { date?: CalendarDate };
-  /** Opens on the week's first day with a class yet to start, instead of today. */
+  /** Opens on the first day with a class yet to start, and lists this week from today. */
   shouldSkipPastDays?: boolean;
 }
 
@@ -96,13 +96,17 @@ export function useSchedule({
   const daySlots = isDayIncomplete
     ? undefined
     : weekSlots?.filter(slot => slot.localDate === date);
+  const listedWeekSlots =
+    shouldSkipPastDays && today <= week.to
+      ? weekSlots?.filter(slot => slot.localDate >= today)
+      : weekSlots;
   return {
     now,
     date,
     week,
     view,
     filters,
-    list: { ...slots, items: view === 'day' ? daySlots : weekSlots },
+    list: { ...slots, items: view === 'day' ? daySlots : listedWeekSlots },
     selectDate,
     selectView,
     changeFilters: changes =>

@@ -112,7 +112,7 @@ function NextSlotCard({
         isCompact
         icon={CalendarCheck}
         title="No classes in the next 7 days"
-        message="When the front desk assigns you a class, it appears here."
+        message="Classes assigned to you appear here."
       />
     );
   }
