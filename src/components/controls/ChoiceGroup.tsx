@@ -39,11 +39,13 @@ export function ChoiceGroup<Value>({
             key={String(option.value)}
             role={isMultiple ? 'checkbox' : 'radio'}
             aria-checked={isSelected}
+            hitSlop={spacing.xxs}
             onPress={() => onPress(option.value)}
             style={[
               styles.choice,
               background,
               options.length <= 4 && styles.wide,
+              options.length > 5 && styles.narrow,
               isSelected && styles.selected,
             ]}
           >
@@ -73,6 +75,8 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.border,
   },
+  // Seven weekdays fit one row of a 320-point screen.
+  narrow: { minWidth: 36, paddingHorizontal: spacing.xxs },
   wide: { minWidth: 64 },
   selected: { backgroundColor: colors.accent, borderColor: colors.accent },
 });
