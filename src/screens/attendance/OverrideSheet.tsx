@@ -22,7 +22,7 @@ const overrideSchema = z.object({
 interface OverrideSheetProps extends SheetVisibilityProps {
   candidate: Pick<CheckInCandidate, 'name' | 'photoId'>;
   onOverride: (reason: string) => Promise<void>;
-  onHidden: () => void;
+  onHidden?: () => void;
 }
 
 export function OverrideSheet({
