@@ -136,7 +136,7 @@ test('a reminder reaches the open app, and the desk sees that', async ({
   await pressButton(page, 'Notifications, 1 unread');
   await pressButton(page, /Unread. \$60.00 is due/);
   await expect(page.getByText('To pay', { exact: true })).toBeVisible();
-  expect(await page.evaluate(() => window.recordedCalls)).toContainEqual({
+  expect(await page.evaluate('window.recordedCalls')).toContainEqual({
     method: 'displayNotification',
     args: [expect.objectContaining({ title: '$60.00 is due' })],
   });
