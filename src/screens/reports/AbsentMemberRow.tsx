@@ -33,7 +33,7 @@ export function AbsentMemberRow({
         member={member}
         subtitle={
           lastAttendanceDate
-            ? `Last in ${countDaysBetween(lastAttendanceDate, getToday())} days ago`
+            ? `Away ${countDaysBetween(lastAttendanceDate, getToday())} days`
             : 'No visits yet'
         }
         onPress={() =>

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Trophy from 'lucide-react-native/icons/trophy';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import type { AttendanceReport, SlotTotals } from '../../api';
 import {
   Card,
@@ -14,12 +15,8 @@ import {
   StatsStrip,
   Text,
 } from '../../components';
-import {
-  countDaysBetween,
-  formatCount,
-  formatDuration,
-  useFormatters,
-} from '../../utils';
+import { spacing } from '../../theme';
+import { countDaysBetween, formatCount, useFormatters } from '../../utils';
 import { buildDatePoints, buildHourPoints } from './charts/chartPoints';
 import { HeatMap, sumByHour } from './charts/HeatMap';
 import { ReportChart } from './charts/ReportChart';
@@ -99,7 +96,7 @@ export function AttendanceSection({
               value:
                 averageDurationMin === null
                   ? NO_VALUE
-                  : formatDuration(averageDurationMin),
+                  : `${averageDurationMin} min`,
             },
           ]}
         />
@@ -143,7 +140,7 @@ function SlotsCard({ slots }: { slots: SlotTotals }): ReactElement {
         title="Classes"
         detail={`${formatNumber(slots.slotCount)} run`}
       />
-      <Card>
+      <Card style={styles.slots}>
         <MeterRow
           label="Fill rate"
           value={`${slots.fillPercentage}%`}
@@ -166,3 +163,7 @@ function SlotsCard({ slots }: { slots: SlotTotals }): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  slots: { gap: spacing.md },
+});

@@ -18,6 +18,7 @@ import {
   Stack,
   Text,
 } from '../../components';
+import { spacing } from '../../theme';
 import { formatCount, joinDetails, useFormatters } from '../../utils';
 import { useBranchLabel } from './reportFilter';
 import type { ReportFilter } from './reportFilter';
@@ -111,13 +112,7 @@ export function ExportSheet({
         />
       }
     >
-      <Row
-        role="radiogroup"
-        aria-label="File"
-        gap="sm"
-        wrap
-        style={styles.kinds}
-      >
+      <Row role="radiogroup" aria-label="File" wrap style={styles.kinds}>
         {EXPORT_KINDS.map(option => (
           <Chip
             key={option}
@@ -169,6 +164,6 @@ function SummaryCard({
 }
 
 const styles = StyleSheet.create({
-  kinds: { rowGap: 0 },
+  kinds: { gap: spacing.xxs, columnGap: spacing.sm },
   summary: { minHeight: 134 },
 });

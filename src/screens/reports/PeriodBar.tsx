@@ -3,6 +3,7 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
+import { useWindowDimensions } from 'react-native';
 import { z } from 'zod';
 import type { ReportPeriod } from '../../api';
 import {
@@ -31,6 +32,8 @@ const UNIT_OPTIONS: readonly Option<PeriodUnit | undefined>[] = [
   { value: 'month', label: 'Month' },
   { value: 'year', label: 'Year' },
 ];
+// Below this width, divided by the font scale, the icon would push the chip off the screen.
+const MIN_WIDTH_FOR_ICON = 360;
 const RANGE_OPTION = { value: 'range', label: 'Pick dates…' };
 
 const rangeSchema = z
@@ -53,6 +56,7 @@ export function PeriodBar({
   const firstDate = getLocalDate(useGym().createdAt);
   const [isListOpen, setIsListOpen] = useState(false);
   const [isRangeOpen, setIsRangeOpen] = useState(false);
+  const { width, fontScale } = useWindowDimensions();
   const today = getToday();
   const unit = getPeriodUnit(filter);
   const recentOptions = (
@@ -81,7 +85,7 @@ export function PeriodBar({
         }
         trailing={
           <Chip
-            icon={Calendar}
+            icon={width / fontScale < MIN_WIDTH_FOR_ICON ? undefined : Calendar}
             label={formatPeriod(filter, today)}
             isSelected={unit === undefined}
             onPress={() => (unit ? setIsListOpen(true) : setIsRangeOpen(true))}

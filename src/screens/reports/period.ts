@@ -2,6 +2,7 @@ import type { ReportPeriod } from '../../api';
 import {
   addDays,
   addMonths,
+  countDaysBetween,
   formatDate,
   formatDateRange,
   formatRelativeDate,
@@ -70,7 +71,7 @@ export function listRecentPeriods(
   );
 }
 
-/** Returns `Today`, `Dec 2026`, `2026` or `4 Jan – 10 Jan 2027`. */
+/** Returns `Today`, `Dec 2026`, `2026` or `4 Jan – 10 Jan`. A range from over a year ago has its year. */
 export function formatPeriod(
   period: ReportPeriod,
   today: CalendarDate,
@@ -83,7 +84,9 @@ export function formatPeriod(
     case 'year':
       return formatDate(period.from, 'YYYY');
     default:
-      return formatDateRange(period.from, period.to);
+      return countDaysBetween(period.from, today) < MAX_PERIOD_DAYS
+        ? `${formatDate(period.from, 'D MMM')} – ${formatDate(period.to, 'D MMM')}`
+        : formatDateRange(period.from, period.to);
   }
 }
 

@@ -124,7 +124,7 @@ it('refuses a range of more than 366 days', async () => {
   const { api, services } = await renderReports({
     params: { from: '2027-01-04', to: '2027-01-11' },
   });
-  await pressButton('4 Jan – 11 Jan 2027');
+  await pressButton('4 Jan – 11 Jan');
   await pressButton('From: 4 Jan 2027');
   const [dialogProps] = (services.dateTimePicker.Dialog as jest.Mock).mock
     .lastCall;
@@ -153,7 +153,7 @@ it('names the busiest hour of the heat map', async () => {
 it('calls a member who has not been seen', async () => {
   const { services } = await renderReports();
   await pressRole('tab', 'Members');
-  await screen.findByText('Last in 20 days ago');
+  await screen.findByText('Away 20 days');
 
   await pressButton('Call Ben Okafor');
 

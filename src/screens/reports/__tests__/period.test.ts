@@ -9,7 +9,8 @@ it.each([
   [TODAY, TODAY, 'Today'],
   ['2026-12-01', '2026-12-31', 'Dec 2026'],
   ['2026-01-01', '2026-12-31', '2026'],
-  ['2026-12-01', '2026-12-30', '1 Dec – 30 Dec 2026'],
+  ['2026-12-01', '2026-12-30', '1 Dec – 30 Dec'],
+  ['2025-12-01', '2025-12-30', '1 Dec – 30 Dec 2025'],
 ])('formats the period from %s to %s as "%s"', (from, to, expectedText) => {
   expect(formatPeriod({ from, to }, TODAY)).toBe(expectedText);
 });

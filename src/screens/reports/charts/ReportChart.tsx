@@ -20,7 +20,7 @@ const AXIS_CHARACTER_WIDTH = 7;
 const AXIS_LABEL_WIDTH = 48;
 const MAX_BAR_WIDTH = 22;
 const BAR_WIDTH_FRACTION = 0.68;
-const DIMMED_BAR_COLOR = applyOpacity(colors.accent, 0.5);
+const DIMMED_OPACITY = 0.5;
 
 interface ReportChartProps {
   label: string;
@@ -32,6 +32,11 @@ interface ReportChartProps {
   minimumStep?: number;
   /** Defaults to the highest bar. */
   initialIndex?: number;
+}
+
+function getBarColor(value: number, isSelected: boolean): string {
+  const color = value < 0 ? colors.danger : colors.accent;
+  return isSelected ? color : applyOpacity(color, DIMMED_OPACITY);
 }
 
 /** Bars with the value of the touched one. Give it a `key` that changes with the period. */
@@ -70,6 +75,8 @@ export function ReportChart({
   const plotWidth = width - axisWidth;
   const columnWidth = plotWidth / points.length;
   const barWidth = Math.min(columnWidth * BAR_WIDTH_FRACTION, MAX_BAR_WIDTH);
+  // BarChart applies initialSpacing twice, so the first margin is added to the axis instead.
+  const barMargin = (columnWidth - barWidth) / 2;
   const selectedCenter = (selectedIndex + 0.5) * columnWidth;
 
   return (
@@ -88,7 +95,7 @@ export function ReportChart({
         style={{
           height:
             (SECTION_COUNT + negativeSectionCount) * SECTION_HEIGHT +
-            spacing.lg,
+            spacing.base,
         }}
       >
         {plotWidth > 0 && (
@@ -96,18 +103,13 @@ export function ReportChart({
             <BarChart
               data={values.map((value, index) => ({
                 value,
-                frontColor:
-                  index === selectedIndex
-                    ? colors.accent
-                    : value < 0
-                      ? colors.danger
-                      : DIMMED_BAR_COLOR,
+                frontColor: getBarColor(value, index === selectedIndex),
               }))}
-              width={plotWidth}
+              width={plotWidth - barMargin}
               height={SECTION_COUNT * SECTION_HEIGHT}
               barWidth={barWidth}
-              spacing={columnWidth - barWidth}
-              initialSpacing={(columnWidth - barWidth) / 2}
+              spacing={2 * barMargin}
+              initialSpacing={0}
               endSpacing={0}
               barBorderRadius={Math.min(barWidth / 2, 4)}
               maxValue={step * SECTION_COUNT}
@@ -117,7 +119,7 @@ export function ReportChart({
               mostNegativeValue={-step * negativeSectionCount}
               noOfSectionsBelowXAxis={negativeSectionCount}
               yAxisLabelTexts={axisTexts}
-              yAxisLabelWidth={axisWidth}
+              yAxisLabelWidth={axisWidth + barMargin}
               yAxisTextStyle={styles.axisText}
               yAxisLabelContainerStyle={styles.axisTextContainer}
               yAxisThickness={0}
@@ -179,7 +181,7 @@ const styles = StyleSheet.create({
   },
   plot: { position: 'absolute', top: 0, right: 0, bottom: 0 },
   axisText: { fontSize: typography.micro.fontSize, color: colors.textMuted },
-  axisTextContainer: { alignItems: 'flex-start' },
+  axisTextContainer: { justifyContent: 'flex-start' },
   axisRow: { height: typography.micro.lineHeight },
   axisLabel: { position: 'absolute', width: AXIS_LABEL_WIDTH },
 });
