@@ -124,7 +124,7 @@ pub fn build_attendance<'a>(
     Ok(NewAttendance {
         gym_id: gym.id,
         id: check_in.id,
-        member_id: member_id,
+        member_id,
         branch_id: check_in.branch_id,
         membership_id: membership.map(|membership| membership.id),
         source: check_in.source,

@@ -44,7 +44,12 @@ export function FlaggedAttendanceSheet({
   const member = { name: memberName, photoId };
   const sharedProps = {
     onClose: () => setStep('closed'),
-    onHidden: step === 'closed' ? onHidden : undefined,
+    // A sheet also hides when the next step replaces it.
+    onHidden: () => {
+      if (step === 'closed') {
+        onHidden();
+      }
+    },
   };
 
   function closeAndRun(action: () => unknown): () => void {
