@@ -3268,7 +3268,7 @@ export type MarkRequest = {
   state: Mark;
 };
 export type Trainer = {
-  /** Empty for an admin, who has every branch. */
+  /** Those of the caller's branches to which the user is assigned. Empty for an admin. */
   branchIds: BranchId[];
   id: UserId;
   name: string;
