@@ -174,6 +174,19 @@ it('opens on the next day with a class when those of today have started', async 
   ).toBeOnTheScreen();
 });
 
+it('opens on Monday when no class is left on a Sunday', async () => {
+  jest.setSystemTime(Date.parse('2027-01-11T02:00:00Z'));
+
+  await renderSchedule([], {
+    listSlots: ({ params }) =>
+      buildPage(params.from === slot.localDate ? [slot] : []),
+  });
+
+  expect(
+    await screen.findByRole('button', { name: 'Book: Spin' }),
+  ).toBeOnTheScreen();
+});
+
 it('lists every day in the week view', async () => {
   await renderSchedule([slot, tuesdaySlot]);
   await screen.findByText('Spin');

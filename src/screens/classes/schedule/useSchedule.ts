@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { usePagedList } from '../../../api';
 import type { Slot } from '../../../api';
 import type { ListState } from '../../../components';
-import { getCalendarRange, useFormatters } from '../../../utils';
+import { addDays, getCalendarRange, useFormatters } from '../../../utils';
 import type { CalendarDate } from '../../../utils';
 import { getSlotPhase } from '../slotStatus';
 import { useNow } from '../useNow';
@@ -82,6 +82,20 @@ export function useSchedule({
     ? weekSlots?.find(slot => getSlotPhase(slot, now) === 'upcoming')
     : undefined;
   const date = selectedDate ?? nextSlot?.localDate ?? today;
+  // On a Sunday with no class left, the next one is in another week.
+  const isWeekOver =
+    shouldSkipPastDays &&
+    !selectedDate &&
+    today === week.to &&
+    weekSlots !== undefined &&
+    !slots.hasMore &&
+    !nextSlot;
+  useEffect(() => {
+    if (isWeekOver) {
+      selectDate(addDays(today, 1));
+    }
+  }, [isWeekOver, today]);
+
   const isDayIncomplete =
     view === 'day' &&
     slots.hasMore &&
