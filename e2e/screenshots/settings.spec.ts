@@ -91,3 +91,21 @@ test('empty audit log', async ({ page, gym }) => {
   await page.getByText('Nothing logged yet').waitFor();
   await captureScreen(page, 'audit-empty');
 });
+
+test('backups', async ({ page }) => {
+  await openSettings(page, DEMO_OWNER, /^Backups/);
+  await page.getByText('Your data is backed up').waitFor();
+  await captureScreen(page, 'backups');
+});
+
+test('overdue backup', async ({ page }) => {
+  await page.route('**/backups/status', route =>
+    route.fulfill({
+      json: { isScheduled: false, lastSuccessAt: null, isOverdue: true },
+    }),
+  );
+  await openApp(page, DEMO_OWNER);
+  await captureScreen(page, 'backups-dashboard-warning');
+  await pressButton(page, /^No backup/);
+  await captureScreen(page, 'backups-overdue');
+});

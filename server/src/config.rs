@@ -12,10 +12,13 @@ use secrecy::SecretString;
 
 use crate::db::connection::DatabaseUrl;
 use crate::domain::trusted_proxies::TrustedProxies;
+use crate::services::backups::BackupSettings;
 
 const MIN_JWT_SECRET_BYTES: usize = 32;
 const DEFAULT_BIND_ADDRESS: &str = "127.0.0.1:8080";
 pub const DEFAULT_POOL_SIZE: usize = 16;
+pub const DEFAULT_BACKUP_HOUR: i32 = 2;
+pub const DEFAULT_BACKUP_RETENTION_DAYS: i32 = 30;
 
 pub struct Config {
     pub database_url: DatabaseUrl,
@@ -25,6 +28,7 @@ pub struct Config {
     pub smtp_url: SecretString,
     pub mail_from: Mailbox,
     pub trusted_proxies: TrustedProxies,
+    pub backup_settings: Option<BackupSettings>,
 }
 
 impl Config {
@@ -38,6 +42,7 @@ impl Config {
             smtp_url: read_required::<String>("SMTP_URL")?.into(),
             mail_from: read_required("MAIL_FROM")?,
             trusted_proxies: read_optional("TRUSTED_PROXIES")?.unwrap_or_default(),
+            backup_settings: read_backup_settings()?,
         })
     }
 }
@@ -47,6 +52,25 @@ pub fn read_bind_address() -> anyhow::Result<SocketAddr> {
         Some(address) => Ok(address),
         None => Ok(DEFAULT_BIND_ADDRESS.parse()?),
     }
+}
+
+/// Returns `None` when `BACKUP_URL` is not set.
+pub fn read_backup_settings() -> anyhow::Result<Option<BackupSettings>> {
+    let Some(store) = read_optional("BACKUP_URL")? else {
+        return Ok(None);
+    };
+    Ok(Some(BackupSettings {
+        database_url: read_required("DATABASE_URL")?,
+        store,
+        recipient: read_required("BACKUP_RECIPIENT")?,
+        hour: read_integer("BACKUP_HOUR", DEFAULT_BACKUP_HOUR)?,
+        retention_days: read_integer("BACKUP_RETENTION_DAYS", DEFAULT_BACKUP_RETENTION_DAYS)?,
+    }))
+}
+
+fn read_integer<T: TryFrom<i32, Error = String>>(name: &str, default: i32) -> anyhow::Result<T> {
+    let value = read_optional(name)?.unwrap_or(default);
+    T::try_from(value).map_err(|message| anyhow!("{name} {message}"))
 }
 
 pub fn read_required<T: FromStr<Err: Display>>(name: &str) -> anyhow::Result<T> {

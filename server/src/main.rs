@@ -21,6 +21,16 @@ enum Command {
     CreateOwner { email: Email },
     /// Migrate the database, then run the jobs that are due once.
     RunJobs,
+    /// Store an encrypted backup of the database at BACKUP_URL.
+    Backup,
+    /// Load a backup from BACKUP_URL into the empty database at DATABASE_URL.
+    Restore {
+        /// The file that holds the age secret key.
+        #[arg(long)]
+        identity_file: String,
+        /// The backup's file name. Defaults to the newest.
+        file_name: Option<String>,
+    },
 }
 
 #[tokio::main]
@@ -39,6 +49,11 @@ async fn main() -> anyhow::Result<()> {
         Command::Serve => serve().await,
         Command::CreateOwner { email } => create_owner(&email).await,
         Command::RunJobs => run_jobs().await,
+        Command::Backup => create_backup().await,
+        Command::Restore {
+            identity_file,
+            file_name,
+        } => restore_backup(identity_file, file_name.as_deref()).await,
     }
 }
 
@@ -67,5 +82,31 @@ async fn create_owner(email: &Email) -> anyhow::Result<()> {
     let connection = connect(&database_url).await?;
     services::users::create_owner(&connection, email, SystemClock.now()).await?;
     println!("{email} can now sign in and set up a gym.");
+    Ok(())
+}
+
+async fn create_backup() -> anyhow::Result<()> {
+    let settings = config::read_backup_settings()?.context("BACKUP_URL must be set")?;
+    let file_name = services::backups::create_backup(&settings, SystemClock.now()).await?;
+    println!("Stored {file_name}.");
+    Ok(())
+}
+
+async fn restore_backup(identity_file: String, file_name: Option<&str>) -> anyhow::Result<()> {
+    let database_url = config::read_required("DATABASE_URL")?;
+    let store = config::read_required("BACKUP_URL")?;
+    let identities = age::IdentityFile::from_file(identity_file)
+        .context("cannot read --identity-file")?
+        .into_identities()?;
+    let now = SystemClock.now();
+    let file_name = services::backups::restore::restore_backup(
+        &database_url,
+        &store,
+        identities,
+        file_name,
+        now,
+    )
+    .await?;
+    println!("Restored {file_name}.");
     Ok(())
 }

@@ -14,6 +14,7 @@ use crate::gateways::clock::SystemClock;
 use crate::gateways::mailer::SmtpMailer;
 use crate::http::build_app;
 use crate::jobs;
+use crate::services::backups::run_backup_worker;
 use crate::services::live::run_event_relay;
 use crate::services::mail_outbox::run_mail_worker;
 use crate::services::state::AppState;
@@ -31,6 +32,7 @@ pub fn build_state(config: &Config) -> anyhow::Result<AppState> {
         Arc::new(mailer),
     )?;
     state.trusted_proxies = config.trusted_proxies.clone();
+    state.backup_settings = config.backup_settings.clone().map(Arc::new);
     Ok(state)
 }
 
@@ -60,6 +62,7 @@ pub async fn run_server(server: Server, state: &AppState) -> anyhow::Result<()> 
     tokio::select! {
         result = server => Ok(result?),
         never = run_mail_worker(state) => match never {},
+        never = run_backup_worker(state) => match never {},
         never = run_event_relay(state) => match never {},
         result = jobs::run_scheduler(state) => result.context("the scheduler stopped"),
     }

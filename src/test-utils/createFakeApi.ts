@@ -43,6 +43,7 @@ export const NETWORK_FAILURE = new FakeFailure();
 /** The requests that the app sends by itself, whatever the screen. */
 const DEFAULT_HANDLERS: FakeHandlers = {
   checkHealth: '',
+  getBackupStatus: { isScheduled: true, lastSuccessAt: null, isOverdue: false },
   listDirectoryChanges: {
     isReset: true,
     members: [],

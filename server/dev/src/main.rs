@@ -6,6 +6,7 @@ use actix_web::HttpServer;
 use actix_web::web::Data;
 use anyhow::Context;
 use clap::Parser;
+use frontrack_dev::backups::build_memory_backups;
 use frontrack_dev::mailer::MemoryMailer;
 use frontrack_dev::push::MemoryPushGateway;
 use frontrack_dev::{database, demo, routes};
@@ -61,6 +62,7 @@ async fn serve(should_reset: bool, should_seed: bool) -> anyhow::Result<()> {
     prepare_database(&url, should_reset, should_seed).await?;
     let mailer = Arc::new(MemoryMailer::default());
     let mut state = build_state(&url, mailer.clone())?;
+    state.backup_settings = Some(Arc::new(build_memory_backups(&url)?));
     let push_gateway = MemoryPushGateway::install(&mut state);
 
     let address = read_bind_address()?;

@@ -65,6 +65,12 @@ diesel::table! {
 }
 
 diesel::table! {
+    backups (created_at) {
+        created_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
     batches (gym_id, id) {
         gym_id -> Uuid,
         id -> Uuid,
@@ -597,6 +603,7 @@ diesel::allow_tables_to_appear_in_same_query!(
     adjustments,
     attendance,
     audit_entries,
+    backups,
     batches,
     bookings,
     branch_closures,

@@ -4,6 +4,7 @@ pub mod access;
 pub mod adms;
 pub mod attendance;
 pub mod audit;
+pub mod backups;
 pub mod batches;
 pub mod bookings;
 pub mod check_in_tokens;

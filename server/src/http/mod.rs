@@ -13,6 +13,7 @@ mod adms;
 mod attendance;
 mod audit_log;
 mod auth;
+mod backups;
 mod batches;
 mod bookings;
 mod cash_reconciliations;
@@ -54,6 +55,7 @@ fn configure_routes(config: &mut prelude::ServiceConfig) {
     attendance::configure(config);
     audit_log::configure(config);
     auth::configure(config);
+    backups::configure(config);
     batches::configure(config);
     bookings::configure(config);
     cash_reconciliations::configure(config);

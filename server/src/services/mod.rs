@@ -3,6 +3,7 @@
 pub mod adjustments;
 pub mod attendance;
 pub mod auth;
+pub mod backups;
 pub mod batches;
 pub mod booking_release;
 pub mod bookings;

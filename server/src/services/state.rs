@@ -4,6 +4,7 @@ use std::time::Duration;
 use secrecy::SecretString;
 use tokio::sync::broadcast;
 
+use super::backups::BackupSettings;
 use super::live::LiveHub;
 use super::tokens::TokenKeys;
 use crate::db::connection::{Pool, PooledConnection};
@@ -30,6 +31,7 @@ pub struct AppState {
     pub committed_events: broadcast::Sender<LiveEvent>,
     pub live_hub: Arc<LiveHub>,
     pub trusted_proxies: TrustedProxies,
+    pub backup_settings: Option<Arc<BackupSettings>>,
 }
 
 impl AppState {
@@ -49,6 +51,7 @@ impl AppState {
             committed_events,
             live_hub: Arc::default(),
             trusted_proxies: TrustedProxies::default(),
+            backup_settings: None,
         })
     }
 

@@ -9,6 +9,7 @@ mod access;
 mod attendance;
 mod audit_log;
 mod auth;
+mod backups;
 mod check_in_tokens;
 mod classes;
 mod corrections;

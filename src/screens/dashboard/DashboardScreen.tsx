@@ -11,6 +11,7 @@ import {
   SkeletonBlock,
 } from '../../components';
 import { useBranches, useCurrentUser, useSelectedBranch } from '../../store';
+import { BackupWarningBanner } from '../backups/BackupWarningBanner';
 import { BranchPickerSheet } from '../branches/BranchPicker';
 import { NextClassSection, useNextSlots } from '../classes/NextClassSection';
 import { NotificationBell } from '../notifications/NotificationBell';
@@ -52,6 +53,7 @@ export function DashboardScreen(): ReactElement {
         />
       }
     >
+      {user.role === 'admin' && <BackupWarningBanner />}
       <QueryView query={query} skeleton={<DashboardSkeleton />}>
         {dashboard => (
           <>

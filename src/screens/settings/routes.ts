@@ -1,6 +1,7 @@
 import { ADMIN_ROLES, DESK_ROLES } from '../../navigation/roles';
 import type { StackRoutes } from '../../navigation/types';
 import { AuditLogScreen } from '../audit/AuditLogScreen';
+import { BackupsScreen } from '../backups/BackupsScreen';
 import { BranchesScreen } from '../branches/BranchesScreen';
 import { GymDetailsScreen } from './GymDetailsScreen';
 import { ReceiptSettingsScreen } from './ReceiptSettingsScreen';
@@ -15,6 +16,7 @@ declare module '../../navigation/types' {
     TimingSettings: undefined;
     Branches: undefined;
     AuditLog: undefined;
+    Backups: undefined;
   }
 }
 
@@ -25,4 +27,5 @@ export const SETTINGS_ROUTES: StackRoutes = {
   TimingSettings: { component: TimingSettingsScreen, roles: ADMIN_ROLES },
   Branches: { component: BranchesScreen, roles: ADMIN_ROLES },
   AuditLog: { component: AuditLogScreen, roles: ADMIN_ROLES },
+  Backups: { component: BackupsScreen, roles: ADMIN_ROLES },
 };

@@ -3,6 +3,7 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Bell from 'lucide-react-native/icons/bell';
 import Building from 'lucide-react-native/icons/building';
 import Clock from 'lucide-react-native/icons/clock';
+import DatabaseBackup from 'lucide-react-native/icons/database-backup';
 import FingerprintPattern from 'lucide-react-native/icons/fingerprint-pattern';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
@@ -99,6 +100,13 @@ export const SETTINGS_SECTIONS: readonly SettingsSection[] = [
         icon: ScrollText,
         tone: 'violet',
         route: 'AuditLog',
+      },
+      {
+        title: 'Backups',
+        describe: () => 'When your data was last saved',
+        icon: DatabaseBackup,
+        tone: 'accent',
+        route: 'Backups',
       },
       {
         title: 'Deleted members',

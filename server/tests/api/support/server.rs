@@ -55,6 +55,16 @@ impl TestServer {
         self.start_instance_trusting("127.0.0.1")
     }
 
+    /// Starts a server with the same clock and mailer on another database.
+    pub fn start_on_database(&self, database: TestDatabase) -> Self {
+        Self::start_instance(
+            Arc::new(database),
+            self.clock.clone(),
+            self.mailer.clone(),
+            "",
+        )
+    }
+
     fn start_instance_trusting(&self, trusted_proxies: &str) -> Self {
         Self::start_instance(
             self.database.clone(),

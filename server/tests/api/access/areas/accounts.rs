@@ -11,6 +11,7 @@ pub fn list_rules() -> Vec<Rule> {
         allow_roles("get_me", EVERY_ROLE),
         allow_roles("switch_gym", EVERY_ROLE).with_body(json!({"gymId": "$gym"})),
         allow_roles("create_gym", ADMIN).with_body(TestGym::build_setup_request()),
+        allow_roles("get_backup_status", ADMIN),
         allow_roles("get_gym_settings", ADMIN),
         allow_roles("update_gym_settings", ADMIN).with_body(json!({"name": "Renamed"})),
         allow_roles("create_branch", ADMIN).with_body(json!({"name": "Harbour"})),
