@@ -141,6 +141,12 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.verifyRequest,
       }),
     }),
+    getBackupStatus: build.query<
+      GetBackupStatusApiResponse,
+      GetBackupStatusApiArg
+    >({
+      query: () => ({ url: `/backups/status` }),
+    }),
     listBatches: build.query<ListBatchesApiResponse, ListBatchesApiArg>({
       query: (queryArg) => ({
         url: `/batches`,
@@ -1193,6 +1199,9 @@ export type VerifyCodeApiResponse =
 export type VerifyCodeApiArg = {
   verifyRequest: VerifyRequest;
 };
+export type GetBackupStatusApiResponse =
+  /** status 200 The state of the backups */ BackupStatus;
+export type GetBackupStatusApiArg = void;
 export type ListBatchesApiResponse =
   /** status 200 Batches by name; a trainer's own only */ BatchPage;
 export type ListBatchesApiArg = {
@@ -2056,6 +2065,13 @@ export type SwitchGymRequest = {
 export type VerifyRequest = {
   code: ShortText;
   email: Email;
+};
+export type BackupStatus = {
+  /** The gym's data has had no backup for more than two days. */
+  isOverdue: boolean;
+  /** Whether this server makes nightly backups. */
+  isScheduled: boolean;
+  lastSuccessAt: string | null;
 };
 export type BatchId = string;
 export type StartTime = string;
@@ -3356,6 +3372,8 @@ export const {
   useSignOutMutation,
   useSwitchGymMutation,
   useVerifyCodeMutation,
+  useGetBackupStatusQuery,
+  useLazyGetBackupStatusQuery,
   useListBatchesQuery,
   useLazyListBatchesQuery,
   useCreateBatchMutation,
