@@ -37,6 +37,7 @@ pub struct SlotTotals {
 
 /// Counts in the order of `SLOT_METRICS`.
 type SlotCounts = [i64; 5];
+type TrainerRow = (UserId, (i64, i64, i64, i64, i64));
 
 impl SlotTotals {
     fn add_counts(&mut self, [slots, capacity, booked, attended, no_shows]: SlotCounts) {
@@ -98,7 +99,7 @@ async fn count_slots_ended_today(
     if !period.contains(scope.today) {
         return Ok(Vec::new());
     }
-    let rows: Vec<(UserId, (i64, i64, i64, i64, i64))> = slots::table
+    let rows: Vec<TrainerRow> = slots::table
         .filter(slots::gym_id.eq(scope.gym_id))
         .filter(slots::branch_id.eq_any(&scope.branch_ids))
         .filter(slots::local_date.eq(scope.today))

@@ -1,3 +1,6 @@
+use reqwest::Method;
+use reqwest::multipart::{Form, Part};
+
 use super::*;
 
 /// Creates a member with a 5-day membership that ends on 14 January. Returns it with its plan.
@@ -143,4 +146,23 @@ async fn absent_members_exclude_new_and_expired_members() {
 
     assert_eq!(rows.len(), 1);
     assert_eq!(rows[0]["member"]["id"], absent_member["id"]);
+}
+
+#[tokio::test(flavor = "multi_thread")]
+async fn import_creates_no_sale_join_renewal_or_lapse() {
+    let gym = TestGym::create().await;
+    let file = "Name,Phone,Plan,End Date\n\
+        Asha Rao,9876543210,Gold,2027-03-31\nRavi Das,9876543211,Gold,2027-01-05\n";
+    let form = Form::new()
+        .part("file", Part::text(file).file_name("members.csv"))
+        .text("branchId", gym.branch_id.clone())
+        .text("dryRun", "false");
+    let request = gym.admin.build_request(Method::POST, "/member-imports");
+
+    let result = Reply::receive(request.multipart(form)).await.expect_ok();
+
+    assert_eq!(result["createdCount"], 2);
+    assert_eq!(get_report(&gym, "revenue", JANUARY).await["saleCount"], 0);
+    assert_eq!(get_report(&gym, "members", JANUARY).await["newCount"], 0);
+    assert_eq!(get_movement(&gym).await, [0, 0, 0]);
 }
