@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { App } from '../../src/App';
+import { createStore } from '../../src/store';
 import { createBrowserServices } from '../stand-ins';
 
 export function PhonePreview({
@@ -9,9 +10,10 @@ export function PhonePreview({
   serverUrl: string;
 }): ReactElement {
   const [services] = useState(() => createBrowserServices(serverUrl));
+  const [store] = useState(() => createStore(services));
   return (
     <>
-      <App services={services} />
+      <App services={services} store={store} />
       <div className="status-bar" aria-hidden>
         9:41
         <span className="battery" />
