@@ -24,6 +24,7 @@
       </intent>
     </queries>
 
+    <!-- The app is in English. With supportsRtl, React Native would mirror it on an Arabic phone. -->
     <application
       android:name=".MainApplication"
       android:label="@string/app_name"
@@ -33,7 +34,8 @@
       android:dataExtractionRules="@xml/data_extraction_rules"
       android:theme="@style/AppTheme"
       android:usesCleartextTraffic="${usesCleartextTraffic}"
-      android:supportsRtl="true">
+      android:supportsRtl="false"
+      tools:replace="android:supportsRtl">
       <activity
         android:name=".MainActivity"
         android:label="@string/app_name"
