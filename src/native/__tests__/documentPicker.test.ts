@@ -1,7 +1,8 @@
-import { pick } from '@react-native-documents/picker';
+import { keepLocalCopy, pick } from '@react-native-documents/picker';
 import { documentPicker } from '../documentPicker';
 
 jest.mock('@react-native-documents/picker', () => ({
+  keepLocalCopy: jest.fn(),
   pick: jest.fn(),
   types: {},
   errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
@@ -9,10 +10,17 @@ jest.mock('@react-native-documents/picker', () => ({
 }));
 
 const pickDocument = pick as jest.Mock;
+const copyDocument = keepLocalCopy as jest.Mock;
 
-it('appends the document by URI with a default content type', async () => {
+beforeEach(() => {
   pickDocument.mockResolvedValue([
     { uri: 'content://documents/7', name: 'members.csv', type: null, size: 12 },
+  ]);
+});
+
+it('appends a local copy by URI with a default content type', async () => {
+  copyDocument.mockResolvedValue([
+    { status: 'success', localUri: 'file:///cache/members.csv' },
   ]);
   const formData = new FormData();
   const append = jest.spyOn(formData, 'append').mockImplementation();
@@ -20,10 +28,16 @@ it('appends the document by URI with a default content type', async () => {
   (await documentPicker.pickSpreadsheet())?.appendToFormData(formData, 'file');
 
   expect(append).toHaveBeenCalledWith('file', {
-    uri: 'content://documents/7',
+    uri: 'file:///cache/members.csv',
     name: 'members.csv',
     type: 'application/octet-stream',
   });
+});
+
+it('rejects when the document cannot be copied', async () => {
+  copyDocument.mockResolvedValue([{ status: 'error', copyError: 'ENOSPC' }]);
+
+  await expect(documentPicker.pickSpreadsheet()).rejects.toThrow('ENOSPC');
 });
 
 it('returns null when the user cancels', async () => {
