@@ -5,12 +5,14 @@ use std::fmt::Display;
 use std::net::SocketAddr;
 use std::num::NonZeroUsize;
 use std::str::FromStr;
+use std::sync::Arc;
 
 use anyhow::{Context, anyhow, ensure};
 use lettre::message::Mailbox;
 use secrecy::SecretString;
 
 use crate::db::connection::DatabaseUrl;
+use crate::domain::passkeys::RelyingParty;
 use crate::domain::trusted_proxies::TrustedProxies;
 use crate::services::backups::BackupSettings;
 
@@ -28,6 +30,8 @@ pub struct Config {
     pub smtp_url: SecretString,
     pub mail_from: Mailbox,
     pub trusted_proxies: TrustedProxies,
+    /// `None` turns passkeys off.
+    pub relying_party: Option<Arc<RelyingParty>>,
     pub backup_settings: Option<BackupSettings>,
 }
 
@@ -42,9 +46,19 @@ impl Config {
             smtp_url: read_required::<String>("SMTP_URL")?.into(),
             mail_from: read_required("MAIL_FROM")?,
             trusted_proxies: read_optional("TRUSTED_PROXIES")?.unwrap_or_default(),
+            relying_party: read_relying_party()?.map(Arc::new),
             backup_settings: read_backup_settings()?,
         })
     }
+}
+
+fn read_relying_party() -> anyhow::Result<Option<RelyingParty>> {
+    let Some(domain) = read_optional::<String>("PASSKEY_DOMAIN")? else {
+        return Ok(None);
+    };
+    let ios_app_id = read_optional("PASSKEY_IOS_APP_ID")?;
+    let android_fingerprints = read_optional("PASSKEY_ANDROID_FINGERPRINTS")?;
+    RelyingParty::new(&domain, ios_app_id, android_fingerprints).map(Some)
 }
 
 pub fn read_bind_address() -> anyhow::Result<SocketAddr> {

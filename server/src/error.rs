@@ -28,6 +28,10 @@ pub enum ErrorCode {
     InvalidCode,
     AccountLocked,
     MailUnavailable,
+    PasskeysUnavailable,
+    PasskeyUnknown,
+    PasskeyRefused,
+    PasskeyLimitReached,
 
     // Gym and staff
     GymNotSetUp,

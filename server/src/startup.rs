@@ -32,6 +32,7 @@ pub fn build_state(config: &Config) -> anyhow::Result<AppState> {
         Arc::new(mailer),
     )?;
     state.trusted_proxies = config.trusted_proxies.clone();
+    state.relying_party = config.relying_party.clone();
     state.backup_settings = config.backup_settings.clone().map(Arc::new);
     Ok(state)
 }

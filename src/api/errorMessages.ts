@@ -29,6 +29,10 @@ const ERROR_MESSAGES: Record<ApiErrorCode, string> = {
   account_not_found: 'No account linked; ask your gym.',
   invalid_code: 'That code is wrong or has expired.',
   account_locked: 'Too many wrong codes. Try again in 15 minutes.',
+  passkeys_unavailable: 'Passkeys are turned off here. Use a code instead.',
+  passkey_unknown: 'That passkey was removed. Sign in with a code instead.',
+  passkey_refused: 'We couldn’t check that passkey. Try again.',
+  passkey_limit_reached: 'You have 20 passkeys. Remove one to add another.',
   mail_unavailable: 'We couldn’t send the e-mail. Try again in a moment.',
 
   // Gym and staff

@@ -6,5 +6,6 @@ pub mod clock;
 pub mod database;
 pub mod demo;
 pub mod mailer;
+pub mod passkeys;
 pub mod push;
 pub mod routes;

@@ -8,6 +8,7 @@ use anyhow::Context;
 use clap::Parser;
 use frontrack_dev::backups::build_memory_backups;
 use frontrack_dev::mailer::MemoryMailer;
+use frontrack_dev::passkeys::{self, SoftwareAuthenticator};
 use frontrack_dev::push::MemoryPushGateway;
 use frontrack_dev::{database, demo, routes};
 use frontrack_server::config::{DEFAULT_POOL_SIZE, read_bind_address};
@@ -64,6 +65,8 @@ async fn serve(should_reset: bool, should_seed: bool) -> anyhow::Result<()> {
     let mut state = build_state(&url, mailer.clone())?;
     state.backup_settings = Some(Arc::new(build_memory_backups(&url)?));
     let push_gateway = MemoryPushGateway::install(&mut state);
+    state.relying_party = Some(passkeys::build_relying_party()?);
+    let authenticator = Data::new(SoftwareAuthenticator::default());
 
     let address = read_bind_address()?;
     let listener =
@@ -73,6 +76,8 @@ async fn serve(should_reset: bool, should_seed: bool) -> anyhow::Result<()> {
         build_app(app_state.clone())
             .app_data(Data::from(mailer.clone()))
             .app_data(Data::from(push_gateway.clone()))
+            .app_data(authenticator.clone())
+            .configure(passkeys::configure)
             .configure(routes::configure)
             .wrap(Cors::permissive())
     });

@@ -41,6 +41,7 @@ pub mod memberships;
 pub mod migrations;
 pub mod notification_preferences;
 pub mod notifications;
+pub mod passkeys;
 pub mod payment_changes;
 pub mod payments;
 pub mod photos;

@@ -389,6 +389,27 @@ diesel::table! {
 }
 
 diesel::table! {
+    passkey_ceremonies (id) {
+        id -> Uuid,
+        account_id -> Nullable<Uuid>,
+        state -> Text,
+        expires_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
+    passkeys (id) {
+        id -> Uuid,
+        account_id -> Uuid,
+        credential_id_hash -> Bytea,
+        credential -> Text,
+        name -> Text,
+        created_at -> Timestamptz,
+        last_used_at -> Nullable<Timestamptz>,
+    }
+}
+
+diesel::table! {
     payments (gym_id, id) {
         gym_id -> Uuid,
         id -> Uuid,
@@ -592,6 +613,8 @@ diesel::table! {
 
 diesel::joinable!(branches -> gyms (gym_id));
 diesel::joinable!(job_runs -> gyms (gym_id));
+diesel::joinable!(passkey_ceremonies -> accounts (account_id));
+diesel::joinable!(passkeys -> accounts (account_id));
 diesel::joinable!(plans -> gyms (gym_id));
 diesel::joinable!(receipt_counters -> gyms (gym_id));
 diesel::joinable!(sessions -> users (user_id));
@@ -626,6 +649,8 @@ diesel::allow_tables_to_appear_in_same_query!(
     memberships,
     notification_preferences,
     notifications,
+    passkey_ceremonies,
+    passkeys,
     payments,
     plans,
     punches,

@@ -183,3 +183,20 @@ pub async fn delete_user_sessions(
         .await?;
     Ok(())
 }
+
+/// Returns every user of the account, with their gym.
+pub async fn delete_account_sessions(
+    mut connection: &AsyncPgConnection,
+    account_id: AccountId,
+) -> AppResult<Vec<(UserId, Option<GymId>)>> {
+    let account_users: Vec<(UserId, Option<GymId>)> = users::table
+        .filter(users::account_id.eq(account_id))
+        .select((users::id, users::gym_id))
+        .load(&mut connection)
+        .await?;
+    let user_ids: Vec<UserId> = account_users.iter().map(|(id, _)| *id).collect();
+    diesel::delete(sessions::table.filter(sessions::user_id.eq_any(user_ids)))
+        .execute(&mut connection)
+        .await?;
+    Ok(account_users)
+}

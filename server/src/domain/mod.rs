@@ -26,6 +26,7 @@ pub mod memberships;
 pub mod money;
 pub mod notifications;
 pub mod pagination;
+pub mod passkeys;
 pub mod payments;
 pub mod photos;
 pub mod plans;

@@ -10,6 +10,7 @@ pub fn configure(config: &mut ServiceConfig) {
         .service(verify_code)
         .service(refresh_tokens)
         .service(sign_out)
+        .service(sign_out_everywhere)
         .service(switch_gym);
 }
 
@@ -78,4 +79,14 @@ async fn switch_gym(
     services::sessions::switch_gym(&state, &caller, &body)
         .await
         .map(Json)
+}
+
+#[utoipa::path(
+    tag = "auth",
+    responses((status = 204, description = "Every session of the caller's account has ended"))
+)]
+#[post("/auth/sign-out-everywhere")]
+async fn sign_out_everywhere(state: State, caller: Caller) -> AppResult<HttpResponse> {
+    services::sessions::end_account_sessions(&state, &caller).await?;
+    Ok(HttpResponse::NoContent().finish())
 }

@@ -34,6 +34,7 @@ mod members;
 mod membership_changes;
 mod memberships;
 mod notifications;
+mod passkeys;
 mod payment_changes;
 mod payments;
 mod photos;
@@ -77,6 +78,7 @@ fn configure_routes(config: &mut prelude::ServiceConfig) {
     memberships::configure(config);
     payment_changes::configure(config);
     notifications::configure(config);
+    passkeys::configure(config);
     payments::configure(config);
     photos::configure(config);
     plans::configure(config);

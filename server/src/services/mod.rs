@@ -28,6 +28,7 @@ pub mod membership_changes;
 pub mod memberships;
 pub mod notification_delivery;
 pub mod notifications;
+pub mod passkeys;
 pub mod payment_changes;
 pub mod payments;
 pub mod photos;

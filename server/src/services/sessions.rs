@@ -125,6 +125,22 @@ pub async fn end_session(state: &AppState, request: &RefreshRequest) -> AppResul
         .await
 }
 
+/// Ends the sessions of the caller's account in every gym, the caller's own included.
+pub async fn end_account_sessions(state: &AppState, caller: &Caller) -> AppResult<()> {
+    state
+        .run_transaction(async |transaction| {
+            let users =
+                db::sessions::delete_account_sessions(transaction, caller.account_id).await?;
+            for (user_id, gym_id) in users {
+                if let Some(gym_id) = gym_id {
+                    transaction.publish(gym_id, Change::Access { user_id });
+                }
+            }
+            Ok(())
+        })
+        .await
+}
+
 /// Closes all of the user's WebSockets; those of their other sessions reconnect.
 async fn revoke_session(transaction: &Transaction, session_id: SessionId) -> AppResult<()> {
     if let Some(caller) = db::sessions::find_caller(transaction, session_id).await?

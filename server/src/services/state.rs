@@ -9,6 +9,7 @@ use super::live::LiveHub;
 use super::tokens::TokenKeys;
 use crate::db::connection::{Pool, PooledConnection};
 use crate::domain::live_events::LiveEvent;
+use crate::domain::passkeys::RelyingParty;
 use crate::domain::trusted_proxies::TrustedProxies;
 use crate::error::{AppError, AppResult};
 use crate::gateways::clock::Clock;
@@ -31,6 +32,8 @@ pub struct AppState {
     pub committed_events: broadcast::Sender<LiveEvent>,
     pub live_hub: Arc<LiveHub>,
     pub trusted_proxies: TrustedProxies,
+    /// `None` turns passkeys off.
+    pub relying_party: Option<Arc<RelyingParty>>,
     pub backup_settings: Option<Arc<BackupSettings>>,
 }
 
@@ -51,6 +54,7 @@ impl AppState {
             committed_events,
             live_hub: Arc::default(),
             trusted_proxies: TrustedProxies::default(),
+            relying_party: None,
             backup_settings: None,
         })
     }

@@ -23,6 +23,7 @@ mod members;
 mod memberships;
 mod notifications;
 mod offline;
+mod passkeys;
 mod payments;
 mod photos;
 mod plans;

@@ -110,6 +110,28 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.codeRequest,
       }),
     }),
+    getSignInMethods: build.query<
+      GetSignInMethodsApiResponse,
+      GetSignInMethodsApiArg
+    >({
+      query: () => ({ url: `/auth/methods` }),
+    }),
+    startPasskeySignIn: build.mutation<
+      StartPasskeySignInApiResponse,
+      StartPasskeySignInApiArg
+    >({
+      query: () => ({ url: `/auth/passkey/challenge`, method: "POST" }),
+    }),
+    verifyPasskey: build.mutation<
+      VerifyPasskeyApiResponse,
+      VerifyPasskeyApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/auth/passkey/verify`,
+        method: "POST",
+        body: queryArg.assertionRequest,
+      }),
+    }),
     refreshTokens: build.mutation<
       RefreshTokensApiResponse,
       RefreshTokensApiArg
@@ -126,6 +148,12 @@ const injectedRtkApi = api.injectEndpoints({
         method: "POST",
         body: queryArg.refreshRequest,
       }),
+    }),
+    signOutEverywhere: build.mutation<
+      SignOutEverywhereApiResponse,
+      SignOutEverywhereApiArg
+    >({
+      query: () => ({ url: `/auth/sign-out-everywhere`, method: "POST" }),
     }),
     switchGym: build.mutation<SwitchGymApiResponse, SwitchGymApiArg>({
       query: (queryArg) => ({
@@ -756,6 +784,34 @@ const injectedRtkApi = api.injectEndpoints({
     >({
       query: () => ({ url: `/notifications/summary` }),
     }),
+    listPasskeys: build.query<ListPasskeysApiResponse, ListPasskeysApiArg>({
+      query: () => ({ url: `/passkeys` }),
+    }),
+    createPasskey: build.mutation<
+      CreatePasskeyApiResponse,
+      CreatePasskeyApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/passkeys`,
+        method: "POST",
+        body: queryArg.passkeyRequest,
+      }),
+    }),
+    startPasskeyRegistration: build.mutation<
+      StartPasskeyRegistrationApiResponse,
+      StartPasskeyRegistrationApiArg
+    >({
+      query: () => ({ url: `/passkeys/challenge`, method: "POST" }),
+    }),
+    deletePasskey: build.mutation<
+      DeletePasskeyApiResponse,
+      DeletePasskeyApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/passkeys/${encodeURIComponent(String(queryArg.id))}`,
+        method: "DELETE",
+      }),
+    }),
     listPayments: build.query<ListPaymentsApiResponse, ListPaymentsApiArg>({
       query: (queryArg) => ({
         url: `/payments`,
@@ -1180,6 +1236,17 @@ export type RequestCodeApiResponse = unknown;
 export type RequestCodeApiArg = {
   codeRequest: CodeRequest;
 };
+export type GetSignInMethodsApiResponse =
+  /** status 200 How users can sign in */ SignInMethods;
+export type GetSignInMethodsApiArg = void;
+export type StartPasskeySignInApiResponse =
+  /** status 200 A challenge for any passkey */ PasskeyChallenge;
+export type StartPasskeySignInApiArg = void;
+export type VerifyPasskeyApiResponse =
+  /** status 200 The tokens of a new session */ TokenPair;
+export type VerifyPasskeyApiArg = {
+  assertionRequest: AssertionRequest;
+};
 export type RefreshTokensApiResponse =
   /** status 200 The next tokens of the session */ TokenPair;
 export type RefreshTokensApiArg = {
@@ -1189,6 +1256,8 @@ export type SignOutApiResponse = unknown;
 export type SignOutApiArg = {
   refreshRequest: RefreshRequest;
 };
+export type SignOutEverywhereApiResponse = unknown;
+export type SignOutEverywhereApiArg = void;
 export type SwitchGymApiResponse =
   /** status 200 The tokens of a new session in that gym */ TokenPair;
 export type SwitchGymApiArg = {
@@ -1588,6 +1657,21 @@ export type MarkNotificationsReadApiArg = {
 export type GetNotificationSummaryApiResponse =
   /** status 200 What is unread and what is undelivered */ NotificationSummary;
 export type GetNotificationSummaryApiArg = void;
+export type ListPasskeysApiResponse =
+  /** status 200 The account's passkeys, oldest first */ PasskeyList;
+export type ListPasskeysApiArg = void;
+export type CreatePasskeyApiResponse =
+  /** status 200 The registered passkey */ Passkey;
+export type CreatePasskeyApiArg = {
+  passkeyRequest: PasskeyRequest;
+};
+export type StartPasskeyRegistrationApiResponse =
+  /** status 200 A challenge for a new passkey */ PasskeyChallenge;
+export type StartPasskeyRegistrationApiArg = void;
+export type DeletePasskeyApiResponse = unknown;
+export type DeletePasskeyApiArg = {
+  id: PasskeyId;
+};
 export type ListPaymentsApiResponse =
   /** status 200 Payments, newest first */ PaymentPage;
 export type ListPaymentsApiArg = {
@@ -1882,6 +1966,10 @@ export type ErrorCode =
   | "invalid_code"
   | "account_locked"
   | "mail_unavailable"
+  | "passkeys_unavailable"
+  | "passkey_unknown"
+  | "passkey_refused"
+  | "passkey_limit_reached"
   | "gym_not_set_up"
   | "gym_already_set_up"
   | "user_already_exists"
@@ -2051,9 +2139,29 @@ export type Email = string;
 export type CodeRequest = {
   email: Email;
 };
+export type PasskeyPlatform = "android" | "ios";
+export type SignInMethods = {
+  /** The platforms for which passkeys are configured. One-time codes always work. */
+  passkeyPlatforms: PasskeyPlatform[];
+};
+export type CeremonyId = string;
+export type PasskeyChallenge = {
+  ceremonyId: CeremonyId;
+  /** WebAuthn's `publicKey` options, in their JSON form. */
+  options: {
+    [key: string]: unknown;
+  };
+};
 export type TokenPair = {
   accessToken: string;
   refreshToken: string;
+};
+export type AssertionRequest = {
+  ceremonyId: CeremonyId;
+  /** The authenticator's authentication response, in WebAuthn's JSON form. */
+  credential: {
+    [key: string]: unknown;
+  };
 };
 export type RefreshRequest = {
   refreshToken: string;
@@ -3011,6 +3119,24 @@ export type NotificationSummary = {
   undelivered: Notification[];
   unreadCount: number;
 };
+export type PasskeyId = string;
+export type Passkey = {
+  createdAt: string;
+  id: PasskeyId;
+  lastUsedAt: string | null;
+  name: string;
+};
+export type PasskeyList = {
+  items: Passkey[];
+};
+export type PasskeyRequest = {
+  ceremonyId: CeremonyId;
+  /** The authenticator's registration response, in WebAuthn's JSON form. */
+  credential: {
+    [key: string]: unknown;
+  };
+  name: Name;
+};
 export type PaymentPage = {
   items: Payment[];
   nextCursor: string | null;
@@ -3368,8 +3494,13 @@ export const {
   useListAuditEntriesQuery,
   useLazyListAuditEntriesQuery,
   useRequestCodeMutation,
+  useGetSignInMethodsQuery,
+  useLazyGetSignInMethodsQuery,
+  useStartPasskeySignInMutation,
+  useVerifyPasskeyMutation,
   useRefreshTokensMutation,
   useSignOutMutation,
+  useSignOutEverywhereMutation,
   useSwitchGymMutation,
   useVerifyCodeMutation,
   useGetBackupStatusQuery,
@@ -3478,6 +3609,11 @@ export const {
   useMarkNotificationsReadMutation,
   useGetNotificationSummaryQuery,
   useLazyGetNotificationSummaryQuery,
+  useListPasskeysQuery,
+  useLazyListPasskeysQuery,
+  useCreatePasskeyMutation,
+  useStartPasskeyRegistrationMutation,
+  useDeletePasskeyMutation,
   useListPaymentsQuery,
   useLazyListPaymentsQuery,
   useRecordPaymentMutation,

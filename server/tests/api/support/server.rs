@@ -5,6 +5,7 @@ use actix_web::HttpServer;
 use actix_web::dev::ServerHandle;
 use frontrack_dev::clock::ManualClock;
 use frontrack_dev::mailer::MemoryMailer;
+use frontrack_dev::passkeys::build_relying_party;
 use frontrack_dev::push::MemoryPushGateway;
 use frontrack_server::db::connection::build_pool;
 use frontrack_server::gateways::clock::Clock;
@@ -84,6 +85,7 @@ impl TestServer {
         let mut state =
             AppState::new(pool, &JWT_SECRET.into(), clock.clone(), mailer.clone()).unwrap();
         state.trusted_proxies = trusted_proxies.parse().unwrap();
+        state.relying_party = Some(build_relying_party().unwrap());
         let push_gateway = MemoryPushGateway::install(&mut state);
         let listener = TcpListener::bind("127.0.0.1:0").unwrap();
         let base_url = format!("http://{}", listener.local_addr().unwrap());

@@ -8,6 +8,16 @@ pub fn list_rules() -> Vec<Rule> {
         allow_public("verify_code"),
         allow_public("refresh_tokens"),
         allow_public("sign_out"),
+        allow_roles("sign_out_everywhere", EVERY_ROLE),
+        allow_public("get_sign_in_methods"),
+        allow_public("start_passkey_sign_in"),
+        allow_public("verify_passkey"),
+        // Passkeys belong to an account, not to a site; tests/api/passkeys.rs checks their scope.
+        allow_roles("list_passkeys", EVERY_ROLE),
+        allow_roles("start_passkey_registration", EVERY_ROLE),
+        allow_roles("create_passkey", EVERY_ROLE)
+            .with_body(json!({"ceremonyId": NEW_ID, "name": "iPhone", "credential": {}})),
+        allow_roles("delete_passkey", EVERY_ROLE).with_id(NEW_ID),
         allow_roles("get_me", EVERY_ROLE),
         allow_roles("switch_gym", EVERY_ROLE).with_body(json!({"gymId": "$gym"})),
         allow_roles("create_gym", ADMIN).with_body(TestGym::build_setup_request()),
