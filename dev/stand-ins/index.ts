@@ -1,10 +1,12 @@
 import type { Services } from '../../src/services';
 import { camera } from './camera';
 import { connectivity } from './connectivity';
+import { crashReporter } from './crashReporter';
 import { dateTimePicker } from './dateTimePicker';
 import { documentPicker, photoLibrary } from './filePickers';
 import { fileSharing, pdfRenderer } from './files';
 import { localNotifications, pushGateway } from './notifications';
+import { createPasskeys } from './passkeys';
 import { externalApps, haptics } from './recordedCalls';
 import { keyValueStorage, tokenStorage } from './storage';
 
@@ -13,6 +15,7 @@ export function createBrowserServices(serverUrl: string): Services {
     serverUrl,
     camera,
     connectivity,
+    crashReporter,
     dateTimePicker,
     documentPicker,
     externalApps,
@@ -20,6 +23,7 @@ export function createBrowserServices(serverUrl: string): Services {
     haptics,
     keyValueStorage,
     localNotifications,
+    passkeys: createPasskeys(serverUrl),
     pdfRenderer,
     photoLibrary,
     pushGateway,

@@ -18,6 +18,7 @@ const MUTABLE_TAGS = ALL_TAGS.filter(tag => tag !== 'photos');
 const LIMITED_INVALIDATIONS: Partial<Record<CacheTag, readonly CacheTag[]>> = {
   auth: [],
   notifications: ['notifications'],
+  passkeys: ['passkeys'],
   preferences: ['preferences'],
   reminders: ['dues', 'members', 'notifications'],
 };

@@ -2,6 +2,7 @@ import { createPushGateway } from '../services';
 import type { Services } from '../services';
 import { camera } from './camera';
 import { connectivity } from './connectivity';
+import { createCrashReporter } from './crashReporter';
 import { dateTimePicker } from './dateTimePicker';
 import { documentPicker } from './documentPicker';
 import { externalApps } from './externalApps';
@@ -9,6 +10,7 @@ import { fileSharing } from './fileSharing';
 import { haptics } from './haptics';
 import { keyValueStorage } from './keyValueStorage';
 import { createLocalNotifications } from './localNotifications';
+import { createPasskeys } from './passkeys';
 import { pdfRenderer } from './pdfRenderer';
 import { photoLibrary } from './photoLibrary';
 import { getServerUrl } from './serverUrl';
@@ -20,6 +22,7 @@ export function createNativeServices(): Services {
     serverUrl: getServerUrl(),
     camera,
     connectivity,
+    crashReporter: createCrashReporter(),
     dateTimePicker,
     documentPicker,
     externalApps,
@@ -27,6 +30,7 @@ export function createNativeServices(): Services {
     haptics,
     keyValueStorage,
     localNotifications,
+    passkeys: createPasskeys(),
     pdfRenderer,
     photoLibrary,
     pushGateway: createPushGateway(localNotifications),

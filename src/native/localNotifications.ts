@@ -10,6 +10,7 @@ import type {
   NotificationSettings,
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
+import { reportError } from '../services';
 import type {
   LocalNotification,
   LocalNotifications,
@@ -85,7 +86,7 @@ export function createLocalNotifications(): LocalNotifications {
   if (Platform.OS === 'android') {
     notifee.getInitialNotification().then(
       initial => initial && handleOpen(initial.notification),
-      error => console.warn('getInitialNotification failed', error),
+      error => reportError('getInitialNotification failed', error),
     );
   }
 

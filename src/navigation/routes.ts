@@ -13,6 +13,7 @@ import { PLAN_ROUTES } from '../screens/plans/routes';
 import { REMINDER_ROUTES } from '../screens/reminders/routes';
 import { REPORT_ROUTES } from '../screens/reports/routes';
 import { SALE_ROUTES } from '../screens/sales/routes';
+import { SECURITY_ROUTES } from '../screens/security/routes';
 import { SETTINGS_ROUTES } from '../screens/settings/routes';
 import { STAFF_ROUTES } from '../screens/staff/routes';
 import { STATEMENT_ROUTES } from '../screens/statement/routes';
@@ -35,6 +36,7 @@ export const STACK_ROUTES: StackRoutes = {
   ...REMINDER_ROUTES,
   ...REPORT_ROUTES,
   ...SALE_ROUTES,
+  ...SECURITY_ROUTES,
   ...SETTINGS_ROUTES,
   ...STAFF_ROUTES,
   ...STATEMENT_ROUTES,

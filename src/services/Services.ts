@@ -1,5 +1,6 @@
 import type { Camera } from './Camera';
 import type { Connectivity } from './Connectivity';
+import type { CrashReporter } from './CrashReporter';
 import type { DateTimePicker } from './DateTimePicker';
 import type { DocumentPicker } from './DocumentPicker';
 import type { ExternalApps } from './ExternalApps';
@@ -7,6 +8,7 @@ import type { FileSharing } from './FileSharing';
 import type { Haptics } from './Haptics';
 import type { KeyValueStorage } from './KeyValueStorage';
 import type { LocalNotifications } from './LocalNotifications';
+import type { Passkeys } from './Passkeys';
 import type { PdfRenderer } from './PdfRenderer';
 import type { PhotoLibrary } from './PhotoLibrary';
 import type { PushGateway } from './PushGateway';
@@ -18,6 +20,7 @@ export interface Services {
   serverUrl: string;
   camera: Camera;
   connectivity: Connectivity;
+  crashReporter: CrashReporter;
   dateTimePicker: DateTimePicker;
   documentPicker: DocumentPicker;
   externalApps: ExternalApps;
@@ -25,6 +28,7 @@ export interface Services {
   haptics: Haptics;
   keyValueStorage: KeyValueStorage;
   localNotifications: LocalNotifications;
+  passkeys: Passkeys;
   pdfRenderer: PdfRenderer;
   photoLibrary: PhotoLibrary;
   pushGateway: PushGateway;

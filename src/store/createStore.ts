@@ -12,6 +12,7 @@ import type { Services } from '../services';
 import { authSlice } from './authSlice';
 import { endSession } from './authThunks';
 import { connectionChanged, connectionSlice } from './connectionSlice';
+import { createCrashReportMiddleware } from './crashReportMiddleware';
 import { notificationPermissionSlice } from './notificationPermissionSlice';
 import { OfflineSupport } from './offline/OfflineSupport';
 import { queueSlice } from './offline/queueSlice';
@@ -74,6 +75,7 @@ export function createStore(
         serializableCheck: false,
       })
         .prepend(createProfileMiddleware(services.keyValueStorage))
+        .prepend(createCrashReportMiddleware(services.crashReporter))
         .concat(api.middleware),
   });
 

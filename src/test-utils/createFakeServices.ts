@@ -72,6 +72,7 @@ export function createFakeServices(
       QrScanner: jest.fn(() => null),
     },
     connectivity: createFakeConnectivity(),
+    crashReporter: { setUser: jest.fn(), recordError: jest.fn() },
     dateTimePicker: { Dialog: jest.fn(() => null) },
     documentPicker: { pickSpreadsheet: jest.fn().mockResolvedValue(null) },
     externalApps: {
@@ -88,6 +89,12 @@ export function createFakeServices(
     haptics: { trigger: jest.fn() },
     keyValueStorage: createMemoryStorage(),
     localNotifications,
+    passkeys: {
+      platform: null,
+      deviceName: 'iPhone',
+      createCredential: jest.fn(),
+      getAssertion: jest.fn(),
+    },
     pdfRenderer: {
       renderPdf: jest.fn(async ({ baseName }: PdfRequest) => ({
         uri: `file:///cache/${baseName}.pdf`,

@@ -18,6 +18,7 @@ import { useServices } from '../../services';
 import { startSession, useAppDispatch } from '../../store';
 import { AuthLayout } from './AuthLayout';
 import { CODE_LENGTH, CodeInput } from './CodeInput';
+import { PasskeySignInButton } from './PasskeySignInButton';
 import { ResendCodeButton } from './ResendCodeButton';
 import type { AuthScreenProps } from './routes';
 
@@ -82,6 +83,7 @@ export function CodeEntryScreen({
           onChange={changeCode}
         />
         {isLocked && <Banner icon={Lock} message={getErrorMessage(error)} />}
+        {isLocked && <PasskeySignInButton />}
         {error !== null && !isLocked && (
           <FieldError message={getErrorMessage(error)} />
         )}

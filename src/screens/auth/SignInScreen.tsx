@@ -21,6 +21,7 @@ import { useAppSelector } from '../../store';
 import { spacing } from '../../theme';
 import { emailInputSchema } from '../../utils';
 import { AuthLayout } from './AuthLayout';
+import { PasskeySignInButton } from './PasskeySignInButton';
 import type { AuthScreenProps } from './routes';
 
 const signInSchema = z.object({ email: emailInputSchema });
@@ -80,6 +81,7 @@ export function SignInScreen({
           isLoading={isSubmitting}
           onPress={submit}
         />
+        <PasskeySignInButton />
       </Stack>
     </AuthLayout>
   );

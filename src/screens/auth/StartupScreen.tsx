@@ -2,6 +2,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useCallback, useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
 import { EmptyState, Screen } from '../../components';
+import { reportError } from '../../services';
 import { endSession, restoreSession, useAppDispatch } from '../../store';
 import { SplashScreen } from './SplashScreen';
 
@@ -13,7 +14,7 @@ export function StartupScreen(): ReactElement {
   const restore = useCallback(() => {
     setHasFailed(false);
     dispatch(restoreSession()).catch(error => {
-      console.warn('restoreSession failed', error);
+      reportError('restoreSession failed', error);
       setHasFailed(true);
     });
   }, [dispatch]);

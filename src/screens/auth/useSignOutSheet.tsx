@@ -1,10 +1,11 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { Banner, ConfirmSheet, IconHalo, useToast } from '../../components';
+import { ConfirmSheet, IconHalo, useToast } from '../../components';
+import { reportError } from '../../services';
 import { signOut, useAppDispatch, useAppSelector } from '../../store';
 import { selectPendingMutations } from '../../store/offline';
-import { formatCount } from '../../utils';
+import { UnsentChangesBanner } from './UnsentChangesBanner';
 
 interface SignOutSheet {
   open: () => void;
@@ -21,7 +22,7 @@ export function useSignOutSheet(): SignOutSheet {
   function confirmSignOut(): void {
     setIsVisible(false);
     dispatch(signOut()).catch(error => {
-      console.warn('signOut failed', error);
+      reportError('signOut failed', error);
       toast.showError(
         'We couldn’t remove your sign-in from this phone. Restart the app and sign out again.',
       );
@@ -41,12 +42,7 @@ export function useSignOutSheet(): SignOutSheet {
         isDestructive
         onConfirm={confirmSignOut}
       >
-        {pendingCount > 0 && (
-          <Banner
-            message={`${formatCount(pendingCount, 'change')} not sent yet`}
-            detail="They stay on this phone until you sign in again, or a colleague records them. Signing in needs a connection."
-          />
-        )}
+        <UnsentChangesBanner />
       </ConfirmSheet>
     ),
   };

@@ -4,6 +4,7 @@ import { api } from '../../api';
 import type { EndpointArgs, EndpointResult } from '../../api';
 import { operations } from '../../api/generated/operations';
 import type { QueryState } from '../../components';
+import { reportError } from '../../services';
 import { useAppDispatch } from '../../store';
 import type { AppThunk } from '../../store';
 import type { CacheStorage } from '../../store/offline/CacheStorage';
@@ -46,7 +47,7 @@ export function useStoredQuery<Name extends StoredEndpointName>(
     if (currentData !== undefined) {
       dispatch(getCacheStorage())
         .write({ [key]: currentData })
-        .catch(cause => console.warn(`Cannot store ${key}`, cause));
+        .catch(cause => reportError('Cannot store a query result', cause));
     }
   }, [currentData, dispatch, key]);
 

@@ -10,7 +10,7 @@ import {
   Text,
   useToast,
 } from '../../components';
-import { useServices } from '../../services';
+import { reportError, useServices } from '../../services';
 import { useNotificationPermission } from './useNotificationPermission';
 
 const ANSWERED_KEY = 'notificationPromptAnswered';
@@ -25,7 +25,7 @@ export function PermissionPrompt(): ReactElement | null {
   useEffect(() => {
     keyValueStorage.getItem(ANSWERED_KEY).then(
       value => setIsAnswered(value !== null),
-      error => console.warn(`Failed to load ${ANSWERED_KEY}`, error),
+      error => reportError(`Failed to load ${ANSWERED_KEY}`, error),
     );
   }, [keyValueStorage]);
 
@@ -33,7 +33,7 @@ export function PermissionPrompt(): ReactElement | null {
     setIsAnswered(true);
     keyValueStorage
       .setItem(ANSWERED_KEY, 'true')
-      .catch(error => console.warn(`Failed to store ${ANSWERED_KEY}`, error));
+      .catch(error => reportError(`Failed to store ${ANSWERED_KEY}`, error));
   }
 
   async function turnOnNotifications(): Promise<void> {

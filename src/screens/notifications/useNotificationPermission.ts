@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { useServices } from '../../services';
+import { reportError, useServices } from '../../services';
 import { useAppDispatch, useAppSelector } from '../../store';
 import { notificationPermissionRead } from '../../store/notificationPermissionSlice';
 
@@ -23,7 +23,7 @@ export function useNotificationPermission(): NotificationPermission {
     function readPermission(): void {
       localNotifications.hasPermission().then(
         result => dispatch(notificationPermissionRead(result)),
-        error => console.warn('hasPermission failed', error),
+        error => reportError('hasPermission failed', error),
       );
     }
     readPermission();
@@ -33,7 +33,7 @@ export function useNotificationPermission(): NotificationPermission {
 
   async function requestPermission(): Promise<boolean> {
     const result = await localNotifications.requestPermission().catch(error => {
-      console.warn('requestPermission failed', error);
+      reportError('requestPermission failed', error);
       return false;
     });
     dispatch(notificationPermissionRead(result));

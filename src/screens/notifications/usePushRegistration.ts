@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { useServices } from '../../services';
+import { reportError, useServices } from '../../services';
 import { useAppSelector } from '../../store';
 
 /**
@@ -15,7 +15,7 @@ export function usePushRegistration(): void {
     if (token !== undefined) {
       pushGateway
         .register(token)
-        .catch(error => console.warn('PushGateway.register failed', error));
+        .catch(error => reportError('PushGateway.register failed', error));
     }
   }, [pushGateway, token]);
 }

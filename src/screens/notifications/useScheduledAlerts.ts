@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { shallowEqual } from 'react-redux';
 import { api, useGetNotificationPreferencesQuery } from '../../api';
-import { useServices } from '../../services';
+import { reportError, useServices } from '../../services';
 import { useAppSelector, useCurrentUser } from '../../store';
 import { buildAlerts } from './buildAlerts';
 import { useNotificationPermission } from './useNotificationPermission';
@@ -37,6 +37,6 @@ export function useScheduledAlerts(): void {
       .replaceScheduled(
         buildAlerts({ user, bookings, preferences, nowMs: Date.now() }),
       )
-      .catch(error => console.warn('replaceScheduled failed', error));
+      .catch(error => reportError('replaceScheduled failed', error));
   }, [isGranted, localNotifications, pages, preferences, user]);
 }

@@ -12,7 +12,7 @@ import {
   ScrollScreen,
 } from '../../components';
 import { useNavigateToTab } from '../../navigation/useNavigateToTab';
-import { useServices } from '../../services';
+import { reportError, useServices } from '../../services';
 import { useSelectedBranch } from '../../store';
 import { colors, radii } from '../../theme';
 import { useOpenAppSettings } from '../settings/useOpenAppSettings';
@@ -33,7 +33,7 @@ export function ScanPassScreen(): ReactElement {
   const [status, setStatus] = useState<CameraStatus>('requesting');
 
   const handleError = useCallback((error: unknown) => {
-    console.warn('The QR scanner failed', error);
+    reportError('The QR scanner failed', error);
     setStatus('failed');
   }, []);
 

@@ -16,7 +16,7 @@ import {
   useToast,
 } from '../../components';
 import type { RootScreenProps } from '../../navigation/types';
-import { useServices } from '../../services';
+import { reportError, useServices } from '../../services';
 import { isPositiveMoney, useFormatters } from '../../utils';
 import { ReceiptMenu } from './details/ReceiptMenu';
 import {
@@ -123,7 +123,7 @@ function ShareReceiptButton({ receipt }: { receipt: Receipt }): ReactElement {
       });
       await fileSharing.shareFile(file);
     } catch (error) {
-      console.warn(`Failed to share receipt ${receipt.receiptNo}`, error);
+      reportError('Cannot share a receipt', error);
       toast.showError('We couldn’t share the receipt. Try again.');
     } finally {
       setIsSharing(false);

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Bell from 'lucide-react-native/icons/bell';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import LogOut from 'lucide-react-native/icons/log-out';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import QrCode from 'lucide-react-native/icons/qr-code';
@@ -64,6 +65,11 @@ export function ProfileScreen(): ReactElement {
           subtitle="Reminders on your phone and by e-mail"
           leading={<IconTile icon={Bell} tone="info" />}
           onPress={() => navigation.navigate('NotificationSettings')}
+        />
+        <ListRow
+          title="Sign-in and security"
+          leading={<IconTile icon={KeyRound} tone="accent" />}
+          onPress={() => navigation.navigate('Security')}
         />
         <ListRow
           title="Sign out"

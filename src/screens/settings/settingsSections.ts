@@ -5,6 +5,7 @@ import Building from 'lucide-react-native/icons/building';
 import Clock from 'lucide-react-native/icons/clock';
 import DatabaseBackup from 'lucide-react-native/icons/database-backup';
 import FingerprintPattern from 'lucide-react-native/icons/fingerprint-pattern';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
@@ -43,6 +44,13 @@ export const SETTINGS_SECTIONS: readonly SettingsSection[] = [
         icon: Bell,
         tone: 'info',
         route: 'NotificationSettings',
+      },
+      {
+        title: 'Sign-in and security',
+        describe: ({ email }) => email,
+        icon: KeyRound,
+        tone: 'accent',
+        route: 'Security',
       },
     ],
   },

@@ -1,4 +1,5 @@
 import type { ZodType } from 'zod';
+import { reportError } from '../../services';
 import type { KeyValueStorage } from '../../services/KeyValueStorage';
 import { createSerialRunner } from './createSerialRunner';
 
@@ -22,7 +23,7 @@ export class CacheStorage {
         const json = await this.storage.getItem(CACHE_KEY_PREFIX + key);
         return json === null ? null : schema.parse(JSON.parse(json));
       } catch (error) {
-        console.warn(`Cannot read the cached value ${key}`, error);
+        reportError('Cannot read a cached value', error);
         return null;
       }
     });

@@ -1,5 +1,6 @@
 import type { ApiError } from '../../api/apiError';
 import type { HttpClient } from '../../api/HttpClient';
+import { reportError } from '../../services';
 import type { KeyValueStorage } from '../../services/KeyValueStorage';
 import { createCoalescedTask } from './createCoalescedTask';
 import { MutationStorage } from './MutationStorage';
@@ -167,7 +168,7 @@ export class MutationQueue {
   private async runFlush(): Promise<void> {
     clearTimeout(this.retryTimer);
     const needsRetry = await this.sendAll().catch(error => {
-      console.warn('Cannot flush the offline queue', error);
+      reportError('Cannot flush the offline queue', error);
       return true;
     });
     if (this.hasDataChanged) {

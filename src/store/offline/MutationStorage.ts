@@ -1,3 +1,4 @@
+import { reportError } from '../../services';
 import type { KeyValueStorage } from '../../services/KeyValueStorage';
 import { createSerialRunner } from './createSerialRunner';
 import { parseMutation } from './queuedMutation';
@@ -94,7 +95,7 @@ export class MutationStorage {
     try {
       return parseMutation((await this.storage.getItem(key)) ?? '');
     } catch (error) {
-      console.warn(`Cannot read ${key}; it stays in storage`, error);
+      reportError('Cannot read a queued mutation; it stays in storage', error);
       return null;
     }
   }

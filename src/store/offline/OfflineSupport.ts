@@ -3,6 +3,7 @@ import type { EndpointName } from '../../api';
 import type { QueryRequest, QueryResolver } from '../../api/baseApi';
 import { operations } from '../../api/generated/operations';
 import type { HttpClient } from '../../api/HttpClient';
+import { reportError } from '../../services';
 import type { KeyValueStorage } from '../../services';
 import { CALENDAR_DATE_FORMAT, moment } from '../../utils';
 import type { AppStore } from '../createStore';
@@ -110,7 +111,7 @@ export class OfflineSupport implements QueryResolver {
     }
     reader
       .saveResponse?.(response, args, context)
-      .catch(error => console.warn(`Cannot store ${name}`, error));
+      .catch(error => reportError('Cannot store an offline response', error));
     return hasPending
       ? reader.applyPending(response, args, getContext())
       : response;
@@ -145,7 +146,7 @@ export class OfflineSupport implements QueryResolver {
       this.cache.recentResponses.clear();
       await this.cache
         .addSavedPayments(mutation.member.branchId, payments)
-        .catch(error => console.warn('Cannot store a saved payment', error));
+        .catch(error => reportError('Cannot store a saved payment', error));
     }
   }
 

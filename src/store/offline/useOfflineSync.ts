@@ -1,4 +1,5 @@
 import { api } from '../../api';
+import { reportError } from '../../services';
 import type { ThunkDependencies } from '../createStore';
 import { useSelectedBranch } from '../session';
 
@@ -22,9 +23,7 @@ const { useStartDirectorySyncQuery } = api.injectEndpoints({
               ? undefined
               : cache.syncDirectory(branchId),
           )
-          .catch(error =>
-            console.warn(`Cannot sync the directory of ${branchId}`, error),
-          );
+          .catch(error => reportError('Cannot sync a branch directory', error));
         return { data: null };
       },
     }),
