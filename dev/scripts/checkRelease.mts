@@ -24,10 +24,10 @@ function readJson<Value>(file: string): Value {
   return JSON.parse(readFileSync(file, 'utf8'));
 }
 
-/** Every dependency with a podspec has native code, and must link on both platforms. */
 // react-native.config.js leaves these out on iOS.
 const ANDROID_ONLY_PACKAGES = ['react-native-vision-camera-barcode-scanner'];
 
+/** Every dependency with a podspec has native code, and must link on both platforms. */
 function checkAutolinking(): void {
   const config: CliConfig = JSON.parse(
     execFileSync(REACT_NATIVE, ['config'], { encoding: 'utf8' }),

@@ -43,10 +43,10 @@ it.each([
 });
 
 it('offers no sale for a visitor', () => {
-  const visitor = {
-    ...buildMember({ planPhase: 'ended' }),
-    visitorPhone: '+14155550132',
-  };
+  const { id, name, photoId, status, planPhase } = buildMember({
+    planPhase: 'ended',
+  });
+  const visitor = { id, name, photoId, status, planPhase };
 
   expect(describeRefusal(visitor, formatters).nextStep).toBeUndefined();
 });
