@@ -8,6 +8,7 @@ import type {
 import type { AxiosAdapter } from 'axios';
 import { api } from '../api';
 import { HttpClient } from '../api/HttpClient';
+import { installCrashReporter } from '../services';
 import type { Services } from '../services';
 import { authSlice } from './authSlice';
 import { endSession } from './authThunks';
@@ -53,6 +54,7 @@ export function createStore(
   services: Services,
   adapter?: AxiosAdapter,
 ): AppStore {
+  installCrashReporter(services.crashReporter);
   const httpClient = new HttpClient({
     serverUrl: services.serverUrl,
     tokenStorage: services.tokenStorage,

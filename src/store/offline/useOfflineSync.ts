@@ -1,4 +1,4 @@
-import { api } from '../../api';
+import { api, convertToApiError, isConnectionError } from '../../api';
 import { reportError } from '../../services';
 import type { ThunkDependencies } from '../createStore';
 import { useSelectedBranch } from '../session';
@@ -23,7 +23,11 @@ const { useStartDirectorySyncQuery } = api.injectEndpoints({
               ? undefined
               : cache.syncDirectory(branchId),
           )
-          .catch(error => reportError('Cannot sync a branch directory', error));
+          .catch(error => {
+            if (!isConnectionError(convertToApiError(error))) {
+              reportError('Cannot sync a branch directory', error);
+            }
+          });
         return { data: null };
       },
     }),
