@@ -17,6 +17,7 @@ export type { ButtonProps } from './controls/Button';
 export { Chip, ChipRow } from './controls/Chip';
 export { ChoiceGroup } from './controls/ChoiceGroup';
 export { DayStrip } from './controls/DayStrip';
+export { DebouncedSearchField } from './controls/DebouncedSearchField';
 export { Fab } from './controls/Fab';
 export { IconButton } from './controls/IconButton';
 export type { Option } from './controls/Option';

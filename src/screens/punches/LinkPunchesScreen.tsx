@@ -11,16 +11,15 @@ import type { Member } from '../../api';
 import {
   Banner,
   ConfirmSheet,
+  DebouncedSearchField,
   EmptyState,
   NoResultsState,
   QueryList,
   Screen,
   ScreenHeader,
-  SearchField,
   useToast,
 } from '../../components';
 import type { RootScreenProps } from '../../navigation/types';
-import { useDebouncedValue } from '../../utils';
 import { MemberAvatar } from '../members/MemberAvatar';
 import { MemberRow } from '../members/MemberRow';
 
@@ -36,9 +35,11 @@ export function LinkPunchesScreen({
 }: RootScreenProps<'LinkPunches'>): ReactElement {
   const { branchId, biometricId } = route.params;
   const toast = useToast();
-  const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText.trim()) || undefined;
-  const members = usePagedList('listMembers', { branchId, search });
+  const [search, setSearch] = useState('');
+  const members = usePagedList('listMembers', {
+    branchId,
+    search: search || undefined,
+  });
   const [member, setMember] = useState<Member | null>(null);
   const [link, { isLoading, error, reset }] = useLinkBiometricIdMutation();
 
@@ -59,10 +60,9 @@ export function LinkPunchesScreen({
         <ScreenHeader title={`Who is ID ${biometricId}?`} leading="close" />
       }
       toolbar={
-        <SearchField
+        <DebouncedSearchField
           placeholder="Search name or phone"
-          value={searchText}
-          onChangeText={setSearchText}
+          onSearch={setSearch}
         />
       }
     >

@@ -1,22 +1,10 @@
-import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Users from 'lucide-react-native/icons/users';
-import { usePagedList } from '../../../api';
 import type { Member, Roster } from '../../../api';
-import {
-  Button,
-  EmptyState,
-  NoResultsState,
-  Pill,
-  QueryList,
-  SearchField,
-  Sheet,
-} from '../../../components';
+import { Button, Pill, Sheet } from '../../../components';
 import type { SheetVisibilityProps } from '../../../components';
-import { sizes } from '../../../theme';
-import { joinDetails, useDebouncedValue } from '../../../utils';
+import { joinDetails } from '../../../utils';
 import { MemberRow } from '../../members/MemberRow';
+import { MemberSearchList } from '../../members/MemberSearchList';
 import { useBookSlot } from '../booking/useBookSlot';
 import { isSlotFull } from '../slotStatus';
 
@@ -45,12 +33,6 @@ export function BookMemberSheet({
 
 function MemberSearch({ roster, onClose }: BookMemberProps): ReactElement {
   const { slot } = roster;
-  const [typedSearch, setTypedSearch] = useState('');
-  const search = useDebouncedValue(typedSearch.trim());
-  const members = usePagedList(
-    'listMembers',
-    search ? { search } : { branchId: slot.branchId },
-  );
   const { bookSlot, isPending, refusalSheet } = useBookSlot({
     onLeave: onClose,
   });
@@ -90,36 +72,8 @@ function MemberSearch({ roster, onClose }: BookMemberProps): ReactElement {
 
   return (
     <>
-      <SearchField
-        placeholder="Search name or phone"
-        value={typedSearch}
-        onChangeText={setTypedSearch}
-      />
-      <View style={styles.list}>
-        <QueryList
-          list={members}
-          scrollResetKey={search}
-          getKey={member => member.id}
-          renderItem={renderMember}
-          empty={
-            search ? (
-              <NoResultsState search={search} />
-            ) : (
-              <EmptyState
-                icon={Users}
-                title="No members yet"
-                message="Add a member and sell them a plan first."
-              />
-            )
-          }
-        />
-      </View>
+      <MemberSearchList branchId={slot.branchId} renderMember={renderMember} />
       {refusalSheet}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  // The sheet and the list each add the screen margin.
-  list: { flex: 1, marginHorizontal: -sizes.screenMargin },
-});
