@@ -11,6 +11,20 @@ export type TimeOfDay = string;
 export const CALENDAR_DATE_FORMAT = 'YYYY-MM-DD';
 export const TIME_FORMAT = 'H:mm';
 
+const MINUTE_MS = 60_000;
+
+let cachedToday = { timezone: '', minute: NaN, date: '' };
+
+/** Cached for the current minute, because every row and every offline search asks for it. */
+export function getTodayInZone(timezone: string): CalendarDate {
+  const minute = Math.floor(Date.now() / MINUTE_MS);
+  if (cachedToday.minute !== minute || cachedToday.timezone !== timezone) {
+    const date = moment.tz(timezone).format(CALENDAR_DATE_FORMAT);
+    cachedToday = { timezone, minute, date };
+  }
+  return cachedToday.date;
+}
+
 function parseCalendarDate(date: CalendarDate): Moment {
   return moment.utc(date, CALENDAR_DATE_FORMAT, true);
 }

@@ -4,6 +4,7 @@ import {
   formatDateRange,
   formatRelativeDate,
   formatShortDate,
+  getTodayInZone,
   TIME_FORMAT,
 } from './dates';
 import type { CalendarDate, Instant } from './dates';
@@ -74,8 +75,7 @@ export function createFormatters(gymLocale: GymLocale): Formatters {
   // A double represents every amount of up to 15 digits closely enough to print it exactly.
   const formatMoney = (amount: Money): string =>
     exactFormat.format(convertToCents(amount) / 100);
-  const getToday = (): CalendarDate =>
-    moment.tz(timezone).format(CALENDAR_DATE_FORMAT);
+  const getToday = (): CalendarDate => getTodayInZone(timezone);
   const formatInstant = (instant: Instant, pattern: string): string =>
     moment(instant).tz(timezone).format(pattern);
 

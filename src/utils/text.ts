@@ -1,10 +1,18 @@
+// On Hermes, every `toLocaleString` call constructs a native formatter.
+const INTEGER_FORMAT = new Intl.NumberFormat('en-US');
+
+/** Returns `1,240`. */
+export function formatInteger(value: number): string {
+  return INTEGER_FORMAT.format(value);
+}
+
 /** Returns `1 day` or `3 days`. Hermes has no `Intl.PluralRules`. */
 export function formatCount(
   count: number,
   singular: string,
   plural = `${singular}s`,
 ): string {
-  return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
+  return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
 }
 
 /** Returns `1st`, `2nd`, `11th` or `32nd`. */

@@ -1,3 +1,5 @@
+import { formatInteger } from '../../utils';
+
 export interface Option<Value> {
   value: Value;
   label: string;
@@ -16,7 +18,5 @@ export interface SelectionProps<Value> {
 }
 
 export function formatOptionLabel({ label, count }: Option<unknown>): string {
-  return count === undefined
-    ? label
-    : `${label} ${count.toLocaleString('en-US')}`;
+  return count === undefined ? label : `${label} ${formatInteger(count)}`;
 }

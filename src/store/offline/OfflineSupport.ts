@@ -5,7 +5,7 @@ import { operations } from '../../api/generated/operations';
 import type { HttpClient } from '../../api/HttpClient';
 import { reportError } from '../../services';
 import type { KeyValueStorage } from '../../services';
-import { CALENDAR_DATE_FORMAT, moment } from '../../utils';
+import { getTodayInZone } from '../../utils';
 import type { AppStore } from '../createStore';
 import { findSelectedBranch } from '../session';
 import { ATTENDANCE_READERS } from './attendanceReaders';
@@ -25,6 +25,10 @@ const READERS = { ...MEMBER_READERS, ...ATTENDANCE_READERS };
 const READER_TAGS = Object.keys(READERS).map(
   name => operations[name as EndpointName].tag,
 );
+const QUEUE_TAGS = [
+  ...getInvalidatedTags('attendance'),
+  ...getInvalidatedTags('payments'),
+];
 
 /** Connects the queue and the stored copies to the store, and answers the desk's queries offline. */
 export class OfflineSupport implements QueryResolver {
@@ -127,7 +131,7 @@ export class OfflineSupport implements QueryResolver {
       cache: this.cache,
       gym: user.gym,
       selectedBranchId: findSelectedBranch(user.branches, selectedBranchId).id,
-      today: moment.tz(user.gym.timezone).format(CALENDAR_DATE_FORMAT),
+      today: getTodayInZone(user.gym.timezone),
       pendingMutations: [],
     };
   }
@@ -154,7 +158,7 @@ export class OfflineSupport implements QueryResolver {
     // Invalidation evicts the queries that are not mounted, and offline only a reader can refill one.
     const tags = this.httpClient.connection.isOffline
       ? READER_TAGS
-      : [...getInvalidatedTags('payments')];
+      : QUEUE_TAGS;
     this.getStore().dispatch(api.util.invalidateTags(tags));
   }
 }

@@ -7,6 +7,7 @@ import {
   formatRelativeDate,
   formatTimeOfDay,
   getCalendarRange,
+  getTodayInZone,
 } from '../dates';
 
 describe('calendar arithmetic', () => {
@@ -58,5 +59,25 @@ describe('date formatting', () => {
     [75, '1 h 15 min'],
   ])('formats %d minutes as "%s"', (minuteCount, expectedText) => {
     expect(formatDuration(minuteCount)).toBe(expectedText);
+  });
+});
+
+describe('getTodayInZone', () => {
+  it('changes at midnight in the time zone', () => {
+    jest.setSystemTime(new Date('2027-01-11T18:14:59.999Z'));
+    expect(getTodayInZone('Asia/Kathmandu')).toBe('2027-01-11');
+
+    jest.advanceTimersByTime(1);
+
+    expect(getTodayInZone('Asia/Kathmandu')).toBe('2027-01-12');
+  });
+
+  it('follows a change of time zone within one minute', () => {
+    jest.setSystemTime(new Date('2027-01-11T20:00:00Z'));
+
+    expect(['Asia/Tokyo', 'Europe/London'].map(getTodayInZone)).toEqual([
+      '2027-01-12',
+      '2027-01-11',
+    ]);
   });
 });
