@@ -7,4 +7,5 @@ export * from './money';
 export * from './phone';
 export * from './text';
 export * from './useDebouncedValue';
+export * from './useStableCallback';
 export * from './uuid';

@@ -14,6 +14,7 @@ import {
   ErrorState,
   StaleDataBanner,
 } from './ErrorState';
+import { ListItem } from './ListItem';
 import type { QueryState } from './QueryView';
 import { ListSkeleton } from './Skeleton';
 
@@ -39,7 +40,8 @@ export function convertQueryToList<Data, Item>(
 
 interface QueryListProps<Item> {
   list: ListState<Item>;
-  renderItem: (item: Item, index: number) => ReactElement;
+  /** While its identity is unchanged, only the rows whose item changed render again. */
+  renderItem: (item: Item) => ReactElement;
   getKey: (item: Item) => string;
   /** Shown when the list has loaded and has no items. */
   empty: ReactNode;
@@ -167,6 +169,7 @@ export function QueryList<Item>({
       }
       renderItem={({ item, index }) => {
         const isFirst = isSectionBoundary(index, index - 1);
+        const content = <ListItem item={item} renderItem={renderItem} />;
         return (
           <View
             style={
@@ -181,10 +184,10 @@ export function QueryList<Item>({
                 isFirst={isFirst}
                 isLast={isSectionBoundary(index, index + 1)}
               >
-                {renderItem(item, index)}
+                {content}
               </GroupedCell>
             ) : (
-              renderItem(item, index)
+              content
             )}
           </View>
         );

@@ -1,8 +1,14 @@
 import { skipToken } from '@reduxjs/toolkit/query';
+import { useCallback } from 'react';
 import type { ReactElement } from 'react';
 import { useListVisitorsQuery, usePagedList } from '../../api';
 import { NoResultsState, QueryList, SectionLabel } from '../../components';
-import { parsePhoneInput, useDebouncedValue, useFormatters } from '../../utils';
+import {
+  parsePhoneInput,
+  useDebouncedValue,
+  useFormatters,
+  useStableCallback,
+} from '../../utils';
 import { isVisitor } from './checkInCandidate';
 import type { CheckInCandidate } from './checkInCandidate';
 import { CheckInCandidateRow } from './CheckInCandidateRow';
@@ -44,6 +50,18 @@ export function CheckInSearchResults({
       : [];
   const candidates = members.items && [...members.items, ...visitors];
 
+  const checkIn = useStableCallback(onCheckIn);
+  const renderCandidate = useCallback(
+    (candidate: CheckInCandidate) => (
+      <CheckInCandidateRow
+        candidate={candidate}
+        isPending={candidate.id === pendingMemberId}
+        onCheckIn={() => checkIn(candidate)}
+      />
+    ),
+    [checkIn, pendingMemberId],
+  );
+
   return (
     <QueryList<CheckInCandidate>
       list={{
@@ -62,13 +80,7 @@ export function CheckInSearchResults({
       renderSectionHeader={
         visitors.length > 0 ? renderSectionHeader : undefined
       }
-      renderItem={candidate => (
-        <CheckInCandidateRow
-          candidate={candidate}
-          isPending={candidate.id === pendingMemberId}
-          onCheckIn={() => onCheckIn(candidate)}
-        />
-      )}
+      renderItem={renderCandidate}
       empty={<NoResultsState search={debouncedSearch} />}
     />
   );

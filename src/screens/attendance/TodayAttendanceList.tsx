@@ -1,5 +1,5 @@
 import Sunrise from 'lucide-react-native/icons/sunrise';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import type { ReactElement } from 'react';
 import { usePagedList } from '../../api';
 import type { Attendance } from '../../api';
@@ -16,6 +16,24 @@ export function TodayAttendanceList(): ReactElement {
   const undoCheckIn = useUndoCheckIn();
   const [undoTarget, setUndoTarget] = useState<Attendance | null>(null);
 
+  const renderAttendance = useCallback(
+    (attendance: Attendance) => (
+      <AttendanceRow
+        attendance={attendance}
+        action={
+          <Button
+            size="small"
+            variant="secondary"
+            label="Undo"
+            accessibilityLabel={`Undo check-in of ${attendance.memberName}`}
+            onPress={() => setUndoTarget(attendance)}
+          />
+        }
+      />
+    ),
+    [],
+  );
+
   function confirmUndo(): void {
     if (undoTarget) {
       undoCheckIn(undoTarget);
@@ -28,20 +46,7 @@ export function TodayAttendanceList(): ReactElement {
       <QueryList
         list={list}
         getKey={attendance => attendance.id}
-        renderItem={attendance => (
-          <AttendanceRow
-            attendance={attendance}
-            action={
-              <Button
-                size="small"
-                variant="secondary"
-                label="Undo"
-                accessibilityLabel={`Undo check-in of ${attendance.memberName}`}
-                onPress={() => setUndoTarget(attendance)}
-              />
-            }
-          />
-        )}
+        renderItem={renderAttendance}
         empty={
           <EmptyState
             icon={Sunrise}

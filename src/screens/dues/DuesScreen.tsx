@@ -1,8 +1,8 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import type { ReactElement } from 'react';
 import { usePagedList } from '../../api';
-import type { DuePage, Member } from '../../api';
+import type { Due, DuePage, Member } from '../../api';
 import {
   CardsSkeleton,
   DataCard,
@@ -27,6 +27,16 @@ export function DuesScreen(): ReactElement {
   const list = usePagedList('listDues', { branchId: branch.id });
   const [payer, setPayer] = useState<Member | null>(null);
   const reminderFlow = useReminderFlow('due');
+  const renderDue = useCallback(
+    (due: Due) => (
+      <DueCard
+        due={due}
+        reminderFlow={reminderFlow}
+        onCollect={() => setPayer(due.member)}
+      />
+    ),
+    [reminderFlow],
+  );
 
   return (
     <Screen header={<ScreenHeader title="Dues" leading="drawer" />}>
@@ -34,13 +44,7 @@ export function DuesScreen(): ReactElement {
         list={list}
         layout="separate"
         getKey={due => due.memberId}
-        renderItem={due => (
-          <DueCard
-            due={due}
-            reminderFlow={reminderFlow}
-            onCollect={() => setPayer(due.member)}
-          />
-        )}
+        renderItem={renderDue}
         header={
           list.firstPage?.items.length ? (
             <DuesTotal page={list.firstPage} />

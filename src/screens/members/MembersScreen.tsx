@@ -1,7 +1,8 @@
 import Upload from 'lucide-react-native/icons/upload';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useGetMemberTotalsQuery, usePagedList } from '../../api';
+import type { Member } from '../../api';
 import {
   ChipRow,
   Fab,
@@ -51,6 +52,17 @@ export function MembersScreen({
   const isBranchEmpty = totals.currentData?.totalCount === 0;
   const hasToolbar = !isBranchEmpty || hasManyBranches || filter !== 'all';
   const scopeLabel = isSearching ? 'All branches' : branch.name;
+  const renderMember = useCallback(
+    (member: Member) => (
+      <MemberRow
+        member={member}
+        onPress={() =>
+          navigation.navigate('MemberProfile', { memberId: member.id })
+        }
+      />
+    ),
+    [navigation],
+  );
 
   return (
     <Screen
@@ -100,14 +112,7 @@ export function MembersScreen({
         }}
         hasFab
         getKey={member => member.id}
-        renderItem={member => (
-          <MemberRow
-            member={member}
-            onPress={() =>
-              navigation.navigate('MemberProfile', { memberId: member.id })
-            }
-          />
-        )}
+        renderItem={renderMember}
         empty={
           <MembersEmptyState
             search={search}

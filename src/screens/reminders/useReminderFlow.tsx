@@ -1,10 +1,10 @@
-import { useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
 import { getErrorMessage, useSendReminderMutation } from '../../api';
 import type { Member, ReminderKind } from '../../api';
 import { useToast } from '../../components';
 import { useGym } from '../../store';
-import { getFirstName, useFormatters } from '../../utils';
+import { getFirstName, useFormatters, useStableCallback } from '../../utils';
 import type { Formatters } from '../../utils';
 import { ContactMemberSheet } from '../members/ContactMemberSheet';
 
@@ -39,10 +39,12 @@ export function useReminderFlow(kind: ReminderKind): ReminderFlow {
     member: Member;
     isVisible: boolean;
   }>();
-  const openFallback = (member: Member): void =>
-    setFallback({ member, isVisible: true });
+  const openFallback = useCallback(
+    (member: Member) => setFallback({ member, isVisible: true }),
+    [],
+  );
 
-  async function sendReminder(member: Member): Promise<void> {
+  const sendReminder = useStableCallback(async (member: Member) => {
     const { data, error } = await postReminder({
       reminderRequest: { memberId: member.id, kind },
     });
@@ -53,26 +55,39 @@ export function useReminderFlow(kind: ReminderKind): ReminderFlow {
     } else {
       toast.showSuccess(`Reminder sent to ${member.name}`);
     }
-  }
+  });
+  const pendingMemberId = isLoading
+    ? originalArgs?.reminderRequest.memberId
+    : undefined;
 
-  return {
-    sendReminder,
-    openFallback,
-    pendingMemberId: isLoading
-      ? originalArgs?.reminderRequest.memberId
-      : undefined,
-    fallbackSheet: fallback ? (
-      <ContactMemberSheet
-        member={fallback.member}
-        subtitle={
-          fallback.member.email === null
-            ? 'No e-mail address, so the app can’t reach them'
-            : 'Neither the app nor an e-mail reached them'
-        }
-        message={buildMessage(kind, fallback.member, gym.name, formatters)}
-        isVisible={fallback.isVisible}
-        onClose={() => setFallback({ ...fallback, isVisible: false })}
-      />
-    ) : null,
-  };
+  // Every row of a list receives the flow, so a new identity would render them all.
+  return useMemo(
+    () => ({
+      sendReminder,
+      openFallback,
+      pendingMemberId,
+      fallbackSheet: fallback ? (
+        <ContactMemberSheet
+          member={fallback.member}
+          subtitle={
+            fallback.member.email === null
+              ? 'No e-mail address, so the app can’t reach them'
+              : 'Neither the app nor an e-mail reached them'
+          }
+          message={buildMessage(kind, fallback.member, gym.name, formatters)}
+          isVisible={fallback.isVisible}
+          onClose={() => setFallback({ ...fallback, isVisible: false })}
+        />
+      ) : null,
+    }),
+    [
+      fallback,
+      formatters,
+      gym.name,
+      kind,
+      openFallback,
+      pendingMemberId,
+      sendReminder,
+    ],
+  );
 }

@@ -11,30 +11,16 @@ import {
   TEST_BRANCH,
   TEST_NOW,
 } from '../../../test-utils';
+import { buildDashboard } from '../../../test-utils/dashboardFixtures';
 import { DashboardScreen } from '../DashboardScreen';
 import { selectHourRange } from '../hourRange';
-
-const DASHBOARD: Dashboard = {
-  date: '2027-01-11',
-  openAttendanceCount: 23,
-  checkInCount: 87,
-  checkInsByHour: Array(24).fill(0),
-  revenue: '1240.00',
-  paymentCount: 14,
-  revenueByDay: ['900.00', '1240.00'],
-  joinsByDay: [2, 3],
-  overdueCount: 18,
-  overdueAmount: '2310.00',
-  endingTodayCount: 3,
-  members: buildMemberTotals(),
-};
 
 function renderDashboard(
   overrides: Partial<Dashboard> = {},
   user?: CurrentUser,
 ) {
   const api = createFakeApi({
-    getDashboard: { ...DASHBOARD, ...overrides },
+    getDashboard: buildDashboard(overrides),
     listPlans: buildPage([]),
   });
   return renderScreen(DashboardScreen, { api, user });

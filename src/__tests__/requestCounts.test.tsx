@@ -1,0 +1,152 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import type { EndpointName } from '../api';
+import { operations } from '../api/generated/operations';
+import { enqueueMutation } from '../store/offline';
+import {
+  buildAttendance,
+  buildMember,
+  buildMemberTotals,
+  buildPage,
+  buildPayment,
+  buildUser,
+  createFakeApi,
+  pressButton,
+  TEST_NOW,
+} from '../test-utils';
+import type { FakeApi } from '../test-utils';
+import { buildDashboard } from '../test-utils/dashboardFixtures';
+import { PREFERENCES } from '../test-utils/notificationFixtures';
+import { buildCheckInDraft } from '../test-utils/offlineFixtures';
+import { renderApp } from '../test-utils/renderApp';
+
+const member = buildMember({ balance: '40.00', dueSince: '2027-01-03' });
+const due = {
+  member,
+  memberId: member.id,
+  balance: member.balance,
+  daysOverdue: 8,
+  lastReminder: null,
+};
+
+function advanceTime(durationMs: number) {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** One round trip takes this long, so content that needs two rounds is missing after one. */
+const LATENCY_MS = 1000;
+const ONE_ROUND_MS = LATENCY_MS * 1.5;
+
+async function renderDesk() {
+  const api = createFakeApi({
+    getAttendanceCounts: { openCount: 1, todayCount: 1 },
+    getDashboard: buildDashboard(),
+    getMe: buildUser(),
+    getMember: member,
+    getMemberTotals: buildMemberTotals(),
+    getNotificationPreferences: PREFERENCES,
+    listDues: { ...buildPage([due]), totalCount: 1, totalAmount: due.balance },
+    listMembers: buildPage([member]),
+    listOpenAttendance: buildPage([buildAttendance()]),
+    listPayments: buildPage([buildPayment()]),
+    listPlans: buildPage([]),
+    recordCheckIn: buildAttendance(),
+  });
+  const { adapter } = api;
+  api.adapter = async config => {
+    const response = await adapter(config);
+    await new Promise<void>(resolve => setTimeout(resolve, LATENCY_MS));
+    return response;
+  };
+  const context = await renderApp({ api });
+  await advanceTime(ONE_ROUND_MS);
+  return context;
+}
+
+async function openTab(name: string) {
+  fireEvent.press(screen.getByLabelText(name));
+  await advanceTime(ONE_ROUND_MS);
+}
+
+async function openProfile() {
+  fireEvent.press(screen.getByText(member.name));
+  await advanceTime(0);
+}
+
+function listRequestNames(api: FakeApi) {
+  return (Object.keys(operations) as EndpointName[]).flatMap(name =>
+    api.getRequests(name).map(() => name),
+  );
+}
+
+/** Returns the function that lists the endpoints of the requests sent since this call. */
+function watchRequests(api: FakeApi) {
+  const earlierNames = listRequestNames(api);
+  return () => {
+    const names = listRequestNames(api);
+    earlierNames.forEach(name => names.splice(names.indexOf(name), 1));
+    return names.sort();
+  };
+}
+
+beforeEach(() => jest.setSystemTime(TEST_NOW));
+
+it('shows Home after one round of requests', async () => {
+  await renderDesk();
+
+  expect(screen.getByText('87 check-ins today')).toBeOnTheScreen();
+});
+
+it.each(['Members', 'Check-in', 'Dues'])(
+  'shows %s after one round of requests',
+  async tabName => {
+    await renderDesk();
+
+    await openTab(tabName);
+
+    expect(screen.getByText(member.name)).toBeOnTheScreen();
+  },
+);
+
+it('shows a profile and its payments after one round of requests', async () => {
+  await renderDesk();
+  await openTab('Members');
+
+  await openProfile();
+  await advanceTime(ONE_ROUND_MS);
+
+  expect(screen.getByText('$60.00 · Cash')).toBeOnTheScreen();
+});
+
+it('shows a profile seen before without waiting for a response', async () => {
+  await renderDesk();
+  await openTab('Members');
+  await openProfile();
+  await advanceTime(ONE_ROUND_MS);
+  await pressButton('Back');
+  await advanceTime(30_000);
+
+  await openProfile();
+
+  expect(screen.getByText('$60.00 · Cash')).toBeOnTheScreen();
+});
+
+it('refetches only what a check-in can change', async () => {
+  const { api, store } = await renderDesk();
+  await openTab('Members');
+  await openTab('Check-in');
+  const listNewRequests = watchRequests(api);
+
+  store.dispatch(enqueueMutation(buildCheckInDraft(1)));
+  await advanceTime(5 * LATENCY_MS);
+
+  expect(listNewRequests()).toEqual([
+    'getAttendanceCounts',
+    'getDashboard',
+    'getMemberTotals',
+    'listDirectoryChanges',
+    'listMembers',
+    'listOpenAttendance',
+    'listSlots',
+    'recordCheckIn',
+  ]);
+});
