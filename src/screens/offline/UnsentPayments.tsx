@@ -43,7 +43,13 @@ export function PendingAmount(props: MemberProps): ReactElement | null {
 }
 
 /** Warns of money that was collected on this phone but is not on the server. */
-export function UnsentPaymentsBanner(props: MemberProps): ReactElement {
+export function UnsentPaymentsBanner({
+  isServerBalance = false,
+  ...props
+}: MemberProps & {
+  /** True when the screen shows the server's balance, without the queued payments. */
+  isServerBalance?: boolean;
+}): ReactElement {
   const { formatMoney } = useFormatters();
   const pendingAmount = useUnsentAmount(selectPendingMutations, props);
   const rejectedAmount = useUnsentAmount(selectRejectedMutations, props);
@@ -53,7 +59,11 @@ export function UnsentPaymentsBanner(props: MemberProps): ReactElement {
         <Banner
           icon={CloudUpload}
           message={`${formatMoney(pendingAmount)} collected, waiting to sync`}
-          detail="The balance already counts it."
+          detail={
+            isServerBalance
+              ? 'The amounts below don’t count it yet. Don’t collect it again.'
+              : 'The balance already counts it.'
+          }
         />
       )}
       {rejectedAmount && (

@@ -24,6 +24,7 @@ import {
   useFormatters,
   ZERO_MONEY,
 } from '../../utils';
+import { UnsentPaymentsBanner } from '../offline/UnsentPayments';
 import {
   DEFAULT_PAYMENT_METHOD_VALUES,
   PaymentMethodFields,
@@ -107,6 +108,7 @@ export function SaleForm({ member, plans }: SaleFormProps): ReactElement {
         />
       }
     >
+      <UnsentPaymentsBanner memberId={member.id} isServerBalance />
       <PlanRadioGroup
         plans={plans}
         value={planField.value}

@@ -1,5 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { Quote, QuoteRequest, Sale, SaleRequest } from '../../../api';
+import { enqueueMutation } from '../../../store/offline';
 import {
   buildId,
   buildMember,
@@ -15,6 +16,10 @@ import {
   TEST_NOW,
 } from '../../../test-utils';
 import type { FakeHandlers, FakeRequest } from '../../../test-utils';
+import {
+  buildPaymentDraft,
+  setOnline,
+} from '../../../test-utils/offlineFixtures';
 import { addMoney, subtractMoney } from '../../../utils';
 import { SellPlanScreen } from '../SellPlanScreen';
 
@@ -67,7 +72,7 @@ async function renderSale(handlers: FakeHandlers = {}, user = buildUser()) {
     sellMembership: sale,
     ...handlers,
   });
-  const { onNavigate } = await renderScreen(SellPlanScreen, {
+  const context = await renderScreen(SellPlanScreen, {
     api,
     user,
     params: { memberId: member.id },
@@ -76,7 +81,7 @@ async function renderSale(handlers: FakeHandlers = {}, user = buildUser()) {
     api
       .getRequests('sellMembership')
       .map(request => request.body as SaleRequest);
-  return { api, getSales, onNavigate };
+  return { ...context, api, getSales };
 }
 
 async function typeAfterQuote(label: string, text: string) {
@@ -208,3 +213,25 @@ it('refers staff to the owner when no plan is active', async () => {
     await screen.findByText('Ask the gym’s owner to create a plan.'),
   ).toBeOnTheScreen();
 });
+
+it.each([
+  [createErrorReply(404, 'not_found'), '$40.00 collected but not saved'],
+  [createErrorReply(500, 'internal'), /don’t count it yet/],
+])(
+  'warns of a collected payment that the quote lacks (%#)',
+  async (reply, warning) => {
+    const context = await renderSale({ recordPayment: reply });
+
+    await act(async () => {
+      await setOnline(context, false);
+      const result = context.store.dispatch(
+        enqueueMutation(buildPaymentDraft(1, '40.00', member)),
+      );
+      await jest.advanceTimersByTimeAsync(0);
+      await result;
+      await setOnline(context, true);
+    });
+
+    expect(await screen.findByText(warning)).toBeOnTheScreen();
+  },
+);
