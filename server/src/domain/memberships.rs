@@ -93,6 +93,12 @@ pub struct Freeze {
     pub end_date: Date,
 }
 
+impl Freeze {
+    pub fn covers(&self, date: Date) -> bool {
+        (self.start_date..=self.end_date).contains(&date)
+    }
+}
+
 /// Every membership and freeze of one member.
 #[derive(Debug, Clone, Default)]
 pub struct MembershipHistory {
@@ -109,10 +115,19 @@ impl MembershipHistory {
         self.memberships.iter().filter(|other| other.is_live())
     }
 
+    /// Changes `sessions_left` in memory. A time-based membership stays without a count.
+    pub fn add_sessions(&mut self, id: Option<MembershipId>, change: i32) {
+        for membership in &mut self.memberships {
+            if Some(membership.id) == id {
+                membership.sessions_left = membership.sessions_left.map(|count| count + change);
+            }
+        }
+    }
+
     /// Returns the freeze of a live membership that includes `date`.
     pub fn find_freeze(&self, date: Date) -> Option<&Freeze> {
         self.freezes.iter().find(|freeze| {
-            (freeze.start_date..=freeze.end_date).contains(&date)
+            freeze.covers(date)
                 && self
                     .find_membership(freeze.membership_id)
                     .is_some_and(Membership::is_live)
@@ -120,13 +135,18 @@ impl MembershipHistory {
     }
 
     /// Returns the membership that admits the member at `time`, whose local date is `date`.
-    /// A membership cancelled after `time` still counts, since a check-in may arrive late.
+    /// A membership cancelled after `time` still counts outside its own freezes, since a check-in
+    /// may arrive late.
     pub fn find_usable_membership(&self, date: Date, time: Timestamp) -> Option<&Membership> {
         if self.find_freeze(date).is_some() {
             return None;
         }
         let candidates = self.memberships.iter().filter(|membership| {
-            !membership.is_used_up() && membership.cancelled_at.is_none_or(|end| time < end)
+            let mut freezes = self.freezes.iter();
+            !membership.is_used_up()
+                && membership.cancelled_at.is_none_or(|end| time < end)
+                && !freezes
+                    .any(|freeze| freeze.membership_id == membership.id && freeze.covers(date))
         });
         select_covering_membership(candidates, date)
     }

@@ -14,7 +14,7 @@ use crate::domain::attendance::{
     AttendanceInterval, AttendanceSource, DUPLICATE_CHECK_IN_WINDOW, MAX_ATTENDANCE_DURATION,
 };
 use crate::domain::gyms::Gym;
-use crate::domain::ids::{AttendanceId, MemberId, MembershipId};
+use crate::domain::ids::{AttendanceId, MemberId};
 use crate::domain::memberships::MembershipHistory;
 use crate::domain::punches::{AttendanceDiff, StoredAttendance, replay_punches};
 use crate::error::AppResult;
@@ -91,7 +91,7 @@ async fn charge_member(
     let mut was_flagged = false;
     for row in rows {
         if diff.superseded_ids.contains(&row.interval.id) {
-            add_sessions(&mut history, row.membership_id, 1);
+            history.add_sessions(row.membership_id, 1);
             was_flagged |= row.is_flagged;
             publish_attendance_change(transaction, gym.id, row.interval.branch_id, member.id);
         }
@@ -99,7 +99,7 @@ async fn charge_member(
     let mut inserted = Vec::new();
     for interval in &diff.inserted {
         let row = build_row(gym, member.id, &history, interval, transaction.now)?;
-        add_sessions(&mut history, row.membership_id, -1);
+        history.add_sessions(row.membership_id, -1);
         if row.is_flagged && !was_flagged && interval.contains(transaction.now) {
             notify_desk(transaction, gym, row.branch_id, member.id).await?;
         }
@@ -149,15 +149,6 @@ fn build_row(
             now,
         )?
     })
-}
-
-/// Changes `sessions_left` in memory. A time-based membership stays without a count.
-pub fn add_sessions(history: &mut MembershipHistory, id: Option<MembershipId>, change: i32) {
-    for membership in &mut history.memberships {
-        if Some(membership.id) == id {
-            membership.sessions_left = membership.sessions_left.map(|count| count + change);
-        }
-    }
 }
 
 fn to_stored_attendance(row: &AttendanceRow) -> StoredAttendance {

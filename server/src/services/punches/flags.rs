@@ -3,7 +3,6 @@
 use serde::Deserialize;
 use utoipa::ToSchema;
 
-use super::attendance::add_sessions;
 use crate::db;
 use crate::db::attendance::{Attendance, find_attendance};
 use crate::db::punches::attendance::{
@@ -84,7 +83,7 @@ pub async fn resolve_covered_flags(
         };
         clear_flag(transaction, gym.id, interval.id, &resolution).await?;
         db::memberships::add_sessions(transaction, gym.id, membership.id, -1).await?;
-        add_sessions(&mut history, resolution.membership_id, -1);
+        history.add_sessions(resolution.membership_id, -1);
         publish_attendance_change(transaction, gym.id, interval.branch_id, member_id);
     }
     Ok(())

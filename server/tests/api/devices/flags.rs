@@ -97,8 +97,8 @@ async fn removed_attendance_uses_no_session_of_a_later_renewal() {
     assert_eq!(gym.get_member(&member).await["sessionsLeft"], 10);
 }
 
-#[tokio::test(flavor = "multi_thread")]
-async fn ending_a_freeze_resolves_the_flag() {
+/// Flags a punch during a freeze. Returns the path of the membership and the freeze.
+async fn create_flag_during_freeze() -> (TestGym, String, Value) {
     let (gym, device) = create_gym_with_device().await;
     let member = gym.create_member(json!({"biometricId": "42"})).await;
     let plan = gym.create_plan(json!({})).await;
@@ -113,6 +113,12 @@ async fn ending_a_freeze_resolves_the_flag() {
     gym.set_date("2027-01-14");
     let reply = gym.post_punch(&device, "42", "2027-01-14T04:00:00Z").await;
     assert_eq!(reply.expect_ok()["outcome"], "no_active_plan");
+    (gym, path, freeze)
+}
+
+#[tokio::test(flavor = "multi_thread")]
+async fn ending_a_freeze_resolves_the_flag() {
+    let (gym, path, freeze) = create_flag_during_freeze().await;
 
     let body = json!({"id": generate_id(), "freezeId": freeze["id"]});
     let reply = gym.admin.post(&format!("{path}/unfreeze"), body).await;
@@ -120,4 +126,16 @@ async fn ending_a_freeze_resolves_the_flag() {
     reply.expect_ok();
     let open = gym.admin.list("/attendance/open").await;
     assert_eq!(pluck_field(&open, "isFlagged"), [false]);
+}
+
+#[tokio::test(flavor = "multi_thread")]
+async fn cancelling_a_frozen_membership_leaves_the_flag() {
+    let (gym, path, _) = create_flag_during_freeze().await;
+
+    let body = json!({"reason": "Moved away"});
+    let reply = gym.admin.post(&format!("{path}/cancellation"), body).await;
+
+    reply.expect_ok();
+    let open = gym.admin.list("/attendance/open").await;
+    assert_eq!(pluck_field(&open, "isFlagged"), [true]);
 }
