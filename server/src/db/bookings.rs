@@ -8,9 +8,10 @@ use jiff::civil::Date;
 
 use super::memberships::load_history;
 use super::prelude::*;
-use super::schema::{bookings, members, slots};
+use super::schema::{attendance, bookings, members, slots};
+use crate::domain::attendance::MAX_ATTENDANCE_DURATION;
 use crate::domain::bookings::{BookingRecord, BookingState, MemberBookings, calculate_week_start};
-use crate::domain::ids::{AttendanceId, BookingId, GymId, MemberId, SlotId, UserId};
+use crate::domain::ids::{AttendanceId, BookingId, GymId, MemberId, MembershipId, SlotId, UserId};
 
 impl_selectable!(
     BookingRecord,
@@ -175,11 +176,52 @@ pub async fn load_member_bookings(
     };
     let (history, bookings) =
         try_join!(load_history(connection, gym_id, member_id), load_bookings)?;
-    Ok(MemberBookings {
+    let mut loaded = MemberBookings {
         history,
         bookings,
         now,
-    })
+    };
+    let upcoming = loaded.iter_upcoming(BookingState::Booked);
+    let slot_ids: Vec<SlotId> = upcoming.map(|booking| booking.slot_id).collect();
+    let has_pack = loaded
+        .history
+        .memberships
+        .iter()
+        .any(|other| !other.is_time_based());
+    if has_pack && !slot_ids.is_empty() {
+        // The check-in for a booked class and the booking itself stand for the same session.
+        let membership_id =
+            find_early_check_in_membership(connection, gym_id, member_id, &slot_ids, now).await?;
+        loaded.history.add_sessions(membership_id, 1);
+    }
+    Ok(loaded)
+}
+
+/// Returns the membership of the member's open attendance, if one of `slot_ids` starts during it.
+async fn find_early_check_in_membership(
+    mut connection: &AsyncPgConnection,
+    gym_id: GymId,
+    member_id: MemberId,
+    slot_ids: &[SlotId],
+    now: Timestamp,
+) -> AppResult<Option<MembershipId>> {
+    let overlapped_slots = slots::table
+        .filter(slots::gym_id.eq(gym_id))
+        .filter(slots::id.eq_any(slot_ids))
+        .filter(slots::branch_id.eq(attendance::branch_id))
+        .filter(slots::starts_at.lt(attendance::auto_close_at));
+    let membership_id: Option<Option<MembershipId>> = attendance::table
+        .filter(attendance::gym_id.eq(gym_id))
+        .filter(attendance::member_id.eq(member_id))
+        .filter(attendance::check_in.gt(now - MAX_ATTENDANCE_DURATION))
+        .filter(attendance::check_out.is_null())
+        .filter(attendance::undone_at.is_null())
+        .filter(exists(overlapped_slots))
+        .select(attendance::membership_id)
+        .first(&mut connection)
+        .await
+        .optional()?;
+    Ok(membership_id.flatten())
 }
 
 /// Locks `member_ids` in the order of their ids.

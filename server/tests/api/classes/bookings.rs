@@ -328,3 +328,37 @@ async fn list_bookings_pages_upcoming_soonest_first_and_all_latest_first() {
     assert_eq!(list_dates(&upcoming), [TUESDAY, WEDNESDAY]);
     assert_eq!(list_dates(&all), [WEDNESDAY, TUESDAY, MONDAY]);
 }
+
+#[tokio::test(flavor = "multi_thread")]
+async fn check_in_for_a_booked_class_holds_no_second_session() {
+    let gym = TestGym::create().await;
+    let slots = gym
+        .list_batch_slots(&gym.create_batch(json!({})).await)
+        .await;
+    let member = gym.create_pack_holder(2).await;
+    gym.book_slot(&slots[1], &member).await.expect_ok();
+    gym.set_local_time(MONDAY, "17:45");
+    gym.check_in(&member, json!({})).await.expect_ok();
+
+    gym.book_slot(&slots[2], &member).await.expect_ok();
+
+    gym.book_slot(&slots[3], &member)
+        .await
+        .assert_error(409, "no_sessions_left");
+}
+
+#[tokio::test(flavor = "multi_thread")]
+async fn check_in_that_ends_before_a_booked_class_uses_its_own_session() {
+    let gym = TestGym::create().await;
+    let slots = gym
+        .list_batch_slots(&gym.create_batch(json!({})).await)
+        .await;
+    let member = gym.create_pack_holder(2).await;
+    gym.book_slot(&slots[1], &member).await.expect_ok();
+    gym.set_local_time(MONDAY, "07:00");
+    gym.check_in(&member, json!({})).await.expect_ok();
+
+    let reply = gym.book_slot(&slots[2], &member).await;
+
+    reply.assert_error(409, "no_sessions_left");
+}

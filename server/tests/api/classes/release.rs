@@ -132,3 +132,22 @@ async fn deleting_a_member_removes_them_from_waitlists() {
 
     assert_eq!(gym.get_slot(&slot).await["waitlistCount"], 0);
 }
+
+#[tokio::test(flavor = "multi_thread")]
+async fn later_freeze_keeps_the_bookings_of_a_pack_holder_who_checked_in_early() {
+    let gym = TestGym::create().await;
+    let slots = gym
+        .list_batch_slots(&gym.create_batch(json!({})).await)
+        .await;
+    let member = gym.create_pack_holder(2).await;
+    for slot in &slots[1..3] {
+        gym.book_slot(slot, &member).await.expect_ok();
+    }
+    gym.set_local_time(MONDAY, "17:45");
+    gym.check_in(&member, json!({})).await.expect_ok();
+
+    let freeze = json!({"id": generate_id(), "startDate": "2027-02-01", "dayCount": 7});
+    change_membership(&gym, &member, "sessions", "freezes", freeze).await;
+
+    assert_eq!(gym.list_booking_states(&member).await, ["booked", "booked"]);
+}
