@@ -48,8 +48,7 @@ pub async fn create_member(
         .run_transaction(async |transaction| {
             let claim = claim_request(transaction, gym_id, member_id.0, "member", request).await?;
             if claim.is_some() {
-                scope.require_branch(request.branch_id)?;
-                return db::members::find_gym_member(transaction, gym_id, member_id).await;
+                return db::members::find_member(transaction, scope, member_id).await;
             }
             let columns = build_columns(transaction, scope, request).await?;
             let member = db::members::insert_member(

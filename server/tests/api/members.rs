@@ -219,3 +219,17 @@ async fn totals_follow_a_member_to_another_branch() {
         );
     }
 }
+
+#[tokio::test(flavor = "multi_thread")]
+async fn repeated_creation_returns_404_once_the_member_has_left_the_callers_branch() {
+    let gym = TestGym::create().await;
+    let staff = gym.create_user("staff", &gym.branch_id).await;
+    let request = gym.build_member_request(json!({}));
+    let member = staff.post("/members", request.clone()).await.expect_ok();
+    let branch_id = gym.create_branch("Hillcrest").await;
+    update_member(&gym, &member, json!({"branchId": branch_id})).await;
+
+    let reply = staff.post("/members", request).await;
+
+    reply.assert_error(404, "not_found");
+}
