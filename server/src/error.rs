@@ -7,6 +7,17 @@ use utoipa::ToSchema;
 
 pub type AppResult<T> = Result<T, AppError>;
 
+/// The tables that take client-generated ids and also hold rows with no idempotency key, such as
+/// imported members.
+const CLIENT_ID_CONSTRAINTS: [&str; 6] = [
+    "adjustments_pkey",
+    "attendance_pkey",
+    "members_pkey",
+    "memberships_pkey",
+    "plans_pkey",
+    "refunds_pkey",
+];
+
 /// The machine-readable cause of a failed request. Clients match on it, never on the message.
 #[derive(Debug, Clone, Copy, PartialEq, Eq, Serialize, ToSchema)]
 #[serde(rename_all = "snake_case")]
@@ -159,6 +170,11 @@ impl From<DieselError> for AppError {
     fn from(error: DieselError) -> Self {
         if is_connection_failure(&error) {
             Self::DatabaseUnavailable(error.to_string())
+        } else if is_client_id_conflict(&error) {
+            Self::refused(
+                ErrorCode::IdempotencyConflict,
+                "id belongs to another record",
+            )
         } else {
             Self::Database(error)
         }
@@ -176,6 +192,11 @@ fn get_sql_state(error: &DieselError) -> Option<SqlState> {
         DieselError::DatabaseError(_, details) => details.sqlstate(),
         _ => None,
     }
+}
+
+fn is_client_id_conflict(error: &DieselError) -> bool {
+    matches!(error, DieselError::DatabaseError(DatabaseErrorKind::UniqueViolation, details)
+        if details.constraint_name().is_some_and(|name| CLIENT_ID_CONSTRAINTS.contains(&name)))
 }
 
 fn is_connection_failure(error: &DieselError) -> bool {

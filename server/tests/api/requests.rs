@@ -83,3 +83,20 @@ async fn oversized_body_returns_413() {
         .await
         .assert_error(413, "payload_too_large");
 }
+
+#[tokio::test(flavor = "multi_thread")]
+async fn id_of_a_record_that_the_server_created_returns_409() {
+    let gym = TestGym::create().await;
+    let device = gym.create_device(json!({})).await;
+    let member = gym.create_enrolled_member("42").await;
+    gym.set_date("2027-01-11");
+    gym.post_punch(&device, "42", "2027-01-11T04:00:00Z")
+        .await
+        .expect_ok();
+    let attendance = gym.admin.list("/attendance/open").await.remove(0);
+    gym.set_date("2027-01-12");
+
+    let reply = gym.check_in(&member, json!({"id": attendance["id"]})).await;
+
+    reply.assert_error(409, "idempotency_conflict");
+}
