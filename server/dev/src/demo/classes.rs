@@ -10,13 +10,13 @@ use frontrack_server::domain::slots::SlotRecord;
 use frontrack_server::domain::time::{add_days, count_days_between};
 use frontrack_server::error::ErrorCode;
 use frontrack_server::services::bookings::{BookingRequest, FullSlotPolicy, create_booking};
-use frontrack_server::services::{batches, rosters, slot_generation, slots, users};
+use frontrack_server::services::{batches, rosters, slot_generation, slots};
 use futures_util::{StreamExt, TryStreamExt, stream};
 use jiff::SignedDuration;
 use rand::prelude::*;
 use serde_json::json;
 
-use super::gym::{DemoGym, parse_request};
+use super::gym::{DemoGym, invite_user, parse_request};
 use crate::accounts::find_demo_account;
 
 const PAST_DAYS: i32 = 21;
@@ -92,10 +92,10 @@ async fn create_trainers(demo: &DemoGym) -> anyhow::Result<Vec<UserId>> {
         .into_iter()
         .chain(OTHER_TRAINERS)
     {
-        let request = parse_request(json!({
+        let invitation = json!({
             "email": email, "name": name, "role": "trainer", "branchIds": demo.branch_ids,
-        }))?;
-        trainer_ids.push(users::create_user(&state, &demo.owner, &request).await?.id);
+        });
+        trainer_ids.push(invite_user(&state, &demo.owner, invitation).await?);
     }
     Ok(trainer_ids)
 }

@@ -7,6 +7,7 @@ use frontrack_server::db::sessions::Caller;
 use frontrack_server::domain::access::AccessScope;
 use frontrack_server::domain::gyms::Gym;
 use frontrack_server::domain::ids::{BranchId, UserId};
+use frontrack_server::services::mail_outbox::send_due_mail;
 use frontrack_server::services::state::AppState;
 use frontrack_server::services::{gyms, plans, sessions, users};
 use jiff::civil::Date;
@@ -75,6 +76,17 @@ pub async fn sign_in(state: &AppState, user_id: UserId) -> anyhow::Result<Caller
     Ok(sessions::authenticate_caller(state, &tokens.access_token).await?)
 }
 
+/// Sends the invitation at the time of `state`; later, the outbox would drop it as too old.
+pub async fn invite_user(
+    state: &AppState,
+    owner: &AccessScope,
+    body: Value,
+) -> anyhow::Result<UserId> {
+    let user = users::create_user(state, owner, &parse_request(body)?).await?;
+    send_due_mail(state).await?;
+    Ok(user.id)
+}
+
 pub async fn create_demo_gym(current_state: &AppState) -> anyhow::Result<DemoGym> {
     let now = current_state.clock.now();
     let opened_at = now - SignedDuration::from_hours(24 * i64::from(HISTORY_DAYS + 1));
@@ -123,11 +135,9 @@ async fn create_desk(
     name: &str,
     branch_id: BranchId,
 ) -> anyhow::Result<AccessScope> {
-    let request = parse_request(
-        json!({"email": email, "name": name, "role": "staff", "branchIds": [branch_id]}),
-    )?;
-    let user = users::create_user(state, owner, &request).await?;
-    Ok(sign_in(state, user.id).await?.into_scope()?)
+    let body = json!({"email": email, "name": name, "role": "staff", "branchIds": [branch_id]});
+    let user_id = invite_user(state, owner, body).await?;
+    Ok(sign_in(state, user_id).await?.into_scope()?)
 }
 
 async fn create_plans(state: &AppState, owner: &AccessScope) -> anyhow::Result<Vec<(Plan, u32)>> {

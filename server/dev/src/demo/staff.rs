@@ -4,7 +4,7 @@ use frontrack_server::services::{gym_settings, gyms, user_updates, users};
 use jiff::SignedDuration;
 use serde_json::json;
 
-use super::gym::{DemoGym, parse_request, sign_in};
+use super::gym::{DemoGym, invite_user, parse_request, sign_in};
 use crate::accounts::find_demo_account;
 
 /// Runs before the first payment, so that every receipt prints the address.
@@ -21,17 +21,17 @@ pub async fn set_gym_address(demo: &mut DemoGym) -> anyhow::Result<()> {
 pub async fn seed_staff_history(demo: &DemoGym) -> anyhow::Result<()> {
     let build_state =
         |days_ago: i64| demo.build_state_at(demo.now - SignedDuration::from_hours(24 * days_ago));
-    let invitation = parse_request(json!({
+    let invitation = json!({
         "email": "alex@example.com", "name": "Alex Moreno", "role": "staff",
         "branchIds": [demo.branch_ids[0]],
-    }))?;
-    let user = users::create_user(&build_state(120), &demo.owner, &invitation).await?;
+    });
+    let user_id = invite_user(&build_state(120), &demo.owner, invitation).await?;
     for (days_ago, changes) in [
         (60, json!({"branchIds": demo.branch_ids})),
         (2, json!({"active": false})),
     ] {
         let request = parse_request(changes)?;
-        user_updates::update_user(&build_state(days_ago), &demo.owner, user.id, &request).await?;
+        user_updates::update_user(&build_state(days_ago), &demo.owner, user_id, &request).await?;
     }
     create_second_gym(demo).await
 }
