@@ -1,5 +1,7 @@
 //! The error type of every layer and its stable codes.
 
+use std::fmt;
+
 use diesel::pg::sql_state;
 use diesel::result::{DatabaseErrorKind, Error as DieselError, SqlState};
 use serde::Serialize;
@@ -100,7 +102,7 @@ pub enum ErrorCode {
     ClosureOverlap,
 }
 
-#[derive(Debug, thiserror::Error)]
+#[derive(thiserror::Error)]
 pub enum AppError {
     /// The request is well formed, but a rule refuses it.
     #[error("{message}")]
@@ -115,6 +117,8 @@ pub enum AppError {
         field: &'static str,
         class_name: String,
     },
+    #[error("too many requests, retry after {retry_after_seconds} s")]
+    RateLimited { retry_after_seconds: u64 },
     #[error("database unavailable: {0}")]
     DatabaseUnavailable(String),
     #[error("database error: {0}")]
@@ -135,7 +139,7 @@ impl AppError {
     }
 
     /// Also the error for a record outside the caller's scope.
-    pub fn not_found(resource: &str, id: impl std::fmt::Display) -> Self {
+    pub fn not_found(resource: &str, id: impl fmt::Display) -> Self {
         Self::refused(ErrorCode::NotFound, format!("{resource} {id} not found"))
     }
 
@@ -143,6 +147,7 @@ impl AppError {
         match self {
             Self::Refused { code, .. } | Self::Clash { code, .. } => *code,
             Self::InvalidField { .. } => ErrorCode::InvalidField,
+            Self::RateLimited { .. } => ErrorCode::RateLimited,
             Self::DatabaseUnavailable(_) => ErrorCode::DatabaseUnavailable,
             Self::Database(_) | Self::Internal(_) => ErrorCode::Internal,
         }
@@ -162,6 +167,17 @@ impl AppError {
                 Self::invalid_field(field, message)
             }
             _ => self,
+        }
+    }
+}
+
+/// The form that is logged. It omits the message of a refusal, which can quote the request.
+impl fmt::Debug for AppError {
+    fn fmt(&self, formatter: &mut fmt::Formatter<'_>) -> fmt::Result {
+        match self {
+            Self::InvalidField { field, .. } => write!(formatter, "InvalidField({field})"),
+            Self::Refused { code, .. } | Self::Clash { code, .. } => write!(formatter, "{code:?}"),
+            _ => write!(formatter, "{self}"),
         }
     }
 }

@@ -15,6 +15,7 @@ pub struct Account {
     pub code_expires_at: Option<Timestamp>,
     pub failure_count: i32,
     pub locked_until: Option<Timestamp>,
+    pub sent_code_count: i32,
 }
 
 pub async fn lock_account(

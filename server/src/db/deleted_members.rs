@@ -53,7 +53,7 @@ pub async fn mark_member_restored(
         .await?)
 }
 
-/// Lists the deleted members of every branch, most recently deleted first.
+/// Lists the restorable members of every branch, most recently deleted first.
 pub async fn list_deleted_members(
     mut connection: &AsyncPgConnection,
     gym_id: GymId,
@@ -62,6 +62,7 @@ pub async fn list_deleted_members(
     let mut query = members::table
         .filter(members::gym_id.eq(gym_id))
         .filter(members::deleted_at.is_not_null())
+        .filter(members::erased_at.is_null())
         .select(Member::as_select())
         .into_boxed();
     if let Some((time, id)) = page.decode_cursor::<(Timestamp, MemberId)>()? {

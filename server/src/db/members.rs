@@ -52,6 +52,10 @@ pub struct Member {
     pub joined_on: Date,
     #[schema(required = true)]
     pub deleted_at: Option<Timestamp>,
+    /// Present once the personal details are erased; `phone` is then empty.
+    #[serde(skip_serializing_if = "Option::is_none")]
+    #[schema(nullable = false)]
+    pub erased_at: Option<Timestamp>,
     #[diesel(embed)]
     #[serde(flatten)]
     pub summary: MemberSummary,

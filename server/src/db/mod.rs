@@ -24,6 +24,7 @@ pub mod deleted_members;
 pub mod devices;
 pub mod directory;
 pub mod dues;
+pub mod erasure;
 pub mod dump;
 pub mod expiring_members;
 pub mod gyms;

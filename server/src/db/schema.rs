@@ -8,6 +8,7 @@ diesel::table! {
         code_expires_at -> Nullable<Timestamptz>,
         failure_count -> Int4,
         locked_until -> Nullable<Timestamptz>,
+        sent_code_count -> Int4,
     }
 }
 
@@ -303,6 +304,7 @@ diesel::table! {
         summary_expires_on -> Nullable<Date>,
         released_biometric_id -> Nullable<Text>,
         imported_on -> Nullable<Date>,
+        erased_at -> Nullable<Timestamptz>,
     }
 }
 

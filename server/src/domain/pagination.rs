@@ -2,8 +2,10 @@
 
 use base64::Engine;
 use base64::prelude::BASE64_URL_SAFE_NO_PAD;
+use jiff::fmt::temporal::Pieces;
 use serde::de::DeserializeOwned;
 use serde::{Deserialize, Serialize};
+use serde_json::Value;
 use utoipa::IntoParams;
 
 use super::macros::define_integer;
@@ -36,7 +38,11 @@ impl PageRequest {
         let json = BASE64_URL_SAFE_NO_PAD
             .decode(cursor)
             .map_err(|_| build_error())?;
-        serde_json::from_slice(&json).map_err(|_| build_error())
+        let key: Value = serde_json::from_slice(&json).map_err(|_| build_error())?;
+        if !is_storable(&key) {
+            return Err(build_error());
+        }
+        serde_json::from_value(key).map_err(|_| build_error())
     }
 
     /// One more than the page holds: the extra row shows that a next page exists.
@@ -65,6 +71,19 @@ impl PageRequest {
 
     pub fn item_limit(&self) -> i32 {
         self.limit.map_or(DEFAULT_PAGE_LIMIT, PageLimit::get)
+    }
+}
+
+/// PostgreSQL refuses a NUL in text, and the earliest years that jiff accepts.
+fn is_storable(key: &Value) -> bool {
+    match key {
+        Value::Array(items) => items.iter().all(is_storable),
+        Value::Object(fields) => fields.values().all(is_storable),
+        Value::String(text) => {
+            let is_too_early = Pieces::parse(text).is_ok_and(|pieces| pieces.date().year() < -4000);
+            !is_too_early && !text.contains('\0')
+        }
+        _ => true,
     }
 }
 

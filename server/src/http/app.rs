@@ -4,6 +4,8 @@ use actix_web::{App, Error, HttpRequest, web};
 use tracing_actix_web::TracingLogger;
 
 use super::prelude::*;
+use super::rate_limits::build_rate_limiter;
+use super::request_span::RequestSpanBuilder;
 use crate::services::state::AppState;
 
 pub fn build_app(
@@ -19,10 +21,12 @@ pub fn build_app(
 > {
     let path_config =
         web::PathConfig::default().error_handler(|_, request| build_route_error(request).into());
+    let rate_limiter = build_rate_limiter(state.rate_counters.clone());
     App::new()
         .app_data(State::new(state))
         .app_data(path_config)
-        .wrap(TracingLogger::default())
+        .wrap(rate_limiter)
+        .wrap(TracingLogger::<RequestSpanBuilder>::new())
         .configure(|config| super::configure_routes(&mut ServiceConfig::new(config)))
         .default_service(web::to(async |request: HttpRequest| {
             HttpResponse::from_error(build_route_error(&request))

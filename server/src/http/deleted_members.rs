@@ -7,7 +7,8 @@ pub fn configure(config: &mut ServiceConfig) {
     config
         .service(list_deleted_members)
         .service(delete_member)
-        .service(restore_member);
+        .service(restore_member)
+        .service(erase_member);
 }
 
 #[utoipa::path(
@@ -54,6 +55,22 @@ async fn restore_member(
     id: Path<MemberId>,
 ) -> AppResult<Json<Member>> {
     services::deleted_members::restore_member(&state, &scope, *id)
+        .await
+        .map(Json)
+}
+
+#[utoipa::path(
+    tag = "members",
+    params(("id" = MemberId, Path)),
+    responses((status = 200, description = "The member without personal details", body = Member))
+)]
+#[post("/members/{id}/erasure")]
+async fn erase_member(
+    state: State,
+    scope: AdminScope,
+    id: Path<MemberId>,
+) -> AppResult<Json<Member>> {
+    services::deleted_members::erase_member(&state, &scope, *id)
         .await
         .map(Json)
 }

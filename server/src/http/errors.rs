@@ -4,6 +4,7 @@ use std::collections::BTreeMap;
 
 use actix_web::ResponseError;
 use actix_web::http::StatusCode;
+use actix_web::http::header::RETRY_AFTER;
 
 use super::prelude::*;
 use crate::error::ErrorCode;
@@ -42,7 +43,7 @@ impl ResponseError for AppError {
     fn error_response(&self) -> HttpResponse {
         // The cause of a fault goes to the log only.
         let message = match self {
-            Self::Refused { .. } | Self::InvalidField { .. } | Self::Clash { .. } => {
+            Self::Refused { .. } | Self::InvalidField { .. } | Self::Clash { .. } | Self::RateLimited { .. } => {
                 self.to_string()
             }
             Self::DatabaseUnavailable(_) => "database unavailable".to_owned(),
@@ -57,7 +58,11 @@ impl ResponseError for AppError {
             } => Some([((*field).to_owned(), class_name.clone())].into()),
             _ => None,
         };
-        HttpResponse::build(self.status_code()).json(ErrorResponse {
+        let mut response = HttpResponse::build(self.status_code());
+        if let Self::RateLimited { retry_after_seconds } = self {
+            response.insert_header((RETRY_AFTER, *retry_after_seconds));
+        }
+        response.json(ErrorResponse {
             code: self.code(),
             message,
             fields,

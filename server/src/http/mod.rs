@@ -7,6 +7,7 @@ pub mod input;
 pub mod openapi;
 pub mod page;
 pub mod prelude;
+pub mod rate_limits;
 pub mod scope;
 
 mod adms;
@@ -42,6 +43,7 @@ mod plans;
 mod punches;
 mod reminders;
 mod reports;
+mod request_span;
 mod slots;
 mod statement;
 mod trainers;

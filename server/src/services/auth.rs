@@ -20,6 +20,7 @@ use crate::error::{AppError, AppResult, ErrorCode};
 const CODE_LIFETIME: SignedDuration = SignedDuration::from_mins(10);
 const LOCK_DURATION: SignedDuration = SignedDuration::from_mins(15);
 const MAX_FAILURE_COUNT: i32 = 5;
+const MAX_SENT_CODE_COUNT: i32 = 10;
 
 #[derive(Deserialize, ToSchema)]
 pub struct CodeRequest {
@@ -42,6 +43,7 @@ pub async fn send_code(state: &AppState, request: &CodeRequest) -> AppResult<()>
                 let message = "no active user has this email";
                 return Err(AppError::refused(ErrorCode::AccountNotFound, message));
             };
+            account.sent_code_count = count_sent_code(&account, transaction.now)?;
             account.code_hash = Some(state.token_keys.hash_code(account.id, &code));
             account.code_expires_at = Some(transaction.now + CODE_LIFETIME);
             db::accounts::update_account(transaction, &account).await
@@ -97,6 +99,17 @@ async fn lock_sign_in_account(
     Ok(users.first().map(|user| (account, user.user_id)))
 }
 
+/// Refuses only while the last code is valid, so the owner of the address can still sign in.
+fn count_sent_code(account: &Account, now: Timestamp) -> AppResult<i32> {
+    match account.code_expires_at.filter(|end| *end > now) {
+        None => Ok(1),
+        Some(_) if account.sent_code_count < MAX_SENT_CODE_COUNT => Ok(account.sent_code_count + 1),
+        Some(end) => Err(AppError::RateLimited {
+            retry_after_seconds: end.duration_since(now).as_secs().unsigned_abs() + 1,
+        }),
+    }
+}
+
 fn count_failure(account: Account, now: Timestamp) -> Account {
     let failure_count = account.failure_count + 1;
     if failure_count < MAX_FAILURE_COUNT {
@@ -118,5 +131,6 @@ fn clear_code(account: Account) -> Account {
         code_expires_at: None,
         failure_count: 0,
         locked_until: None,
+        sent_code_count: 0,
     }
 }

@@ -34,6 +34,7 @@ pub mod payments;
 pub mod photos;
 pub mod plans;
 pub mod punches;
+pub mod rate_counters;
 pub mod reminders;
 pub mod reports;
 pub mod rosters;

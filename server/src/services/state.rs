@@ -6,6 +6,7 @@ use tokio::sync::broadcast;
 
 use super::backups::BackupSettings;
 use super::live::LiveHub;
+use super::rate_counters::RateCounters;
 use super::tokens::TokenKeys;
 use crate::db::connection::{Pool, PooledConnection};
 use crate::domain::live_events::LiveEvent;
@@ -34,6 +35,7 @@ pub struct AppState {
     pub trusted_proxies: TrustedProxies,
     /// `None` turns passkeys off.
     pub relying_party: Option<Arc<RelyingParty>>,
+    pub rate_counters: RateCounters,
     pub backup_settings: Option<Arc<BackupSettings>>,
 }
 
@@ -55,6 +57,7 @@ impl AppState {
             live_hub: Arc::default(),
             trusted_proxies: TrustedProxies::default(),
             relying_party: None,
+            rate_counters: RateCounters::default(),
             backup_settings: None,
         })
     }

@@ -2,8 +2,11 @@
 //! A new operation needs a `Rule` in `areas/`.
 
 mod areas;
+mod extreme_values;
+mod generated_requests;
 mod matrix;
 mod operations;
+mod reply_schema;
 mod rule;
 mod site;
 mod snapshot;

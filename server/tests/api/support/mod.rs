@@ -7,6 +7,7 @@ pub mod jobs;
 pub mod live;
 pub mod reminders;
 pub mod server;
+pub mod sql;
 pub mod staff;
 
 pub use client::{Client, Reply};

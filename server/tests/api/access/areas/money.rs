@@ -66,6 +66,7 @@ pub fn list_rules() -> Vec<Rule> {
         allow_roles("fail_payment", DESK).with_id("$pending_payment"),
         allow_roles("delete_member", ADMIN).with_id("$member"),
         allow_roles("list_deleted_members", ADMIN),
+        allow_roles("erase_member", ADMIN).with_id("$deleted_member"),
         allow_roles("restore_member", ADMIN).with_id("$deleted_member"),
     ]
 }
