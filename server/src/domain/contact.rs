@@ -1,6 +1,6 @@
 //! E-mail addresses and phone numbers.
 
-use phonenumber::{Mode, country};
+use phonenumber::{Mode, ParseError, PhoneNumber, country};
 
 use super::macros::define_parsed_text;
 
@@ -29,12 +29,26 @@ define_parsed_text!(
 
 /// Converts a number as people type it to E.164. `country_code` applies to the national form.
 pub fn normalize_phone(text: &str, country_code: &CountryCode) -> Result<String, String> {
-    match phonenumber::parse(country_code.as_str().parse().ok(), text) {
+    match parse_phone(text, country_code) {
         Ok(number) if number.is_valid() => Ok(number.format().mode(Mode::E164).to_string()),
         _ => Err(format!(
             "must be a valid phone number in {country_code}, or start with + and a country code"
         )),
     }
+}
+
+fn parse_phone(text: &str, country_code: &CountryCode) -> Result<PhoneNumber, ParseError> {
+    // Given a country, the parser strips that country's trunk prefix from a foreign number too.
+    if text.trim_start().starts_with('+') {
+        return phonenumber::parse(None, text);
+    }
+    let number = phonenumber::parse(country_code.as_str().parse().ok(), text)?;
+    if number.code().source() != country::Source::Number {
+        return Ok(number);
+    }
+    // The parser took the first digits for the calling code, but a national number may start so.
+    let whole = phonenumber::parse(None, format!("+{} {text}", number.code().value()));
+    Ok(whole.ok().filter(PhoneNumber::is_valid).unwrap_or(number))
 }
 
 #[cfg(test)]

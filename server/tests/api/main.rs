@@ -26,6 +26,7 @@ mod notifications;
 mod offline;
 mod passkeys;
 mod payments;
+mod phone_numbers;
 mod photos;
 mod plans;
 mod production;
