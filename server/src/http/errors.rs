@@ -43,9 +43,10 @@ impl ResponseError for AppError {
     fn error_response(&self) -> HttpResponse {
         // The cause of a fault goes to the log only.
         let message = match self {
-            Self::Refused { .. } | Self::InvalidField { .. } | Self::Clash { .. } | Self::RateLimited { .. } => {
-                self.to_string()
-            }
+            Self::Refused { .. }
+            | Self::InvalidField { .. }
+            | Self::Clash { .. }
+            | Self::RateLimited { .. } => self.to_string(),
             Self::DatabaseUnavailable(_) => "database unavailable".to_owned(),
             Self::Database(_) | Self::Internal(_) => "internal error".to_owned(),
         };
@@ -59,7 +60,10 @@ impl ResponseError for AppError {
             _ => None,
         };
         let mut response = HttpResponse::build(self.status_code());
-        if let Self::RateLimited { retry_after_seconds } = self {
+        if let Self::RateLimited {
+            retry_after_seconds,
+        } = self
+        {
             response.insert_header((RETRY_AFTER, *retry_after_seconds));
         }
         response.json(ErrorResponse {

@@ -611,6 +611,12 @@ const injectedRtkApi = api.injectEndpoints({
         method: "POST",
       }),
     }),
+    eraseMember: build.mutation<EraseMemberApiResponse, EraseMemberApiArg>({
+      query: (queryArg) => ({
+        url: `/members/${encodeURIComponent(String(queryArg.id))}/erasure`,
+        method: "POST",
+      }),
+    }),
     listMemberships: build.query<
       ListMembershipsApiResponse,
       ListMembershipsApiArg
@@ -1555,6 +1561,11 @@ export type ReissueCheckInTokenApiResponse =
 export type ReissueCheckInTokenApiArg = {
   id: MemberId;
 };
+export type EraseMemberApiResponse =
+  /** status 200 The member without personal details */ Member;
+export type EraseMemberApiArg = {
+  id: MemberId;
+};
 export type ListMembershipsApiResponse =
   /** status 200 The plan history, newest first */ MembershipPage;
 export type ListMembershipsApiArg = {
@@ -2327,6 +2338,8 @@ export type Member = MemberSummary & {
   deletedAt: string | null;
   email: string | null;
   emergencyContact: string | null;
+  /** Present once the personal details are erased; `phone` is then empty. */
+  erasedAt?: string;
   gender: Gender | null;
   id: MemberId;
   joinedOn: string;
@@ -3581,6 +3594,7 @@ export const {
   useGetCheckInTokenQuery,
   useLazyGetCheckInTokenQuery,
   useReissueCheckInTokenMutation,
+  useEraseMemberMutation,
   useListMembershipsQuery,
   useLazyListMembershipsQuery,
   useReplaceMemberPhotoMutation,

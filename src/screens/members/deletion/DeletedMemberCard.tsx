@@ -13,13 +13,15 @@ export function DeletedMemberCard({
       <Row>
         <Stack fill gap="xxs">
           <Text variant="bodyStrong" color="warning">
-            This member is deleted
+            {member.erasedAt
+              ? 'Personal details erased'
+              : 'This member is deleted'}
           </Text>
           <Text variant="caption" color="textMuted">
             Their payments still count in reports
           </Text>
         </Stack>
-        <RestoreButton member={member} />
+        {!member.erasedAt && <RestoreButton member={member} />}
       </Row>
     </Card>
   );

@@ -1,15 +1,21 @@
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { usePagedList } from '../../../api';
+import type { Member } from '../../../api';
 import {
   EmptyState,
+  IconButton,
   QueryList,
+  Row,
   Screen,
   ScreenHeader,
 } from '../../../components';
 import type { RootScreenProps } from '../../../navigation/types';
 import { isPositiveMoney, joinDetails, useFormatters } from '../../../utils';
 import { MemberRow } from '../MemberRow';
+import { EraseMemberSheet } from './EraseMemberSheet';
 import { RestoreButton } from './RestoreButton';
 
 export function DeletedMembersScreen({
@@ -17,6 +23,14 @@ export function DeletedMembersScreen({
 }: RootScreenProps<'DeletedMembers'>): ReactElement {
   const { formatShortDate, formatShortMoney, getLocalDate } = useFormatters();
   const members = usePagedList('listDeletedMembers', {});
+  const [selectedMember, setSelectedMember] = useState<Member | null>(null);
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function confirmErasure(member: Member): void {
+    setSelectedMember(member);
+    setIsConfirming(true);
+  }
+
   return (
     <Screen header={<ScreenHeader title="Deleted members" />}>
       <QueryList
@@ -31,7 +45,16 @@ export function DeletedMembersScreen({
               isPositiveMoney(member.balance) &&
                 `${formatShortMoney(member.balance)} due`,
             )}
-            action={<RestoreButton member={member} />}
+            action={
+              <Row gap="xs">
+                <RestoreButton member={member} />
+                <IconButton
+                  icon={Trash}
+                  label={`Erase ${member.name}`}
+                  onPress={() => confirmErasure(member)}
+                />
+              </Row>
+            }
             onPress={() =>
               navigation.navigate('MemberProfile', { memberId: member.id })
             }
@@ -46,6 +69,13 @@ export function DeletedMembersScreen({
           />
         }
       />
+      {selectedMember && (
+        <EraseMemberSheet
+          member={selectedMember}
+          isVisible={isConfirming}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
     </Screen>
   );
 }
