@@ -1,5 +1,7 @@
 use actix_web::body::MessageBody;
 use actix_web::dev::{ServiceFactory, ServiceRequest, ServiceResponse};
+use actix_web::http::header::CACHE_CONTROL;
+use actix_web::middleware::DefaultHeaders;
 use actix_web::{App, Error, HttpRequest, web};
 use tracing_actix_web::TracingLogger;
 
@@ -26,6 +28,8 @@ pub fn build_app(
         .app_data(State::new(state))
         .app_data(path_config)
         .wrap(rate_limiter)
+        // A phone's HTTP cache would otherwise keep members and payments after sign-out.
+        .wrap(DefaultHeaders::new().add((CACHE_CONTROL, "no-store")))
         .wrap(TracingLogger::<RequestSpanBuilder>::new())
         .configure(|config| super::configure_routes(&mut ServiceConfig::new(config)))
         .default_service(web::to(async |request: HttpRequest| {

@@ -100,3 +100,13 @@ async fn id_of_a_record_that_the_server_created_returns_409() {
 
     reply.assert_error(409, "idempotency_conflict");
 }
+
+#[tokio::test(flavor = "multi_thread")]
+async fn reply_forbids_caching() {
+    let gym = TestGym::create().await;
+
+    let request = gym.admin.build_request(Method::GET, "/members");
+    let response = request.send().await.unwrap();
+
+    assert_eq!(response.headers()["cache-control"], "no-store");
+}
