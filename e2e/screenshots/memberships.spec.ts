@@ -90,6 +90,10 @@ test('delete and restore', async ({ page, gym }) => {
   await pressButton(page, 'Deleted members');
   await page.getByText('$40 due').waitFor();
   await captureScreen(page, 'deleted-members');
+  await pressButton(page, 'Erase Ben Okafor');
+  await page.getByText('Erase details').waitFor();
+  await captureScreen(page, 'erase');
+  await pressButton(page, 'Cancel');
   await pressButton(page, /Ben Okafor Deleted/);
   await page.getByText('This member is deleted').waitFor();
   await captureScreen(page, 'deleted-profile');

@@ -43,7 +43,7 @@ export function DeletedMembersScreen({
               member.deletedAt &&
                 `Deleted ${formatShortDate(getLocalDate(member.deletedAt))}`,
               isPositiveMoney(member.balance) &&
-                `${formatShortMoney(member.balance)} due`,
+                `${formatShortMoney(member.balance)}\u00a0due`,
             )}
             action={
               <Row gap="xs">
