@@ -8,7 +8,7 @@ use serde_json::{Value, json};
 use sha2::{Digest, Sha256};
 use url::Url;
 use utoipa::ToSchema;
-use webauthn_rs::prelude::{Passkey, PublicKeyCredential, RegisterPublicKeyCredential};
+use webauthn_rs::prelude::{Credential, Passkey, PublicKeyCredential, RegisterPublicKeyCredential};
 use webauthn_rs::{Webauthn, WebauthnBuilder};
 
 use super::ids::AccountId;
@@ -122,13 +122,13 @@ impl RelyingParty {
         let passkey = (self.webauthn).finish_passkey_registration(&credential, &state)?;
         Ok(StoredCredential {
             id_hash: hash_credential_id(passkey.cred_id()),
-            json: serialize_without_id(&passkey)?,
+            json: serialize_without_id(passkey)?,
         })
     }
 
     /// The challenge allows any credential: the phone offers its passkeys for the domain.
     pub fn start_authentication(&self) -> anyhow::Result<Challenge> {
-        let (response, state) = self.webauthn.start_passkey_authentication(&[])?;
+        let (response, state) = self.webauthn.start_discoverable_authentication()?;
         Ok(Challenge {
             options: serde_json::to_value(response.public_key)?,
             state: serde_json::to_string(&state)?,
@@ -143,15 +143,13 @@ impl RelyingParty {
         assertion: &PublicKeyCredential,
         stored_json: &str,
     ) -> anyhow::Result<String> {
-        let mut stored: Value = serde_json::from_str(stored_json)?;
-        stored["cred"]["cred_id"] = json!(URL_SAFE_NO_PAD.encode(&assertion.raw_id));
-        let mut state: Value = serde_json::from_str(state)?;
-        state["ast"]["credentials"] = json!([stored["cred"]]);
-        let state = serde_json::from_value(state)?;
-        let result = (self.webauthn).finish_passkey_authentication(assertion, &state)?;
-        let mut passkey: Passkey = serde_json::from_value(stored)?;
+        let mut passkey =
+            replace_credential_id(serde_json::from_str(stored_json)?, &assertion.raw_id);
+        let state = serde_json::from_str(state)?;
+        let result =
+            (self.webauthn).finish_discoverable_authentication_v2(assertion, state, &passkey)?;
         passkey.update_credential(&result);
-        serialize_without_id(&passkey)
+        serialize_without_id(passkey)
     }
 }
 
@@ -159,11 +157,14 @@ pub fn hash_credential_id(credential_id: &[u8]) -> Vec<u8> {
     Sha256::digest(credential_id).to_vec()
 }
 
-fn serialize_without_id(passkey: &Passkey) -> anyhow::Result<String> {
-    let mut stored = serde_json::to_value(passkey)?;
-    let credential_id = stored.pointer_mut("/cred/cred_id");
-    *credential_id.context("the serialized Passkey has no cred.cred_id")? = json!("");
-    Ok(stored.to_string())
+fn serialize_without_id(passkey: Passkey) -> anyhow::Result<String> {
+    Ok(serde_json::to_string(&replace_credential_id(passkey, &[]))?)
+}
+
+fn replace_credential_id(passkey: Passkey, credential_id: &[u8]) -> Passkey {
+    let mut credential = Credential::from(passkey);
+    credential.cred_id = credential_id.to_vec();
+    credential.into()
 }
 
 /// Returns the origin that Android reports for an app signed with this certificate.
