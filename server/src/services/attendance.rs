@@ -66,7 +66,12 @@ pub async fn record_check_in(
                 Some(result_id) => AttendanceId(result_id),
                 None => save_check_in(transaction, scope, request).await?,
             };
-            find_attendance(transaction, gym_id, attendance_id).await
+            let mut attendance = find_attendance(transaction, gym_id, attendance_id).await?;
+            // A duplicate can be an attendance at a branch outside the caller's scope.
+            if !scope.manages_branch(attendance.branch_id) {
+                attendance.override_reason = None;
+            }
+            Ok(attendance)
         })
         .await
 }

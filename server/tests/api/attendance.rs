@@ -246,3 +246,19 @@ async fn visitor_lookup_shows_only_name_photo_and_plan_status() {
     });
     assert_eq!(visitors, [expected]);
 }
+
+#[tokio::test(flavor = "multi_thread")]
+async fn duplicate_from_another_branch_omits_the_override_reason() {
+    let gym = TestGym::create().await;
+    let member = gym.create_member(json!({})).await;
+    let staff = gym.create_user("staff", &gym.branch_id).await;
+    let overrides =
+        json!({"branchId": gym.create_branch("Hillcrest").await, "overrideReason": "Ill"});
+    let first = gym.check_in(&member, overrides).await.expect_ok();
+
+    let body = gym.build_check_in_request(&member, json!({}));
+    let duplicate = staff.post("/attendance", body).await.expect_ok();
+
+    assert_eq!(duplicate["id"], first["id"]);
+    assert_eq!(duplicate["overrideReason"], Value::Null);
+}
