@@ -158,7 +158,10 @@ CREATE TABLE member_totals (
     member_count integer NOT NULL,
     debtor_count integer NOT NULL,
     due_amount numeric(18, 2) NOT NULL,
-    PRIMARY KEY (gym_id, branch_id, status),
+    -- Statements that write several members add to rows of their own, so that the desk does not
+    -- wait for an import to commit. Only the sum of both rows has a meaning.
+    is_bulk boolean NOT NULL DEFAULT false,
+    PRIMARY KEY (gym_id, branch_id, status, is_bulk),
     FOREIGN KEY (gym_id, branch_id) REFERENCES branches
 );
 
@@ -175,7 +178,8 @@ BEGIN
         SELECT gym_id, branch_id, status,
             sum(weight) AS member_count,
             sum(weight * (balance > 0)::integer) AS debtor_count,
-            sum(weight * greatest(balance, 0)) AS due_amount
+            sum(weight * greatest(balance, 0)) AS due_amount,
+            cardinality(added) > 1 AS is_bulk
         FROM (
             SELECT 1 AS weight, * FROM unnest(added)
             UNION ALL
@@ -186,7 +190,7 @@ BEGIN
     ) AS deltas
     WHERE (member_count, debtor_count, due_amount) <> (0, 0, 0)
     ORDER BY gym_id, branch_id, status
-    ON CONFLICT (gym_id, branch_id, status) DO UPDATE SET
+    ON CONFLICT (gym_id, branch_id, status, is_bulk) DO UPDATE SET
         member_count = totals.member_count + excluded.member_count,
         debtor_count = totals.debtor_count + excluded.debtor_count,
         due_amount = totals.due_amount + excluded.due_amount;

@@ -1,5 +1,6 @@
 //! Lists and counts of attendance. Undone records are left out.
 
+use diesel::pg::Pg;
 use jiff::Timestamp;
 use jiff::civil::Date;
 use serde::Deserialize;
@@ -73,14 +74,7 @@ pub async fn list_open_attendance(
     page: &PageRequest,
 ) -> AppResult<Page<Attendance>> {
     use attendance::{check_in, id, is_flagged};
-    let mut query = join_attendance_tables()
-        .filter(attendance::gym_id.eq(gym_id))
-        .filter(attendance::branch_id.eq_any(branch_ids))
-        .filter(attendance::check_out.is_null())
-        .filter(attendance::undone_at.is_null())
-        .filter(attendance::auto_close_at.gt(now))
-        .select(Attendance::as_select())
-        .into_boxed();
+    let mut query = select_open_attendance(gym_id, branch_ids, now);
     if let Some((last_flag, last_time, last_id)) =
         page.decode_cursor::<(bool, Timestamp, AttendanceId)>()?
     {
@@ -93,9 +87,14 @@ pub async fn list_open_attendance(
                 .or(is_flagged.eq(last_flag).and(is_earlier)),
         );
     }
-    let rows = query
-        .order((is_flagged.desc(), check_in.desc(), id.desc()))
-        .limit(page.fetch_limit())
+    // The page is chosen before the join, which would otherwise read every member who is inside.
+    let order = (is_flagged.desc(), check_in.desc(), id.desc());
+    let page_ids = query.order(order).limit(page.fetch_limit()).select(id);
+    let rows = join_attendance_tables()
+        .filter(attendance::gym_id.eq(gym_id))
+        .filter(id.eq_any(page_ids))
+        .order(order)
+        .select(Attendance::as_select())
         .load(&mut connection)
         .await?;
     page.build_page(rows, |row| (row.is_flagged, row.check_in, row.id))
@@ -107,13 +106,20 @@ pub async fn count_open_attendance(
     branch_ids: &[BranchId],
     now: Timestamp,
 ) -> AppResult<i64> {
-    Ok(attendance::table
+    let query = select_open_attendance(gym_id, branch_ids, now);
+    Ok(query.count().get_result(&mut connection).await?)
+}
+
+fn select_open_attendance(
+    gym_id: GymId,
+    branch_ids: &[BranchId],
+    now: Timestamp,
+) -> attendance::BoxedQuery<'_, Pg> {
+    attendance::table
         .filter(attendance::gym_id.eq(gym_id))
         .filter(attendance::branch_id.eq_any(branch_ids))
         .filter(attendance::check_out.is_null())
         .filter(attendance::undone_at.is_null())
         .filter(attendance::auto_close_at.gt(now))
-        .count()
-        .get_result(&mut connection)
-        .await?)
+        .into_boxed()
 }

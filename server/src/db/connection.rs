@@ -1,5 +1,7 @@
 //! Connections to PostgreSQL, with TLS where the address calls for it.
 
+pub mod statement_cache;
+
 use std::net::IpAddr;
 use std::str::FromStr;
 use std::time::Duration;

@@ -1,5 +1,6 @@
 //! Lists of members: by name, by search term, by status and by phone number.
 
+use diesel::dsl::not;
 use diesel::pg::Pg;
 use serde::Deserialize;
 use utoipa::IntoParams;
@@ -16,6 +17,13 @@ use crate::domain::text::{ShortText, build_search_key};
 const MAX_PHONE_MATCHES: i64 = 20;
 
 pub type MemberQuery<'a> = members::BoxedQuery<'a, Pg>;
+/// The `search_name` and id of the last member of the previous page.
+type NameCursor = (String, MemberId);
+
+enum SearchTerm {
+    Name { key: String },
+    Phone { digits: String },
+}
 
 #[derive(Debug, Deserialize, IntoParams)]
 #[into_params(parameter_in = Query)]
@@ -41,30 +49,38 @@ pub fn select_members<'a>(gym_id: GymId, branch_ids: Vec<BranchId>) -> MemberQue
     }
 }
 
+/// Lists members by name. In a search by name, those whose name starts with the term come first.
 pub async fn list_members(
-    mut connection: &AsyncPgConnection,
+    connection: &AsyncPgConnection,
     scope: &AccessScope,
     filter: &MemberFilter,
     page: &PageRequest,
 ) -> AppResult<Page<Member>> {
-    let mut query = select_members(scope.gym.id, scope.select_branches(filter.branch_id)?);
-    if let Some(status) = filter.status {
-        query = query.filter(members::status.eq(status));
-    }
-    if let Some(search) = &filter.search {
-        query = filter_by_search(query, search.as_str());
-    }
-    if let Some((name, id)) = page.decode_cursor::<(String, MemberId)>()? {
-        query = query
-            .filter(members::search_name.ge(name.clone()))
-            .filter(members::search_name.gt(name).or(members::id.gt(id)));
-    }
-    let rows = query
-        .order((members::search_name, members::id))
-        .limit(page.fetch_limit())
-        .select(Member::as_select())
-        .load(&mut connection)
-        .await?;
+    let branch_ids = scope.select_branches(filter.branch_id)?;
+    let select_candidates = || {
+        let query = select_members(scope.gym.id, branch_ids.clone());
+        match filter.status {
+            Some(status) => query.filter(members::status.eq(status)),
+            None => query,
+        }
+    };
+    let (cursor, limit) = (page.decode_cursor()?, page.fetch_limit());
+    let rows = match filter.search.as_ref().map(parse_search_term) {
+        None => {
+            let query = select_page(select_candidates(), cursor, limit);
+            query
+                .select(Member::as_select())
+                .load(&mut &*connection)
+                .await?
+        }
+        Some(SearchTerm::Phone { digits }) => {
+            let query = select_candidates().filter(members::phone.like(format!("%{digits}%")));
+            load_matches(connection, select_page(query, cursor, limit)).await?
+        }
+        Some(SearchTerm::Name { key }) => {
+            search_by_name(connection, select_candidates, &key, cursor, limit).await?
+        }
+    };
     page.build_page(rows, |member| (member.search_name.clone(), member.id))
 }
 
@@ -85,21 +101,80 @@ pub async fn list_members_by_phone(
         .await?)
 }
 
-fn filter_by_search<'a>(query: MemberQuery<'a>, search: &str) -> MemberQuery<'a> {
-    let key = build_search_key(search);
+fn parse_search_term(search: &ShortText) -> SearchTerm {
+    let key = build_search_key(search.as_str());
     let is_phone = key.contains(|character: char| character.is_ascii_digit())
         && key
             .chars()
             .all(|character| "0123456789+-(). ".contains(character));
-    if is_phone {
-        // A national or international prefix of zeros is not part of the stored number.
-        let digits: String = key.chars().filter(char::is_ascii_digit).collect();
-        let significant_digits = digits.trim_start_matches('0');
-        return query.filter(members::phone.like(format!("%{significant_digits}%")));
+    if !is_phone {
+        return SearchTerm::Name { key };
     }
-    key.split(' ').fold(query, |query, word| {
-        query.filter(members::search_name.like(format!("%{}%", escape_like_pattern(word))))
-    })
+    // A national or international prefix of zeros is not part of the stored number.
+    let digits: String = key.chars().filter(char::is_ascii_digit).collect();
+    SearchTerm::Phone {
+        digits: digits.trim_start_matches('0').to_owned(),
+    }
+}
+
+/// Names that start with `key` are one range of the name index, and they fill the page for a common
+/// term. A single query would read every name that sorts before that range.
+async fn search_by_name<'a>(
+    mut connection: &AsyncPgConnection,
+    select_candidates: impl Fn() -> MemberQuery<'a>,
+    key: &str,
+    mut cursor: Option<NameCursor>,
+    limit: i64,
+) -> AppResult<Vec<Member>> {
+    let prefix_end = format!("{key}{}", char::MAX);
+    let has_prefix = members::search_name.between(key.to_owned(), prefix_end);
+    let mut rows = Vec::new();
+    if (cursor.as_ref()).is_none_or(|(name, _)| name.starts_with(key)) {
+        let query = select_candidates().filter(has_prefix.clone());
+        let query = select_page(query, cursor.take(), limit).select(Member::as_select());
+        rows = query.load(&mut connection).await?;
+    }
+    let remaining_count = limit - rows.len() as i64;
+    if remaining_count == 0 {
+        return Ok(rows);
+    }
+
+    let mut query = select_candidates().filter(not(has_prefix));
+    for word in key.split(' ') {
+        query = query.filter(members::search_name.like(format!("%{}%", escape_like_pattern(word))));
+    }
+    query = select_page(query, cursor, remaining_count);
+    if key.contains(' ') {
+        // The matches of several words share a first name, so they are adjacent in the name index,
+        // where the planner assumes an even spread. No index has this order.
+        query = query.order((members::search_name.concat(""), members::id));
+    }
+    rows.extend(load_matches(connection, query).await?);
+    Ok(rows)
+}
+
+fn select_page(
+    mut query: MemberQuery<'_>,
+    cursor: Option<NameCursor>,
+    limit: i64,
+) -> MemberQuery<'_> {
+    if let Some((name, id)) = cursor {
+        query = query
+            .filter(members::search_name.ge(name.clone()))
+            .filter(members::search_name.gt(name).or(members::id.gt(id)));
+    }
+    query
+        .order((members::search_name, members::id))
+        .limit(limit)
+}
+
+/// Plans each call anew: a rare pattern needs the trigram index, and a common one the name index.
+async fn load_matches(
+    mut connection: &AsyncPgConnection,
+    query: MemberQuery<'_>,
+) -> AppResult<Vec<Member>> {
+    let query = query.select(Member::as_select()).cache_statement_if(false);
+    Ok(query.load(&mut connection).await?)
 }
 
 fn escape_like_pattern(text: &str) -> String {

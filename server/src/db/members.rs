@@ -132,6 +132,7 @@ pub async fn update_summary(
             members::due_since.eq(summary.due_since),
             members::summary_expires_on.eq(summary.summary_expires_on),
         ))
+        .cache_statement()
         .execute(&mut connection)
         .await?;
     Ok(())

@@ -122,6 +122,7 @@ pub async fn add_sessions(
 ) -> AppResult<()> {
     diesel::update(memberships::table.find((gym_id, membership_id)))
         .set(memberships::sessions_left.eq(memberships::sessions_left + change))
+        .cache_statement()
         .execute(&mut connection)
         .await?;
     Ok(())

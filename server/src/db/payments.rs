@@ -153,7 +153,10 @@ pub async fn list_payments(
         query = query.filter(payments::member_id.eq(member_id));
     }
     if filter.member_id.is_none() || filter.branch_id.is_some() {
-        query = query.filter(payments::branch_id.eq_any(scope.select_branches(filter.branch_id)?));
+        query = match scope.select_branches(filter.branch_id)?[..] {
+            [branch_id] => query.filter(payments::branch_id.eq(branch_id)),
+            ref branch_ids => query.filter(payments::branch_id.eq_any(branch_ids.to_vec())),
+        };
     }
     if let Some(method) = filter.method {
         query = query.filter(payments::method.eq(method));

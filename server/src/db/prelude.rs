@@ -3,6 +3,7 @@
 pub use diesel::prelude::*;
 pub use diesel_async::{AsyncPgConnection, RunQueryDsl};
 
+pub use super::connection::statement_cache::StatementCacheDsl;
 pub use crate::error::{AppError, AppResult};
 
 /// Implements `Selectable` for a `domain` type, which cannot derive it without importing the

@@ -87,6 +87,7 @@ pub async fn insert_punches(
         .values(rows)
         .on_conflict_do_nothing()
         .returning(Punch::as_returning())
+        .cache_statement_if(rows.len() == 1)
         .get_results(&mut connection)
         .await?)
 }

@@ -44,6 +44,7 @@ pub async fn allocate_receipt_number(
     let next_number: i64 = diesel::update(receipt_counters::table.find(gym_id))
         .set(receipt_counters::next_number.eq(receipt_counters::next_number + 1))
         .returning(receipt_counters::next_number)
+        .cache_statement()
         .get_result(&mut connection)
         .await?;
     Ok(next_number - 1)

@@ -263,13 +263,14 @@ diesel::table! {
 }
 
 diesel::table! {
-    member_totals (gym_id, branch_id, status) {
+    member_totals (gym_id, branch_id, status, is_bulk) {
         gym_id -> Uuid,
         branch_id -> Uuid,
         status -> Text,
         member_count -> Int4,
         debtor_count -> Int4,
         due_amount -> Numeric,
+        is_bulk -> Bool,
     }
 }
 

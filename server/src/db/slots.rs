@@ -166,6 +166,7 @@ pub async fn take_seat(
         .filter(slots::cancelled_at.is_null())
         .filter(slots::starts_at.gt(now))
         .set(slots::booked_count.eq(slots::booked_count + 1))
+        .cache_statement()
         .execute(&mut connection)
         .await?;
     Ok(row_count == 1)
@@ -178,6 +179,7 @@ pub async fn release_seat(
 ) -> AppResult<()> {
     diesel::update(slots::table.find((gym_id, slot_id)))
         .set(slots::booked_count.eq(slots::booked_count - 1))
+        .cache_statement()
         .execute(&mut connection)
         .await?;
     Ok(())

@@ -36,8 +36,7 @@ export function buildDirectoryEntries(
 }
 
 /** Matches as `GET /members` does: digits of the phone number, or every word in the name. */
-function createMatcher(search: string): (entry: DirectoryEntry) => boolean {
-  const key = normalizeSearchText(search);
+function createMatcher(key: string): (entry: DirectoryEntry) => boolean {
   if (PHONE_SEARCH_PATTERN.test(key)) {
     const digits = key.replace(/\D/g, '').replace(/^0+/, '');
     return ({ member }) => member.phone.includes(digits);
@@ -46,21 +45,24 @@ function createMatcher(search: string): (entry: DirectoryEntry) => boolean {
   return ({ nameKey }) => words.every(word => nameKey.includes(word));
 }
 
-/** Returns the first `limit` matches, in one pass that stops there. */
+/** Returns the first `limit` matches in one pass. Names that start with `search` come first. */
 export function searchDirectory(
   entries: readonly DirectoryEntry[],
   { search = '', status }: DirectoryFilter,
   limit: number,
 ): Member[] {
-  const matchesSearch = createMatcher(search);
-  const members: Member[] = [];
+  const key = normalizeSearchText(search);
+  const matchesSearch = createMatcher(key);
+  const prefixMatches: Member[] = [];
+  const otherMatches: Member[] = [];
   for (const entry of entries) {
     if ((!status || entry.member.status === status) && matchesSearch(entry)) {
-      members.push(entry.member);
-      if (members.length === limit) {
+      const isPrefixMatch = entry.nameKey.startsWith(key);
+      (isPrefixMatch ? prefixMatches : otherMatches).push(entry.member);
+      if (prefixMatches.length === limit) {
         break;
       }
     }
   }
-  return members;
+  return prefixMatches.concat(otherMatches).slice(0, limit);
 }

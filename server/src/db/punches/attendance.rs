@@ -94,6 +94,7 @@ pub async fn insert_attendance_rows(
     for batch in rows.chunks(INSERT_BATCH_SIZE) {
         diesel::insert_into(attendance::table)
             .values(batch)
+            .cache_statement_if(batch.len() == 1)
             .execute(&mut connection)
             .await?;
     }
@@ -121,6 +122,7 @@ pub async fn update_intervals(
     .bind::<Array<Uuid>, _>(ids)
     .bind::<Array<Nullable<Timestamptz>>, _>(check_outs)
     .bind::<Array<Timestamptz>, _>(close_times)
+    .cache_statement()
     .execute(&mut connection)
     .await?;
     Ok(())

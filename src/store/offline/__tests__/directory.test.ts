@@ -66,6 +66,13 @@ it.each([
   expect(await listOffline(context, { search })).toEqual(expectedMembers);
 });
 
+it('lists names that start with the term first', async () => {
+  const asha = buildMember({ id: buildId(1003), name: 'Asha Zorin' });
+  const context = await createDesk([asha, zoe]);
+
+  expect(await listOffline(context, { search: 'zo' })).toEqual([zoe, asha]);
+});
+
 it('answers nothing before the first download has finished', async () => {
   expect(await listOffline(await createTestStore())).toBeUndefined();
 });
