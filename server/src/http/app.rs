@@ -31,7 +31,7 @@ pub fn build_app(
         // A phone's HTTP cache would otherwise keep members and payments after sign-out.
         .wrap(DefaultHeaders::new().add((CACHE_CONTROL, "no-store")))
         .wrap(TracingLogger::<RequestSpanBuilder>::new())
-        .configure(|config| super::configure_routes(&mut ServiceConfig::new(config)))
+        .configure(|config| super::configure_routes(&mut ServiceConfig::Serving(config)))
         .default_service(web::to(async |request: HttpRequest| {
             HttpResponse::from_error(build_route_error(&request))
         }))

@@ -44,6 +44,7 @@ mod punches;
 mod reminders;
 mod reports;
 mod request_span;
+mod service_config;
 mod slots;
 mod statement;
 mod trainers;

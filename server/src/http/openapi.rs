@@ -8,6 +8,7 @@ use utoipa_actix_web::AppExt;
 
 use super::errors::ErrorResponse;
 use super::live::{LiveClientMessage, LiveServerMessage};
+use super::service_config::ServiceConfig;
 
 /// Lists the schemas that no request or reply body refers to.
 #[derive(OpenApi)]
@@ -22,7 +23,7 @@ pub fn build_openapi() -> utoipa::openapi::OpenApi {
     let (_, mut document) = App::new()
         .into_utoipa_app()
         .openapi(BaseDocument::openapi())
-        .configure(super::configure_routes)
+        .configure(|config| super::configure_routes(&mut ServiceConfig::Documenting(config)))
         .split_for_parts();
     document.info.license = None;
     let bearer = SecurityScheme::Http(Http::new(HttpAuthScheme::Bearer));

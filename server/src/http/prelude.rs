@@ -4,11 +4,11 @@ pub use actix_web::web::{Json, Path};
 pub use actix_web::{HttpResponse, delete, get, patch, post, put};
 pub use serde::{Deserialize, Serialize};
 pub use utoipa::{IntoParams, ToSchema};
-pub use utoipa_actix_web::service_config::ServiceConfig;
 
 pub use super::input::{BranchFilter, JsonBody, QueryParams};
 pub(crate) use super::page::define_page;
 pub use super::scope::{AdminScope, DeskScope};
+pub use super::service_config::ServiceConfig;
 pub use crate::domain::access::AccessScope;
 pub use crate::domain::pagination::PageRequest;
 pub use crate::error::{AppError, AppResult};
