@@ -13,7 +13,9 @@ interface FreezeSheetHandle {
 /** The target is held in state, so that a refetch cannot close or alter the open sheet. */
 export function useFreezeSheet(): FreezeSheetHandle {
   const [target, setTarget] = useState<MembershipDetails | Freeze | null>(null);
-  const closeSheet = (): void => setTarget(null);
+  // A sheet reports its close after its exit animation, when the next target may be set already.
+  const closeSheet = (): void =>
+    setTarget(current => (current === target ? null : current));
   return {
     openSheet: setTarget,
     sheet:
