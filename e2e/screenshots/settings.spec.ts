@@ -105,6 +105,7 @@ test('overdue backup', async ({ page }) => {
     }),
   );
   await openApp(page, DEMO_OWNER);
+  await page.getByText('Needs attention').waitFor();
   await captureScreen(page, 'backups-dashboard-warning');
   await pressButton(page, /^No backup/);
   await captureScreen(page, 'backups-overdue');
