@@ -12,7 +12,15 @@ import type {
 import { createApiClient, createApiClientFor } from './apiClient';
 import type { ApiClient } from './apiClient';
 
-const TIME_ZONE = 'America/New_York';
+const LOCAL_START_HOUR = 11;
+const TIME_ZONE = selectDaytimeZone();
+
+/** Returns a zone in which it is now late morning, so that no test runs across the gym's midnight. */
+function selectDaytimeZone(): string {
+  // An Etc/GMT name counts hours behind UTC: from -11 to +12 here.
+  const hoursBehindUtc = new Date().getUTCHours() - LOCAL_START_HOUR;
+  return `Etc/GMT${hoursBehindUtc < 0 ? '' : '+'}${hoursBehindUtc}`;
+}
 
 export interface TestGym {
   /** Acts as the owner. */
