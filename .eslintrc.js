@@ -22,6 +22,13 @@ const DATA_IMPORTS = {
   message: 'The design system takes data as props, not from the API or store.',
 };
 
+const NON_TEXT_ELEMENT =
+  'JSXElement[openingElement.name.name!=/Text$|^Figure$/]';
+const RAW_TEXT = {
+  selector: `${NON_TEXT_ELEMENT} > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type='Literal'])`,
+  message: 'A phone cannot render text outside <Text>, though the preview can.',
+};
+
 function restrictImports(...patterns) {
   return {
     '@typescript-eslint/no-restricted-imports': [
@@ -66,6 +73,10 @@ module.exports = {
       },
     },
     { files: ['src/**'], rules: restrictImports(NATIVE_IMPORTS) },
+    {
+      files: ['src/**'],
+      rules: { 'no-restricted-syntax': ['error', RAW_TEXT] },
+    },
     {
       files: ['src/{api,services,store}/**'],
       rules: restrictImports(NATIVE_IMPORTS, SCREEN_IMPORTS),

@@ -10,7 +10,7 @@ import { StyleSheet } from 'react-native';
 import type { DeliveryChannel, Member, Reminder } from '../../api';
 import { Button, Card, Row, Stack, Text, Touchable } from '../../components';
 import type { ButtonProps } from '../../components';
-import { colors, sizes } from '../../theme';
+import { colors, sizes, spacing } from '../../theme';
 import { useFormatters } from '../../utils';
 import { MemberAvatar } from '../members/MemberAvatar';
 import type { ReminderFlow } from './useReminderFlow';
@@ -70,7 +70,7 @@ export function ReminderCard({
                 </Text>
               </Stack>
               {value ? <Text variant="heading">{value}</Text> : null}
-            </Row>{' '}
+            </Row>
             {lastReminder && sentOn && (
               <DeliveryLine
                 channel={lastReminder.channel}
@@ -129,7 +129,7 @@ function DeliveryLine({
 }
 
 const styles = StyleSheet.create({
-  summary: { minHeight: sizes.touchTarget },
+  summary: { minHeight: sizes.touchTarget, marginBottom: spacing.xs },
   // A long amount wraps below the name instead of narrowing it further.
   identity: { flexGrow: 1, flexBasis: 120 },
   delivery: { flexShrink: 1 },
