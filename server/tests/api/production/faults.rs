@@ -38,7 +38,7 @@ async fn stream_payments(gym: &TestGym, inject_fault: impl AsyncFnOnce()) -> Pay
         .await;
         inject_fault().await;
     };
-    let senders = join_all(members.iter().map(|member| send_payments(member)));
+    let senders = join_all(members.iter().map(send_payments));
     let (failures, ()) = tokio::join!(senders, fault);
     PaymentStream {
         acknowledged_ids: acknowledged_ids.into_inner().unwrap(),
