@@ -7,6 +7,7 @@ pub mod dates;
 mod delimited;
 pub mod file;
 pub mod rows;
+mod shared_strings;
 pub mod sheet;
 mod values;
 mod workbook;

@@ -6,6 +6,7 @@ use calamine::{Data, Ods, OdsError, Reader, SheetType, SheetVisible, Xls, XlsErr
 use calamine::{Xlsx, XlsxError};
 
 use super::archive::{Archive, ODS_CONTENT_PATH, check_inflated_size, check_ods_repetitions};
+use super::shared_strings::check_shared_string_size;
 use super::sheet::{MAX_CELLS, MAX_FILE_BYTES, Sheet, SheetRow, build_limit_error};
 use super::sheet::{build_unreadable_error, check_limit, clean_cell};
 use crate::error::{AppError, AppResult, ErrorCode};
@@ -32,6 +33,7 @@ pub fn read_compound_workbook(bytes: &[u8]) -> AppResult<Vec<Sheet>> {
     if let Err(XlsxError::Password) = Xlsx::new(Cursor::new(bytes)) {
         return Err(build_password_error());
     }
+    check_shared_string_size(bytes)?;
     let mut options = XlsOptions::default();
     options.max_cells = MAX_CELLS;
     match Xls::new_with_options(Cursor::new(bytes), options) {

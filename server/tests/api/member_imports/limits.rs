@@ -88,3 +88,32 @@ async fn ods_with_a_huge_repeated_range_is_refused() {
     )
     .await;
 }
+
+/// Returns an xls file in which `cell_count` cells refer to one string of 16,000 characters.
+fn build_xls_with_repeated_string(cell_count: usize) -> Vec<u8> {
+    let build_record = |kind: u16, data: &[u8]| {
+        [
+            &kind.to_le_bytes(),
+            &(data.len() as u16).to_le_bytes(),
+            data,
+        ]
+        .concat()
+    };
+    let table = [&[0; 8][..], &16_000_u16.to_le_bytes(), &[0], &[b'a'; 8000]].concat();
+    let continuation = [&[0][..], &[b'a'; 8000]].concat();
+    let records = [
+        build_record(0x00FC, &table),
+        build_record(0x003C, &continuation),
+        build_record(0x00FD, &[0; 10]).repeat(cell_count),
+    ];
+    let mut file = cfb::CompoundFile::create(Cursor::new(Vec::new())).unwrap();
+    let mut stream = file.create_stream("Workbook").unwrap();
+    stream.write_all(&records.concat()).unwrap();
+    drop(stream);
+    file.into_inner().into_inner()
+}
+
+#[tokio::test(flavor = "multi_thread")]
+async fn xls_that_repeats_a_long_string_is_refused() {
+    assert_exceeds_limit(build_xls_with_repeated_string(1000), "bytes of text").await;
+}
