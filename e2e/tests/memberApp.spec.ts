@@ -43,14 +43,7 @@ test('a member signs in, books a class and shares a receipt', async ({
 
   await signIn(page, email);
   await pressButton(page, 'Book a class');
-  if (isoWeekday === 1) {
-    await pressButton(page, 'Next week');
-  }
-  const days = page.getByRole('radiogroup', { name: 'Day', exact: true });
-  await days
-    .getByRole('radio')
-    .nth(isoWeekday - 1)
-    .click();
+  // With no class left today, the schedule opens on the next day that has one.
   await pressButton(page, 'Book: Spin');
   await openTab(page, 'Home');
   await expect(
