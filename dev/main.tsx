@@ -11,6 +11,7 @@ if (window.matchMedia('(min-width: 800px)').matches) {
   root.render(<DesktopPreview serverUrl={serverUrl} />);
 } else {
   await import('./preview/platformConstants');
+  await import('./preview/fontScale');
   const { PhonePreview } = await import('./preview/PhonePreview');
   root.render(<PhonePreview serverUrl={serverUrl} />);
 }

@@ -38,7 +38,10 @@ export default defineConfig(({ command }) => ({
   root: import.meta.dirname,
   cacheDir: '../build/vite-cache',
   plugins: [transformWorklets(), react()],
-  define: { __DEV__: String(command === 'serve'), global: 'globalThis' },
+  define: {
+    __DEV__: String(process.env.NODE_ENV !== 'production'),
+    global: 'globalThis',
+  },
   resolve: {
     alias: { 'react-native': 'react-native-web' },
     // The development server resolves libraries through optimizeDeps instead.

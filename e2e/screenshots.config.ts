@@ -1,12 +1,14 @@
 import { defineConfig } from '@playwright/test';
 import { createConfig } from './support/createConfig';
 
+// Vite inherits this. Only a development build logs the warnings of React and react-native-web.
+process.env.NODE_ENV = 'development';
+
 export default defineConfig(
   createConfig({
     directory: 'screenshots',
     hasDemoData: true,
     deviceScaleFactor: 2,
   }),
-  // The specs share the demo accounts, and a new code cancels the previous one.
-  { workers: 1 },
+  { fullyParallel: true },
 );

@@ -1,4 +1,5 @@
-import { expect } from '@playwright/test';
+import { mkdirSync, rmdirSync } from 'node:fs';
+import { expect, test } from '@playwright/test';
 import { fetchLatestCode } from '../../dev/devServerApi';
 import type { AuthTokens } from '../../src/services/TokenStorage';
 import { SERVER_URL } from './environment';
@@ -48,8 +49,18 @@ export async function waitForCode(email: string): Promise<string> {
 /** Signs `email` in with a one-time code, as the app does. */
 export async function createTokens(email: string): Promise<AuthTokens> {
   const api = createApiClient();
-  await api.post('/auth/code', { email });
-  return api.post('/auth/verify', { email, code: await waitForCode(email) });
+  // Workers share the demo accounts, and a new code cancels the previous one.
+  const { outputDir } = test.info().project;
+  const lockPath = `${outputDir}/${email}.lock`;
+  mkdirSync(outputDir, { recursive: true });
+  await expect(() => mkdirSync(lockPath)).toPass({ intervals: [50] });
+  try {
+    await api.post('/auth/code', { email });
+    const code = await waitForCode(email);
+    return await api.post('/auth/verify', { email, code });
+  } finally {
+    rmdirSync(lockPath);
+  }
 }
 
 export async function createApiClientFor(email: string): Promise<ApiClient> {

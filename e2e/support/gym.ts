@@ -48,14 +48,15 @@ export async function createOwner(): Promise<string> {
   return email;
 }
 
-export async function createGym(): Promise<TestGym> {
+export async function createGym(
+  region = { countryCode: 'US', currency: 'USD' },
+): Promise<TestGym> {
   const ownerEmail = await createOwner();
   const api = await createApiClientFor(ownerEmail);
   await api.post('/gym', {
     name: 'Ironworks Gym',
     branchName: 'Riverside',
-    countryCode: 'US',
-    currency: 'USD',
+    ...region,
     timezone: TIME_ZONE,
   });
   const { branches } = await api.get<Me>('/me');

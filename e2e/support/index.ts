@@ -4,6 +4,7 @@ export * from './app';
 export * from './capture';
 export * from './demoAccounts';
 export * from './deskSteps';
+export * from './extremes';
 export * from './fixtures';
 export * from './gym';
 export * from './networkStates';
