@@ -1,4 +1,4 @@
-import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
 import { hasErrorCode } from './apiError';
 import { getErrorMessage } from './errorMessages';
 import { applyFieldErrors } from './fieldErrors';
@@ -24,12 +24,13 @@ export async function saveRecord<Result extends { error?: unknown }>({
   return hasErrorCode(result.error, 'idempotency_conflict') ? update() : result;
 }
 
-/** Shows `error` beside the fields it names, otherwise as `formState.errors.root`. */
+/** Shows `error` beside the fields it names, in the words of `fieldMessages`, otherwise as `formState.errors.root`. */
 export function applySaveError<Values extends FieldValues>(
   error: unknown,
   form: Pick<UseFormReturn<Values>, 'getValues' | 'setError'>,
+  fieldMessages?: Partial<Record<Path<Values>, string>>,
 ): void {
-  if (!applyFieldErrors(error, form)) {
+  if (!applyFieldErrors(error, form, fieldMessages)) {
     form.setError('root', { message: getErrorMessage(error) });
   }
 }

@@ -63,6 +63,7 @@ export {
   ScrollScreen,
 } from './layout/Screen';
 export { ScreenHeader } from './layout/ScreenHeader';
+export { useIsNarrow } from './layout/useIsNarrow';
 
 export { ActionMenuSheet } from './overlays/ActionMenuSheet';
 export type { MenuAction } from './overlays/ActionMenuSheet';

@@ -3,14 +3,12 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import {
-  applyFieldErrors,
-  getErrorMessage,
+  applySaveError,
   useCreateBranchMutation,
   useUpdateBranchMutation,
 } from '../../api';
-import type { Branch } from '../../api';
-import { Button, Sheet, TextField, useToast } from '../../components';
-import type { SheetVisibilityProps } from '../../components';
+import type { Branch, BranchRequest } from '../../api';
+import { FormSheet, TextField, useToast } from '../../components';
 import { createTextInputSchema } from '../../utils';
 
 const branchSchema = z.object({
@@ -18,11 +16,16 @@ const branchSchema = z.object({
 });
 const FIELD_MESSAGES = { name: 'Another branch has this name.' };
 
+interface BranchFormSheetProps {
+  /** Undefined for a new branch. */
+  branch?: Branch;
+  onClose: () => void;
+}
+
 export function BranchFormSheet({
   branch,
-  isVisible,
   onClose,
-}: SheetVisibilityProps & { branch?: Branch }): ReactElement {
+}: BranchFormSheetProps): ReactElement {
   const toast = useToast();
   const [createBranch] = useCreateBranchMutation();
   const [updateBranch] = useUpdateBranchMutation();
@@ -31,31 +34,25 @@ export function BranchFormSheet({
     defaultValues: { name: branch?.name ?? '' },
   });
 
-  const saveBranch = form.handleSubmit(async branchRequest => {
+  async function saveBranch(branchRequest: BranchRequest): Promise<boolean> {
     const { error } = await (branch
       ? updateBranch({ id: branch.id, branchRequest })
       : createBranch({ branchRequest }));
-    if (!error) {
-      onClose();
-      toast.showSuccess(branch ? 'Branch renamed' : 'Branch added');
-    } else if (!applyFieldErrors(error, form, FIELD_MESSAGES)) {
-      form.setError('root', { message: getErrorMessage(error) });
+    if (error) {
+      applySaveError(error, form, FIELD_MESSAGES);
+      return false;
     }
-  });
+    toast.showSuccess(branch ? 'Branch renamed' : 'Branch added');
+    return true;
+  }
 
   return (
-    <Sheet
-      isVisible={isVisible}
-      onClose={onClose}
+    <FormSheet
+      form={form}
       title={branch ? 'Rename branch' : 'New branch'}
-      errorMessage={form.formState.errors.root?.message}
-      footer={
-        <Button
-          label="Save branch"
-          isLoading={form.formState.isSubmitting}
-          onPress={saveBranch}
-        />
-      }
+      submitLabel="Save branch"
+      onSubmit={saveBranch}
+      onClose={onClose}
     >
       <TextField
         control={form.control}
@@ -68,6 +65,6 @@ export function BranchFormSheet({
         autoFocus
         maxLength={100}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,25 +1,24 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Chip, IconButton, OptionPickerSheet } from '../../components';
+import { StyleSheet, View } from 'react-native';
+import {
+  Chip,
+  IconButton,
+  OptionPickerSheet,
+  useIsNarrow,
+} from '../../components';
 import type { SheetVisibilityProps } from '../../components';
-import { useBranches, useSelectBranch, useSelectedBranch } from '../../store';
-
-// Below this width, divided by the font scale, the chip would cut the header's title.
-const MIN_WIDTH_FOR_LABEL = 360;
+import { useSelectBranch, useSelectedBranch } from '../../store';
+import { useBranchOptions } from './useBranchOptions';
 
 /** Changes the branch that the whole app works in. */
 export function BranchPickerSheet(props: SheetVisibilityProps): ReactElement {
-  const options = useBranches().map(({ id, name }) => ({
-    value: id,
-    label: name,
-  }));
   return (
     <OptionPickerSheet
       {...props}
       title="Branch"
-      options={options}
+      options={useBranchOptions()}
       value={useSelectedBranch().id}
       onSelect={useSelectBranch()}
     />
@@ -30,12 +29,12 @@ export function BranchPickerSheet(props: SheetVisibilityProps): ReactElement {
 export function BranchChip({ label }: { label?: string }): ReactElement {
   const branch = useSelectedBranch();
   const [isOpen, setIsOpen] = useState(false);
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const text = label ?? branch.name;
   const openPicker = (): void => setIsOpen(true);
   return (
     <View style={styles.chip}>
-      {width / fontScale < MIN_WIDTH_FOR_LABEL ? (
+      {isNarrow ? (
         <IconButton icon={MapPin} label={text} onPress={openPicker} />
       ) : (
         <Chip icon={MapPin} label={text} onPress={openPicker} />

@@ -35,20 +35,13 @@ function describeTeam(branch: Branch, users: readonly User[]): string {
 export function BranchesScreen(): ReactElement {
   const branches = useBranches();
   const users = useListUsersQuery().currentData?.items;
-  // `key` gives each opening of the sheet an empty form.
-  const [editor, setEditor] = useState<{
-    key: number;
-    isVisible: boolean;
-    branch?: Branch;
-  }>({ key: 0, isVisible: false });
-  const openEditor = (branch?: Branch): void =>
-    setEditor({ key: editor.key + 1, isVisible: true, branch });
+  const [editor, setEditor] = useState<{ branch?: Branch } | null>(null);
 
   return (
     <ScrollScreen
       header={<ScreenHeader title="Branches" />}
       footer={
-        <Button label="Add branch" icon={Plus} onPress={() => openEditor()} />
+        <Button label="Add branch" icon={Plus} onPress={() => setEditor({})} />
       }
     >
       <ListGroup>
@@ -60,7 +53,7 @@ export function BranchesScreen(): ReactElement {
             leading={
               <IconTile icon={MapPin} tone={getCategoryTone(branch.name)} />
             }
-            onPress={() => openEditor(branch)}
+            onPress={() => setEditor({ branch })}
           />
         ))}
       </ListGroup>
@@ -68,12 +61,9 @@ export function BranchesScreen(): ReactElement {
         A plan is valid at every branch. Staff see only the branches you give
         them.
       </Text>
-      <BranchFormSheet
-        key={editor.key}
-        branch={editor.branch}
-        isVisible={editor.isVisible}
-        onClose={() => setEditor({ ...editor, isVisible: false })}
-      />
+      {editor && (
+        <BranchFormSheet {...editor} onClose={() => setEditor(null)} />
+      )}
     </ScrollScreen>
   );
 }

@@ -4,7 +4,6 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import {
-  applyFieldErrors,
   applySaveError,
   useCreateDeviceMutation,
   useRotateDeviceKeyMutation,
@@ -16,14 +15,14 @@ import {
   ChoiceField,
   FormScreen,
   ScreenHeader,
-  SelectField,
   TextField,
   useDiscardGuard,
   useToast,
 } from '../../components';
 import type { RootScreenProps } from '../../navigation/types';
-import { useBranches, useSelectedBranch } from '../../store';
+import { useSelectedBranch } from '../../store';
 import { createUuid } from '../../utils';
+import { BranchField } from '../branches/BranchField';
 import {
   deviceFormSchema,
   MAX_NAME_LENGTH,
@@ -65,7 +64,6 @@ export function DeviceFormScreen({
 function DeviceForm({ device }: { device?: Device }): ReactElement {
   const navigation = useNavigation();
   const toast = useToast();
-  const branches = useBranches();
   const selectedBranch = useSelectedBranch();
   const [id] = useState(() => device?.id ?? createUuid());
   const [deviceKey, setDeviceKey] = useState<string | null>(null);
@@ -127,11 +125,9 @@ function DeviceForm({ device }: { device?: Device }): ReactElement {
   }
 
   const saveDevice = form.handleSubmit(values =>
-    (device ? editDevice : addDevice)(values).catch(error => {
-      if (!applyFieldErrors(error, form, FIELD_MESSAGES)) {
-        applySaveError(error, form);
-      }
-    }),
+    (device ? editDevice : addDevice)(values).catch(error =>
+      applySaveError(error, form, FIELD_MESSAGES),
+    ),
   );
 
   return (
@@ -180,17 +176,7 @@ function DeviceForm({ device }: { device?: Device }): ReactElement {
           maxLength={MAX_SERIAL_NUMBER_LENGTH}
         />
       )}
-      {!device && branches.length > 1 && (
-        <SelectField
-          control={control}
-          name="branchId"
-          label="Branch"
-          options={branches.map(branch => ({
-            value: branch.id,
-            label: branch.name,
-          }))}
-        />
-      )}
+      {!device && <BranchField control={control} name="branchId" />}
       <ChoiceField
         control={control}
         name="direction"

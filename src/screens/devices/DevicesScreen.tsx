@@ -65,7 +65,7 @@ export function DevicesScreen({
             message={
               isAdmin
                 ? 'Connect a fingerprint or face terminal, and members check themselves in.'
-                : 'An admin can connect a fingerprint or face terminal here.'
+                : 'The owner can connect a fingerprint or face terminal here.'
             }
             action={isAdmin ? addAction : undefined}
           />

@@ -3,11 +3,7 @@ import { useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
-import {
-  applyFieldErrors,
-  getErrorMessage,
-  useUpdateGymSettingsMutation,
-} from '../../api';
+import { applySaveError, useUpdateGymSettingsMutation } from '../../api';
 import type { GymSettingsRequest } from '../../api';
 import {
   Button,
@@ -64,8 +60,8 @@ export function SettingsForm<
       toast.showSuccess('Settings saved');
       guard.allowLeave();
       navigation.goBack();
-    } else if (!applyFieldErrors(error, form, fieldMessages)) {
-      form.setError('root', { message: getErrorMessage(error) });
+    } else {
+      applySaveError(error, form, fieldMessages);
     }
   }
 

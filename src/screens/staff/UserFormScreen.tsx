@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
+import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import {
@@ -17,18 +18,21 @@ import {
   Button,
   ChoiceField,
   EmailField,
+  EmptyState,
   FormScreen,
   ListGroup,
   ListRow,
   Pill,
   QueryScreen,
   ScreenHeader,
+  ScrollScreen,
   TextField,
   useDiscardGuard,
   useToast,
 } from '../../components';
 import type { RootScreenProps } from '../../navigation/types';
 import { useCurrentUser, useSelectedBranch } from '../../store';
+import { useBranchOptions } from '../branches/useBranchOptions';
 import { DeactivateUserButton } from './DeactivateUserButton';
 import { RoleField } from './RoleField';
 import { buildUserFormValues, userFormSchema } from './userFormSchema';
@@ -43,13 +47,24 @@ export function UserFormScreen({
 
 function EditUserForm({ userId }: { userId: string }): ReactElement {
   const query = useListUsersQuery();
-  const user = query.currentData?.items.find(({ id }) => id === userId);
+  const header = <ScreenHeader title="Team member" leading="close" />;
   return (
-    <QueryScreen
-      query={{ ...query, currentData: user }}
-      header={<ScreenHeader title="Team member" leading="close" />}
-    >
-      {loadedUser => <UserForm user={loadedUser} />}
+    <QueryScreen query={query} header={header}>
+      {({ items }) => {
+        const user = items.find(({ id }) => id === userId);
+        return user ? (
+          <UserForm user={user} />
+        ) : (
+          <ScrollScreen header={header}>
+            <EmptyState
+              icon={UserX}
+              tone="neutral"
+              title="No longer on the team"
+              message="They can still sign in as a member. Invite them again to give them a role."
+            />
+          </ScrollScreen>
+        );
+      }}
     </QueryScreen>
   );
 }
@@ -69,7 +84,8 @@ function describeSubmission(user: User | undefined): {
 function UserForm({ user }: { user?: User }): ReactElement {
   const navigation = useNavigation();
   const toast = useToast();
-  const { id: currentUserId, branches } = useCurrentUser();
+  const currentUserId = useCurrentUser().id;
+  const branchOptions = useBranchOptions();
   const [createUser] = useCreateUserMutation();
   const [updateUser] = useUpdateUserMutation();
   const form = useForm({
@@ -163,13 +179,13 @@ function UserForm({ user }: { user?: User }): ReactElement {
           detail="Only another owner can give the role back."
         />
       )}
-      {role !== 'admin' && branches.length > 1 && (
+      {role !== 'admin' && branchOptions.length > 1 && (
         <ChoiceField
           control={control}
           name="branchIds"
           label="Branches"
           mode="multiple"
-          options={branches.map(({ id, name }) => ({ value: id, label: name }))}
+          options={branchOptions}
         />
       )}
       {user?.active && !isCurrentUser && (

@@ -30,8 +30,9 @@ import {
   useToast,
 } from '../../../components';
 import type { RootScreenProps } from '../../../navigation/types';
-import { useBranches, useSelectedBranch } from '../../../store';
+import { useSelectedBranch } from '../../../store';
 import { createUuid } from '../../../utils';
+import { BranchField } from '../../branches/BranchField';
 import { findClash } from '../clashes';
 import { buildTrainerOptions } from '../trainerOptions';
 import {
@@ -86,7 +87,6 @@ interface BatchFormProps {
 function BatchForm({ batch, trainers, header }: BatchFormProps): ReactElement {
   const navigation = useNavigation();
   const toast = useToast();
-  const branches = useBranches();
   const [id] = useState(() => batch?.id ?? createUuid());
   const [createBatch] = useCreateBatchMutation();
   const [updateBatch] = useUpdateBatchMutation();
@@ -160,17 +160,7 @@ function BatchForm({ batch, trainers, header }: BatchFormProps): ReactElement {
         autoComplete="off"
         maxLength={MAX_NAME_LENGTH}
       />
-      {batch === undefined && branches.length > 1 && (
-        <SelectField
-          control={control}
-          name="branchId"
-          label="Branch"
-          options={branches.map(branch => ({
-            value: branch.id,
-            label: branch.name,
-          }))}
-        />
-      )}
+      {batch === undefined && <BranchField control={control} name="branchId" />}
       <SelectField
         control={control}
         name="trainerId"

@@ -14,7 +14,6 @@ import {
   Row,
   ScreenHeader,
   SectionLabel,
-  SelectField,
   SwitchField,
   TextField,
   useDiscardGuard,
@@ -23,6 +22,7 @@ import {
 import type { RootScreenProps } from '../../../navigation/types';
 import { useBranches, useSelectedBranch } from '../../../store';
 import { createUuid, useFormatters } from '../../../utils';
+import { BranchField } from '../../branches/BranchField';
 import {
   closureFormSchema,
   countClosedDays,
@@ -85,17 +85,7 @@ export function ClosureFormScreen({
         />
       }
     >
-      {branches.length > 1 && (
-        <SelectField
-          control={control}
-          name="branchId"
-          label="Branch"
-          options={branches.map(branch => ({
-            value: branch.id,
-            label: branch.name,
-          }))}
-        />
-      )}
+      <BranchField control={control} name="branchId" />
       <Row align="flex-start">
         <DateField
           fill

@@ -6,11 +6,10 @@ import {
   DateField,
   EmailField,
   SectionLabel,
-  SelectField,
   TextField,
 } from '../../../components';
-import { useBranches } from '../../../store';
 import { addMonths, useFormatters } from '../../../utils';
+import { BranchField } from '../../branches/BranchField';
 import { GENDER_LABELS } from '../genders';
 import { DuplicateWarning } from './DuplicateWarning';
 import type { MemberFormInput, MemberFormOutput } from './memberFormSchema';
@@ -36,10 +35,6 @@ export function MemberFields({
   member,
 }: MemberFieldsProps): ReactElement {
   const today = useFormatters().getToday();
-  const branchOptions = useBranches().map(({ id, name }) => ({
-    value: id,
-    label: name,
-  }));
 
   return (
     <>
@@ -64,14 +59,7 @@ export function MemberFields({
         onNext={() => setFocus('email')}
       />
       <DuplicateWarning control={control} memberId={memberId} member={member} />
-      {branchOptions.length > 1 && (
-        <SelectField
-          control={control}
-          name="branchId"
-          label="Branch"
-          options={branchOptions}
-        />
-      )}
+      <BranchField control={control} name="branchId" />
 
       <SectionLabel title="Optional" />
       <EmailField

@@ -113,6 +113,15 @@ it('reactivates a deactivated user', async () => {
   expect(api.getRequests('updateUser')[0].body).toMatchObject({ active: true });
 });
 
+it('says that a user who became only a member has left the team', async () => {
+  await renderScreen(UserFormScreen, {
+    api: createFakeApi({ listUsers: buildPage([]) }),
+    params: { userId: STAFF.id },
+  });
+
+  expect(await screen.findByText('No longer on the team')).toBeOnTheScreen();
+});
+
 it('explains why the last owner cannot take another role', async () => {
   await renderForm(
     { ...STAFF, id: OWNER.id, role: 'admin', branchIds: [] },
