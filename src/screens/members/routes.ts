@@ -11,7 +11,8 @@ declare module '../../navigation/types' {
   interface StackParams {
     DeletedMembers: undefined;
     MemberProfile: { memberId: string };
-    MemberForm: { memberId?: string } | undefined;
+    /** `biometricId` prefills the form of a new member. */
+    MemberForm: { memberId?: string; biometricId?: string } | undefined;
   }
   interface TabParams {
     Members: { status?: MemberFilter } | undefined;

@@ -1,3 +1,4 @@
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
@@ -13,6 +14,7 @@ import {
   ConfirmSheet,
   DebouncedSearchField,
   EmptyState,
+  IconButton,
   NoResultsState,
   QueryList,
   Screen,
@@ -43,6 +45,11 @@ export function LinkPunchesScreen({
   const [member, setMember] = useState<Member | null>(null);
   const [link, { isLoading, error, reset }] = useLinkBiometricIdMutation();
 
+  const addAction = {
+    label: 'Add member',
+    onPress: () => navigation.replace('MemberForm', { biometricId }),
+  };
+
   async function linkMember({ id, name }: Member): Promise<void> {
     const result = await link({
       linkPunchesRequest: { branchId, biometricId, memberId: id },
@@ -57,7 +64,17 @@ export function LinkPunchesScreen({
   return (
     <Screen
       header={
-        <ScreenHeader title={`Who is ID ${biometricId}?`} leading="close" />
+        <ScreenHeader
+          title={`Who is ID ${biometricId}?`}
+          leading="close"
+          actions={
+            <IconButton
+              icon={UserPlus}
+              label="New member"
+              onPress={addAction.onPress}
+            />
+          }
+        />
       }
       toolbar={
         <DebouncedSearchField
@@ -81,16 +98,13 @@ export function LinkPunchesScreen({
         )}
         empty={
           search ? (
-            <NoResultsState search={search} />
+            <NoResultsState search={search} action={addAction} />
           ) : (
             <EmptyState
               icon={Users}
               title="No members at this branch"
-              message={`Add the member with biometric ID ${biometricId}, and the punches link by themselves.`}
-              action={{
-                label: 'Add member',
-                onPress: () => navigation.replace('MemberForm'),
-              }}
+              message="Add the member, and these punches become their visits."
+              action={addAction}
             />
           )
         }

@@ -33,7 +33,7 @@ export function MemberFormScreen({
 }: RootScreenProps<'MemberForm'>): ReactElement {
   const memberId = route.params?.memberId;
   return memberId === undefined ? (
-    <MemberForm />
+    <MemberForm biometricId={route.params?.biometricId} />
   ) : (
     <EditMemberForm memberId={memberId} />
   );
@@ -50,14 +50,20 @@ function EditMemberForm({ memberId }: { memberId: string }): ReactElement {
   );
 }
 
-function MemberForm({ member }: { member?: Member }): ReactElement {
+function MemberForm({
+  member,
+  biometricId,
+}: {
+  member?: Member;
+  biometricId?: string;
+}): ReactElement {
   const navigation = useNavigation();
   const toast = useToast();
   const { countryCode } = useFormatters();
   const branch = useSelectedBranch();
   const [memberId] = useState(() => member?.id ?? createUuid());
   const [defaultValues] = useState(() =>
-    buildMemberFormInput(member, branch.id),
+    buildMemberFormInput(member, { branchId: branch.id, biometricId }),
   );
   const saveMember = useSaveMember(memberId, member === undefined);
   const form = useForm({

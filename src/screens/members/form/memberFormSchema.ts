@@ -36,7 +36,7 @@ export function createMemberFormSchema(countryCode: string): typeof baseSchema {
 
 export function buildMemberFormInput(
   member: Member | undefined,
-  defaultBranchId: string,
+  defaults: { branchId: string; biometricId?: string },
 ): MemberFormInput {
   return {
     name: member?.name ?? '',
@@ -45,8 +45,8 @@ export function buildMemberFormInput(
     gender: member?.gender ?? null,
     birthDate: member?.birthDate ?? '',
     emergencyContact: member?.emergencyContact ?? '',
-    biometricId: member?.biometricId ?? '',
-    branchId: member?.branchId ?? defaultBranchId,
+    biometricId: member?.biometricId ?? defaults.biometricId ?? '',
+    branchId: member?.branchId ?? defaults.branchId,
     photo: member?.photoId
       ? { kind: 'saved', photoId: member.photoId }
       : { kind: 'none' },
