@@ -1,6 +1,3 @@
-import Calendar from 'lucide-react-native/icons/calendar';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import History from 'lucide-react-native/icons/history';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
@@ -8,21 +5,18 @@ import { useGetDailyRevenueQuery } from '../../api';
 import {
   Button,
   CardsSkeleton,
-  Chip,
   IconButton,
   QueryView,
-  Row,
   ScreenHeader,
   ScrollScreen,
 } from '../../components';
 import type { RootScreenProps } from '../../navigation/types';
-import { useServices } from '../../services';
 import { useBranches, useSelectedBranch } from '../../store';
-import { addDays, useFormatters } from '../../utils';
-import type { CalendarDate } from '../../utils';
+import { useFormatters } from '../../utils';
 import { BranchChip } from '../branches/BranchPicker';
 import { CountCashSheet } from './CountCashSheet';
 import { DailyRevenueView } from './DailyRevenueView';
+import { DateStepper } from './DateStepper';
 
 export function CashReconciliationScreen({
   navigation,
@@ -79,51 +73,5 @@ export function CashReconciliationScreen({
         <CountCashSheet day={day} onClose={() => setIsCounting(false)} />
       )}
     </ScrollScreen>
-  );
-}
-
-function DateStepper({
-  date,
-  onChange,
-}: {
-  date: CalendarDate;
-  onChange: (date: CalendarDate) => void;
-}): ReactElement {
-  const { Dialog } = useServices().dateTimePicker;
-  const { getToday, formatRelativeDate } = useFormatters();
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const today = getToday();
-  return (
-    <Row justify="space-between">
-      <IconButton
-        icon={ChevronLeft}
-        label="Previous day"
-        onPress={() => onChange(addDays(date, -1))}
-      />
-      <Chip
-        icon={Calendar}
-        label={formatRelativeDate(date)}
-        onPress={() => setIsPickerOpen(true)}
-      />
-      <IconButton
-        icon={ChevronRight}
-        label="Next day"
-        isDisabled={date >= today}
-        onPress={() => onChange(addDays(date, 1))}
-      />
-      {isPickerOpen && (
-        <Dialog
-          mode="date"
-          title="Day"
-          initialValue={date}
-          maximumDate={today}
-          onCancel={() => setIsPickerOpen(false)}
-          onConfirm={value => {
-            setIsPickerOpen(false);
-            onChange(value);
-          }}
-        />
-      )}
-    </Row>
   );
 }

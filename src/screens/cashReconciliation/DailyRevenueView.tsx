@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { DailyRevenue } from '../../api';
 import {
@@ -14,9 +15,11 @@ import {
 } from '../../components';
 import { formatCount, joinDetails, useFormatters } from '../../utils';
 import { MethodBreakdown } from '../reports/RevenueBreakdown';
-import { CountCard, LateSection } from './CountSection';
+import { CountCard } from './CountCard';
+import { LateSection } from './LateSection';
 
 export function DailyRevenueView({ day }: { day: DailyRevenue }): ReactElement {
+  const navigation = useNavigation();
   const { formatMoney } = useFormatters();
   const [latestCount, ...earlierCounts] = day.reconciliations;
   const hasEntries = day.paymentCount + day.refundCount > 0;
@@ -27,7 +30,7 @@ export function DailyRevenueView({ day }: { day: DailyRevenue }): ReactElement {
         <Stack accessible gap="xxs">
           <Row justify="space-between">
             <Text variant="overline" color="textMuted">
-              Takings
+              Net revenue
             </Text>
             {latestCount ? (
               <Pill label="Closed" tone="accent" />
@@ -55,7 +58,14 @@ export function DailyRevenueView({ day }: { day: DailyRevenue }): ReactElement {
       <MethodBreakdown methods={day.byMethod} />
       {hasEntries && (
         <>
-          <SectionLabel title="By collector" />
+          <SectionLabel
+            title="Collected by"
+            action={{
+              label: 'See payments',
+              onPress: () =>
+                navigation.navigate('Payments', { date: day.date }),
+            }}
+          />
           <ListGroup>
             {day.byCollector.map(collector => (
               <ListRow

@@ -31,7 +31,7 @@ export function ReconciliationHistoryScreen({
           <ListRow
             title={formatters.formatRelativeDate(count.date)}
             subtitle={joinDetails(
-              `${formatters.formatShortMoney(count.revenue)} taken`,
+              `${formatters.formatShortMoney(count.revenue)} revenue`,
               count.userName,
             )}
             trailing={<Pill {...describeDifference(count, formatters)} />}

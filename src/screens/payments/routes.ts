@@ -1,12 +1,13 @@
 import { DESK_ROLES } from '../../navigation/roles';
 import type { StackRoutes } from '../../navigation/types';
+import type { CalendarDate } from '../../utils';
 import { PaymentDetailsScreen } from './details/PaymentDetailsScreen';
 import { PaymentsScreen } from './list/PaymentsScreen';
 import { ReceiptScreen } from './ReceiptScreen';
 
 declare module '../../navigation/types' {
   interface StackParams {
-    Payments: undefined;
+    Payments: { date: CalendarDate } | undefined;
     PaymentDetails: { paymentId: string };
     Receipt: { paymentId: string };
   }

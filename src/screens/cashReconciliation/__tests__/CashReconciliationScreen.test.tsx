@@ -41,9 +41,9 @@ async function renderDay(day = OPEN_DAY) {
     getDailyRevenue: day,
     createCashReconciliation: COUNT,
   });
-  await renderScreen(CashReconciliationScreen, { api });
-  await screen.findByText('Takings');
-  return api;
+  const context = await renderScreen(CashReconciliationScreen, { api });
+  await screen.findByText('Net revenue');
+  return context;
 }
 
 async function enterCount(text: string) {
@@ -69,7 +69,7 @@ it.each([
 );
 
 it('saves the count for the branch and date shown', async () => {
-  const api = await renderDay();
+  const { api } = await renderDay();
   await enterCount('445');
 
   await pressButton('Close the day');
@@ -84,7 +84,7 @@ it('saves the count for the branch and date shown', async () => {
 });
 
 it('repeats the same request after a 500 response', async () => {
-  const api = await renderDay();
+  const { api } = await renderDay();
   api.setHandlers({
     createCashReconciliation: createErrorReply(500, 'internal'),
   });
@@ -124,6 +124,17 @@ it('lists a payment that arrived after the count', async () => {
   expect(
     screen.getByText('Expected cash has changed by $30.00'),
   ).toBeOnTheScreen();
+});
+
+it('opens the payments of the date shown', async () => {
+  const { onNavigate } = await renderDay();
+
+  await pressButton('See payments');
+
+  expect(onNavigate.mock.lastCall[0].payload).toMatchObject({
+    name: 'Payments',
+    params: { date: '2027-01-11' },
+  });
 });
 
 it('cannot step past today', async () => {

@@ -14,6 +14,7 @@ import {
   ScreenHeader,
   SectionLabel,
 } from '../../../components';
+import type { RootScreenProps } from '../../../navigation/types';
 import { useBranches, useSelectedBranch } from '../../../store';
 import { useFormatters } from '../../../utils';
 import { BranchChip } from '../../branches/BranchPicker';
@@ -27,12 +28,17 @@ import type { StatusFilter } from './paymentFilters';
 import { PaymentFilterSheet } from './PaymentFilterSheet';
 import { PaymentRow } from './PaymentRow';
 
-export function PaymentsScreen(): ReactElement {
+export function PaymentsScreen({
+  route,
+}: RootScreenProps<'Payments'>): ReactElement {
+  const date = route.params?.date;
   const formatters = useFormatters();
   const branch = useSelectedBranch();
   const hasManyBranches = useBranches().length > 1;
   const [status, setStatus] = useState<StatusFilter>('all');
-  const [filters, setFilters] = useState(NO_FILTERS);
+  const [filters, setFilters] = useState(
+    date ? { ...NO_FILTERS, from: date, to: date } : NO_FILTERS,
+  );
   const [isFiltering, setIsFiltering] = useState(false);
   const listArguments = {
     branchId: branch.id,
@@ -55,7 +61,7 @@ export function PaymentsScreen(): ReactElement {
           title="Payments"
           actions={
             <>
-              {hasManyBranches && <BranchChip label={branch.name} />}
+              {hasManyBranches && <BranchChip />}
               <IconButton
                 icon={ListFilter}
                 label="Filter payments"

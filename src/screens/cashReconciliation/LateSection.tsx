@@ -1,18 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import type { CashReconciliation, DailyRevenue } from '../../api';
+import type { DailyRevenue } from '../../api';
 import {
   Banner,
-  Card,
-  Divider,
   IconTile,
-  KeyValueRow,
   ListGroup,
   ListRow,
-  Pill,
-  Row,
   SectionLabel,
-  Stack,
   Text,
 } from '../../components';
 import {
@@ -26,37 +20,6 @@ import {
   PAYMENT_METHOD_ICONS,
   PAYMENT_METHOD_TONES,
 } from '../payments/paymentMethods';
-import { describeDifference } from './describeDifference';
-
-export function CountCard({
-  count,
-}: {
-  count: CashReconciliation;
-}): ReactElement {
-  const formatters = useFormatters();
-  const { formatMoney, formatDateTime } = formatters;
-  return (
-    <Card>
-      <Row align="flex-start">
-        <Stack fill gap="xxs">
-          <Text variant="bodyStrong">{`Counted by ${count.userName}`}</Text>
-          <Text variant="caption" color="textMuted">
-            {formatDateTime(count.countedAt)}
-          </Text>
-        </Stack>
-        <Pill {...describeDifference(count, formatters)} />
-      </Row>
-      <Divider />
-      <KeyValueRow
-        label="Opening cash"
-        value={formatMoney(count.openingCash)}
-      />
-      <KeyValueRow label="Expected" value={formatMoney(count.expectedCash)} />
-      <KeyValueRow label="Counted" value={formatMoney(count.countedCash)} />
-      {count.note !== null && <Text color="textSoft">{`“${count.note}”`}</Text>}
-    </Card>
-  );
-}
 
 /** Lists what reached the server after the day's latest count. */
 export function LateSection({

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import type { CashReconciliation } from '../../api';
+import {
+  Card,
+  Divider,
+  KeyValueRow,
+  Pill,
+  Row,
+  Stack,
+  Text,
+} from '../../components';
+import { useFormatters } from '../../utils';
+import { describeDifference } from './describeDifference';
+
+export function CountCard({
+  count,
+}: {
+  count: CashReconciliation;
+}): ReactElement {
+  const formatters = useFormatters();
+  const { formatMoney, formatDateTime } = formatters;
+  return (
+    <Card>
+      <Row align="flex-start">
+        <Stack fill gap="xxs">
+          <Text variant="bodyStrong">{`Counted by ${count.userName}`}</Text>
+          <Text variant="caption" color="textMuted">
+            {formatDateTime(count.countedAt)}
+          </Text>
+        </Stack>
+        <Pill {...describeDifference(count, formatters)} />
+      </Row>
+      <Divider />
+      <KeyValueRow
+        label="Opening cash"
+        value={formatMoney(count.openingCash)}
+      />
+      <KeyValueRow label="Expected" value={formatMoney(count.expectedCash)} />
+      <KeyValueRow label="Counted" value={formatMoney(count.countedCash)} />
+      {count.note !== null && <Text color="textSoft">{`“${count.note}”`}</Text>}
+    </Card>
+  );
+}
