@@ -3,13 +3,10 @@ import type { ReactElement } from 'react';
 import type { ImportField } from '../../api';
 import {
   Banner,
-  Button,
-  FormScreen,
   ListGroup,
   ListRow,
   OptionPickerSheet,
   Pill,
-  ScreenHeader,
   Text,
 } from '../../components';
 import type { Option } from '../../components';
@@ -20,6 +17,7 @@ import {
   getColumnTitle,
   listMissingFields,
 } from './importFields';
+import { QuestionScreen } from './QuestionScreen';
 import { SheetRow } from './SheetRow';
 
 const SKIP_LABEL = 'Not imported';
@@ -32,12 +30,10 @@ const FIELD_OPTIONS: Option<ImportField | null>[] = [
 ];
 
 export function ColumnsStep({
-  draft,
-  errorMessage,
-  isUpdating,
   onChange,
-  onBack,
+  ...stepProps
 }: DraftStepProps): ReactElement {
+  const { draft } = stepProps;
   const { columns, sheetNames } = draft.report;
   const [mapping, setMapping] = useState(columns.map(({ field }) => field));
   // The index outlives `isOpen`, so that the sheet keeps its title while it closes.
@@ -45,23 +41,11 @@ export function ColumnsStep({
   const missingFields = listMissingFields(mapping);
 
   return (
-    <FormScreen
-      header={
-        <ScreenHeader
-          title="Match the columns"
-          subtitle={draft.document.fileName}
-          onLeadingPress={onBack}
-        />
-      }
-      errorMessage={errorMessage}
-      footer={
-        <Button
-          label="Show preview"
-          isLoading={isUpdating}
-          isDisabled={missingFields.length > 0}
-          onPress={() => onChange({ mapping })}
-        />
-      }
+    <QuestionScreen
+      {...stepProps}
+      title="Match the columns"
+      isAnswered={missingFields.length === 0}
+      onSubmit={() => onChange({ mapping })}
     >
       {missingFields.length > 0 ? (
         <Banner
@@ -110,6 +94,6 @@ export function ColumnsStep({
           setMapping(assignField(mapping, picker.index, field))
         }
       />
-    </FormScreen>
+    </QuestionScreen>
   );
 }

@@ -2,48 +2,28 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import type { DateOrder } from '../../api';
-import {
-  Button,
-  FormScreen,
-  RadioCard,
-  ScreenHeader,
-  Stack,
-} from '../../components';
+import { RadioCard, Stack } from '../../components';
 import { DATE_ORDER_LABELS, describeDateReading } from './dateOrders';
 import type { DraftStepProps } from './DraftStepProps';
+import { QuestionScreen } from './QuestionScreen';
 import { StepHeading } from './StepHeading';
 
 const DATE_ORDERS = Object.keys(DATE_ORDER_LABELS) as DateOrder[];
 
 export function DateOrderStep({
-  draft,
   ambiguousDate,
-  errorMessage,
-  isUpdating,
   onChange,
-  onBack,
+  ...stepProps
 }: DraftStepProps & { ambiguousDate: string }): ReactElement {
   const [dateOrder, setDateOrder] = useState(
-    draft.report.dateOrder ?? undefined,
+    stepProps.draft.report.dateOrder ?? undefined,
   );
   return (
-    <FormScreen
-      header={
-        <ScreenHeader
-          title="Check the dates"
-          subtitle={draft.document.fileName}
-          onLeadingPress={onBack}
-        />
-      }
-      errorMessage={errorMessage}
-      footer={
-        <Button
-          label="Show preview"
-          isLoading={isUpdating}
-          isDisabled={dateOrder === undefined}
-          onPress={() => onChange({ dateOrder })}
-        />
-      }
+    <QuestionScreen
+      {...stepProps}
+      title="Check the dates"
+      isAnswered={dateOrder !== undefined}
+      onSubmit={() => onChange({ dateOrder })}
     >
       <StepHeading
         icon={CalendarDays}
@@ -62,6 +42,6 @@ export function DateOrderStep({
           />
         ))}
       </Stack>
-    </FormScreen>
+    </QuestionScreen>
   );
 }

@@ -7,6 +7,4 @@ export interface DraftStepProps {
   errorMessage: string | null;
   isUpdating: boolean;
   onChange: (changes: Partial<ImportOptions>) => void;
-  /** Returns to the preview. Without it, Back leaves the import. */
-  onBack?: () => void;
 }

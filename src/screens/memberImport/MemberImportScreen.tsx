@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import type { ImportOptions } from '../../api';
@@ -18,8 +19,11 @@ export function MemberImportScreen(): ReactElement {
   const [editedSetting, setEditedSetting] = useState<EditedSetting | null>(
     null,
   );
+  // Back, by the header, a gesture or Android's button, first returns to the preview.
+  usePreventRemove(editedSetting !== null, () => setEditedSetting(null));
+  const hasCorrections = draft?.options.mapping !== undefined && !draft.isSaved;
   const guard = useDiscardGuard(
-    draft?.options.mapping !== undefined && !draft.isSaved && !progress,
+    hasCorrections && editedSetting === null && !progress,
   );
 
   async function applyOptions(changes: Partial<ImportOptions>): Promise<void> {
@@ -48,7 +52,6 @@ export function MemberImportScreen(): ReactElement {
       errorMessage,
       isUpdating: progress !== null,
       onChange: applyOptions,
-      onBack: editedSetting ? () => setEditedSetting(null) : undefined,
     };
     if (editedSetting === 'columns' || !hasRequiredFields) {
       return <ColumnsStep key={sheetName} {...stepProps} />;

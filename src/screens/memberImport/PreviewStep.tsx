@@ -1,7 +1,4 @@
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import Columns from 'lucide-react-native/icons/columns-3';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
@@ -10,28 +7,20 @@ import {
   Button,
   EmptyState,
   IconButton,
-  IconTile,
-  ListGroup,
-  ListRow,
   Screen,
   ScreenHeader,
   SectionLabel,
   SegmentedControl,
   Stack,
 } from '../../components';
-import { useBranches } from '../../store';
 import { formatCount } from '../../utils';
-import { DATE_ORDER_LABELS, describeDateReading } from './dateOrders';
-import type { DraftStepProps } from './DraftStepProps';
-import { PickerRow } from './PickerRow';
+import { ImportSettings } from './ImportSettings';
+import type { ImportSettingsProps } from './ImportSettings';
 import { PreviewSummaryCard } from './PreviewSummaryCard';
 import { RejectedRowsLabel } from './RejectedRowsLabel';
 import { RowList } from './RowList';
-import { SheetRow } from './SheetRow';
 
-interface PreviewStepProps extends DraftStepProps {
-  onEditColumns: () => void;
-  onEditDateOrder: () => void;
+interface PreviewStepProps extends ImportSettingsProps {
   onChooseFile: () => void;
   onSave: () => void;
 }
@@ -118,56 +107,5 @@ export function PreviewStep(props: PreviewStepProps): ReactElement {
         rows={isShowingRejected ? rejectedRows : previewRows}
       />
     </Screen>
-  );
-}
-
-function ImportSettings({
-  draft,
-  onChange,
-  onEditColumns,
-  onEditDateOrder,
-}: PreviewStepProps): ReactElement {
-  const branches = useBranches();
-  const { columns, sheetNames, ambiguousDate, dateOrder } = draft.report;
-  const skippedColumns = columns.filter(
-    ({ field, sample }) => field === null && sample !== '',
-  );
-  const skippedNames = skippedColumns.map(({ header }) => header || 'untitled');
-  const hasBranchColumn = columns.some(({ field }) => field === 'branch');
-  return (
-    <ListGroup>
-      {sheetNames.length > 1 && <SheetRow draft={draft} onChange={onChange} />}
-      <ListRow
-        leading={<IconTile icon={Columns} tone="violet" />}
-        title="Columns"
-        subtitle={
-          skippedNames.length > 0
-            ? `Not imported: ${skippedNames.join(', ')}`
-            : 'All matched'
-        }
-        subtitleLineCount={2}
-        onPress={onEditColumns}
-      />
-      {ambiguousDate !== null && dateOrder !== null && (
-        <ListRow
-          leading={<IconTile icon={CalendarDays} tone="info" />}
-          title={`Dates: ${DATE_ORDER_LABELS[dateOrder].toLowerCase()}`}
-          subtitle={`${ambiguousDate} is ${describeDateReading(
-            ambiguousDate,
-            dateOrder,
-          )}`}
-          onPress={onEditDateOrder}
-        />
-      )}
-      {branches.length > 1 && (
-        <PickerRow
-          icon={MapPin}
-          title={hasBranchColumn ? 'Branch, when blank' : 'Branch'}
-          options={branches.map(({ id, name }) => ({ value: id, label: name }))}
-          value={draft.options.branchId}
-          onSelect={branchId => onChange({ branchId })}
-        />
-      )}
-    </ListGroup>
   );
 }

@@ -17,18 +17,13 @@ interface RowListProps {
   rows: readonly (PreviewRow | RejectedRow)[];
   columns: MemberImport['columns'];
   header: ReactNode;
-  footer?: ReactNode;
 }
 
 /** The rows of a file, accepted or rejected, under a `header` that scrolls with them. */
-export function RowList({
-  rows,
-  columns,
-  ...props
-}: RowListProps): ReactElement {
+export function RowList({ rows, columns, header }: RowListProps): ReactElement {
   return (
     <QueryList
-      {...props}
+      header={header}
       list={{ items: rows, isFetching: false, refetch: () => undefined }}
       getKey={row => String(row.rowNumber)}
       renderItem={row =>

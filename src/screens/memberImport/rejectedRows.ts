@@ -1,4 +1,9 @@
-import type { MemberImport, RejectedRow, RejectionCause } from '../../api';
+import type {
+  ImportField,
+  MemberImport,
+  RejectedRow,
+  RejectionCause,
+} from '../../api';
 import { FIELD_LABELS, getColumnTitle } from './importFields';
 
 const MAX_QUOTED_LENGTH = 40;
@@ -56,7 +61,7 @@ export function getRejectedName(
   row: RejectedRow,
   columns: MemberImport['columns'],
 ): string {
-  const getCell = (field: string): string =>
+  const getCell = (field: ImportField): string =>
     row.cells[columns.findIndex(column => column.field === field)] ?? '';
   return (
     getCell('name') || `${getCell('first_name')} ${getCell('last_name')}`.trim()
