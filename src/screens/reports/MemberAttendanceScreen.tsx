@@ -3,21 +3,16 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { usePagedList } from '../../api';
 import {
+  DebouncedSearchField,
   EmptyState,
   NoResultsState,
   Pill,
   QueryList,
   Screen,
   ScreenHeader,
-  SearchField,
 } from '../../components';
 import type { RootScreenProps } from '../../navigation/types';
-import {
-  formatCount,
-  joinDetails,
-  useDebouncedValue,
-  useFormatters,
-} from '../../utils';
+import { formatCount, joinDetails, useFormatters } from '../../utils';
 import { MemberRow } from '../members/MemberRow';
 import { formatPeriod } from './period';
 import { useBranchLabel } from './reportFilter';
@@ -28,8 +23,7 @@ export function MemberAttendanceScreen({
 }: RootScreenProps<'MemberAttendance'>): ReactElement {
   const { getToday } = useFormatters();
   const branchLabel = useBranchLabel(filter.branchId);
-  const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText.trim());
+  const [search, setSearch] = useState('');
   const list = usePagedList('listMemberAttendance', {
     ...filter,
     search: search || undefined,
@@ -44,10 +38,9 @@ export function MemberAttendanceScreen({
         />
       }
       toolbar={
-        <SearchField
+        <DebouncedSearchField
           placeholder="Search name or phone"
-          value={searchText}
-          onChangeText={setSearchText}
+          onSearch={setSearch}
         />
       }
     >

@@ -1,23 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import type { AbsentMemberPage, MemberReport } from '../../api';
-import {
-  Card,
-  ListGroup,
-  ListSkeleton,
-  MeterRow,
-  QueryView,
-  SectionLabel,
-  StatsStrip,
-  Text,
-} from '../../components';
-import type { QueryState } from '../../components';
+import type { MemberReport } from '../../api';
+import { Card, MeterRow, StatsStrip, Text } from '../../components';
 import { formatCount, useFormatters } from '../../utils';
-import {
-  ABSENCE_TITLE,
-  AbsentMemberRow,
-  NO_ABSENCE_MESSAGE,
-} from './AbsentMemberRow';
 import { buildDatePoints } from './charts/chartPoints';
 import { ReportChart } from './charts/ReportChart';
 import { HeadlineCard } from './HeadlineCard';
@@ -92,42 +76,5 @@ function RenewalCard({ report }: { report: MemberReport }): ReactElement {
         {`Renewed: ${formatNumber(retainedCount)} of the ${formatCount(retainedCount + lapsedCount, 'plan')} that ended.${comparison}`}
       </Text>
     </Card>
-  );
-}
-
-export function AbsenceSection({
-  query,
-  branchId,
-}: {
-  query: QueryState<AbsentMemberPage>;
-  branchId?: string;
-}): ReactElement {
-  const navigation = useNavigation();
-  const showAll = {
-    label: 'See all',
-    onPress: () => navigation.navigate('AbsentMembers', { branchId }),
-  };
-  return (
-    <>
-      <SectionLabel
-        title={ABSENCE_TITLE}
-        action={query.currentData?.nextCursor ? showAll : undefined}
-      />
-      <QueryView query={query} isCompact skeleton={<ListSkeleton />}>
-        {({ items }) =>
-          items.length === 0 ? (
-            <Card>
-              <Text color="textMuted">{NO_ABSENCE_MESSAGE}</Text>
-            </Card>
-          ) : (
-            <ListGroup>
-              {items.map(item => (
-                <AbsentMemberRow key={item.member.id} item={item} />
-              ))}
-            </ListGroup>
-          )
-        }
-      </QueryView>
-    </>
   );
 }

@@ -2,7 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Download from 'lucide-react-native/icons/download';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { ExportKind } from '../../api';
 import {
   Button,
@@ -12,16 +12,15 @@ import {
   ScreenHeader,
   Text,
   Touchable,
+  useIsNarrow,
 } from '../../components';
-import { useBranches } from '../../store';
 import { colors, sizes } from '../../theme';
+import { useBranchOptions } from '../branches/useBranchOptions';
 import { ExportSheet } from './ExportSheet';
 import { ALL_BRANCHES_LABEL, useBranchLabel } from './reportFilter';
 import type { ReportFilterProps } from './reportFilter';
 
 const ALL_BRANCHES = 'all';
-// Below this width, divided by the font scale, the labelled button would cut the title.
-const MIN_WIDTH_FOR_LABEL = 360;
 
 interface ReportHeaderProps extends ReportFilterProps {
   title: string;
@@ -38,12 +37,9 @@ export function ReportHeader({
   filter,
   onChange,
 }: ReportHeaderProps): ReactElement {
-  const branchOptions = useBranches().map(({ id, name }) => ({
-    value: id,
-    label: name,
-  }));
+  const branchOptions = useBranchOptions();
   const branchLabel = useBranchLabel(filter.branchId);
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [isExportOpen, setIsExportOpen] = useState(false);
   const exportProps = {
@@ -58,7 +54,7 @@ export function ReportHeader({
         leading={isTopLevel ? 'drawer' : 'back'}
         title={branchLabel ? undefined : title}
         actions={
-          isTopLevel && width / fontScale >= MIN_WIDTH_FOR_LABEL ? (
+          isTopLevel && !isNarrow ? (
             <Button variant="secondary" size="small" {...exportProps} />
           ) : (
             <IconButton {...exportProps} />

@@ -15,8 +15,9 @@ import {
 import type { Option } from '../../components';
 import type { RootScreenProps } from '../../navigation/types';
 import { addDays } from '../../utils';
+import { AbsenceSection } from './AbsenceSection';
 import { AttendanceSection } from './AttendanceSection';
-import { AbsenceSection, MemberSection } from './MemberSection';
+import { MemberSection } from './MemberSection';
 import { PeriodBar } from './PeriodBar';
 import { useReportFilter } from './reportFilter';
 import { ReportHeader } from './ReportHeader';

@@ -124,7 +124,7 @@ export function RevenueSection({
         />
         {isPositiveMoney(report.discounts) && (
           <KeyValueRow
-            label="After discounts of"
+            label="Discounts given"
             value={formatMoney(report.discounts)}
           />
         )}

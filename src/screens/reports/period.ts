@@ -1,7 +1,5 @@
 import type { ReportPeriod } from '../../api';
 import {
-  addDays,
-  addMonths,
   countDaysBetween,
   formatDate,
   formatDateRange,
@@ -13,8 +11,6 @@ import type { CalendarDate } from '../../utils';
 
 /** The longest period that the server accepts. */
 export const MAX_PERIOD_DAYS = 366;
-const RECENT_DAY_COUNT = 7;
-const RECENT_MONTH_COUNT = 12;
 
 export type PeriodUnit = 'day' | 'month' | 'year';
 
@@ -48,29 +44,6 @@ export function convertPeriod(
   return createPeriod(unit, period.to < today ? period.to : today);
 }
 
-/** Lists the periods that the picker offers, latest first. Years go back to that of `firstDate`. */
-export function listRecentPeriods(
-  unit: PeriodUnit,
-  today: CalendarDate,
-  firstDate: CalendarDate,
-): ReportPeriod[] {
-  const yearCount =
-    Number(today.slice(0, 4)) - Number(firstDate.slice(0, 4)) + 1;
-  const length = {
-    day: RECENT_DAY_COUNT,
-    month: RECENT_MONTH_COUNT,
-    year: yearCount,
-  }[unit];
-  return Array.from({ length }, (_, offset) =>
-    createPeriod(
-      unit,
-      unit === 'day'
-        ? addDays(today, -offset)
-        : addMonths(today, -offset * (unit === 'year' ? 12 : 1)),
-    ),
-  );
-}
-
 /** Returns `Today`, `Dec 2026`, `2026` or `4 Jan – 10 Jan`. A range from over a year ago has its year. */
 export function formatPeriod(
   period: ReportPeriod,
@@ -90,17 +63,17 @@ export function formatPeriod(
   }
 }
 
-/** Returns `↑ 8% vs November`, or undefined when both values are 0. */
+/** Returns `↑ 8% vs November`, or undefined when `previousValue` is 0, which has no percentage. */
 export function describeChange(
   value: number,
   previousValue: number,
   previousPeriod: ReportPeriod,
   today: CalendarDate,
 ): string | undefined {
-  const name = formatPreviousPeriod(previousPeriod, today);
   if (previousValue === 0) {
-    return value === 0 ? undefined : `None for ${name}`;
+    return undefined;
   }
+  const name = formatPreviousPeriod(previousPeriod, today);
   if (value === previousValue) {
     return `Same as ${name}`;
   }
