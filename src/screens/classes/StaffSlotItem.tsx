@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { Slot } from '../../api';
 import { SlotCard } from './SlotCard';
 import type { SlotItemProps } from './SlotCard';
-import { getSlotPhase, getStaffSlotPill } from './slotStatus';
+import { getStaffSlotPill, isSlotOver } from './slotStatus';
 
 /** Returns how the desk and trainers see a slot: with its status, opening its roster. */
 export function useStaffSlotProps(now: number): (slot: Slot) => SlotItemProps {
@@ -11,7 +11,7 @@ export function useStaffSlotProps(now: number): (slot: Slot) => SlotItemProps {
   return slot => ({
     slot,
     pill: getStaffSlotPill(slot, now),
-    isMuted: ['ended', 'cancelled'].includes(getSlotPhase(slot, now)),
+    isMuted: isSlotOver(slot, now),
     onPress: () => navigation.navigate('Roster', { slotId: slot.id }),
   });
 }

@@ -8,25 +8,32 @@ import { BatchFormScreen } from './batches/BatchFormScreen';
 import { ClosureFormScreen } from './closures/ClosureFormScreen';
 import { ClosuresScreen } from './closures/ClosuresScreen';
 import { RosterScreen } from './roster/RosterScreen';
-import {
-  BookClassScreen,
-  MemberClassesScreen,
-} from './schedule/MemberSchedule';
+import { BookClassScreen } from './schedule/BookClassScreen';
+import { MemberClassesScreen } from './schedule/MemberClassesScreen';
 import { StaffScheduleScreen } from './schedule/StaffScheduleScreen';
 import { TrainerTodayScreen } from './trainer/TrainerTodayScreen';
+
+/** Where a schedule opens. `slotId` also opens that slot's sheet for a member. */
+export interface ScheduleTarget {
+  date?: CalendarDate;
+  slotId?: string;
+}
 
 declare module '../../navigation/types' {
   interface StackParams {
     Roster: { slotId: string };
-    BookClass: { memberId: string; memberName: string; branchId: string };
+    BookClass: ScheduleTarget & {
+      memberId: string;
+      memberName: string;
+      branchId: string;
+    };
     Batches: undefined;
     BatchForm: { batchId?: string } | undefined;
     Closures: undefined;
     ClosureForm: undefined;
   }
   interface TabParams {
-    /** `slotId` opens that slot's sheet for a member. */
-    Classes: { date?: CalendarDate; slotId?: string } | undefined;
+    Classes: ScheduleTarget | undefined;
     Today: undefined;
   }
 }

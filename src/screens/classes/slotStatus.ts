@@ -16,6 +16,11 @@ export function getSlotPhase(slot: Slot, now: number): SlotPhase {
   return now < Date.parse(slot.endsAt) ? 'running' : 'ended';
 }
 
+export function isSlotOver(slot: Slot, now: number): boolean {
+  const phase = getSlotPhase(slot, now);
+  return phase === 'ended' || phase === 'cancelled';
+}
+
 export function isSlotFull(slot: Slot): boolean {
   return slot.bookedCount >= slot.capacity;
 }

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { GreetingHeader, ScrollScreen } from '../../components';
 import { useCurrentUser } from '../../store';
@@ -8,7 +7,7 @@ import { NotificationBell } from '../notifications/NotificationBell';
 import { PermissionPrompt } from '../notifications/PermissionPrompt';
 import { DueBanner } from './DueBanner';
 import { PlanCard } from './PlanCard';
-import { ProfilePickerSheet } from './ProfileSwitcher';
+import { ProfileSwitcher } from './ProfileSwitcher';
 import { RecentReceipts } from './RecentReceipts';
 import { RecentVisitsCard } from './RecentVisitsCard';
 import { useRefreshMemberData } from './useRefreshMemberData';
@@ -16,9 +15,8 @@ import { useSelectedMember } from './useSelectedMember';
 
 export function MemberHomeScreen(): ReactElement {
   const { gym, branches } = useCurrentUser();
-  const { member, members } = useSelectedMember();
+  const { member, members, selectMember } = useSelectedMember();
   const refreshData = useRefreshMemberData();
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
   const branch = branches.find(({ id }) => id === member.branchId);
 
   return (
@@ -29,16 +27,13 @@ export function MemberHomeScreen(): ReactElement {
           leading="none"
           name={member.name}
           subtitle={joinDetails(gym.name, branch?.name)}
-          switcher={
-            members.length > 1
-              ? {
-                  label: 'Switch profile',
-                  onPress: () => setIsPickerOpen(true),
-                }
-              : undefined
-          }
           actions={<NotificationBell />}
         />
+      }
+      toolbar={
+        members.length > 1 && (
+          <ProfileSwitcher memberId={member.id} onSelect={selectMember} />
+        )
       }
     >
       <PlanCard member={member} />
@@ -47,10 +42,6 @@ export function MemberHomeScreen(): ReactElement {
       <UpcomingBookings memberId={member.id} />
       {member.endDate !== null && <PermissionPrompt />}
       <RecentReceipts memberId={member.id} />
-      <ProfilePickerSheet
-        isVisible={isPickerOpen}
-        onClose={() => setIsPickerOpen(false)}
-      />
     </ScrollScreen>
   );
 }

@@ -28,15 +28,14 @@ import { useRefreshMemberData } from './useRefreshMemberData';
 import { useSelectedMember } from './useSelectedMember';
 
 export function MemberPaymentsScreen(): ReactElement {
-  const { member } = useSelectedMember();
+  const { member, members, selectMember } = useSelectedMember();
   return (
     <Screen
-      header={
-        <ScreenHeader
-          title="Payments"
-          leading="none"
-          actions={<ProfileSwitcher />}
-        />
+      header={<ScreenHeader title="Payments" leading="none" />}
+      toolbar={
+        members.length > 1 && (
+          <ProfileSwitcher memberId={member.id} onSelect={selectMember} />
+        )
       }
     >
       {/* The key keeps one profile's payments from showing while the next one's load. */}

@@ -1,48 +1,30 @@
-import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
-import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { Chip, OptionPickerSheet } from '../../components';
-import type { SheetVisibilityProps } from '../../components';
-import { getFirstName, joinDetails, useFormatters } from '../../utils';
-import { describeMemberStatus } from '../members/memberStatus';
-import { useSelectedMember } from './useSelectedMember';
+import { ChipRow } from '../../components';
+import { useCurrentUser } from '../../store';
+import { getFirstName } from '../../utils';
 
-/** A header action that switches between a family's profiles. Empty for a single profile. */
-export function ProfileSwitcher(): ReactElement | null {
-  const { member, members } = useSelectedMember();
-  const [isOpen, setIsOpen] = useState(false);
-  if (members.length < 2) {
-    return null;
-  }
-  return (
-    <>
-      <Chip
-        icon={ChevronsUpDown}
-        label={getFirstName(member.name)}
-        onPress={() => setIsOpen(true)}
-      />
-      <ProfilePickerSheet isVisible={isOpen} onClose={() => setIsOpen(false)} />
-    </>
-  );
+interface ProfileSwitcherProps {
+  memberId: string;
+  onSelect: (memberId: string) => void;
 }
 
-export function ProfilePickerSheet(props: SheetVisibilityProps): ReactElement {
-  const { member, members, selectMember } = useSelectedMember();
-  const today = useFormatters().getToday();
+/** One chip for each of the user's member profiles. */
+export function ProfileSwitcher({
+  memberId,
+  onSelect,
+}: ProfileSwitcherProps): ReactElement {
+  const { members } = useCurrentUser();
+  const firstNames = new Set(members.map(({ name }) => getFirstName(name)));
+  const areFirstNamesUnique = firstNames.size === members.length;
   return (
-    <OptionPickerSheet
-      {...props}
-      title="Switch profile"
-      options={members.map(profile => ({
-        value: profile.id,
-        label: profile.name,
-        description: joinDetails(
-          profile.planName,
-          describeMemberStatus(profile, today).label,
-        ),
+    <ChipRow
+      label="Profile"
+      options={members.map(({ id, name }) => ({
+        value: id,
+        label: areFirstNamesUnique ? getFirstName(name) : name,
       }))}
-      value={member.id}
-      onSelect={selectMember}
+      value={memberId}
+      onChange={onSelect}
     />
   );
 }

@@ -10,7 +10,7 @@ import type { NotificationTarget } from './notificationTarget';
 export function useOpenNotification(): (target: NotificationTarget) => void {
   const navigation = useNavigation();
   const navigateToTab = useNavigateToTab();
-  const { role } = useCurrentUser();
+  const { role, members } = useCurrentUser();
   const { selectMember } = useSelectedMember();
   const [markRead] = useMarkNotificationsReadMutation();
 
@@ -23,28 +23,40 @@ export function useOpenNotification(): (target: NotificationTarget) => void {
         // After a failure the notification simply stays unread.
         markRead({ readRequest: { ids } });
       }
-      const isMember = role === 'member';
-      if (isMember && memberId) {
-        selectMember(memberId);
-      }
+      const profile = members.find(({ id }) => id === memberId);
+      const isAboutClass = kind !== 'due' && kind !== 'renewal';
+      const target = {
+        date: slotDate ?? undefined,
+        slotId: slotId ?? undefined,
+      };
 
       if (kind === 'check_in_flagged') {
         navigateToTab('Attendance');
-      } else if (slotId && !memberId) {
-        // A class notification with no member is for its trainer.
-        navigation.navigate('Roster', { slotId });
-      } else if (kind !== 'due' && kind !== 'renewal') {
-        navigateToTab('Classes', {
-          date: slotDate ?? undefined,
-          slotId: slotId ?? undefined,
-        });
-      } else if (isMember) {
-        navigateToTab(kind === 'due' ? 'MemberPayments' : 'MemberHome');
-      } else if (memberId) {
+      } else if (role === 'member') {
+        if (profile) {
+          selectMember(profile.id);
+        }
+        if (isAboutClass) {
+          navigateToTab('Classes', target);
+        } else {
+          navigateToTab(kind === 'due' ? 'MemberPayments' : 'MemberHome');
+        }
+      } else if (profile && isAboutClass) {
         // An employee who is also a member has no member tabs.
-        navigation.navigate('Pass', { memberId });
+        navigation.navigate('BookClass', {
+          ...target,
+          memberId: profile.id,
+          memberName: profile.name,
+          branchId: profile.branchId,
+        });
+      } else if (profile) {
+        navigation.navigate('Pass', { memberId: profile.id });
+      } else if (slotId) {
+        navigation.navigate('Roster', { slotId });
+      } else {
+        navigateToTab('Classes', target);
       }
     },
-    [markRead, navigateToTab, navigation, role, selectMember],
+    [markRead, members, navigateToTab, navigation, role, selectMember],
   );
 }

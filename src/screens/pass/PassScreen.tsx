@@ -11,13 +11,13 @@ import {
   Row,
   ScreenHeader,
   ScrollScreen,
-  SegmentedControl,
   Stack,
   Text,
 } from '../../components';
 import type { RootScreenProps } from '../../navigation/types';
 import { useCurrentUser, useGym } from '../../store';
-import { getFirstName, joinDetails, useFormatters } from '../../utils';
+import { joinDetails, useFormatters } from '../../utils';
+import { ProfileSwitcher } from '../memberHome/ProfileSwitcher';
 import { useStoredQuery } from '../memberHome/useStoredQuery';
 import { MemberAvatar } from '../members/MemberAvatar';
 import { describePlanProgress } from '../members/memberStatus';
@@ -39,14 +39,9 @@ export function PassScreen({
       header={<ScreenHeader title="Pass" leading="close" />}
       toolbar={
         members.length > 1 && (
-          <SegmentedControl
-            label="Profile"
-            options={members.map(({ id, name }) => ({
-              value: id,
-              label: getFirstName(name),
-            }))}
-            value={memberId}
-            onChange={id => navigation.setParams({ memberId: id })}
+          <ProfileSwitcher
+            memberId={memberId}
+            onSelect={id => navigation.setParams({ memberId: id })}
           />
         )
       }

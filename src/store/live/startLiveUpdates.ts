@@ -54,12 +54,12 @@ export function startLiveUpdates(): AppThunk<() => void> {
       },
       onChange(topics) {
         enqueueTags(topics.flatMap(topic => TAGS_BY_TOPIC[topic]));
-        // GET /me includes the user's own member profiles.
+        // GET /me includes the user's own member profiles, and their plans decide what they can book.
         if (
           topics.includes('members') &&
           getState().auth.user?.members.length
         ) {
-          enqueueTags(['me']);
+          enqueueTags(['me', 'schedule']);
         }
       },
       onGap: () => enqueueTags(LIVE_TAGS),

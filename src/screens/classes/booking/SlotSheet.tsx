@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import type { Booking, Slot } from '../../../api';
 import {
   Banner,
@@ -23,6 +23,8 @@ interface SlotSheetProps {
   /** The sheet is open while this is set. */
   slot: Slot | undefined;
   booking: Booking | undefined;
+  /** Explains why the member cannot book the slot, and replaces the offer to. */
+  restriction?: ReactNode;
   onBook: (slot: Slot, isWaitlist: boolean) => void;
   onClose: () => void;
 }
@@ -31,6 +33,7 @@ interface SlotSheetProps {
 export function SlotSheet({
   slot,
   booking,
+  restriction,
   onBook,
   onClose,
 }: SlotSheetProps): ReactElement {
@@ -41,11 +44,24 @@ export function SlotSheet({
     return <Sheet isVisible={false} title="" onClose={onClose} />;
   }
   const isUpcoming = getSlotPhase(slot, now) === 'upcoming';
-  const offer = getBookingOffer(slot, booking, now);
+  const offer = restriction ? undefined : getBookingOffer(slot, booking, now);
   const pill = getMemberSlotPill(slot, booking, now);
   const isCancellable =
     isUpcoming &&
     (booking?.state === 'booked' || booking?.state === 'waitlisted');
+  const cutoffNotice = cancellation.isLate ? (
+    <Banner
+      tone="warning"
+      message="This is a late cancellation"
+      detail={LATE_CANCELLATION_WARNING}
+    />
+  ) : (
+    <CutoffNote
+      slot={slot}
+      now={now}
+      isWaitlist={offer?.isWaitlist ?? booking?.state === 'waitlisted'}
+    />
+  );
 
   return (
     <Sheet
@@ -84,21 +100,7 @@ export function SlotSheet({
         </Row>
       )}
       <SlotFacts slot={slot} />
-      {isCancellable && cancellation.isLate ? (
-        <Banner
-          tone="warning"
-          message="It’s past the cancellation cut-off"
-          detail={LATE_CANCELLATION_WARNING}
-        />
-      ) : (
-        isUpcoming && (
-          <CutoffNote
-            slot={slot}
-            now={now}
-            isWaitlist={offer?.isWaitlist ?? booking?.state === 'waitlisted'}
-          />
-        )
-      )}
+      {isUpcoming && (restriction || cutoffNotice)}
     </Sheet>
   );
 }

@@ -29,7 +29,8 @@ export function UpcomingBookings({
     ({ slot }) => getSlotPhase(slot, now) !== 'ended',
   );
   const { renderRow, sheets } = useBookingRows(upcoming);
-  const openSchedule = (): void => navigateToTab('Classes');
+  // New params return the tab to the day of the next class.
+  const openSchedule = (): void => navigateToTab('Classes', {});
   return (
     <>
       <SectionLabel

@@ -69,13 +69,11 @@ export function RosterEntryMenu({
       <ConfirmSheet
         isVisible={target !== undefined}
         onClose={closeConfirmation}
-        title={
-          cancellation.isLate ? 'It’s past the cut-off' : `${cancelLabel}?`
-        }
+        title={cancellation.isLate ? 'Cancel this late?' : `${cancelLabel}?`}
         message={
           cancellation.isLate
             ? LATE_CANCELLATION_WARNING
-            : `${target?.name} loses their ${isWaitlisted ? 'position for' : 'spot in'} ${slot.name}.`
+            : `${target?.name} loses their ${isWaitlisted ? 'place in line for' : 'spot in'} ${slot.name}.`
         }
         illustration={target && <MemberAvatar member={target} size={72} />}
         confirmLabel={isWaitlisted ? cancelLabel : cancellation.label}

@@ -124,7 +124,7 @@ function LoadedRoster({
       header={
         <ScreenHeader
           title="Roster"
-          actions={isManager && <SlotMenu slot={slot} phase={phase} />}
+          actions={isManager && <SlotMenu slot={slot} now={now} />}
         />
       }
       footer={

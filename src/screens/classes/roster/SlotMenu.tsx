@@ -9,8 +9,7 @@ import type { ReactElement } from 'react';
 import type { Slot } from '../../../api';
 import { ActionMenuSheet, IconButton } from '../../../components';
 import { useFormatters } from '../../../utils';
-import { formatSlotTime } from '../slotStatus';
-import type { SlotPhase } from '../slotStatus';
+import { formatSlotTime, isSlotOver } from '../slotStatus';
 import {
   CancelSlotSheet,
   CapacitySheet,
@@ -22,14 +21,14 @@ type SheetName = 'menu' | 'capacity' | 'substitute' | 'cancellation';
 /** The desk's changes to one slot. */
 export function SlotMenu({
   slot,
-  phase,
+  now,
 }: {
   slot: Slot;
-  phase: SlotPhase;
+  now: number;
 }): ReactElement {
   const navigation = useNavigation();
   const [openSheet, setOpenSheet] = useState<SheetName>();
-  const isChangeable = phase === 'upcoming' || phase === 'running';
+  const isChangeable = !isSlotOver(slot, now);
   const closeSheet = (): void => setOpenSheet(undefined);
 
   return (

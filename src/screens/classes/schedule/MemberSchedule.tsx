@@ -1,77 +1,41 @@
 import { useEffect, useState } from 'react';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useGetBookingWeekQuery } from '../../../api';
 import type { Slot } from '../../../api';
-import { Banner, Button } from '../../../components';
-import type {
-  RootScreenProps,
-  TabParamList,
-  TabScreenProps,
-} from '../../../navigation/types';
+import { Button } from '../../../components';
 import { useCurrentUser } from '../../../store';
 import { addDays, useFormatters } from '../../../utils';
-import { useSelectedMember } from '../../memberHome/useSelectedMember';
 import {
   describeAllowance,
   findSlotBooking,
   getBookingOffer,
   getMemberSlotPill,
 } from '../booking/bookingStatus';
+import { MissingPlanBanner } from '../booking/MissingPlanBanner';
 import { SlotSheet } from '../booking/SlotSheet';
 import { useBookSlot } from '../booking/useBookSlot';
+import type { ScheduleTarget } from '../routes';
 import type { SlotItemProps } from '../SlotCard';
-import { getSlotPhase } from '../slotStatus';
+import { getSlotPhase, isSlotOver } from '../slotStatus';
 import { ScheduleLayout } from './ScheduleLayout';
 import { useSchedule } from './useSchedule';
-
-export function MemberClassesScreen({
-  route,
-}: TabScreenProps<'Classes'>): ReactElement {
-  const { member, members } = useSelectedMember();
-  return (
-    <MemberSchedule
-      memberId={member.id}
-      branchId={member.branchId}
-      bookingFor={members.length > 1 ? member.name : undefined}
-      title="Classes"
-      leading="none"
-      params={route.params}
-    />
-  );
-}
-
-/** The schedule on which an employee books for a member. */
-export function BookClassScreen({
-  route,
-}: RootScreenProps<'BookClass'>): ReactElement {
-  const { memberId, memberName, branchId } = route.params;
-  return (
-    <MemberSchedule
-      memberId={memberId}
-      branchId={branchId}
-      bookingFor={memberName}
-      title="Book a class"
-      leading="back"
-    />
-  );
-}
 
 interface MemberScheduleProps {
   memberId: string;
   branchId: string;
-  /** The member's name, where it is not obvious who is being booked. */
-  bookingFor?: string;
   title: string;
+  subject?: string;
+  switcher?: ReactNode;
   leading: 'back' | 'none';
-  params?: TabParamList['Classes'];
+  params?: ScheduleTarget;
 }
 
-function MemberSchedule({
+/** The schedule on which `memberId` is booked, by that member or by an employee. */
+export function MemberSchedule({
   memberId,
   branchId,
-  bookingFor,
   params,
-  ...headerProps
+  ...layoutProps
 }: MemberScheduleProps): ReactElement {
   const isOwnProfile = useCurrentUser().members.some(
     ({ id }) => id === memberId,
@@ -83,7 +47,7 @@ function MemberSchedule({
     params,
     shouldSkipPastDays: true,
   });
-  const { now, date, week, list } = schedule;
+  const { now, date, week, view, list } = schedule;
   const weekQuery = useGetBookingWeekQuery({ memberId, date: week.from });
   const bookingWeek = weekQuery.currentData;
   const { bookSlot, isPending, refusalSheet } = useBookSlot();
@@ -94,18 +58,28 @@ function MemberSchedule({
   const openSlot =
     list.items?.find(({ id }) => id === openSlotId) ?? openBooking?.slot;
   const day = bookingWeek?.days.find(other => other.date === date);
+  const uncoveredDates = (bookingWeek?.days ?? [])
+    .filter(other => !other.hasPlan && other.date >= today)
+    .map(other => other.date);
+  const noticeDate = uncoveredDates.find(
+    other => view === 'week' || other === date,
+  );
+  const closeSheet = (): void => setOpenSlotId(undefined);
   const isTodayOver =
+    view === 'day' &&
     date === today &&
     Boolean(list.items?.length) &&
     !list.items?.some(slot => getSlotPhase(slot, now) === 'upcoming');
 
   function getSlotProps(slot: Slot): SlotItemProps {
     const booking = findSlotBooking(bookingWeek, slot.id);
-    const offer = getBookingOffer(slot, booking, now);
+    const offer = uncoveredDates.includes(slot.localDate)
+      ? undefined
+      : getBookingOffer(slot, booking, now);
     return {
       slot,
       pill: getMemberSlotPill(slot, booking, now),
-      isMuted: ['ended', 'cancelled'].includes(getSlotPhase(slot, now)),
+      isMuted: isSlotOver(slot, now),
       onPress: () => setOpenSlotId(slot.id),
       action: offer && (
         <Button
@@ -124,7 +98,7 @@ function MemberSchedule({
 
   return (
     <ScheduleLayout
-      {...headerProps}
+      {...layoutProps}
       schedule={schedule}
       list={{
         ...list,
@@ -135,16 +109,10 @@ function MemberSchedule({
         refetch: () => Promise.all([list.refetch(), weekQuery.refetch()]),
       }}
       getSlotProps={getSlotProps}
-      subject={bookingFor}
       detail={bookingWeek && day && describeAllowance(bookingWeek, day, today)}
       notice={
-        day?.hasPlan === false &&
-        date >= today && (
-          <Banner
-            tone="warning"
-            message="No active plan on this day"
-            detail="Renew at the front desk to book."
-          />
+        noticeDate && (
+          <MissingPlanBanner memberId={memberId} date={noticeDate} />
         )
       }
       footer={
@@ -161,7 +129,17 @@ function MemberSchedule({
         slot={openSlot}
         booking={openBooking}
         onBook={(slot, isWaitlist) => bookSlot({ slot, memberId, isWaitlist })}
-        onClose={() => setOpenSlotId(undefined)}
+        restriction={
+          openSlot &&
+          uncoveredDates.includes(openSlot.localDate) && (
+            <MissingPlanBanner
+              memberId={memberId}
+              date={openSlot.localDate}
+              onLeave={closeSheet}
+            />
+          )
+        }
+        onClose={closeSheet}
       />
       {refusalSheet}
     </ScheduleLayout>

@@ -1,10 +1,8 @@
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactElement, ReactNode } from 'react';
 import { useGetScheduleOptionsQuery } from '../../../api';
 import type { Slot } from '../../../api';
 import {
   CardsSkeleton,
-  EmptyState,
   ListSkeleton,
   QueryList,
   Screen,
@@ -12,10 +10,11 @@ import {
   SectionLabel,
   SegmentedControl,
 } from '../../../components';
-import type { ButtonProps, ListState, Option } from '../../../components';
+import type { ListState, Option } from '../../../components';
 import { joinDetails, useFormatters } from '../../../utils';
 import { SlotCard, SlotRow } from '../SlotCard';
 import type { SlotItemProps } from '../SlotCard';
+import { ScheduleEmptyState } from './ScheduleEmptyState';
 import { ScheduleToolbar } from './ScheduleToolbar';
 import type { Schedule, ScheduleView } from './useSchedule';
 
@@ -34,12 +33,13 @@ interface ScheduleLayoutProps {
   /** Whom the schedule books for; starts the subtitle. */
   subject?: string;
   leading: 'drawer' | 'back' | 'none';
+  /** Drawn above the week's controls. */
+  switcher?: ReactNode;
   getSlotProps: (slot: Slot) => SlotItemProps;
   /** Shown at the end of the list's heading. */
   detail?: string;
   /** Drawn between the heading and the slots. */
   notice?: ReactNode;
-  emptyAction?: ButtonProps;
   footer?: ReactNode;
   /** The screen's sheets. */
   children?: ReactNode;
@@ -55,7 +55,7 @@ export function ScheduleLayout({
   getSlotProps,
   detail,
   notice,
-  emptyAction,
+  switcher,
   footer,
   children,
 }: ScheduleLayoutProps): ReactElement {
@@ -70,11 +70,6 @@ export function ScheduleLayout({
   const heading = isDayView
     ? formatDate(date, DAY_PATTERN)
     : `${formatShortDate(week.from)} – ${formatShortDate(week.to)}`;
-  const clearFilterAction: ButtonProps = {
-    label: 'Show all trainers',
-    variant: 'secondary',
-    onPress: () => schedule.changeFilters({ trainerId: undefined }),
-  };
 
   return (
     <Screen
@@ -97,7 +92,12 @@ export function ScheduleLayout({
           }
         />
       }
-      toolbar={<ScheduleToolbar schedule={schedule} options={options} />}
+      toolbar={
+        <>
+          {switcher}
+          <ScheduleToolbar schedule={schedule} options={options} />
+        </>
+      }
     >
       <QueryList
         key={view}
@@ -133,22 +133,7 @@ export function ScheduleLayout({
             <ListSkeleton />
           )
         }
-        empty={
-          <EmptyState
-            isCompact
-            icon={CalendarDays}
-            tone="neutral"
-            title={
-              isDayView ? 'No classes on this day' : 'No classes in this week'
-            }
-            message={
-              trainer
-                ? `${trainer.name} isn’t teaching then.`
-                : `Try another ${view}${hasManyBranches && branch ? ' or branch' : ''}.`
-            }
-            action={trainer ? clearFilterAction : emptyAction}
-          />
-        }
+        empty={<ScheduleEmptyState schedule={schedule} options={options} />}
       />
       {children}
     </Screen>

@@ -24,14 +24,6 @@ export function StaffScheduleScreen({
       title="Classes"
       leading={isDesk ? 'drawer' : 'none'}
       getSlotProps={useStaffSlotProps(schedule.now)}
-      emptyAction={
-        isDesk
-          ? {
-              label: 'Add a batch',
-              onPress: () => navigation.navigate('BatchForm'),
-            }
-          : undefined
-      }
       footer={useCurrentUser().members.map(({ id, name, branchId }) => (
         <Button
           key={id}

@@ -1,13 +1,12 @@
 import { useEffect, useState } from 'react';
-import { usePagedList } from '../../../api';
 import type { Slot } from '../../../api';
 import type { ListState } from '../../../components';
 import { addDays, getCalendarRange, useFormatters } from '../../../utils';
 import type { CalendarDate } from '../../../utils';
+import type { ScheduleTarget } from '../routes';
 import { getSlotPhase } from '../slotStatus';
 import { useNow } from '../useNow';
-
-const PAGE_LIMIT = 200;
+import { useWeekSlots } from './useWeekSlots';
 
 export type ScheduleView = 'day' | 'week';
 
@@ -21,9 +20,9 @@ interface ScheduleConfig {
   defaultBranchId?: string;
   /** One of the user's own profiles; shows the schedule as a member sees it. */
   ownMemberId?: string;
-  /** Each new object moves the schedule to its date. */
-  params?: { date?: CalendarDate };
-  /** Opens on the first day with a class yet to start, and lists this week from today. */
+  /** Each new object opens the day view on its `date`, or on the default day without one. */
+  params?: ScheduleTarget;
+  /** Makes the default day the first with a slot yet to start, and lists this week from today. */
   shouldSkipPastDays?: boolean;
 }
 
@@ -31,6 +30,8 @@ export interface Schedule {
   now: number;
   date: CalendarDate;
   week: { from: CalendarDate; to: CalendarDate };
+  /** The first day of `week` after `date` that has a slot. */
+  nextDate: CalendarDate | undefined;
   view: ScheduleView;
   filters: ScheduleFilters;
   /** The slots of `date` or of `week`, by `view`. */
@@ -51,6 +52,8 @@ export function useSchedule({
   const today = useFormatters().getToday();
   const [view, selectView] = useState<ScheduleView>('day');
   const [selectedDate, selectDate] = useState(params?.date);
+  // The Monday from which to look for the default day when this week has no slot left.
+  const [searchDate, setSearchDate] = useState(today);
   const [filters, setFilters] = useState<ScheduleFilters>({
     branchId: defaultBranchId,
   });
@@ -58,43 +61,37 @@ export function useSchedule({
   useEffect(() => {
     setFilters(current => ({ ...current, branchId: defaultBranchId }));
   }, [defaultBranchId]);
+  // The tab stays mounted overnight, so a new day clears the selection.
+  useEffect(() => selectDate(undefined), [today]);
   useEffect(() => {
-    if (params?.date) {
-      selectDate(params.date);
-    }
+    selectDate(params?.date);
+    selectView('day');
   }, [params]);
 
-  const week = getCalendarRange(selectedDate ?? today, 'isoWeek');
-  const slots = usePagedList('listSlots', {
-    ...week,
-    ...filters,
-    memberId: ownMemberId,
-    limit: PAGE_LIMIT,
-  });
-  // While another week loads, `slots.items` still holds the previous one.
-  const firstDate = slots.items?.[0]?.localDate;
-  const hasWeek = firstDate
-    ? firstDate >= week.from && firstDate <= week.to
-    : !slots.isFetching;
-  const weekSlots = hasWeek ? slots.items : undefined;
+  const defaultDate = searchDate > today ? searchDate : today;
+  const week = getCalendarRange(selectedDate ?? defaultDate, 'isoWeek');
+  const slots = useWeekSlots({ ...week, ...filters, memberId: ownMemberId });
+  const weekSlots = slots.items;
 
-  const nextSlot = shouldSkipPastDays
+  const isSearching = shouldSkipPastDays && selectedDate === undefined;
+  const nextSlot = isSearching
     ? weekSlots?.find(slot => getSlotPhase(slot, now) === 'upcoming')
     : undefined;
-  const date = selectedDate ?? nextSlot?.localDate ?? today;
-  // On a Sunday with no class left, the next one is in another week.
-  const isWeekOver =
-    shouldSkipPastDays &&
-    !selectedDate &&
-    today === week.to &&
-    weekSlots !== undefined &&
-    !slots.hasMore &&
-    !nextSlot;
+  const date = selectedDate ?? nextSlot?.localDate ?? defaultDate;
+  const isWeekExhausted =
+    isSearching && weekSlots !== undefined && !slots.hasMore && !nextSlot;
+  // Looks one week further, then settles on today.
   useEffect(() => {
-    if (isWeekOver) {
-      selectDate(addDays(today, 1));
+    if (!isWeekExhausted) {
+      return;
     }
-  }, [isWeekOver, today]);
+    if (defaultDate === today) {
+      setSearchDate(addDays(week.to, 1));
+    } else {
+      setSearchDate(today);
+      selectDate(today);
+    }
+  }, [defaultDate, isWeekExhausted, today, week.to]);
 
   const isDayIncomplete =
     view === 'day' &&
@@ -118,6 +115,7 @@ export function useSchedule({
     now,
     date,
     week,
+    nextDate: weekSlots?.find(slot => slot.localDate > date)?.localDate,
     view,
     filters,
     list: { ...slots, items: view === 'day' ? daySlots : listedWeekSlots },

@@ -23,7 +23,12 @@ import { useCurrentUser } from '../../../store';
 import { addDays, useFormatters } from '../../../utils';
 import { NotificationBell } from '../../notifications/NotificationBell';
 import { SlotHeroCard } from '../SlotHeroCard';
-import { formatSlotTime, getSlotPhase, isSlotUnmarked } from '../slotStatus';
+import {
+  formatSlotTime,
+  getSlotPhase,
+  isSlotOver,
+  isSlotUnmarked,
+} from '../slotStatus';
 import { StaffSlotCard } from '../StaffSlotItem';
 import { useNow } from '../useNow';
 
@@ -103,9 +108,7 @@ function NextSlotCard({
   now: number;
 }): ReactElement {
   const navigation = useNavigation();
-  const slot = slots.find(other =>
-    ['running', 'upcoming'].includes(getSlotPhase(other, now)),
-  );
+  const slot = slots.find(other => !isSlotOver(other, now));
   if (slot === undefined) {
     return (
       <EmptyState
@@ -175,7 +178,10 @@ function TodaySlots({
     <>
       <SectionLabel
         title="Today"
-        action={{ label: 'Schedule', onPress: () => navigateToTab('Classes') }}
+        action={{
+          label: 'Schedule',
+          onPress: () => navigateToTab('Classes', {}),
+        }}
       />
       {slots.map(slot => (
         <StaffSlotCard key={slot.id} slot={slot} now={now} />

@@ -1,6 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
+  buildId,
+  buildMember,
   buildPage,
+  buildUser,
   createErrorReply,
   createFakeApi,
   pressButton,
@@ -20,9 +23,9 @@ const FLAGGED_CHECK_IN = buildNotification({
   title: 'Came in with no active plan',
 });
 
-function createListApi() {
+function createListApi(notification = FLAGGED_CHECK_IN) {
   return createFakeApi({
-    listNotifications: buildPage([FLAGGED_CHECK_IN]),
+    listNotifications: buildPage([notification]),
     getNotificationSummary: { unreadCount: 1, undelivered: [] },
     markNotificationsRead: undefined,
   });
@@ -45,15 +48,47 @@ it('names the unread count on the bell', async () => {
   ).toBeOnTheScreen();
 });
 
-it('marks a tapped notification read and opens its subject', async () => {
-  const api = createListApi();
-  const { onNavigate } = await renderScreen(NotificationsScreen, { api });
+it('marks a tapped notification read', async () => {
+  const { api } = await renderScreen(NotificationsScreen, {
+    api: createListApi(),
+  });
 
   await pressButton(/Ben Okafor: Came in with no active plan/);
 
-  expect(onNavigate.mock.lastCall[0].payload.params.screen).toBe('Attendance');
   expect(api.getRequests('markNotificationsRead')[0].body).toEqual({
     ids: [FLAGGED_CHECK_IN.id],
+  });
+});
+
+it('opens Check-in from a flagged check-in', async () => {
+  const { onNavigate } = await renderScreen(NotificationsScreen, {
+    api: createListApi(),
+  });
+
+  await pressButton(/Came in with no active plan/);
+
+  expect(onNavigate.mock.lastCall[0].payload.params.screen).toBe('Attendance');
+});
+
+it('opens the schedule of a trainer’s own member profile from a booking notification', async () => {
+  const profile = buildMember();
+  const target = { memberId: profile.id, slotId: buildId(1) };
+  const { onNavigate } = await renderScreen(NotificationsScreen, {
+    user: buildUser({ role: 'trainer', members: [profile] }),
+    api: createListApi(
+      buildNotification({
+        ...target,
+        kind: 'waitlist_promoted',
+        title: 'Spin is booked',
+      }),
+    ),
+  });
+
+  await pressButton(/Spin is booked/);
+
+  expect(onNavigate.mock.lastCall[0].payload).toMatchObject({
+    name: 'BookClass',
+    params: target,
   });
 });
 
