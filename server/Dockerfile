@@ -4,7 +4,7 @@ ARG POSTGRES_VERSION=17
 FROM rust:1.95-bookworm AS build
 WORKDIR /source
 COPY . .
-RUN cargo build --release --locked -p frontrack-server
+RUN cargo build --release --locked
 
 # The base image supplies pg_dump and pg_restore; its database server is not started.
 FROM postgres:${POSTGRES_VERSION}-bookworm

@@ -98,7 +98,7 @@ group.startProcess({
   executable: 'cargo',
   args: [
     'run',
-    '-p',
+    '--example',
     'frontrack-dev',
     '--',
     'serve',

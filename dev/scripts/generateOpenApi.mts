@@ -5,7 +5,7 @@ import { writeFileSync } from 'node:fs';
 // Not a shell redirection, which would empty the file when cargo fails.
 const document = execFileSync(
   'cargo',
-  ['run', '--quiet', '-p', 'frontrack-dev', '--', 'openapi'],
+  ['run', '--quiet', '--example', 'frontrack-dev', '--', 'openapi'],
   { cwd: 'server', stdio: ['ignore', 'pipe', 'inherit'], maxBuffer: Infinity },
 );
 writeFileSync('server/openapi.json', document);

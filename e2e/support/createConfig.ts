@@ -11,7 +11,7 @@ import {
 } from './environment';
 
 const SERVER_COMMAND =
-  process.env.E2E_SERVER ?? 'cargo run --quiet -p frontrack-dev --';
+  process.env.E2E_SERVER ?? 'cargo run --quiet --example frontrack-dev --';
 // Long enough for cargo to compile the server from nothing.
 const SERVER_START_TIMEOUT_MS = 30 * 60_000;
 const PREVIEW_START_TIMEOUT_MS = 5 * 60_000;

@@ -1,12 +1,12 @@
 //! Assembles the production server from its configuration.
 
+use std::io;
 use std::net::TcpListener;
 use std::sync::Arc;
 
 use actix_web::HttpServer;
 use actix_web::dev::Server;
 use anyhow::Context;
-use tokio::signal::unix::{SignalKind, signal};
 
 use crate::config::Config;
 use crate::db::connection::build_pool;
@@ -39,14 +39,10 @@ pub fn build_state(config: &Config) -> anyhow::Result<AppState> {
 
 /// On SIGTERM or SIGINT the returned server stops accepting and finishes the requests in progress.
 pub fn build_server(listener: TcpListener, state: AppState) -> anyhow::Result<Server> {
-    let mut terminate = signal(SignalKind::terminate())?;
-    let mut interrupt = signal(SignalKind::interrupt())?;
+    let stop_request = listen_for_stop_request()?;
     let live_hub = state.live_hub.clone();
     let shutdown_signal = async move {
-        tokio::select! {
-            _ = terminate.recv() => {}
-            _ = interrupt.recv() => {}
-        }
+        stop_request.await;
         // An open WebSocket would hold the shutdown until its timeout.
         live_hub.close();
     };
@@ -55,6 +51,26 @@ pub fn build_server(listener: TcpListener, state: AppState) -> anyhow::Result<Se
         .shutdown_timeout(SHUTDOWN_TIMEOUT_SECONDS)
         .listen(listener)?
         .run())
+}
+
+#[cfg(unix)]
+fn listen_for_stop_request() -> io::Result<impl Future<Output = Option<()>>> {
+    use tokio::signal::unix::{SignalKind, signal};
+
+    let mut terminate = signal(SignalKind::terminate())?;
+    let mut interrupt = signal(SignalKind::interrupt())?;
+    Ok(async move {
+        tokio::select! {
+            received = terminate.recv() => received,
+            received = interrupt.recv() => received,
+        }
+    })
+}
+
+#[cfg(windows)]
+fn listen_for_stop_request() -> io::Result<impl Future<Output = Option<()>>> {
+    let mut interrupt = tokio::signal::windows::ctrl_c()?;
+    Ok(async move { interrupt.recv().await })
 }
 
 /// Runs `server` and the background tasks. The tasks are dropped when the server has shut down,

@@ -1,3 +1,10 @@
+//! The development server. The production binary contains none of it.
+
+mod accounts;
+mod backups;
+mod demo;
+mod routes;
+
 use std::net::TcpListener;
 use std::sync::Arc;
 
@@ -6,11 +13,6 @@ use actix_web::HttpServer;
 use actix_web::web::Data;
 use anyhow::Context;
 use clap::Parser;
-use frontrack_dev::backups::build_memory_backups;
-use frontrack_dev::mailer::MemoryMailer;
-use frontrack_dev::passkeys::{self, SoftwareAuthenticator};
-use frontrack_dev::push::MemoryPushGateway;
-use frontrack_dev::{database, demo, routes};
 use frontrack_server::config::{DEFAULT_POOL_SIZE, read_bind_address};
 use frontrack_server::db::connection::{DatabaseUrl, build_pool};
 use frontrack_server::db::migrations::run_migrations;
@@ -19,10 +21,16 @@ use frontrack_server::http::build_app;
 use frontrack_server::http::openapi::build_openapi;
 use frontrack_server::services::state::AppState;
 use frontrack_server::startup::run_server;
+use frontrack_test_support::database;
+use frontrack_test_support::mailer::MemoryMailer;
+use frontrack_test_support::passkeys::{SoftwareAuthenticator, build_relying_party};
+use frontrack_test_support::push::MemoryPushGateway;
 use tracing_subscriber::EnvFilter;
 
+use crate::backups::build_memory_backups;
+
 const JWT_SECRET: &str = "development-only-secret-of-at-least-32-bytes";
-const DEFAULT_LOG_FILTER: &str = "warn,frontrack_dev=info,tracing_actix_web=error";
+const DEFAULT_LOG_FILTER: &str = "warn,frontrack_test_support=info,tracing_actix_web=error";
 
 /// The production routes with mail and push held in memory, on a development database.
 #[derive(Parser)]
@@ -65,7 +73,7 @@ async fn serve(should_reset: bool, should_seed: bool) -> anyhow::Result<()> {
     let mut state = build_state(&url, mailer.clone())?;
     state.backup_settings = Some(Arc::new(build_memory_backups(&url)?));
     let push_gateway = MemoryPushGateway::install(&mut state);
-    state.relying_party = Some(passkeys::build_relying_party()?);
+    state.relying_party = Some(build_relying_party()?);
     let authenticator = Data::new(SoftwareAuthenticator::default());
 
     let address = read_bind_address()?;
@@ -77,7 +85,6 @@ async fn serve(should_reset: bool, should_seed: bool) -> anyhow::Result<()> {
             .app_data(Data::from(mailer.clone()))
             .app_data(Data::from(push_gateway.clone()))
             .app_data(authenticator.clone())
-            .configure(passkeys::configure)
             .configure(routes::configure)
             .wrap(Cors::permissive())
     });

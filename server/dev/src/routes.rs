@@ -1,6 +1,6 @@
 //! Routes for the preview and the browser tests.
 
-use actix_web::web::{Data, Json, Query, ServiceConfig};
+use actix_web::web::{Data, Json, Path, Query, ServiceConfig};
 use actix_web::{HttpResponse, get, post};
 use frontrack_server::error::AppResult;
 use frontrack_server::gateways::mailer::Mail;
@@ -8,11 +8,13 @@ use frontrack_server::gateways::push::PushMessage;
 use frontrack_server::services::auth::CodeRequest;
 use frontrack_server::services::state::AppState;
 use frontrack_server::services::users;
+use frontrack_test_support::mailer::MemoryMailer;
+use frontrack_test_support::passkeys::{IOS_ORIGIN, SoftwareAuthenticator};
+use frontrack_test_support::push::MemoryPushGateway;
 use serde::Deserialize;
+use serde_json::Value;
 
 use crate::accounts::{DemoAccount, list_demo_accounts};
-use crate::mailer::MemoryMailer;
-use crate::push::MemoryPushGateway;
 
 pub fn configure(config: &mut ServiceConfig) {
     config
@@ -20,7 +22,9 @@ pub fn configure(config: &mut ServiceConfig) {
         .service(list_mail)
         .service(list_pushes)
         .service(set_push_failure)
-        .service(create_owner);
+        .service(create_owner)
+        .service(create_credential)
+        .service(create_assertion);
 }
 
 #[derive(Deserialize)]
@@ -55,4 +59,23 @@ async fn create_owner(state: Data<AppState>, body: Json<CodeRequest>) -> AppResu
     let connection = state.get_connection().await?;
     users::create_owner(&connection, &body.email, state.clock.now()).await?;
     Ok(HttpResponse::NoContent().finish())
+}
+
+#[post("/dev/credentials")]
+async fn create_credential(
+    authenticator: Data<SoftwareAuthenticator>,
+    options: Json<Value>,
+) -> AppResult<Json<Value>> {
+    let credential = authenticator.create_credential(IOS_ORIGIN, options.0)?;
+    Ok(Json(credential))
+}
+
+#[post("/dev/credentials/{id}/assertions")]
+async fn create_assertion(
+    authenticator: Data<SoftwareAuthenticator>,
+    id: Path<String>,
+    options: Json<Value>,
+) -> AppResult<Json<Value>> {
+    let assertion = authenticator.create_assertion(IOS_ORIGIN, &id, options.0)?;
+    Ok(Json(assertion))
 }

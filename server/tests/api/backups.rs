@@ -6,7 +6,6 @@ use age::pq::Identity;
 use diesel::dsl::sql;
 use diesel::sql_types::{Array, Text};
 use diesel_async::RunQueryDsl;
-use frontrack_dev::demo::seed_demo_data;
 use frontrack_server::db::backups::count_tables;
 use frontrack_server::db::connection::{DatabaseUrl, connect};
 use frontrack_server::gateways::clock::Clock;
@@ -14,6 +13,7 @@ use frontrack_server::services::backups::restore::restore_backup;
 use frontrack_server::services::backups::{BackupSettings, create_backup, create_due_backup};
 use tempfile::TempDir;
 
+use crate::access::create_site;
 use crate::support::database::TestDatabase;
 use crate::support::*;
 
@@ -92,13 +92,8 @@ async fn get_status(gym: &TestGym) -> Value {
 }
 
 #[tokio::test(flavor = "multi_thread")]
-async fn restored_demo_gym_equals_the_original_except_for_the_receipt_counters() {
-    let gym = TestGym::create().await;
-    let member = gym.create_member(json!({})).await;
-    crate::photos::upload_photo(&gym, &member, &crate::photos::build_png(8, 8))
-        .await
-        .expect_ok();
-    seed_demo_data(&gym.server.state).await.unwrap();
+async fn restored_gym_equals_the_original_except_for_the_receipt_counters() {
+    let gym = create_site(TestGym::create().await).await.gym;
     let backups = Backups::new(&gym.server);
     backups.create().await;
 

@@ -1,10 +1,10 @@
 use actix_web::test::{TestRequest, call_and_read_body_json, call_service, init_service};
 use diesel::QueryDsl;
 use diesel_async::RunQueryDsl;
-use frontrack_dev::passkeys::{IOS_ORIGIN, SoftwareAuthenticator};
 use frontrack_server::db::schema::passkeys;
 use frontrack_server::domain::passkeys::RelyingParty;
 use frontrack_server::http::build_app;
+use frontrack_test_support::passkeys::{IOS_ORIGIN, SoftwareAuthenticator};
 
 use crate::support::*;
 

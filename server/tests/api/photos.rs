@@ -7,7 +7,7 @@ use image::{GenericImageView, ImageEncoder, ImageFormat, Rgb, RgbImage};
 
 use crate::support::*;
 
-pub fn build_png(width: u32, height: u32) -> Vec<u8> {
+fn build_png(width: u32, height: u32) -> Vec<u8> {
     let mut png = Cursor::new(Vec::new());
     RgbImage::new(width, height)
         .write_to(&mut png, ImageFormat::Png)
@@ -15,7 +15,7 @@ pub fn build_png(width: u32, height: u32) -> Vec<u8> {
     png.into_inner()
 }
 
-pub async fn upload_photo(gym: &TestGym, member: &Value, bytes: &[u8]) -> Reply {
+async fn upload_photo(gym: &TestGym, member: &Value, bytes: &[u8]) -> Reply {
     let path = format!("/members/{}/photo", get_id(member));
     gym.admin
         .put(&path, json!({"base64": BASE64_STANDARD.encode(bytes)}))

@@ -10,13 +10,13 @@ use frontrack_server::domain::ids::{BranchId, UserId};
 use frontrack_server::services::mail_outbox::send_due_mail;
 use frontrack_server::services::state::AppState;
 use frontrack_server::services::{gyms, plans, sessions, users};
+use frontrack_test_support::clock::ManualClock;
 use jiff::civil::Date;
 use jiff::{SignedDuration, Timestamp};
 use serde::de::DeserializeOwned;
 use serde_json::{Value, json};
 
 use crate::accounts::find_demo_account;
-use crate::clock::ManualClock;
 
 pub const HISTORY_DAYS: i32 = 183;
 

@@ -7,7 +7,7 @@ use rand::rngs::StdRng;
 use rand::seq::IndexedRandom;
 use reqwest::Method;
 
-use super::areas::{create_records, list_rules};
+use super::areas::{create_site, list_rules};
 use super::assert_no_failures;
 use super::extreme_values::list_fields;
 use super::operations::list_operations;
@@ -57,8 +57,7 @@ async fn extreme_values_get_no_server_error_and_no_reply_outside_the_schema() {
     let document = serde_json::to_value(build_openapi()).unwrap();
     let operations = list_operations();
     let mut random = StdRng::seed_from_u64(SEED);
-    let mut site = Site::create(TestGym::create().await).await;
-    create_records(&mut site).await;
+    let site = create_site(TestGym::create().await).await;
     let public_body = build_public_body(&site).await;
     save_snapshot(&site.gym.server).await;
 

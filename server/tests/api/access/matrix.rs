@@ -3,7 +3,7 @@
 use frontrack_server::domain::access::Role;
 use reqwest::Method;
 
-use super::areas::create_records;
+use super::areas::create_site;
 use super::operations::Operation;
 use super::rule::{EVERY_ROLE, NEW_ID, Rule};
 use super::site::{Site, create_member_caller};
@@ -238,10 +238,4 @@ impl Case<'_> {
             hidden_placeholders: self.hidden_placeholders.clone(),
         })
     }
-}
-
-async fn create_site(gym: TestGym) -> Site {
-    let mut site = Site::create(gym).await;
-    create_records(&mut site).await;
-    site
 }

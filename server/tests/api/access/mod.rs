@@ -11,6 +11,7 @@ mod rule;
 mod site;
 mod snapshot;
 
+pub use areas::create_site;
 use matrix::Matrix;
 use operations::list_operations;
 

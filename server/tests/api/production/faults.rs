@@ -1,7 +1,7 @@
 use std::sync::Mutex;
 
 use diesel_async::SimpleAsyncConnection;
-use frontrack_dev::database::connect_to_server;
+use frontrack_test_support::database::connect_to_server;
 use reqwest::Method;
 
 use super::deployment::Deployment;

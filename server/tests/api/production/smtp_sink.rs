@@ -3,6 +3,8 @@ use std::net::{TcpListener, TcpStream};
 use std::sync::{Arc, Mutex};
 use std::thread;
 
+use frontrack_test_support::mailer::find_sign_in_code;
+
 /// An SMTP server on a loopback port that accepts and keeps every message.
 pub struct SmtpSink {
     pub url: String,
@@ -30,9 +32,7 @@ impl SmtpSink {
         let recipient_header = format!("To: {email}");
         let message = messages.iter().rfind(|m| m.contains(&recipient_header));
         let subject = message.unwrap().lines().find(|l| l.starts_with("Subject:"));
-        let mut words = subject.unwrap().split(' ');
-        let code = words.find(|word| word.len() == 6 && word.parse::<u32>().is_ok());
-        code.unwrap().to_owned()
+        find_sign_in_code(subject.unwrap()).unwrap().to_owned()
     }
 }
 

@@ -1,8 +1,8 @@
-use frontrack_dev::database::{
-    connect_to_server, create_database, drop_database, read_database_url,
-};
 use frontrack_server::db::connection::DatabaseUrl;
 use frontrack_server::db::migrations::run_migrations;
+use frontrack_test_support::database::{
+    connect_to_server, create_database, drop_database, read_database_url,
+};
 
 /// A database of its own for one test, dropped with this value.
 pub struct TestDatabase {

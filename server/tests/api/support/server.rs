@@ -3,10 +3,6 @@ use std::sync::Arc;
 
 use actix_web::HttpServer;
 use actix_web::dev::ServerHandle;
-use frontrack_dev::clock::ManualClock;
-use frontrack_dev::mailer::MemoryMailer;
-use frontrack_dev::passkeys::build_relying_party;
-use frontrack_dev::push::MemoryPushGateway;
 use frontrack_server::db::connection::build_pool;
 use frontrack_server::gateways::clock::Clock;
 use frontrack_server::http::build_app;
@@ -14,6 +10,10 @@ use frontrack_server::services::live::run_event_relay;
 use frontrack_server::services::state::AppState;
 use frontrack_server::services::tokens::TokenKind;
 use frontrack_server::services::users::create_owner;
+use frontrack_test_support::clock::ManualClock;
+use frontrack_test_support::mailer::{MemoryMailer, find_sign_in_code};
+use frontrack_test_support::passkeys::build_relying_party;
+use frontrack_test_support::push::MemoryPushGateway;
 use serde_json::{Value, json};
 use tokio::task::AbortHandle;
 
@@ -131,8 +131,9 @@ impl TestServer {
         let reply = self.anonymous.post("/auth/code", json!({"email": email}));
         reply.await.expect_ok();
         let mail = self.mailer.list_mail(Some(email));
-        let mut words = mail.iter().flat_map(|mail| mail.subject.split(' '));
-        let code = words.find(|word| word.len() == 6 && word.parse::<u32>().is_ok());
+        let code = mail
+            .iter()
+            .find_map(|mail| find_sign_in_code(&mail.subject));
         code.unwrap().to_owned()
     }
 

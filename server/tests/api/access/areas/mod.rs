@@ -12,14 +12,17 @@ mod reports;
 
 use super::rule::Rule;
 use super::site::Site;
+use crate::support::TestGym;
 
-/// Runs once for each site. An area may use the records of the areas before it.
-pub async fn create_records(site: &mut Site) {
-    front_desk::create_records(site).await;
-    money::create_records(site).await;
-    classes::create_records(site).await;
-    devices::create_records(site).await;
-    reminders::create_records(site).await;
+/// Gives `gym` a record of each kind. An area may use the records of the areas before it.
+pub async fn create_site(gym: TestGym) -> Site {
+    let mut site = Site::create(gym).await;
+    front_desk::create_records(&mut site).await;
+    money::create_records(&mut site).await;
+    classes::create_records(&mut site).await;
+    devices::create_records(&mut site).await;
+    reminders::create_records(&mut site).await;
+    site
 }
 
 pub fn list_rules() -> Vec<Rule> {

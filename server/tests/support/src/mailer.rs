@@ -5,7 +5,7 @@ use anyhow::ensure;
 use async_trait::async_trait;
 use frontrack_server::gateways::mailer::{Mail, Mailer};
 
-/// Keeps mail in memory and logs each subject, which holds the sign-in code.
+/// Keeps mail in memory and logs each sign-in code.
 #[derive(Default)]
 pub struct MemoryMailer {
     sent: Mutex<Vec<Mail>>,
@@ -33,9 +33,16 @@ impl Mailer for MemoryMailer {
     async fn send(&self, mail: &Mail) -> anyhow::Result<()> {
         let is_failing = self.is_failing.load(Ordering::Relaxed);
         ensure!(!is_failing, "simulated mail failure");
-        tracing::info!("Mail to {}: {}", mail.to, mail.subject);
+        if let Some(code) = find_sign_in_code(&mail.subject) {
+            tracing::info!("Sign-in code for {}: {code}", mail.to);
+        }
         let mut sent = self.sent.lock().unwrap_or_else(PoisonError::into_inner);
         sent.push(mail.clone());
         Ok(())
     }
+}
+
+pub fn find_sign_in_code(subject: &str) -> Option<&str> {
+    let mut words = subject.split(' ');
+    words.find(|word| word.len() == 6 && word.bytes().all(|byte| byte.is_ascii_digit()))
 }
