@@ -6,8 +6,10 @@ import {
   Card,
   IconButton,
   KeyValueRow,
+  ListGroup,
   ScreenHeader,
   ScrollScreen,
+  SectionLabel,
 } from '../../components';
 import type { RootScreenProps } from '../../navigation/types';
 import { useBranches, useCurrentUser } from '../../store';
@@ -16,7 +18,8 @@ import { DeviceActions } from './DeviceActions';
 import { DIRECTIONS } from './deviceLabels';
 import { DeviceQueryScreen } from './DeviceQueryScreen';
 import { DeviceStatusCard } from './DeviceStatusCard';
-import { SetupSteps } from './SetupSteps';
+import { SETUP_TITLE, SetupSteps } from './SetupSteps';
+import { SetupStepsRow } from './SetupStepsRow';
 
 export function DeviceScreen({
   route,
@@ -66,7 +69,12 @@ function DeviceDetails({
       }
     >
       <DeviceStatusCard device={device} />
-      {needsSetup && <SetupSteps device={device} />}
+      {needsSetup && (
+        <>
+          <SectionLabel title={SETUP_TITLE} />
+          <SetupSteps device={device} />
+        </>
+      )}
       <Card>
         {lastSeenAt && (
           <KeyValueRow label="Last sync" value={formatDateTime(lastSeenAt)} />
@@ -82,8 +90,12 @@ function DeviceDetails({
           <KeyValueRow label="Approved address" value={pinnedAddress} />
         )}
       </Card>
+      {!needsSetup && (
+        <ListGroup>
+          <SetupStepsRow device={device} />
+        </ListGroup>
+      )}
       {isAdmin && <DeviceActions device={device} />}
-      {!needsSetup && <SetupSteps device={device} />}
     </ScrollScreen>
   );
 }

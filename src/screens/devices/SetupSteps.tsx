@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Device } from '../../api';
-import { Card, Row, SectionLabel, Stack, Text } from '../../components';
+import { Card, Row, Stack, Text } from '../../components';
 import { useServices } from '../../services';
 import { colors, getTintColor, radii, spacing } from '../../theme';
 import { listAdmsSteps, listKeySteps } from './setupInstructions';
+
+export const SETUP_TITLE = 'How to connect it';
 
 export function SetupSteps({ device }: { device: Device }): ReactElement {
   const { serverUrl } = useServices();
@@ -13,43 +15,40 @@ export function SetupSteps({ device }: { device: Device }): ReactElement {
     : listKeySteps(serverUrl);
 
   return (
-    <>
-      <SectionLabel title="How to connect it" />
-      <Card>
-        <Stack gap="base">
-          {steps.map(({ text, settings }, index) => (
-            <Row key={text} align="flex-start">
-              <View style={styles.number}>
-                <Text variant="label" color="accent">
-                  {index + 1}
-                </Text>
-              </View>
-              <Stack fill gap="sm">
-                <Text color="textSoft">{text}</Text>
-                {settings && (
-                  <View style={styles.settings}>
-                    {settings.map(({ label, value }) => (
-                      <Row key={label} wrap gap="xs" justify="space-between">
-                        <Text variant="caption" color="textMuted">
-                          {label}
-                        </Text>
-                        <Text
-                          selectable
-                          variant="captionStrong"
-                          style={styles.value}
-                        >
-                          {value}
-                        </Text>
-                      </Row>
-                    ))}
-                  </View>
-                )}
-              </Stack>
-            </Row>
-          ))}
-        </Stack>
-      </Card>
-    </>
+    <Card>
+      <Stack gap="base">
+        {steps.map(({ text, settings }, index) => (
+          <Row key={text} align="flex-start">
+            <View style={styles.number}>
+              <Text variant="label" color="accent">
+                {index + 1}
+              </Text>
+            </View>
+            <Stack fill gap="sm">
+              <Text color="textSoft">{text}</Text>
+              {settings && (
+                <View style={styles.settings}>
+                  {settings.map(({ label, value }) => (
+                    <Row key={label} wrap gap="xs" justify="space-between">
+                      <Text variant="caption" color="textMuted">
+                        {label}
+                      </Text>
+                      <Text
+                        selectable
+                        variant="captionStrong"
+                        style={styles.value}
+                      >
+                        {value}
+                      </Text>
+                    </Row>
+                  ))}
+                </View>
+              )}
+            </Stack>
+          </Row>
+        ))}
+      </Stack>
+    </Card>
   );
 }
 
