@@ -82,6 +82,17 @@ export function formatDateRange(from: CalendarDate, to: CalendarDate): string {
     : `${formatShortDate(from, to)} – ${formatDate(to)}`;
 }
 
+/** Like `formatDateRange`, where an empty `from` or `to` leaves that end open. Empty when both are. */
+export function formatOpenDateRange(
+  from: CalendarDate | '',
+  to: CalendarDate | '',
+): string {
+  if (from && to) {
+    return formatDateRange(from, to);
+  }
+  return from ? `From ${formatDate(from)}` : to && `Until ${formatDate(to)}`;
+}
+
 /** Formats `date` as `Today`, `Tomorrow`, `Yesterday` or `Thu 14 Jan`. */
 export function formatRelativeDate(
   date: CalendarDate,

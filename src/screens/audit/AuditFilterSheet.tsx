@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { UseFormReturn } from 'react-hook-form';
-import { useListUsersQuery } from '../../api';
+import type { User } from '../../api';
 import { Button, DateField, Row, SelectField, Sheet } from '../../components';
 import type { SheetVisibilityProps } from '../../components';
 
@@ -14,15 +14,19 @@ export interface AuditFilters {
 
 export const NO_AUDIT_FILTERS: AuditFilters = { userId: '', from: '', to: '' };
 
+interface AuditFilterSheetProps extends SheetVisibilityProps {
+  form: UseFormReturn<AuditFilters>;
+  users: readonly User[];
+}
+
 export function AuditFilterSheet({
   form,
+  users,
   isVisible,
   onClose,
-}: SheetVisibilityProps & { form: UseFormReturn<AuditFilters> }): ReactElement {
+}: AuditFilterSheetProps): ReactElement {
   const { control } = form;
   const [from, to] = useWatch({ control, name: ['from', 'to'] });
-  const users =
-    useListUsersQuery(undefined, { skip: !isVisible }).data?.items ?? [];
   const userOptions = [
     { value: '', label: 'Anyone' },
     ...users.map(({ id, name }) => ({ value: id, label: name })),
@@ -32,7 +36,7 @@ export function AuditFilterSheet({
     <Sheet
       isVisible={isVisible}
       onClose={onClose}
-      title="Filter"
+      title="Filter the log"
       footer={<Button label="Show entries" onPress={onClose} />}
     >
       <SelectField
@@ -47,7 +51,7 @@ export function AuditFilterSheet({
           control={control}
           name="from"
           label="From"
-          placeholder="Any date"
+          placeholder="Any day"
           maximumDate={to || undefined}
           isClearable
         />
@@ -56,7 +60,7 @@ export function AuditFilterSheet({
           control={control}
           name="to"
           label="To"
-          placeholder="Any date"
+          placeholder="Any day"
           minimumDate={from || undefined}
           isClearable
         />

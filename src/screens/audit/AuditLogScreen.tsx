@@ -3,8 +3,9 @@ import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { usePagedList } from '../../api';
+import { useListUsersQuery, usePagedList } from '../../api';
 import {
+  Banner,
   ChipRow,
   EmptyState,
   IconButton,
@@ -13,7 +14,7 @@ import {
   ScreenHeader,
   SectionLabel,
 } from '../../components';
-import { useFormatters } from '../../utils';
+import { formatOpenDateRange, joinDetails, useFormatters } from '../../utils';
 import { AuditEntryRow } from './AuditEntryRow';
 import { AuditFilterSheet, NO_AUDIT_FILTERS } from './AuditFilterSheet';
 
@@ -34,8 +35,16 @@ export function AuditLogScreen(): ReactElement {
   const [category, setCategory] = useState<Category>('all');
   const [isFilterOpen, setIsFilterOpen] = useState(false);
   const filterForm = useForm({ defaultValues: NO_AUDIT_FILTERS });
-  const { userId, from, to } = useWatch({ control: filterForm.control });
+  const [userId, from, to] = useWatch({
+    control: filterForm.control,
+    name: ['userId', 'from', 'to'],
+  });
+  const users = useListUsersQuery().data?.items ?? [];
   const hasFilters = Boolean(userId || from || to);
+  const filterText = joinDetails(
+    users.find(({ id }) => id === userId)?.name,
+    formatOpenDateRange(from, to),
+  );
   const query = {
     category: category === 'all' ? undefined : category,
     userId: userId || undefined,
@@ -65,12 +74,23 @@ export function AuditLogScreen(): ReactElement {
         />
       }
       toolbar={
-        <ChipRow
-          label="Kind of entry"
-          options={CATEGORY_OPTIONS}
-          value={category}
-          onChange={setCategory}
-        />
+        <>
+          <ChipRow
+            label="Kind of entry"
+            options={CATEGORY_OPTIONS}
+            value={category}
+            onChange={setCategory}
+          />
+          {hasFilters && (
+            <Banner
+              tone="accent"
+              icon={ListFilter}
+              message={filterText}
+              actionLabel="Clear"
+              onPress={() => filterForm.reset()}
+            />
+          )}
+        </>
       }
     >
       <QueryList
@@ -108,6 +128,7 @@ export function AuditLogScreen(): ReactElement {
       />
       <AuditFilterSheet
         form={filterForm}
+        users={users}
         isVisible={isFilterOpen}
         onClose={() => setIsFilterOpen(false)}
       />

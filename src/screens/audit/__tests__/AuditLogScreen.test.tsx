@@ -1,5 +1,5 @@
 import { screen, userEvent } from '@testing-library/react-native';
-import type { AuditAction, AuditEntry } from '../../../api';
+import type { AuditAction, AuditEntry, User } from '../../../api';
 import {
   buildId,
   buildPage,
@@ -9,6 +9,16 @@ import {
 } from '../../../test-utils';
 import { AUDIT_ACTIONS } from '../auditActions';
 import { AuditLogScreen } from '../AuditLogScreen';
+
+const STAFF: User = {
+  id: buildId(4),
+  name: 'Sam Carter',
+  email: 'sam@example.com',
+  role: 'staff',
+  active: true,
+  branchIds: [],
+  isMember: false,
+};
 
 function buildEntry(overrides: Partial<AuditEntry>): AuditEntry {
   return {
@@ -30,6 +40,7 @@ function buildEntry(overrides: Partial<AuditEntry>): AuditEntry {
 
 async function renderLog(overrides: Partial<AuditEntry>) {
   const api = createFakeApi({
+    listUsers: buildPage([STAFF]),
     listAuditEntries: request =>
       buildPage(request.params?.category ? [] : [buildEntry(overrides)]),
   });
@@ -81,6 +92,21 @@ it('opens the member of an entry', async () => {
     name: 'MemberProfile',
     params: { memberId: buildId(3) },
   });
+});
+
+it('names the person that the log is filtered by', async () => {
+  await renderLog({ amount: '60.00' });
+
+  await pressButton('Filter');
+  await pressButton(/^Done by/);
+  await userEvent.press(
+    await screen.findByRole('radio', { name: 'Sam Carter' }),
+  );
+  await pressButton('Show entries');
+
+  expect(
+    await screen.findByRole('button', { name: 'Clear' }),
+  ).toHaveTextContent(/Sam Carter/);
 });
 
 it('offers to clear filters that match nothing', async () => {

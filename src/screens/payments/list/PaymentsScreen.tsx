@@ -45,7 +45,7 @@ export function PaymentsScreen({
     ...buildListArguments(status, filters),
   };
   const payments = usePagedList('listPayments', listArguments);
-  const filterText = describeFilters(filters, formatters);
+  const filterText = describeFilters(filters);
   const getDate = (payment: Payment): string =>
     formatters.getLocalDate(payment.paidAt);
 

@@ -4,8 +4,8 @@ import type {
   PaymentStatus,
 } from '../../../api';
 import type { Option } from '../../../components';
-import { formatDate, joinDetails } from '../../../utils';
-import type { CalendarDate, Formatters } from '../../../utils';
+import { formatOpenDateRange, joinDetails } from '../../../utils';
+import type { CalendarDate } from '../../../utils';
 import { PAYMENT_METHOD_LABELS } from '../paymentMethods';
 
 /** An empty date leaves that end of the range open. */
@@ -40,20 +40,9 @@ export function buildListArguments(
 }
 
 /** Returns an empty string for `NO_FILTERS`. */
-export function describeFilters(
-  { method, from, to }: PaymentFilters,
-  { formatDateRange }: Formatters,
-): string {
-  const methodLabel = method && PAYMENT_METHOD_LABELS[method];
-  if (from && to) {
-    return joinDetails(
-      methodLabel,
-      from === to ? formatDate(from) : formatDateRange(from, to),
-    );
-  }
+export function describeFilters({ method, from, to }: PaymentFilters): string {
   return joinDetails(
-    methodLabel,
-    from && `From ${formatDate(from)}`,
-    to && `Until ${formatDate(to)}`,
+    method && PAYMENT_METHOD_LABELS[method],
+    formatOpenDateRange(from, to),
   );
 }
