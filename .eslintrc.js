@@ -5,6 +5,10 @@ const ROOT_ICON_IMPORT = {
   message: 'Import lucide-react-native/icons/<name>; the root adds 1.9 MB.',
   allowTypeImports: true,
 };
+const ROOT_ZOD_IMPORT = {
+  name: 'zod',
+  message: 'Import zod/v3; the root adds 0.5 MB, mostly translations.',
+};
 const DEV_IMPORTS = {
   group: ['.*/**/dev', '.*/**/e2e'],
   message: 'The release must build with dev/ and e2e/ deleted.',
@@ -33,7 +37,10 @@ function restrictImports(...patterns) {
   return {
     '@typescript-eslint/no-restricted-imports': [
       'error',
-      { paths: [ROOT_ICON_IMPORT], patterns: [DEV_IMPORTS, ...patterns] },
+      {
+        paths: [ROOT_ICON_IMPORT, ROOT_ZOD_IMPORT],
+        patterns: [DEV_IMPORTS, ...patterns],
+      },
     ],
   };
 }

@@ -1,5 +1,13 @@
+const { version: runtimeVersion } = require('@babel/runtime/package.json');
+
 module.exports = {
-  presets: ['module:@react-native/babel-preset'],
+  presets: [
+    // Without the version, Babel copies each helper newer than 7.0 into every module that uses it.
+    [
+      'module:@react-native/babel-preset',
+      { enableBabelRuntime: runtimeVersion },
+    ],
+  ],
   plugins: [
     // zod uses `export * as`, which the React Native preset does not transform.
     '@babel/plugin-transform-export-namespace-from',

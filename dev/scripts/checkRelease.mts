@@ -6,8 +6,7 @@ import path from 'node:path';
 
 const PLATFORMS = ['android', 'ios'] as const;
 const OUTPUT_DIRECTORY = 'build/release';
-// Stops growth. The target of 5 MB is lower; see docs/app-performance.md.
-const MAX_BUNDLE_BYTES = 5_600_000;
+const MAX_BUNDLE_BYTES = 5_000_000;
 const FORBIDDEN_SOURCE =
   /^(dev|e2e|src\/test-utils|node_modules\/react-native-web)\//;
 const REACT_NATIVE = 'node_modules/.bin/react-native';

@@ -74,7 +74,14 @@ await createClient({
   ),
   output: { path: OUTPUT_DIRECTORY, entryFile: false },
   logs: { level: 'silent', file: false },
-  plugins: [{ name: 'zod', requests: false, dates: { offset: true } }],
+  plugins: [
+    {
+      name: 'zod',
+      compatibilityVersion: 3,
+      requests: false,
+      dates: { offset: true },
+    },
+  ],
 });
 
 await generateEndpoints({

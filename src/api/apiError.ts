@@ -1,5 +1,5 @@
 import { isAxiosError } from 'axios';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { ErrorCode } from './generated/endpoints';
 
 /** Failures that the app detects itself, without an error response from the API. */

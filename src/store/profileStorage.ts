@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { operations } from '../api/generated/operations';
 import type { KeyValueStorage } from '../services';
 import { EMPTY_PROFILE } from './authSlice';

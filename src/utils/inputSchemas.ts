@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import {
   compareMoney,
   isPositiveMoney,
@@ -8,27 +8,44 @@ import {
 } from './money';
 import { parsePhoneInput } from './phone';
 
+/** Converts the text of a field to `Output`. */
+export type InputSchema<Output> = z.ZodType<Output, z.ZodTypeDef, string>;
+
+/** Typed text to the result of `parse`; null fails with `message`, or with `requiredMessage` for blank text. */
+export function createParsedInputSchema<Output>(
+  parse: (text: string) => Output | null,
+  message: string,
+  requiredMessage = message,
+): InputSchema<Output> {
+  return z.string().transform((text, context) => {
+    const value = parse(text);
+    if (value === null) {
+      context.addIssue({
+        code: 'custom',
+        message: text.trim() === '' ? requiredMessage : message,
+        // Otherwise zod passes `z.NEVER` to the refinements that follow.
+        fatal: true,
+      });
+      return z.NEVER;
+    }
+    return value;
+  });
+}
+
 /** Typed text to a `Money` of 0 or more. */
-export const moneyInputSchema = z.string().transform((text, context) => {
-  const amount = parseMoneyInput(text);
-  if (amount === null) {
-    context.addIssue(
-      text.trim() === ''
-        ? 'Enter an amount.'
-        : 'Enter an amount like 1500 or 1500.50.',
-    );
-    return z.NEVER;
-  }
-  if (compareMoney(amount, MAX_MONEY) > 0) {
-    context.addIssue('This amount is too large.');
-    return z.NEVER;
-  }
-  return amount;
-});
+export const moneyInputSchema = createParsedInputSchema(
+  parseMoneyInput,
+  'Enter an amount like 1500 or 1500.50.',
+  'Enter an amount.',
+).refine(
+  amount => compareMoney(amount, MAX_MONEY) <= 0,
+  'This amount is too large.',
+);
 
 /** Typed text to a `Money` above 0. */
-export const positiveMoneyInputSchema = moneyInputSchema.pipe(
-  z.string().refine(isPositiveMoney, 'Enter an amount above 0.'),
+export const positiveMoneyInputSchema = moneyInputSchema.refine(
+  isPositiveMoney,
+  'Enter an amount above 0.',
 );
 
 /** Typed text to a `Money` of 0 or more; empty text is 0. */
@@ -41,21 +58,20 @@ export const optionalMoneyInputSchema = z
 export function createIntegerInputSchema(
   min: number,
   max: number,
-): z.ZodType<number, string> {
-  const message = `Enter a whole number from ${min} to ${max}.`;
-  return z
-    .string()
-    .trim()
-    .regex(/^\d+$/, message)
-    .transform(Number)
-    .pipe(z.number(message).min(min, message).max(max, message));
+): InputSchema<number> {
+  return createParsedInputSchema(text => {
+    const value = Number(text);
+    return /^\d+$/.test(text.trim()) && value >= min && value <= max
+      ? value
+      : null;
+  }, `Enter a whole number from ${min} to ${max}.`);
 }
 
 /** Trimmed, non-empty text of at most `maxLength` characters. */
 export function createTextInputSchema(
   maxLength: number,
   requiredMessage = 'Fill this in.',
-): z.ZodType<string, string> {
+): InputSchema<string> {
   return z
     .string()
     .trim()
@@ -67,30 +83,23 @@ export const emailInputSchema = z
   .string()
   .trim()
   .toLowerCase()
-  .pipe(z.email('Enter an e-mail address like name@example.com.'));
+  .email('Enter an e-mail address like name@example.com.');
 
 /** Typed text to an E.164 number; a national number is read as one of `countryCode`. */
 export function createPhoneInputSchema(
   countryCode: string,
-): z.ZodType<string, string> {
-  return z.string().transform((text, context) => {
-    const phone = parsePhoneInput(text, countryCode);
-    if (phone === null) {
-      context.addIssue(
-        text.trim() === ''
-          ? 'Enter a phone number.'
-          : 'Check this number. For another country, start with +.',
-      );
-      return z.NEVER;
-    }
-    return phone;
-  });
+): InputSchema<string> {
+  return createParsedInputSchema(
+    text => parsePhoneInput(text, countryCode),
+    'Check this number. For another country, start with +.',
+    'Enter a phone number.',
+  );
 }
 
 /** Maps blank text to null and any other text through `schema`. */
 export function allowBlankInput<Output>(
-  schema: z.ZodType<Output, string>,
-): z.ZodType<Output | null, string> {
+  schema: InputSchema<Output>,
+): InputSchema<Output | null> {
   return z
     .string()
     .transform(text => (text.trim() === '' ? null : text))

@@ -6,7 +6,7 @@ import {
   userEvent,
 } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { renderWithProviders } from '../../test-utils';
 import { moneyInputSchema } from '../../utils';
 import { Button, ChoiceField, DateField, MoneyField, SelectField } from '..';

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { applySaveError } from '../../api';
 import { Button, ChoiceGroup, Sheet, TextField } from '../../components';
 import type { SheetVisibilityProps } from '../../components';

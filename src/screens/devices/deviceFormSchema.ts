@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { zDeviceDirection } from '../../api/generated/zod.gen';
 import { createTextInputSchema } from '../../utils';
 

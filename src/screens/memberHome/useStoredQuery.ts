@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import type { ZodType } from 'zod';
+import type { ZodType } from 'zod/v3';
 import { api } from '../../api';
 import type { EndpointArgs, EndpointResult } from '../../api';
 import { operations } from '../../api/generated/operations';

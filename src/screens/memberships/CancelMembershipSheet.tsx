@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import {
   useCancelMembershipMutation,
   usePreviewCancellationQuery,

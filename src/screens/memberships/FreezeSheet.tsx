@@ -3,7 +3,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import Snowflake from 'lucide-react-native/icons/snowflake';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { useFreezeMembershipMutation, usePreviewFreezeQuery } from '../../api';
 import type { MembershipDetails } from '../../api';
 import {

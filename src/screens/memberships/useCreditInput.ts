@@ -1,4 +1,3 @@
-import type { z } from 'zod';
 import type { Credit } from '../../api';
 import { useCurrentUser } from '../../store';
 import {
@@ -6,11 +5,11 @@ import {
   optionalMoneyInputSchema,
   useFormatters,
 } from '../../utils';
-import type { Money } from '../../utils';
+import type { InputSchema, Money } from '../../utils';
 import { limitMoneyInput } from '../payments/limitMoneyInput';
 
 interface CreditInput {
-  schema: z.ZodType<Money, string>;
+  schema: InputSchema<Money>;
   defaultText: string;
   /** Explains the default amount. */
   hint: string | undefined;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { PaymentMethod, PaymentRequest } from '../../api';
 import { ChoiceField, TextField } from '../../components';
 import { hasExternalRef, PAYMENT_METHOD_OPTIONS } from './paymentMethods';

@@ -1,12 +1,11 @@
-import type { z } from 'zod';
 import { compareMoney } from '../../utils';
-import type { Money } from '../../utils';
+import type { InputSchema, Money } from '../../utils';
 
 /** Makes `schema` refuse an amount above `maxAmount`. */
 export function limitMoneyInput(
-  schema: z.ZodType<Money, string>,
+  schema: InputSchema<Money>,
   maxAmount: Money,
   message: string,
-): z.ZodType<Money, string> {
+): InputSchema<Money> {
   return schema.refine(amount => compareMoney(amount, maxAmount) <= 0, message);
 }

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { ReportPeriod } from '../../api';
 import { DateField, FormSheet } from '../../components';
 import { countDaysBetween, useFormatters } from '../../utils';

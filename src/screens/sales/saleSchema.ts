@@ -1,5 +1,5 @@
 import type { UseFormReturn } from 'react-hook-form';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { optionalMoneyInputSchema } from '../../utils';
 import { paymentMethodSchema } from '../payments/PaymentMethodFields';
 

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { useGetGymSettingsQuery } from '../../api';
 import type { GymSettings, GymSettingsRequest } from '../../api';
 import {
@@ -19,6 +19,7 @@ import {
   allowBlankInput,
   compareMoney,
   createIntegerInputSchema,
+  createParsedInputSchema,
   createTextInputSchema,
   formatMoneyInput,
   parseMoneyInput,
@@ -30,14 +31,10 @@ const TITLE = 'Receipts and tax';
 const MAX_RECEIPT_NUMBER = 999_999_999;
 const RECEIPT_NUMBER_DIGITS = 6;
 
-const taxRateSchema = z.string().transform((text, context) => {
+const taxRateSchema = createParsedInputSchema(text => {
   const rate = parseMoneyInput(text);
-  if (rate === null || compareMoney(rate, '100.00') > 0) {
-    context.addIssue('Enter a rate from 0 to 100, like 5 or 8.25.');
-    return z.NEVER;
-  }
-  return rate;
-});
+  return rate !== null && compareMoney(rate, '100.00') <= 0 ? rate : null;
+}, 'Enter a rate from 0 to 100, like 5 or 8.25.');
 
 const receiptSchema = z.object({
   receiptPrefix: z

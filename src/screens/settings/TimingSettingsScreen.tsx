@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { NumberField } from '../../components';
 import { useGym } from '../../store';
 import { createIntegerInputSchema } from '../../utils';

@@ -1,4 +1,4 @@
-import type { ZodType } from 'zod';
+import type { ZodType } from 'zod/v3';
 import { reportError } from '../../services';
 import type { KeyValueStorage } from '../../services/KeyValueStorage';
 import { createSerialRunner } from './createSerialRunner';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { DirectoryChanges, Member } from '../../api';
 import { operations } from '../../api/generated/operations';
 import type { HttpClient } from '../../api/HttpClient';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { HttpClient } from '../../api/HttpClient';
 import type { KeyValueStorage } from '../../services';
 import { BoundedMap } from './BoundedMap';

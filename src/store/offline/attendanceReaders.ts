@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { Attendance, AttendanceCounts, AttendancePage } from '../../api';
 import { operations } from '../../api/generated/operations';
 import { moment } from '../../utils';

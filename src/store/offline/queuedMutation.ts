@@ -1,14 +1,16 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 // These schemas describe values on installed phones, so they are written by
 // hand and not generated. docs/offline.md says how to change them.
 export const QUEUE_FORMAT_VERSION = 1;
 
 // Loose, because a retry must send every field of the first attempt.
-const requestSchema = z.looseObject({ id: z.string(), memberId: z.string() });
+const requestSchema = z
+  .object({ id: z.string(), memberId: z.string() })
+  .passthrough();
 
 const changeSchema = z.discriminatedUnion('kind', [
-  z.looseObject({
+  z.object({
     kind: z.literal('check_in'),
     request: requestSchema.extend({
       branchId: z.string(),
@@ -16,11 +18,11 @@ const changeSchema = z.discriminatedUnion('kind', [
       overrideReason: z.string().nullish(),
     }),
   }),
-  z.looseObject({
+  z.object({
     kind: z.literal('check_out'),
     request: requestSchema.extend({ checkOut: z.string() }),
   }),
-  z.looseObject({
+  z.object({
     kind: z.literal('payment'),
     request: requestSchema.extend({
       branchId: z.string(),

@@ -1,3 +1,4 @@
+import { z } from 'zod/v3';
 import {
   allowBlankInput,
   createIntegerInputSchema,
@@ -73,3 +74,19 @@ describe('allowBlankInput', () => {
     expect(schema.parse(' Sam@Example.com ')).toBe('sam@example.com');
   });
 });
+
+it.each([
+  ['an amount', moneyInputSchema],
+  ['an optional amount', optionalMoneyInputSchema],
+  ['an integer', createIntegerInputSchema(1, 9)],
+  ['a phone number', createPhoneInputSchema('IN')],
+])(
+  'skips the refinement of a form when %s cannot be parsed',
+  (_name, field) => {
+    const checkValues = jest.fn();
+
+    z.object({ field }).refine(checkValues).safeParse({ field: 'abc' });
+
+    expect(checkValues).not.toHaveBeenCalled();
+  },
+);

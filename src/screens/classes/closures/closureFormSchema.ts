@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { countDaysBetween, createTextInputSchema } from '../../../utils';
 import type { CalendarDate } from '../../../utils';
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { Member } from '../../../api';
 import {
   allowBlankInput,
@@ -7,6 +7,7 @@ import {
   emailInputSchema,
   formatPhone,
 } from '../../../utils';
+import type { InputSchema } from '../../../utils';
 
 const photoSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('none') }),
@@ -16,7 +17,7 @@ const photoSchema = z.discriminatedUnion('kind', [
 
 const baseSchema = z.object({
   name: createTextInputSchema(100, 'Enter the member’s name.'),
-  phone: z.string() as z.ZodType<string, string>,
+  phone: z.string() as InputSchema<string>,
   email: allowBlankInput(emailInputSchema),
   gender: z.enum(['female', 'male', 'other']).nullable(),
   birthDate: allowBlankInput(z.string()),

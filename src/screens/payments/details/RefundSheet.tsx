@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { useRefundPaymentMutation } from '../../../api';
 import type { Payment } from '../../../api';
 import { AmountField, Banner, FormSheet } from '../../../components';
