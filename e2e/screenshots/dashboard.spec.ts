@@ -1,19 +1,19 @@
 import {
   captureNarrowScreen,
+  captureRequestStates,
   captureScreen,
+  createUser,
   DEMO_OWNER,
-  failRequests,
   openApp,
   pressButton,
-  stallRequests,
   test,
 } from '../support';
+import { createExtremeMember } from '../support/corrections';
 
 test('dashboard', async ({ page }) => {
   await openApp(page, DEMO_OWNER);
   await page.getByText('Needs attention').waitFor();
   await captureScreen(page, 'dashboard');
-  await captureNarrowScreen(page, 'dashboard');
 
   await pressButton(page, /Change branch/);
   await captureScreen(page, 'branch-picker');
@@ -25,14 +25,23 @@ test('dashboard of a new gym', async ({ page, gym }) => {
   await captureScreen(page, 'new-gym');
 });
 
-test('dashboard without data', async ({ page }) => {
-  await stallRequests(page, '/dashboard');
-  await openApp(page, DEMO_OWNER);
-  await page.getByRole('button', { name: 'Open menu' }).waitFor();
-  await captureScreen(page, 'loading');
+test('dashboard of the front desk', async ({ page, gym }) => {
+  await openApp(page, (await createUser(gym, 'staff')).email);
+  await page.getByText('Get started').waitFor();
+  await captureScreen(page, 'new-gym-staff');
+});
 
-  await failRequests(page, '/dashboard');
-  await page.reload();
-  await page.getByText('Couldn’t load this').waitFor();
-  await captureScreen(page, 'error');
+test('large amounts', async ({ page, rupeeGym }) => {
+  await createExtremeMember(rupeeGym);
+  await openApp(page, rupeeGym.ownerEmail);
+  await page.getByText('Needs attention').waitFor();
+  await captureNarrowScreen(page, 'dashboard');
+});
+
+test('request states', async ({ page, gym }) => {
+  await captureRequestStates(page, {
+    name: 'dashboard',
+    requests: '/dashboard',
+    open: () => openApp(page, gym.ownerEmail),
+  });
 });

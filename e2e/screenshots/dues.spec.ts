@@ -1,22 +1,24 @@
+import type { Page } from '@playwright/test';
 import {
   captureNarrowScreen,
+  captureRequestStates,
   captureScreen,
-  createMember,
-  createPlan,
   DEMO_OWNER,
   expect,
-  failRequests,
   openApp,
   openTab,
   pressButton,
-  sellPlan,
-  stallRequests,
   test,
 } from '../support';
+import { createExtremeMember } from '../support/corrections';
+
+async function openDues(page: Page, email: string): Promise<void> {
+  await openApp(page, email);
+  await openTab(page, 'Dues');
+}
 
 test('list and collection', async ({ page }) => {
-  await openApp(page, DEMO_OWNER);
-  await openTab(page, 'Dues');
+  await openDues(page, DEMO_OWNER);
   await expect(page.getByText('To collect', { exact: true })).toBeVisible();
   await captureScreen(page, 'list');
 
@@ -39,40 +41,27 @@ test('list and collection', async ({ page }) => {
   await captureScreen(page, 'collect-overpayment');
 });
 
-test('long name and large amount', async ({ page, gym }) => {
-  const plan = await createPlan(gym, { price: '1234567.00' });
-  const member = await createMember(gym, {
-    name: 'Alexandria Venkatanarasimharaju-Whitmore',
-  });
-  await sellPlan(gym, { memberId: member.id, planId: plan.id });
-  await openApp(page, gym.ownerEmail);
-  await openTab(page, 'Dues');
-  await expect(page.getByText('Due today')).toBeVisible();
-  await captureNarrowScreen(page, 'list-long');
+test('long name and large amount', async ({ page, rupeeGym }) => {
+  await createExtremeMember(rupeeGym);
+  await openDues(page, rupeeGym.ownerEmail);
+  await page.getByText('10 days overdue').waitFor();
+  await captureNarrowScreen(page, 'list');
 
   await pressButton(page, /^Collect from/);
   await page.getByRole('radio', { name: 'Bank' }).click();
-  await captureNarrowScreen(page, 'collect-long');
+  await captureNarrowScreen(page, 'collect');
 });
 
 test('empty', async ({ page, gym }) => {
-  await openApp(page, gym.ownerEmail);
-  await openTab(page, 'Dues');
+  await openDues(page, gym.ownerEmail);
   await expect(page.getByText('Everyone is paid up')).toBeVisible();
   await captureScreen(page, 'empty');
 });
 
-test('loading', async ({ page, gym }) => {
-  await stallRequests(page, '/dues');
-  await openApp(page, gym.ownerEmail);
-  await openTab(page, 'Dues');
-  await captureScreen(page, 'loading');
-});
-
-test('error', async ({ page, gym }) => {
-  await failRequests(page, '/dues');
-  await openApp(page, gym.ownerEmail);
-  await openTab(page, 'Dues');
-  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
-  await captureScreen(page, 'error');
+test('request states', async ({ page, gym }) => {
+  await captureRequestStates(page, {
+    name: 'list',
+    requests: '/dues',
+    open: () => openDues(page, gym.ownerEmail),
+  });
 });

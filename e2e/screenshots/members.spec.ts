@@ -1,22 +1,24 @@
 import type { Page } from '@playwright/test';
 import {
   captureNarrowScreen,
+  captureRequestStates,
   captureScreen,
   createMember,
-  createPlan,
+  createUniqueEmail,
+  createUser,
   DEMO_OWNER,
-  failRequests,
-  getLocalDate,
+  LONG_NAME,
   openApp,
   openTab,
   pressButton,
-  sellPlan,
   setOffline,
-  stallRequests,
   test,
 } from '../support';
-
-const LONG_NAME = 'Maximiliana Wolfeschlegel-Hausenbergerin';
+import {
+  createExtremeMember,
+  createSoldMember,
+  openProfile,
+} from '../support/corrections';
 
 async function openMembers(page: Page, email: string): Promise<void> {
   await openApp(page, email);
@@ -27,7 +29,6 @@ test('members list', async ({ page }) => {
   await openMembers(page, DEMO_OWNER);
   await page.getByText('Active', { exact: true }).first().waitFor();
   await captureScreen(page, 'list');
-  await captureNarrowScreen(page, 'list');
 
   await page.getByRole('radio', { name: /Expiring/ }).click();
   await captureScreen(page, 'list-expiring');
@@ -37,19 +38,55 @@ test('members list', async ({ page }) => {
   await captureScreen(page, 'list-no-results');
 });
 
-test('members list without data', async ({ page, gym }) => {
+test('empty members list', async ({ page, gym }) => {
   await openMembers(page, gym.ownerEmail);
   await page.getByText('Add your first member').waitFor();
   await captureScreen(page, 'list-empty');
+});
 
-  await stallRequests(page, '/members');
-  await openMembers(page, DEMO_OWNER);
-  await captureScreen(page, 'list-loading');
+test('empty status filter', async ({ page, gym }) => {
+  await createMember(gym);
+  await openMembers(page, gym.ownerEmail);
+  await page.getByRole('radio', { name: /Frozen/ }).click();
+  await page.getByText('No frozen members').waitFor();
+  await captureScreen(page, 'list-filter-empty');
+});
 
-  await failRequests(page, '/members');
-  await openMembers(page, DEMO_OWNER);
-  await page.getByText('Couldn’t load this').waitFor();
-  await captureScreen(page, 'list-error');
+test('request states of the list', async ({ page }) => {
+  await captureRequestStates(page, {
+    name: 'list',
+    requests: '/members',
+    open: () => openMembers(page, DEMO_OWNER),
+  });
+});
+
+test('request states of the profile', async ({ page, gym }) => {
+  const { member } = await createSoldMember(gym);
+  await openMembers(page, gym.ownerEmail);
+  await captureRequestStates(page, {
+    name: 'profile',
+    requests: `/members/${member.id}`,
+    open: () => pressButton(page, member.name),
+  });
+});
+
+test('request states of a profile tab', async ({ page, gym }) => {
+  const { member } = await createSoldMember(gym);
+  await captureRequestStates(page, {
+    name: 'profile-tab',
+    requests: '/payments',
+    open: () => openProfile(page, gym, member),
+  });
+});
+
+test('profile that staff may no longer see', async ({ page, gym }) => {
+  const member = await createMember(gym);
+  await openMembers(page, (await createUser(gym, 'staff')).email);
+  await pressButton(page, member.name);
+  await page.getByText('No payments yet').waitFor();
+  await gym.api.delete(`/members/${member.id}`);
+  await page.getByText('Not available').waitFor();
+  await captureScreen(page, 'profile-denied');
 });
 
 test('member profile', async ({ page }) => {
@@ -60,12 +97,17 @@ test('member profile', async ({ page }) => {
     .click();
   await page.getByRole('button', { name: 'Collect' }).waitFor();
   await captureScreen(page, 'profile');
-  await captureNarrowScreen(page, 'profile');
 
   await page.getByRole('tab', { name: 'Attendance' }).click();
   await captureScreen(page, 'profile-attendance');
+  await page.getByRole('tab', { name: 'Bookings' }).click();
+  await captureScreen(page, 'profile-bookings');
   await page.getByRole('tab', { name: 'Plan history' }).click();
   await captureScreen(page, 'profile-plan-history');
+
+  await pressButton(page, /^Message$/);
+  await captureScreen(page, 'profile-message');
+  await pressButton(page, /^Close$/);
 
   await pressButton(page, 'More actions');
   await captureScreen(page, 'profile-menu');
@@ -82,27 +124,37 @@ test('member profile without a plan', async ({ page, gym }) => {
   await captureScreen(page, 'profile-no-plan');
 });
 
-test('long names and large amounts', async ({ page, gym }) => {
-  const member = await createMember(gym, { name: LONG_NAME });
-  const plan = await createPlan(gym, {
-    name: 'Platinum Annual Unlimited',
-    price: '2469134.00',
-  });
-  await sellPlan(gym, {
-    memberId: member.id,
-    planId: plan.id,
-    startDate: getLocalDate(-26),
-    paidAmount: '1234567.00',
-  });
-
-  await openApp(page, gym.ownerEmail);
-  await page.getByText('Needs attention').waitFor();
-  await captureNarrowScreen(page, 'long-dashboard');
-  await openTab(page, 'Members');
+test('long name and large amount', async ({ page, rupeeGym }) => {
+  await createExtremeMember(rupeeGym);
+  await createMember(rupeeGym);
+  await openMembers(page, rupeeGym.ownerEmail);
   await page.getByText(LONG_NAME).waitFor();
-  await captureNarrowScreen(page, 'long-list');
-  await page.getByText(LONG_NAME).click();
-  await captureNarrowScreen(page, 'long-profile');
+  await captureNarrowScreen(page, 'list');
+
+  await pressButton(page, LONG_NAME);
+  await page.getByText('IRON-000001').waitFor();
+  await captureNarrowScreen(page, 'profile');
+
+  await page.getByRole('tab', { name: 'Plan history' }).click();
+  await captureNarrowScreen(
+    page,
+    'profile-plan-history',
+    page.getByText('Current', { exact: true }),
+  );
+});
+
+test('edit form', async ({ page, gym }) => {
+  const member = await createMember(gym, {
+    email: createUniqueEmail(),
+    gender: 'male',
+    birthDate: '1991-04-17',
+    emergencyContact: 'Ada Okafor, 415 555 0177',
+    biometricId: '42',
+  });
+  await openProfile(page, gym, member);
+  await pressButton(page, 'Edit member');
+  await page.getByText('Save changes').waitFor();
+  await captureScreen(page, 'form-edit');
 });
 
 test('member form', async ({ page, gym }) => {

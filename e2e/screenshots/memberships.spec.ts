@@ -1,20 +1,29 @@
+import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 import {
   captureNarrowScreen,
+  captureRequestStates,
   captureScreen,
   createPlan,
   fillField,
   getLocalDate,
+  openApp,
   openDrawerItem,
   pressButton,
   sellPlan,
   test,
 } from '../support';
 import {
+  createExtremeMember,
   createSoldMember,
   openProfile,
   pickProfileAction,
 } from '../support/corrections';
+
+async function openDeletedMembers(page: Page): Promise<void> {
+  await openDrawerItem(page, 'Settings');
+  await pressButton(page, 'Deleted members');
+}
 
 test('freeze and unfreeze', async ({ page, gym }) => {
   const { member, sale } = await createSoldMember(gym, { paidAmount: '20.00' });
@@ -26,8 +35,6 @@ test('freeze and unfreeze', async ({ page, gym }) => {
     reason: 'Conference',
   });
   await openProfile(page, gym, member);
-  await captureScreen(page, 'profile');
-  await captureNarrowScreen(page, 'profile');
 
   await pressButton(page, /^Freeze$/);
   await page.getByTestId('preview').waitFor();
@@ -64,7 +71,6 @@ test('change and cancel', async ({ page, gym }) => {
   await pressButton(page, 'Change plan');
   await page.getByTestId('preview').waitFor();
   await captureScreen(page, 'change-plan');
-  await captureNarrowScreen(page, 'change-plan');
 
   await pressButton(page, /^Close$/);
   await pressButton(page, 'Cancel plan');
@@ -76,18 +82,81 @@ test('change and cancel', async ({ page, gym }) => {
   await captureScreen(page, 'cancelled');
 });
 
+test('large amounts', async ({ page, rupeeGym }) => {
+  const { member } = await createExtremeMember(rupeeGym);
+  await openProfile(page, rupeeGym, member);
+  await pickProfileAction(page, 'Change or cancel plan');
+  await pressButton(page, 'Change plan');
+  await page.getByTestId('preview').waitFor();
+  await captureNarrowScreen(
+    page,
+    'change-plan',
+    page.getByText('Balance after'),
+  );
+
+  await pressButton(page, /^Close$/);
+  await pressButton(page, 'Cancel plan');
+  await page.getByText('Balance now').waitFor();
+  await captureNarrowScreen(page, 'cancel');
+});
+
+test('request states of the membership', async ({ page, gym }) => {
+  const { member } = await createSoldMember(gym);
+  await openProfile(page, gym, member);
+  await captureRequestStates(page, {
+    name: 'membership',
+    requests: /\/memberships$/,
+    open: () => pickProfileAction(page, 'Change or cancel plan'),
+  });
+});
+
+test('request states of the freeze preview', async ({ page, gym }) => {
+  const { member } = await createSoldMember(gym);
+  await openProfile(page, gym, member);
+  await captureRequestStates(page, {
+    name: 'freeze',
+    requests: /preview$/,
+    open: () => pressButton(page, /^Freeze$/),
+  });
+});
+
+test('request states of the plan change', async ({ page, gym }) => {
+  const { member } = await createSoldMember(gym);
+  await openProfile(page, gym, member);
+  await pickProfileAction(page, 'Change or cancel plan');
+  await captureRequestStates(page, {
+    name: 'change-plan',
+    requests: /preview$/,
+    open: () => pressButton(page, 'Change plan'),
+  });
+});
+
+test('no deleted members', async ({ page, gym }) => {
+  await openApp(page, gym.ownerEmail);
+  await openDeletedMembers(page);
+  await page.getByText('No deleted members').waitFor();
+  await captureScreen(page, 'deleted-members-empty');
+});
+
+test('request states of the deleted members', async ({ page, gym }) => {
+  await openApp(page, gym.ownerEmail);
+  await captureRequestStates(page, {
+    name: 'deleted-members',
+    requests: /deleted/,
+    open: () => openDeletedMembers(page),
+  });
+});
+
 test('delete and restore', async ({ page, gym }) => {
   const { member } = await createSoldMember(gym, { paidAmount: '20.00' });
   await openProfile(page, gym, member);
   await pressButton(page, 'More actions');
-  await captureScreen(page, 'menu');
   await pressButton(page, 'Delete member');
   await page.getByText('still owes').waitFor();
   await captureScreen(page, 'delete');
 
   await pressButton(page, 'Delete member');
-  await openDrawerItem(page, 'Settings');
-  await pressButton(page, 'Deleted members');
+  await openDeletedMembers(page);
   await page.getByText('$40 due').waitFor();
   await captureScreen(page, 'deleted-members');
   await pressButton(page, 'Erase Ben Okafor');

@@ -4,6 +4,7 @@ import {
   captureScreen,
   checkInMember,
   getLocalDate,
+  LONG_NAME,
   openDrawer,
   openTab,
   pressButton,
@@ -11,8 +12,6 @@ import {
   test,
 } from '../support';
 import { collectDue, createDebtor, openDesk } from '../support/offlineSteps';
-
-const LONG_NAME = 'Maria Fernanda de los Santos Villanueva';
 
 test('the desk offline', async ({ page, gym }) => {
   test.slow();
@@ -51,6 +50,16 @@ test('the desk offline', async ({ page, gym }) => {
   await openDrawer(page);
   await pressButton(page, 'Sign out');
   await captureScreen(page, 'sign-out');
+});
+
+test('nothing pending', async ({ page, gym }) => {
+  await openDesk(page, gym.ownerEmail);
+  await page.getByText('Get started').waitFor();
+  await setOffline(page, true);
+  await captureScreen(page, 'dashboard');
+
+  await pressButton(page, /^Offline/);
+  await captureScreen(page, 'pending-changes-empty');
 });
 
 test('not saved', async ({ page, gym }) => {

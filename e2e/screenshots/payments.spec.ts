@@ -1,16 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import {
   captureNarrowScreen,
+  captureRequestStates,
   captureScreen,
+  createMember,
   DEMO_OWNER,
-  failRequests,
   fillField,
+  LONG_NAME,
   openApp,
   openDrawerItem,
   pressButton,
   test,
 } from '../support';
 import {
+  createExtremeMember,
   createSoldMember,
   openProfile,
   pickProfileAction,
@@ -22,7 +25,6 @@ test('list and filters', async ({ page }) => {
   await openDrawerItem(page, 'Payments');
   await page.getByText('IRON-').first().waitFor();
   await captureScreen(page, 'list');
-  await captureNarrowScreen(page, 'list');
 
   await pressButton(page, 'Filter payments');
   await page.getByRole('radio', { name: 'Last month' }).click();
@@ -34,12 +36,66 @@ test('list and filters', async ({ page }) => {
   await captureScreen(page, 'list-no-results');
 });
 
-test('list error', async ({ page, gym }) => {
-  await failRequests(page, '/payments');
+test('empty list', async ({ page, gym }) => {
   await openApp(page, gym.ownerEmail);
   await openDrawerItem(page, 'Payments');
-  await page.getByRole('button', { name: 'Retry' }).waitFor();
-  await captureScreen(page, 'list-error');
+  await page.getByText('No payments yet').waitFor();
+  await captureScreen(page, 'list-empty');
+});
+
+test('request states of the list', async ({ page, gym }) => {
+  await openApp(page, gym.ownerEmail);
+  await captureRequestStates(page, {
+    name: 'list',
+    requests: '/payments',
+    open: () => openDrawerItem(page, 'Payments'),
+  });
+});
+
+test('request states of the details', async ({ page, gym }) => {
+  const { member } = await createSoldMember(gym);
+  await openApp(page, gym.ownerEmail);
+  await openDrawerItem(page, 'Payments');
+  await captureRequestStates(page, {
+    name: 'details',
+    requests: /^\/payments\/.+/,
+    open: () => pressButton(page, member.name),
+  });
+});
+
+test('request states of the receipt', async ({ page, gym }) => {
+  const { member } = await createSoldMember(gym);
+  await openProfile(page, gym, member);
+  await captureRequestStates(page, {
+    name: 'receipt',
+    requests: /\/receipt$/,
+    open: () => pressButton(page, 'IRON-000001'),
+  });
+});
+
+test('receipt menu', async ({ page, gym }) => {
+  const { member } = await createSoldMember(gym);
+  await openProfile(page, gym, member);
+  await pressButton(page, 'IRON-000001');
+  await pressButton(page, 'Receipt actions');
+  await page.getByText('Refund payment').waitFor();
+  await captureScreen(page, 'receipt-menu');
+});
+
+test('request states of the statement', async ({ page, gym }) => {
+  await openProfile(page, gym, await createMember(gym));
+  await captureRequestStates(page, {
+    name: 'statement',
+    requests: /\/statement$/,
+    open: () => pickProfileAction(page, 'Statement'),
+  });
+});
+
+test('empty statement', async ({ page, gym }) => {
+  await openProfile(page, gym, await createMember(gym));
+  await pickProfileAction(page, 'Statement');
+  await page.getByText('Nothing here yet').waitFor();
+  await captureScreen(page, 'statement-empty');
 });
 
 test('statement, details, refund and correction', async ({ page, gym }) => {
@@ -88,24 +144,41 @@ test('statement, details, refund and correction', async ({ page, gym }) => {
   await captureScreen(page, 'correct-member');
 });
 
-test('long name and large amount', async ({ page, gym }) => {
-  const { member } = await createSoldMember(gym, {
-    name: 'Alexandria Venkatanarasimharaju-Whitmore',
-    price: '1234567.00',
-    paidAmount: '234567.00',
-  });
-  await openProfile(page, gym, member);
+test('statement with a long name and a large amount', async ({
+  page,
+  rupeeGym,
+}) => {
+  const { member } = await createExtremeMember(rupeeGym);
+  await openProfile(page, rupeeGym, member);
   await pickProfileAction(page, 'Statement');
   await page.getByText('Balance due').waitFor();
-  await captureNarrowScreen(page, 'statement-long');
+  await captureNarrowScreen(page, 'statement');
+  await captureNarrowScreen(
+    page,
+    'statement-lines',
+    page.getByText('Cash payment'),
+  );
 
   await pressButton(page, /^Collect$/);
   await page.getByRole('radio', { name: 'Bank' }).click();
   await page.getByRole('switch', { name: 'Not arrived yet' }).click();
   await captureScreen(page, 'collect-pending');
-  await pressButton(page, /^Close$/);
+});
 
-  await pressButton(page, 'Cash payment');
+test('payment with a long name and a large amount', async ({
+  page,
+  rupeeGym,
+}) => {
+  await createExtremeMember(rupeeGym);
+  await openApp(page, rupeeGym.ownerEmail);
+  await openDrawerItem(page, 'Payments');
+  await page.getByText(LONG_NAME).waitFor();
+  await captureNarrowScreen(page, 'list');
+
+  await pressButton(page, LONG_NAME);
   await page.getByText('Collected by').waitFor();
-  await captureNarrowScreen(page, 'details-long');
+  await captureNarrowScreen(page, 'details');
+
+  await pressButton(page, 'Refund payment');
+  await captureNarrowScreen(page, 'refund');
 });

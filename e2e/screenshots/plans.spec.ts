@@ -1,7 +1,10 @@
 import {
   captureNarrowScreen,
+  captureRequestStates,
   captureScreen,
+  createPlan,
   DEMO_OWNER,
+  LARGE_AMOUNT,
   openApp,
   openDrawerItem,
   pressButton,
@@ -19,7 +22,33 @@ test('plans', async ({ page }) => {
     .first()
     .click();
   await captureScreen(page, 'edit');
+});
+
+test('long name and large price', async ({ page, rupeeGym }) => {
+  await createPlan(rupeeGym, {
+    name: 'Platinum with personal training',
+    durationValue: 12,
+    price: LARGE_AMOUNT,
+  });
+  await createPlan(rupeeGym, { price: '1500.00', active: false });
+  await openApp(page, rupeeGym.ownerEmail);
+  await openDrawerItem(page, 'Plans');
+  await page.getByText('Not on sale').waitFor();
+  await captureNarrowScreen(page, 'list');
+
+  await pressButton(page, 'Platinum');
   await captureNarrowScreen(page, 'edit');
+});
+
+test('request states', async ({ page, gym }) => {
+  await captureRequestStates(page, {
+    name: 'list',
+    requests: '/plans',
+    open: async () => {
+      await openApp(page, gym.ownerEmail);
+      await openDrawerItem(page, 'Plans');
+    },
+  });
 });
 
 test('first plan', async ({ page, gym }) => {

@@ -2,18 +2,19 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import {
   captureNarrowScreen,
+  captureRequestStates,
   captureScreen,
   createMember,
   createPlan,
   expect,
   failRequests,
   getLocalDate,
+  LARGE_AMOUNT,
+  LONG_NAME,
   openApp,
   openTab,
   pressButton,
-  restoreRequests,
   sellPlan,
-  stallRequests,
   test,
 } from '../support';
 import type { TestGym } from '../support';
@@ -84,7 +85,6 @@ test('renewal and receipt', async ({ page, gym }) => {
   await expect(page.getByLabel('Paid now')).toHaveValue('190');
   await page.getByLabel('Discount').blur();
   await captureScreen(page, 'renew');
-  await captureNarrowScreen(page, 'renew');
 
   await pressButton(page, 'Renew and collect $190.00');
   await expect(page.getByText('received from Ben Okafor')).toBeVisible();
@@ -122,34 +122,56 @@ test('overpayment and failed save', async ({ page, gym }) => {
   await captureScreen(page, 'save-failed');
 });
 
-test('long name, large amount and tax', async ({ page, gym }) => {
-  const name = "<b>O'Neil & Söhne</b> Venkatanarasimharaju";
-  await createPlan(gym, {
-    name: 'Annual with personal training',
+test('long name, large amount and tax', async ({ page, rupeeGym }) => {
+  await createPlan(rupeeGym, {
+    name: 'Platinum with personal training',
     durationValue: 12,
-    price: '1234567.00',
+    price: LARGE_AMOUNT,
   });
-  await createMember(gym, { name });
-  await openSale(page, gym, name);
+  await createMember(rupeeGym, { name: LONG_NAME });
+  await openSale(page, rupeeGym, LONG_NAME);
   await page.getByRole('radio', { name: 'Online' }).click();
   await page.getByLabel('Reference').fill('UPI-4410-2298-7731');
-  await captureNarrowScreen(page, 'sell-long');
+  await captureScreen(page, 'sell');
+  await captureNarrowScreen(
+    page,
+    'sell',
+    page.getByRole('radio', { name: 'Platinum' }),
+  );
+  await captureNarrowScreen(
+    page,
+    'sell-quote',
+    page.getByText('Balance after'),
+  );
 
   await addTaxDetailsToReceipts(page);
   await pressButton(page, 'Sell and collect');
-  await expect(page.getByText(`received from ${name}`)).toBeVisible();
+  await expect(page.getByText(`received from ${LONG_NAME}`)).toBeVisible();
   await captureScreen(page, 'receipt-tax');
   await captureNarrowScreen(page, 'receipt-tax');
   await printReceipt(page, 'receipt-tax');
 });
 
-test('loading and no plans', async ({ page, gym }) => {
+test('request states of the plans', async ({ page, gym }) => {
   await createMember(gym);
-  await stallRequests(page, '/plans');
-  await openSale(page, gym, 'Ben Okafor');
-  await captureScreen(page, 'loading');
+  await captureRequestStates(page, {
+    name: 'plans',
+    requests: '/plans',
+    open: () => openSale(page, gym, 'Ben Okafor'),
+  });
+});
 
-  await restoreRequests(page);
+test('request states of the quote', async ({ page, gym }) => {
+  await createExpiredMember(gym);
+  await captureRequestStates(page, {
+    name: 'quote',
+    requests: /quote$/,
+    open: () => openSale(page, gym, 'Ben Okafor'),
+  });
+});
+
+test('no plans', async ({ page, gym }) => {
+  await createMember(gym);
   await openSale(page, gym, 'Ben Okafor');
   await expect(page.getByText('No plans on sale yet')).toBeVisible();
   await captureScreen(page, 'no-plans');

@@ -57,11 +57,13 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
 export async function captureNarrowScreen(
   page: Page,
   name: string,
+  scrollTarget?: Locator,
 ): Promise<void> {
   await setReportedFontScale(page, LARGE_FONT_SCALE);
   await page.setViewportSize(NARROW_VIEWPORT);
   await page.waitForTimeout(ANIMATION_DURATION_MS);
   await scaleText(page, LARGE_FONT_SCALE);
+  await scrollTarget?.scrollIntoViewIfNeeded();
   await captureScreen(page, `${name}-320`);
 
   await resetTextScale(page);

@@ -2,11 +2,13 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import type { Member, Payment, Sale } from '../../src/api/generated/endpoints';
 import { openApp, openTab, pressButton } from './app';
+import { LARGE_AMOUNT, LONG_NAME } from './extremes';
 import { createMember, createPlan, getLocalDate, sellPlan } from './gym';
 import type { TestGym } from './gym';
 
 interface SoldMemberOptions {
   name?: string;
+  planName?: string;
   price?: string;
   paidAmount?: string;
 }
@@ -16,11 +18,13 @@ export async function createSoldMember(
   gym: TestGym,
   {
     name = 'Ben Okafor',
+    planName = 'Monthly',
     price = '60.00',
     paidAmount = price,
   }: SoldMemberOptions = {},
 ): Promise<{ member: Member; sale: Sale }> {
   const plan = await createPlan(gym, {
+    name: planName,
     type: 'days',
     durationValue: 30,
     price,
@@ -38,6 +42,18 @@ export async function createSoldMember(
     branchId: gym.branchId,
   });
   return { member, sale };
+}
+
+/** Creates a member with the longest name, who has paid `LARGE_AMOUNT` and owes as much. */
+export function createExtremeMember(
+  gym: TestGym,
+): Promise<{ member: Member; sale: Sale }> {
+  return createSoldMember(gym, {
+    name: LONG_NAME,
+    planName: 'Platinum with personal training',
+    price: '2469134.00',
+    paidAmount: LARGE_AMOUNT,
+  });
 }
 
 export function recordPendingPayment(
