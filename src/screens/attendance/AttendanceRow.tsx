@@ -7,6 +7,7 @@ import { selectPendingMutations } from '../../store/offline';
 import { joinDetails, useFormatters } from '../../utils';
 import { MemberAvatar } from '../members/MemberAvatar';
 import { ATTENDANCE_SOURCE_LABELS } from './attendanceSources';
+import { formatAttendanceTimes } from './formatAttendanceTimes';
 
 interface AttendanceRowProps {
   attendance: Attendance;
@@ -18,8 +19,8 @@ export function AttendanceRow({
   action,
 }: AttendanceRowProps): ReactElement {
   const navigation = useNavigation();
-  const { formatTime } = useFormatters();
-  const { memberId, memberName, memberBranchId, photoId, checkIn, checkOut } =
+  const formatters = useFormatters();
+  const { memberId, memberName, memberBranchId, photoId, checkOut } =
     attendance;
   const canOpenProfile = useBranches().some(
     branch => branch.id === memberBranchId,
@@ -39,9 +40,7 @@ export function AttendanceRow({
       subtitle={
         <>
           {joinDetails(
-            checkOut
-              ? `${formatTime(checkIn)} – ${formatTime(checkOut)}`
-              : formatTime(checkIn),
+            formatAttendanceTimes(attendance, formatters),
             ATTENDANCE_SOURCE_LABELS[attendance.source],
             memberBranchId !== attendance.branchId && 'visitor',
           )}

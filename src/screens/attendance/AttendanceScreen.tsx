@@ -25,6 +25,7 @@ import { CheckInSearchResults } from './CheckInSearchResults';
 import { OpenAttendanceList } from './OpenAttendanceList';
 import { TodayAttendanceList } from './TodayAttendanceList';
 import { useCheckIn } from './useCheckIn';
+import { useCheckOut } from './useCheckOut';
 
 const SEGMENT_LISTS = {
   open: OpenAttendanceList,
@@ -49,11 +50,14 @@ export function AttendanceScreen({
   const [segment, setSegment] = useState<Segment>('open');
   const [searchText, setSearchText] = useState('');
   const searchInput = useRef<TextInput>(null);
-  const { checkIn, pendingMemberId, refusalSheet } = useCheckIn(() => {
+  const checkInFlow = useCheckIn(endSearch);
+  const checkOutFlow = useCheckOut(endSearch);
+
+  function endSearch(): void {
     setSearchText('');
     // The keyboard would cover the toast and its Undo.
     Keyboard.dismiss();
-  });
+  }
 
   const shouldFocusSearch = route.params?.shouldFocusSearch;
   useEffect(() => {
@@ -116,11 +120,14 @@ export function AttendanceScreen({
       ) : (
         <CheckInSearchResults
           search={search}
-          pendingMemberId={pendingMemberId}
-          onCheckIn={checkIn}
+          pendingMemberId={
+            checkInFlow.pendingMemberId ?? checkOutFlow.pendingMemberId
+          }
+          onCheckIn={checkInFlow.checkIn}
+          onCheckOut={checkOutFlow.checkOut}
         />
       )}
-      {refusalSheet}
+      {checkInFlow.refusalSheet}
     </Screen>
   );
 }

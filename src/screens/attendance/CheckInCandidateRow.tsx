@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import type { Attendance } from '../../api';
 import { Button, ListRow, Text } from '../../components';
 import { toneColors } from '../../theme';
 import { formatCount, isPositiveMoney, useFormatters } from '../../utils';
@@ -8,24 +9,37 @@ import { describeMemberStatus } from '../members/memberStatus';
 import { PendingAmount } from '../offline/UnsentPayments';
 import { hasActivePlan, isVisitor } from './checkInCandidate';
 import type { CheckInCandidate } from './checkInCandidate';
+import { CheckOutButton } from './CheckOutButton';
 
 interface CheckInCandidateRowProps {
   candidate: CheckInCandidate;
+  /** Set while the member is inside. */
+  openAttendance: Attendance | undefined;
   isPending: boolean;
-  onCheckIn: () => void;
+  onCheckIn: (candidate: CheckInCandidate) => void;
+  onCheckOut: (attendance: Attendance) => void;
 }
 
 export function CheckInCandidateRow({
   candidate,
+  openAttendance,
   isPending,
   onCheckIn,
+  onCheckOut,
 }: CheckInCandidateRowProps): ReactElement {
   const navigation = useNavigation();
+  const { formatTime } = useFormatters();
 
   return (
     <ListRow
       title={candidate.name}
-      subtitle={<PlanStatus candidate={candidate} />}
+      subtitle={
+        <>
+          <PlanStatus candidate={candidate} />
+          {openAttendance &&
+            `\nInside since ${formatTime(openAttendance.checkIn)}`}
+        </>
+      }
       subtitleLineCount={0}
       leading={<MemberAvatar member={candidate} />}
       onPress={
@@ -35,14 +49,22 @@ export function CheckInCandidateRow({
               navigation.navigate('MemberProfile', { memberId: candidate.id })
       }
       action={
-        <Button
-          size="small"
-          variant={hasActivePlan(candidate) ? 'primary' : 'secondary'}
-          label="Check in"
-          accessibilityLabel={`Check in ${candidate.name}`}
-          isDisabled={isPending}
-          onPress={onCheckIn}
-        />
+        openAttendance ? (
+          <CheckOutButton
+            memberName={candidate.name}
+            isDisabled={isPending}
+            onPress={() => onCheckOut(openAttendance)}
+          />
+        ) : (
+          <Button
+            size="small"
+            variant={hasActivePlan(candidate) ? 'primary' : 'secondary'}
+            label="Check in"
+            accessibilityLabel={`Check in ${candidate.name}`}
+            isDisabled={isPending}
+            onPress={() => onCheckIn(candidate)}
+          />
+        )
       }
     />
   );

@@ -1,7 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useCallback } from 'react';
 import type { ReactElement } from 'react';
 import { useListVisitorsQuery, usePagedList } from '../../api';
+import type { Attendance } from '../../api';
 import { NoResultsState, QueryList, SectionLabel } from '../../components';
 import {
   parsePhoneInput,
@@ -12,11 +14,13 @@ import {
 import { isVisitor } from './checkInCandidate';
 import type { CheckInCandidate } from './checkInCandidate';
 import { CheckInCandidateRow } from './CheckInCandidateRow';
+import { useOpenAttendanceByMember } from './useOpenAttendanceByMember';
 
 interface CheckInSearchResultsProps {
   search: string;
   pendingMemberId: string | undefined;
   onCheckIn: (candidate: CheckInCandidate) => void;
+  onCheckOut: (attendance: Attendance) => void;
 }
 
 function renderSectionHeader(candidate: CheckInCandidate): ReactElement {
@@ -32,7 +36,9 @@ export function CheckInSearchResults({
   search,
   pendingMemberId,
   onCheckIn,
+  onCheckOut,
 }: CheckInSearchResultsProps): ReactElement {
+  const navigation = useNavigation();
   const debouncedSearch = useDebouncedValue(search);
   const phone = parsePhoneInput(debouncedSearch, useFormatters().countryCode);
   const members = usePagedList('listMembers', { search: debouncedSearch });
@@ -50,16 +56,20 @@ export function CheckInSearchResults({
       : [];
   const candidates = members.items && [...members.items, ...visitors];
 
+  const openAttendanceByMember = useOpenAttendanceByMember();
   const checkIn = useStableCallback(onCheckIn);
+  const checkOut = useStableCallback(onCheckOut);
   const renderCandidate = useCallback(
     (candidate: CheckInCandidate) => (
       <CheckInCandidateRow
         candidate={candidate}
+        openAttendance={openAttendanceByMember.get(candidate.id)}
         isPending={candidate.id === pendingMemberId}
-        onCheckIn={() => checkIn(candidate)}
+        onCheckIn={checkIn}
+        onCheckOut={checkOut}
       />
     ),
-    [checkIn, pendingMemberId],
+    [checkIn, checkOut, openAttendanceByMember, pendingMemberId],
   );
 
   return (
@@ -81,7 +91,15 @@ export function CheckInSearchResults({
         visitors.length > 0 ? renderSectionHeader : undefined
       }
       renderItem={renderCandidate}
-      empty={<NoResultsState search={debouncedSearch} />}
+      empty={
+        <NoResultsState
+          search={debouncedSearch}
+          action={{
+            label: 'Add member',
+            onPress: () => navigation.navigate('MemberForm'),
+          }}
+        />
+      }
     />
   );
 }

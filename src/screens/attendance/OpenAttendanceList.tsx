@@ -8,6 +8,7 @@ import { useSelectedBranch } from '../../store/session';
 import { useStableCallback } from '../../utils';
 import { FlaggedAttendanceSheet } from '../punches/FlaggedAttendanceSheet';
 import { AttendanceRow } from './AttendanceRow';
+import { CheckOutButton } from './CheckOutButton';
 import { useCheckOut } from './useCheckOut';
 
 export function OpenAttendanceList(): ReactElement {
@@ -29,11 +30,8 @@ export function OpenAttendanceList(): ReactElement {
           onPress={() => setFlagged(attendance)}
         />
       ) : (
-        <Button
-          size="small"
-          variant="secondary"
-          label="Check out"
-          accessibilityLabel={`Check out ${attendance.memberName}`}
+        <CheckOutButton
+          memberName={attendance.memberName}
           isDisabled={attendance.memberId === pendingMemberId}
           onPress={() => checkOut(attendance)}
         />

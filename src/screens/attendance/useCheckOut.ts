@@ -12,7 +12,7 @@ interface CheckOutFlow {
   pendingMemberId: string | undefined;
 }
 
-export function useCheckOut(): CheckOutFlow {
+export function useCheckOut(onCheckedOut?: () => void): CheckOutFlow {
   const dispatch = useAppDispatch();
   const toast = useToast();
   const [pendingMemberId, setPendingMemberId] = useState<string>();
@@ -30,6 +30,7 @@ export function useCheckOut(): CheckOutFlow {
           }),
         );
         toast.showSuccess(`${memberName} checked out`);
+        onCheckedOut?.();
       } catch (error) {
         toast.showError(getErrorMessage(error));
       } finally {

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import type { Due } from '../../api';
 import { Text } from '../../components';
-import { formatCount, useFormatters } from '../../utils';
+import { useFormatters } from '../../utils';
 import { PendingAmount } from '../offline/UnsentPayments';
 import { ReminderCard } from '../reminders/ReminderCard';
 import type { ReminderFlow } from '../reminders/useReminderFlow';
+import { describeDueDate } from './describeDueDate';
 
 interface DueCardProps {
   due: Due;
@@ -17,8 +18,9 @@ export function DueCard({
   reminderFlow,
   onCollect,
 }: DueCardProps): ReactElement {
-  const { formatMoney } = useFormatters();
-  const { member } = due;
+  const formatters = useFormatters();
+  const { member, daysOverdue } = due;
+  const dueDate = describeDueDate(daysOverdue, member.dueSince, formatters);
   return (
     <ReminderCard
       member={member}
@@ -26,31 +28,17 @@ export function DueCard({
       flow={reminderFlow}
       detail={
         <>
-          <DueAge due={due} />
+          <Text color={dueDate.color}>{dueDate.label}</Text>
           {member.planName && ` · ${member.planName}`}
           <PendingAmount memberId={member.id} />
         </>
       }
-      value={formatMoney(due.balance)}
+      value={formatters.formatMoney(due.balance)}
       action={{
         label: 'Collect',
         accessibilityLabel: `Collect from ${member.name}`,
         onPress: onCollect,
       }}
     />
-  );
-}
-
-function DueAge({ due: { daysOverdue, member } }: { due: Due }): ReactElement {
-  const { formatShortDate, getToday } = useFormatters();
-  if (daysOverdue > 0) {
-    return (
-      <Text color="danger">{formatCount(daysOverdue, 'day')} overdue</Text>
-    );
-  }
-  return member.dueSince && member.dueSince > getToday() ? (
-    <Text>Due {formatShortDate(member.dueSince)}</Text>
-  ) : (
-    <Text color="warning">Due today</Text>
   );
 }

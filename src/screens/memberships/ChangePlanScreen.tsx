@@ -39,7 +39,7 @@ export function ChangePlanScreen({
             <EmptyState
               icon={Tags}
               title="No plans on sale"
-              message="An admin can put a plan on sale under Plans."
+              message="The gym’s owner can put one on sale under Plans."
               secondaryAction={{ label: 'Go back', onPress: navigation.goBack }}
             />
           </ScrollScreen>

@@ -61,7 +61,10 @@ function DeskBanner({
 }: DeskBannerProps): ReactElement {
   const navigation = useNavigation();
   const openChanges = (): void => navigation.navigate('PendingChanges');
-  const pendingText = `${formatCount(pendingCount, 'change')} pending`;
+  const pendingText =
+    pendingCount === 0
+      ? 'check-in and payments still work'
+      : `${formatCount(pendingCount, 'change')} pending`;
   const rejectedText = `${formatCount(rejectedCount, 'change')} not saved`;
 
   if (!isOffline && pendingCount === 0) {

@@ -14,35 +14,18 @@ import {
   Stack,
   Text,
 } from '../../components';
-import { useAppSelector, useGym } from '../../store';
-import {
-  filterByKind,
-  selectPendingMutations,
-  selectRejectedMutations,
-} from '../../store/offline';
+import { useGym } from '../../store';
 import type { QueuedMutationOf } from '../../store/offline';
 import { useFormatters } from '../../utils';
 import { PAYMENT_METHOD_LABELS } from '../payments/paymentMethods';
 import { ReceivedAmount } from '../payments/ReceivedAmount';
 import { describeRejection } from './describeMutation';
 
-type QueuedPayment = QueuedMutationOf<'payment'>;
-
-/** Returns the payment while it is on this phone only. */
-export function useQueuedPayment(paymentId: string): QueuedPayment | undefined {
-  return useAppSelector(state =>
-    filterByKind(
-      [...selectPendingMutations(state), ...selectRejectedMutations(state)],
-      'payment',
-    ).find(({ request }) => request.id === paymentId),
-  );
-}
-
 /** Stands in for the receipt until the server has numbered it. */
 export function PendingReceiptScreen({
   payment,
 }: {
-  payment: QueuedPayment;
+  payment: QueuedMutationOf<'payment'>;
 }): ReactElement {
   const navigation = useNavigation();
   const gym = useGym();

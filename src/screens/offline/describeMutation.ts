@@ -66,7 +66,7 @@ export function describeRejection({
       return {
         reason: 'Member not found',
         advice:
-          'They were deleted, or moved out of your branches. Once an owner has restored them, record this again.',
+          'They were deleted, or moved out of your branches. Once the owner has restored them, record this again.',
         remedy: 'retry',
       };
     case 'idempotency_conflict':

@@ -18,11 +18,9 @@ import {
 import type { RootScreenProps } from '../../navigation/types';
 import { reportError, useServices } from '../../services';
 import { isPositiveMoney, useFormatters } from '../../utils';
+import { useQueuedPayment } from '../offline/useQueuedPayment';
 import { ReceiptMenu } from './details/ReceiptMenu';
-import {
-  PendingReceiptScreen,
-  useQueuedPayment,
-} from '../offline/PendingReceiptScreen';
+import { PendingReceiptScreen } from '../offline/PendingReceiptScreen';
 import { ReceiptCard } from './ReceiptCard';
 import { buildReceiptHtml } from './receiptHtml';
 import { ReceivedAmount } from './ReceivedAmount';

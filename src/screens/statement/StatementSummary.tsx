@@ -46,13 +46,10 @@ export function StatementSummary({
         </Stack>
         <Divider />
         <KeyValueRow
-          label="Charged, less credits"
+          label="Total charged"
           value={formatBalance(chargedAmount, formatters)}
         />
-        <KeyValueRow
-          label="Paid, less refunds"
-          value={formatMoney(paidAmount)}
-        />
+        <KeyValueRow label="Total paid" value={formatMoney(paidAmount)} />
       </DataCard>
       {pendingPayments.map(({ id, amount }) => (
         <Banner

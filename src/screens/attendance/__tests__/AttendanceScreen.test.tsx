@@ -30,7 +30,7 @@ function requireOverride(request: FakeRequest) {
 function renderAttendance(handlers: FakeHandlers = {}) {
   const api = createFakeApi({
     getAttendanceCounts: { openCount: 1, todayCount: 1 },
-    listOpenAttendance: buildPage([attendance]),
+    listOpenAttendance: buildPage([]),
     listAttendance: buildPage([attendance]),
     listMembers: buildPage([member]),
     recordCheckIn: acceptCheckIn,
@@ -126,8 +126,10 @@ it('sends the phone number of a visitor', async () => {
   ]);
 });
 
-it('checks a member out', async () => {
-  const { api } = await renderAttendance();
+it('checks a member out from Inside now', async () => {
+  const { api } = await renderAttendance({
+    listOpenAttendance: buildPage([attendance]),
+  });
 
   await pressButton('Check out Ben Okafor');
 
@@ -135,6 +137,35 @@ it('checks a member out', async () => {
   expect(api.getRequests('recordCheckOut')).toMatchObject([
     { body: { memberId: member.id } },
   ]);
+});
+
+it('checks a member out from the search, also one on a later page of Inside now', async () => {
+  const { api } = await renderAttendance({
+    listOpenAttendance: ({ params }) =>
+      params.cursor
+        ? buildPage([attendance])
+        : { items: [], nextCursor: 'second' },
+  });
+  typeSearch('ben');
+  await screen.findByText(/Inside since 9:10/);
+
+  await pressButton('Check out Ben Okafor');
+
+  await screen.findByText('Ben Okafor checked out');
+  expect(api.getRequests('recordCheckOut')).toMatchObject([
+    { body: { memberId: member.id } },
+  ]);
+});
+
+it('offers to add a member whom the search does not find', async () => {
+  const { onNavigate } = await renderAttendance({ listMembers: buildPage([]) });
+  typeSearch('Ada Obi');
+
+  await pressButton('Add member');
+
+  expect(onNavigate.mock.lastCall[0].payload).toMatchObject({
+    name: 'MemberForm',
+  });
 });
 
 it('undoes a listed check-in after confirmation', async () => {

@@ -6,28 +6,16 @@ import { Button, Card, Row, Stack, Text, Touchable } from '../../../components';
 import { sizes, spacing } from '../../../theme';
 import {
   countDaysBetween,
-  formatCount,
   isNegativeMoney,
   isPositiveMoney,
   negateMoney,
   useFormatters,
 } from '../../../utils';
-import type { CalendarDate, Formatters } from '../../../utils';
+import { describeDueDate } from '../../dues/describeDueDate';
 
 interface BalanceCardProps {
   member: Member;
   onCollect: () => void;
-}
-
-function describeDueDate(
-  dueSince: CalendarDate,
-  { getToday, formatShortDate }: Formatters,
-): string {
-  const daysOverdue = countDaysBetween(dueSince, getToday());
-  if (daysOverdue > 0) {
-    return `${formatCount(daysOverdue, 'day')} overdue`;
-  }
-  return daysOverdue === 0 ? 'Due today' : `Due ${formatShortDate(dueSince)}`;
 }
 
 /** Shows what the member owes or has in credit, and nothing when the balance is zero. */
@@ -58,6 +46,13 @@ export function BalanceCard({
   if (!isPositiveMoney(balance)) {
     return null;
   }
+  const dueDate =
+    dueSince &&
+    describeDueDate(
+      countDaysBetween(dueSince, formatters.getToday()),
+      dueSince,
+      formatters,
+    );
   return (
     <Card tone="danger" style={styles.card}>
       <Row>
@@ -66,10 +61,9 @@ export function BalanceCard({
             variant="bodyStrong"
             color="danger"
           >{`${formatters.formatMoney(balance)} due`}</Text>
-          {dueSince !== null && (
+          {dueDate && (
             <Text variant="caption" color="textMuted">
-              <Text>{describeDueDate(dueSince, formatters)}</Text> ·{' '}
-              <StatementLink />
+              <Text>{dueDate.label}</Text> · <StatementLink />
             </Text>
           )}
         </Touchable>

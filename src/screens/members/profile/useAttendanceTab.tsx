@@ -11,6 +11,7 @@ import {
   useFormatters,
 } from '../../../utils';
 import { ATTENDANCE_SOURCE_LABELS } from '../../attendance/attendanceSources';
+import { formatAttendanceTimes } from '../../attendance/formatAttendanceTimes';
 import { mapToProfileRows } from './ProfileTab';
 import type { ProfileTab } from './ProfileTab';
 
@@ -44,17 +45,14 @@ function MemberAttendanceRow({
 }: {
   attendance: Attendance;
 }): ReactElement {
-  const { formatRelativeDate, formatTime, getLocalDate } = useFormatters();
+  const formatters = useFormatters();
+  const { formatRelativeDate, getLocalDate } = formatters;
   const { checkIn, checkOut, source, overrideReason } = attendance;
-  const times =
-    checkOut === null
-      ? formatTime(checkIn)
-      : `${formatTime(checkIn)} – ${formatTime(checkOut)}`;
   return (
     <ListRow
       title={formatRelativeDate(getLocalDate(checkIn))}
       subtitle={joinDetails(
-        times,
+        formatAttendanceTimes(attendance, formatters),
         checkOut && formatDuration(countMinutesBetween(checkIn, checkOut)),
         ATTENDANCE_SOURCE_LABELS[source],
         overrideReason,
