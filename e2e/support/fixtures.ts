@@ -9,6 +9,8 @@ const EXPECTED_MESSAGES = [
   /^\[Reanimated\] Reduced motion setting is enabled/,
   // A browser has no native driver.
   /^Animated: `useNativeDriver` is not supported/,
+  // From react-native-web's TouchableWithoutFeedback, which is the backdrop of every sheet.
+  /^Accessing element\.ref was removed in React 19/,
 ];
 
 interface Fixtures {
