@@ -10,6 +10,7 @@ import {
   Stack,
   Text,
   Touchable,
+  useIsNarrow,
 } from '../../components';
 import type { PillProps } from '../../components';
 import {
@@ -39,8 +40,6 @@ export interface SlotItemProps {
   isMuted?: boolean;
 }
 
-// Below this width, divided by the font scale, a button or pill would squeeze the name.
-const MIN_WIDTH_FOR_ONE_ROW = 350;
 const PADDING = 14;
 
 function describeSlot(slot: Slot, hasBranchName?: boolean): string {
@@ -86,8 +85,9 @@ function useSlotLabel({ slot, pill, hasBranchName }: SlotItemProps): string {
 export function SlotCard(props: SlotItemProps): ReactElement {
   const { slot, onPress, pill, action, hasBranchName, isMuted } = props;
   const { formatTime } = useFormatters();
-  const { width, fontScale } = useWindowDimensions();
-  const isStacked = width / fontScale < MIN_WIDTH_FOR_ONE_ROW;
+  const { fontScale } = useWindowDimensions();
+  // A button or pill beside the name would squeeze it.
+  const isStacked = useIsNarrow();
   const textColor = isMuted ? 'textMuted' : 'text';
   const meterTone = isSlotFull(slot) ? 'warning' : 'accent';
   return (
@@ -114,7 +114,7 @@ export function SlotCard(props: SlotItemProps): ReactElement {
             {slot.cancellationReason ?? describeSlot(slot, hasBranchName)}
           </Text>
           {slot.state !== 'cancelled' && (
-            <Row gap="sm" style={styles.count}>
+            <Row gap="sm" style={styles.spaced}>
               <ProgressBar
                 fraction={slot.bookedCount / slot.capacity}
                 tone={isMuted ? 'neutral' : meterTone}
@@ -123,7 +123,11 @@ export function SlotCard(props: SlotItemProps): ReactElement {
               <BookedCount slot={slot} />
             </Row>
           )}
-          {isStacked && pill && !action && <Pill {...pill} />}
+          {isStacked && pill && !action && (
+            <View style={styles.spaced}>
+              <Pill {...pill} />
+            </View>
+          )}
         </Stack>
         {!isStacked && pill && !action && <Pill {...pill} />}
         {!pill && !action && (
@@ -144,7 +148,14 @@ export function SlotRow(props: SlotItemProps): ReactElement {
   const { slot, onPress, pill, hasBranchName, isMuted } = props;
   const { formatTime } = useFormatters();
   const { fontScale } = useWindowDimensions();
+  const isStacked = useIsNarrow();
   const textColor = isMuted ? 'textMuted' : 'text';
+  const status = (
+    <>
+      {pill && <Pill {...pill} />}
+      {slot.state !== 'cancelled' && <BookedCount slot={slot} />}
+    </>
+  );
   return (
     <Touchable
       aria-label={useSlotLabel(props)}
@@ -167,11 +178,17 @@ export function SlotRow(props: SlotItemProps): ReactElement {
         <Text variant="caption" color="textMuted" numberOfLines={1}>
           {describeSlot(slot, hasBranchName)}
         </Text>
+        {isStacked && (
+          <Row wrap gap="sm">
+            {status}
+          </Row>
+        )}
       </Stack>
-      <Stack gap="xxs" align="flex-end">
-        {pill && <Pill {...pill} />}
-        {slot.state !== 'cancelled' && <BookedCount slot={slot} />}
-      </Stack>
+      {!isStacked && (
+        <Stack gap="xxs" align="flex-end">
+          {status}
+        </Stack>
+      )}
     </Touchable>
   );
 }
@@ -190,7 +207,7 @@ const styles = StyleSheet.create({
   row: { paddingVertical: 10 },
   time: { alignSelf: 'flex-start' },
   bar: { alignSelf: 'stretch', width: 3, borderRadius: radii.pill },
-  count: { marginTop: spacing.xs },
+  spaced: { marginTop: spacing.xs },
   meter: { width: 64 },
   action: { marginLeft: -spacing.sm, paddingRight: PADDING },
   stackedAction: { paddingHorizontal: PADDING, paddingBottom: PADDING },

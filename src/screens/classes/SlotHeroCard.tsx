@@ -1,6 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { Slot } from '../../api';
-import { HeroCard, ProgressRing, Row, Stack, Text } from '../../components';
+import {
+  HeroCard,
+  ProgressRing,
+  Row,
+  Stack,
+  Text,
+  useIsNarrow,
+} from '../../components';
 import { joinDetails, useFormatters } from '../../utils';
 import { formatSlotTime } from './slotStatus';
 
@@ -21,10 +28,17 @@ export function SlotHeroCard({
 }: SlotHeroCardProps): ReactElement {
   const { bookedCount, capacity } = slot;
   const isCancelled = slot.state === 'cancelled';
+  // The ring would squeeze the name on a narrow screen, so its count joins the details.
+  const isNarrow = useIsNarrow();
   const [count, total, unit] =
     presentCount === undefined
       ? [bookedCount, capacity, 'booked']
       : [presentCount, bookedCount, 'present'];
+  const details = joinDetails(
+    slot.room,
+    !isCancelled && `${bookedCount} of ${capacity} booked`,
+    isNarrow && presentCount !== undefined && `${presentCount} present`,
+  );
   return (
     <HeroCard>
       <Row>
@@ -35,21 +49,13 @@ export function SlotHeroCard({
           <Text role="heading" variant="title" numberOfLines={3}>
             {slot.name}
           </Text>
-          <Text variant="caption" color="textSoft">
-            {joinDetails(
-              slot.room,
-              isCancelled
-                ? 'Cancelled'
-                : `${bookedCount} of ${capacity} booked`,
-            )}
-          </Text>
-          {note ? (
-            <Text variant="caption" color="textSoft">
-              {note}
+          {[details, note].filter(Boolean).map(line => (
+            <Text key={line} variant="caption" color="textSoft">
+              {line}
             </Text>
-          ) : null}
+          ))}
         </Stack>
-        {!isCancelled && (
+        {!isCancelled && !isNarrow && (
           <ProgressRing fraction={count / total}>
             <Text variant="title" maxFontSizeMultiplier={1.15}>
               {count}

@@ -40,7 +40,7 @@ export function MemberHomeScreen(): ReactElement {
       <DueBanner member={member} />
       <RecentVisitsCard memberId={member.id} />
       <UpcomingBookings memberId={member.id} />
-      {member.endDate !== null && <PermissionPrompt />}
+      {member.status !== 'expired' && <PermissionPrompt />}
       <RecentReceipts memberId={member.id} />
     </ScrollScreen>
   );

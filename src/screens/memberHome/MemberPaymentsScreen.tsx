@@ -97,17 +97,16 @@ function describeBalance(
 function BalanceSummary({ member }: { member: Member }): ReactElement {
   const formatters = useFormatters();
   const isInCredit = isNegativeMoney(member.balance);
+  const isDue = isPositiveMoney(member.balance);
+  const debtLabel = isDue ? 'To pay' : 'Balance';
   const amount = isInCredit ? negateMoney(member.balance) : member.balance;
   return (
     <DataCard>
       <Stack accessible gap="xxs">
         <Text variant="overline" color="textMuted">
-          {isInCredit ? 'In credit' : 'To pay'}
+          {isInCredit ? 'In credit' : debtLabel}
         </Text>
-        <Figure
-          fitLength={14}
-          color={isPositiveMoney(member.balance) ? 'danger' : 'text'}
-        >
+        <Figure fitLength={14} color={isDue ? 'danger' : 'text'}>
           {formatters.formatMoney(amount)}
         </Figure>
         <Text variant="caption" color="textMuted">

@@ -24,7 +24,7 @@ export function PlanCard({ member }: { member: Member }): ReactElement {
   const color = toneColors[tone];
 
   return (
-    <HeroCard>
+    <HeroCard tone={tone}>
       <Row>
         <Stack fill gap="xs">
           <Row gap="sm">

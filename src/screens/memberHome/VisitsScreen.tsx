@@ -1,11 +1,15 @@
+import LogIn from 'lucide-react-native/icons/log-in';
 import type { ReactElement } from 'react';
-import { QueryList, Screen, ScreenHeader } from '../../components';
+import { EmptyState, QueryList, Screen, ScreenHeader } from '../../components';
+import type { RootScreenProps } from '../../navigation/types';
 import { useAttendanceTab } from '../members/profile/useAttendanceTab';
 import { useSelectedMember } from './useSelectedMember';
 
-export function VisitsScreen(): ReactElement {
+export function VisitsScreen({
+  navigation,
+}: RootScreenProps<'Visits'>): ReactElement {
   const { member, members } = useSelectedMember();
-  const { list, empty } = useAttendanceTab(member.id, true);
+  const { list } = useAttendanceTab(member.id, true);
   return (
     <Screen
       header={
@@ -19,7 +23,18 @@ export function VisitsScreen(): ReactElement {
         list={list}
         getKey={row => row.id}
         renderItem={row => row.element}
-        empty={empty}
+        empty={
+          <EmptyState
+            icon={LogIn}
+            title="No visits yet"
+            message="Show your pass at the front desk, and each visit appears here."
+            action={{
+              label: 'Show my pass',
+              onPress: () =>
+                navigation.navigate('Pass', { memberId: member.id }),
+            }}
+          />
+        }
       />
     </Screen>
   );

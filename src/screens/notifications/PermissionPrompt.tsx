@@ -50,33 +50,35 @@ export function PermissionPrompt(): ReactElement | null {
   }
   return (
     <Card>
-      <Row>
-        <IconTile icon={BellRing} tone="info" />
-        <Stack fill gap="xxs">
-          <Text variant="bodyStrong">Never miss a class</Text>
-          <Text variant="caption" color="textMuted">
-            Get a reminder before each class you book, and before your plan
-            ends.
-          </Text>
-        </Stack>
-      </Row>
-      <Row gap="sm">
-        <Button
-          fill
-          size="small"
-          variant="secondary"
-          label="Not now"
-          onPress={dismissPrompt}
-        />
-        <Button
-          fill
-          size="small"
-          variant="tinted"
-          label="Turn on"
-          accessibilityLabel="Turn on reminders"
-          onPress={turnOnNotifications}
-        />
-      </Row>
+      <Stack>
+        <Row>
+          <IconTile icon={BellRing} tone="info" />
+          <Stack fill gap="xxs">
+            <Text variant="bodyStrong">Never miss a class</Text>
+            <Text variant="caption" color="textMuted">
+              Get a reminder before each class you book, and before your plan
+              ends.
+            </Text>
+          </Stack>
+        </Row>
+        <Row gap="sm">
+          <Button
+            fill
+            size="small"
+            variant="secondary"
+            label="Not now"
+            onPress={dismissPrompt}
+          />
+          <Button
+            fill
+            size="small"
+            variant="tinted"
+            label="Turn on"
+            accessibilityLabel="Turn on reminders"
+            onPress={turnOnNotifications}
+          />
+        </Row>
+      </Stack>
     </Card>
   );
 }

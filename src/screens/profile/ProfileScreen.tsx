@@ -18,6 +18,7 @@ import {
   SectionLabel,
   Stack,
   Text,
+  useIsNarrow,
 } from '../../components';
 import { ROLE_LABELS } from '../../navigation/roles';
 import { useNavigateToTab } from '../../navigation/useNavigateToTab';
@@ -89,15 +90,19 @@ function AccountIdentity(): ReactElement {
   const { name, email, role, members } = useCurrentUser();
   // The desk edits a member's name on the profile, never on the user.
   const profile = role === 'member' ? members[0] : undefined;
+  const isNarrow = useIsNarrow();
+  const avatarSize = isNarrow ? 48 : 68;
   return (
     <Row gap="base">
       {profile ? (
-        <MemberAvatar member={profile} size={68} />
+        <MemberAvatar member={profile} size={avatarSize} />
       ) : (
-        <Avatar name={name} size={68} />
+        <Avatar name={name} size={avatarSize} />
       )}
       <Stack fill gap="xxs">
-        <Text variant="subtitle">{profile?.name ?? name}</Text>
+        <Text variant={isNarrow ? 'bodyStrong' : 'subtitle'}>
+          {profile?.name ?? name}
+        </Text>
         <Text variant="caption" color="textMuted">
           {joinDetails(ROLE_LABELS[role], email)}
         </Text>

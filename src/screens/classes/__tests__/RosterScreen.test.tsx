@@ -160,7 +160,7 @@ describe('desk actions', () => {
     ).toBeOnTheScreen();
   });
 
-  it('offers a renewal when the member to book has no plan', async () => {
+  it('offers a sale when the member to book has no plan', async () => {
     const member = buildMember();
     const { onNavigate } = await renderRoster('staff', buildSlot(), {
       listMembers: buildPage([member]),
@@ -169,7 +169,7 @@ describe('desk actions', () => {
     await pressButton('Book a member');
     await pressButton(`Book ${member.name}`);
 
-    await pressButton('Renew plan');
+    await pressButton('Sell a plan');
 
     expect(onNavigate.mock.lastCall[0].payload).toMatchObject({
       name: 'SellPlan',

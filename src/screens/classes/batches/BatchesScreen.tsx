@@ -122,6 +122,8 @@ function BatchRow({
   onPress?: () => void;
 }): ReactElement {
   const { formatShortDate, getToday } = useFormatters();
+  const branches = useBranches();
+  const isDesk = useIsDesk();
   const { endDate } = batch;
   const hasEnded = endDate !== null && endDate < getToday();
   const needsTrainer = !batch.isTrainerActive && !hasEnded;
@@ -131,7 +133,10 @@ function BatchRow({
       formatTimeOfDay(batch.startTime),
     ),
     joinDetails(
-      getFirstName(batch.trainerName),
+      // The desk lists one branch, and a trainer lists only their own batches.
+      isDesk
+        ? getFirstName(batch.trainerName)
+        : branches.find(({ id }) => id === batch.branchId)?.name,
       batch.room,
       formatCount(batch.capacity, 'spot'),
     ),

@@ -18,7 +18,7 @@ interface RefusalText {
 const NEXT_STEP_LABELS: Record<NextStep, string> = {
   joinWaitlist: 'Join waitlist',
   retry: 'Try again',
-  sellPlan: 'Renew plan',
+  sellPlan: 'Sell a plan',
 };
 
 function describeRefusal(

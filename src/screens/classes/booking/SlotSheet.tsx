@@ -49,18 +49,13 @@ export function SlotSheet({
   const isCancellable =
     isUpcoming &&
     (booking?.state === 'booked' || booking?.state === 'waitlisted');
-  const cutoffNotice = cancellation.isLate ? (
+  const warning = cancellation.isLate ? (
     <Banner
-      tone="warning"
-      message="This is a late cancellation"
+      message="The time to cancel has passed"
       detail={LATE_CANCELLATION_WARNING}
     />
   ) : (
-    <CutoffNote
-      slot={slot}
-      now={now}
-      isWaitlist={offer?.isWaitlist ?? booking?.state === 'waitlisted'}
-    />
+    restriction
   );
 
   return (
@@ -99,8 +94,15 @@ export function SlotSheet({
           <Pill {...pill} />
         </Row>
       )}
+      {isUpcoming && warning}
       <SlotFacts slot={slot} />
-      {isUpcoming && (restriction || cutoffNotice)}
+      {isUpcoming && !warning && (
+        <CutoffNote
+          slot={slot}
+          now={now}
+          isWaitlist={offer?.isWaitlist ?? booking?.state === 'waitlisted'}
+        />
+      )}
     </Sheet>
   );
 }

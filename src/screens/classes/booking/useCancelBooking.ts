@@ -6,7 +6,7 @@ import { isPastCutoff } from '../slotStatus';
 import { useNow } from '../useNow';
 
 export const LATE_CANCELLATION_WARNING =
-  'The spot is freed, but the class still counts toward the weekly limit and is recorded as a no-show.';
+  'Cancelling frees the spot, but it counts toward the weekly limit and is recorded as a no-show.';
 
 export interface CancellationTarget {
   id: string;

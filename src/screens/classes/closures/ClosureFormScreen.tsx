@@ -56,6 +56,7 @@ export function ClosureFormScreen({
     control,
     name: ['branchId', 'startDate', 'endDate', 'extendsPlans'],
   });
+  const period = { branchId, startDate, endDate: endDate || startDate };
   const branchName = branches.find(branch => branch.id === branchId)?.name;
 
   async function closeBranch(values: ClosureFormOutput): Promise<void> {
@@ -100,7 +101,7 @@ export function ClosureFormScreen({
           control={control}
           name="endDate"
           label="Last day"
-          placeholder="Choose"
+          placeholder="Same day"
           initialValue={startDate || undefined}
           minimumDate={startDate || getToday()}
         />
@@ -121,24 +122,21 @@ export function ClosureFormScreen({
           hint="Members of this branch get the closed days added to their plan."
         />
       </ListGroup>
-      {countClosedDays(startDate, endDate) > 0 && (
+      {countClosedDays(startDate, period.endDate) > 0 && (
         <>
           <SectionLabel title="What happens" />
-          <ClosurePreviewCard
-            period={{ branchId, startDate, endDate }}
-            extendsPlans={extendsPlans}
-          />
+          <ClosurePreviewCard period={period} extendsPlans={extendsPlans} />
         </>
       )}
       <ConfirmSheet
         isVisible={valuesToConfirm !== undefined}
         onClose={() => setValuesToConfirm(undefined)}
         onHidden={handleSheetHidden}
-        illustration={<IconHalo icon={CalendarOff} tone="warning" size={72} />}
+        illustration={<IconHalo icon={CalendarOff} tone="warning" size={56} />}
         title={`Close ${branchName}?`}
         message={
           valuesToConfirm &&
-          `Classes on ${formatDateRange(startDate, endDate)} are cancelled${extendsPlans ? ' and plans are extended' : ''}. This can’t be undone.`
+          `${formatDateRange(startDate, period.endDate)}. Cancelled bookings don’t come back if you reopen.`
         }
         confirmLabel="Close branch"
         cancelLabel="Go back"
@@ -146,7 +144,9 @@ export function ClosureFormScreen({
         isLoading={result.isLoading}
         errorMessage={result.error && getErrorMessage(result.error)}
         onConfirm={() => valuesToConfirm && closeBranch(valuesToConfirm)}
-      />
+      >
+        <ClosurePreviewCard period={period} extendsPlans={extendsPlans} />
+      </ConfirmSheet>
       {guard.sheet}
     </FormScreen>
   );

@@ -18,13 +18,22 @@ export const closureFormSchema = z
   .object({
     branchId: z.string(),
     startDate: z.string().min(1, 'Choose a day.'),
-    endDate: z.string().min(1, 'Choose a day.'),
+    /** Empty for a closure of one day. */
+    endDate: z.string(),
     reason: createTextInputSchema(MAX_REASON_LENGTH, 'Enter a reason.'),
     extendsPlans: z.boolean(),
   })
-  .refine(({ startDate, endDate }) => countClosedDays(startDate, endDate) > 0, {
-    path: ['endDate'],
-    message: `Choose a day within ${MAX_CLOSURE_DAYS} days from the first.`,
-  });
+  .transform(values => ({
+    ...values,
+    endDate: values.endDate || values.startDate,
+  }))
+  .refine(
+    ({ startDate, endDate }) =>
+      startDate === '' || countClosedDays(startDate, endDate) > 0,
+    {
+      path: ['endDate'],
+      message: `Choose a day within ${MAX_CLOSURE_DAYS} days from the first.`,
+    },
+  );
 
 export type ClosureFormOutput = z.output<typeof closureFormSchema>;

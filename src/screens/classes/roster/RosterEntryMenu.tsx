@@ -69,7 +69,11 @@ export function RosterEntryMenu({
       <ConfirmSheet
         isVisible={target !== undefined}
         onClose={closeConfirmation}
-        title={cancellation.isLate ? 'Cancel this late?' : `${cancelLabel}?`}
+        title={
+          cancellation.isLate
+            ? 'The time to cancel has passed'
+            : `${cancelLabel}?`
+        }
         message={
           cancellation.isLate
             ? LATE_CANCELLATION_WARNING

@@ -60,7 +60,7 @@ export function CapacitySheet({ slot, onClose }: SlotSheetProps): ReactElement {
   const saveOnce = useSaveOnce(form);
   const waitlistHint =
     slot.waitlistCount > 0
-      ? ' Until the cut-off, new spots go to the waitlist.'
+      ? ' New spots go to the waitlist first, except close to the start.'
       : '';
 
   return (

@@ -8,22 +8,18 @@ import {
   Screen,
   ScreenHeader,
   SectionLabel,
-  SegmentedControl,
+  useIsNarrow,
 } from '../../../components';
-import type { ListState, Option } from '../../../components';
+import type { ListState } from '../../../components';
 import { joinDetails, useFormatters } from '../../../utils';
 import { SlotCard, SlotRow } from '../SlotCard';
 import type { SlotItemProps } from '../SlotCard';
 import { ScheduleEmptyState } from './ScheduleEmptyState';
 import { ScheduleToolbar } from './ScheduleToolbar';
-import type { Schedule, ScheduleView } from './useSchedule';
+import { ScheduleViewSwitch } from './ScheduleViewSwitch';
+import type { Schedule } from './useSchedule';
 
-const DAY_PATTERN = 'dddd D MMMM';
 const SKELETON_HEIGHTS = [92, 92, 92, 92];
-const VIEW_OPTIONS: readonly Option<ScheduleView>[] = [
-  { value: 'day', label: 'Day' },
-  { value: 'week', label: 'Week' },
-];
 
 interface ScheduleLayoutProps {
   schedule: Schedule;
@@ -67,8 +63,9 @@ export function ScheduleLayout({
   const trainer = options?.trainers.find(({ id }) => id === filters.trainerId);
   const isDayView = view === 'day';
   const SlotItem = isDayView ? SlotCard : SlotRow;
+  const dayPattern = useIsNarrow() ? 'ddd D MMM' : 'dddd D MMMM';
   const heading = isDayView
-    ? formatDate(date, DAY_PATTERN)
+    ? formatDate(date, dayPattern)
     : `${formatShortDate(week.from)} – ${formatShortDate(week.to)}`;
 
   return (
@@ -83,12 +80,7 @@ export function ScheduleLayout({
           )}
           leading={leading}
           actions={
-            <SegmentedControl
-              label="View"
-              options={VIEW_OPTIONS}
-              value={view}
-              onChange={schedule.selectView}
-            />
+            <ScheduleViewSwitch view={view} onChange={schedule.selectView} />
           }
         />
       }
@@ -110,7 +102,7 @@ export function ScheduleLayout({
           isDayView
             ? undefined
             : slot => (
-                <SectionLabel title={formatDate(slot.localDate, DAY_PATTERN)} />
+                <SectionLabel title={formatDate(slot.localDate, dayPattern)} />
               )
         }
         renderItem={slot => (
@@ -121,7 +113,9 @@ export function ScheduleLayout({
         )}
         header={
           <>
-            <SectionLabel title={heading} detail={detail} />
+            {isDayView || detail ? (
+              <SectionLabel title={heading} detail={detail} />
+            ) : null}
             {notice}
           </>
         }
