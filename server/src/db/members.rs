@@ -77,6 +77,26 @@ pub struct MemberColumns<'a> {
     pub biometric_id: Option<&'a str>,
 }
 
+/// The columns of a `MemberSummary`, for an INSERT or an UPDATE.
+macro_rules! build_summary_columns {
+    ($summary:ident) => {
+        (
+            members::status.eq($summary.status),
+            members::plan_phase.eq($summary.plan_phase),
+            members::plan_name.eq(&$summary.plan_name),
+            members::start_date.eq($summary.start_date),
+            members::end_date.eq($summary.end_date),
+            members::sessions_left.eq($summary.sessions_left),
+            members::frozen_until.eq($summary.frozen_until),
+            members::balance.eq($summary.balance),
+            members::due_since.eq($summary.due_since),
+            members::summary_expires_on.eq($summary.summary_expires_on),
+        )
+    };
+}
+
+pub(super) use build_summary_columns;
+
 pub async fn insert_member(
     mut connection: &AsyncPgConnection,
     scope: &AccessScope,
@@ -120,18 +140,7 @@ pub async fn update_summary(
     summary: &MemberSummary,
 ) -> AppResult<()> {
     diesel::update(members::table.find((gym_id, member_id)))
-        .set((
-            members::status.eq(summary.status),
-            members::plan_phase.eq(summary.plan_phase),
-            members::plan_name.eq(&summary.plan_name),
-            members::start_date.eq(summary.start_date),
-            members::end_date.eq(summary.end_date),
-            members::sessions_left.eq(summary.sessions_left),
-            members::frozen_until.eq(summary.frozen_until),
-            members::balance.eq(summary.balance),
-            members::due_since.eq(summary.due_since),
-            members::summary_expires_on.eq(summary.summary_expires_on),
-        ))
+        .set(build_summary_columns!(summary))
         .cache_statement()
         .execute(&mut connection)
         .await?;

@@ -1,5 +1,7 @@
 //! A whole file: its sheet, its columns, the conventions of its values, and its rows.
 
+use std::sync::Arc;
+
 use serde::Serialize;
 use utoipa::ToSchema;
 
@@ -66,7 +68,7 @@ pub struct ImportLayout {
 
 pub struct ParsedRow {
     pub source: SheetRow,
-    pub values: Result<MemberValues, Rejection>,
+    pub values: Result<Arc<MemberValues>, Rejection>,
 }
 
 pub struct ParsedFile {
@@ -141,7 +143,7 @@ pub fn parse_file(
     };
     let rows = (rows.into_iter())
         .map(|source| ParsedRow {
-            values: parser.parse_row(&source),
+            values: parser.parse_row(&source).map(Arc::new),
             source,
         })
         .collect();

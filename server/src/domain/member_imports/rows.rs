@@ -61,7 +61,7 @@ impl RejectionCause {
     }
 }
 
-#[derive(Debug, Clone)]
+#[derive(Debug)]
 pub struct MemberValues {
     pub name: Name,
     /// E.164.

@@ -1,7 +1,7 @@
 //! Importing members from a spreadsheet.
 
-mod batch;
 mod memberships;
+mod outcome;
 mod report;
 
 use std::sync::Arc;
@@ -102,25 +102,25 @@ async fn import_rows(
     if !is_dry_run {
         db::member_imports::lock_gym_imports(transaction, origin.gym_id).await?;
     }
-    let existing_members =
-        db::member_imports::list_member_identities(transaction, origin.gym_id).await?;
+    let existing =
+        db::member_imports::load_existing_members(transaction, origin.gym_id, &file).await?;
     let plans = db::plans::list_plans(transaction, origin.gym_id).await?;
-    let (batch, report) = run_blocking(move || {
-        let batch = batch::build_batch(&file, existing_members, plans, origin);
-        let report = report::build_report(&file, &batch);
-        (batch, report)
+    let (outcome, report) = run_blocking(move || {
+        let outcome = outcome::resolve_rows(&file, &existing, plans, origin);
+        let report = report::build_report(&file, &outcome);
+        (outcome, report)
     })
     .await?;
 
-    if !is_dry_run && !batch.members.is_empty() {
-        for plan in &batch.new_plans {
+    if !is_dry_run && !outcome.members.is_empty() {
+        for plan in &outcome.new_plans {
             db::plans::insert_plan(transaction, plan).await?;
         }
-        db::member_imports::insert_members(transaction, origin, &batch.members).await?;
-        link_earlier_punches(transaction, scope, &batch.members).await?;
-        record_import(transaction, scope, &batch.members).await?;
+        db::member_imports::insert_members(transaction, origin, &outcome.members).await?;
+        link_earlier_punches(transaction, scope, &outcome.members).await?;
+        record_import(transaction, scope, &outcome.members).await?;
         transaction.publish(origin.gym_id, Change::Members);
-        if !batch.new_plans.is_empty() {
+        if !outcome.new_plans.is_empty() {
             transaction.publish(origin.gym_id, Change::Gym);
         }
     }

@@ -4,7 +4,7 @@ use jiff::civil::Date;
 use serde::Serialize;
 use utoipa::ToSchema;
 
-use super::batch::Batch;
+use super::outcome::ImportOutcome;
 use crate::db::member_imports::ImportedMember;
 use crate::domain::member_imports::columns::ImportField;
 use crate::domain::member_imports::file::{ImportLayout, ParsedFile};
@@ -63,8 +63,8 @@ pub struct PreviewRow {
     pub summary: MemberSummary,
 }
 
-pub fn build_report(file: &ParsedFile, batch: &Batch) -> MemberImport {
-    let rejected_rows = batch.rejections.iter().map(|(index, rejection)| {
+pub fn build_report(file: &ParsedFile, outcome: &ImportOutcome) -> MemberImport {
+    let rejected_rows = outcome.rejections.iter().map(|(index, rejection)| {
         let row = &file.rows[*index].source;
         let value = rejection
             .field
@@ -77,19 +77,19 @@ pub fn build_report(file: &ParsedFile, batch: &Batch) -> MemberImport {
             cells: row.cells.clone(),
         }
     });
-    let balances = batch.members.iter().map(|member| member.summary.balance);
+    let balances = outcome.members.iter().map(|member| member.summary.balance);
     MemberImport {
-        created_count: batch.members.len(),
-        matched_count: batch.matched_count,
+        created_count: outcome.members.len(),
+        matched_count: outcome.matched_count,
         rejected_rows: rejected_rows.collect(),
-        preview_rows: batch
+        preview_rows: outcome
             .members
             .iter()
             .take(PREVIEW_ROW_COUNT)
             .map(build_preview_row)
             .collect(),
         due_amount: balances.filter(|balance| balance.is_positive()).sum(),
-        new_plan_names: batch
+        new_plan_names: outcome
             .new_plans
             .iter()
             .map(|plan| plan.name.clone())

@@ -130,6 +130,18 @@ async fn biometric_id_is_unique_in_the_gym_and_the_file() {
 }
 
 #[tokio::test(flavor = "multi_thread")]
+async fn biometric_id_of_another_branch_is_free() {
+    let gym = TestGym::create().await;
+    let branch_id = gym.create_branch("Harbor").await;
+    gym.create_member(json!({"biometricId": "42", "branchId": branch_id}))
+        .await;
+
+    let report = import_file(&gym, "Name,Phone,Enroll No\nA,9812345671,42\n").await;
+
+    assert_eq!(report["createdCount"], 1);
+}
+
+#[tokio::test(flavor = "multi_thread")]
 async fn branch_column_selects_the_branch() {
     let gym = TestGym::create().await;
     let harbor_id = gym.create_branch("Harbor").await;
