@@ -123,7 +123,7 @@ async fn restore_does_not_reuse_a_receipt_number_issued_after_the_backup() {
     let restored = TestDatabase::create_empty().await;
     backups.restore(&restored).await.unwrap();
 
-    let server = gym.server.start_on_database(restored);
+    let server = TestServer::start_on(restored);
     let email = gym.admin.get("/me").await.expect_ok()["email"].clone();
     let admin = server.sign_in(email.as_str().unwrap()).await;
     let payment = admin.post(

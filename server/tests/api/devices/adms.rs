@@ -2,7 +2,7 @@ use reqwest::Method;
 
 use super::*;
 
-const SAMPLE_BACKLOG: &str = include_str!("../fixtures/attlog-backlog.txt");
+const SAMPLE_BACKLOG: &str = include_str!("../../fixtures/attlog-backlog.txt");
 
 fn build_path(route: &str) -> String {
     format!("/iclock/{route}?SN={SERIAL_NUMBER}&options=all")

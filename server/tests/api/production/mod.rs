@@ -6,6 +6,7 @@ mod logs;
 mod process;
 mod smtp_sink;
 mod startup;
+mod upgrade;
 
 use std::time::{Duration, Instant};
 

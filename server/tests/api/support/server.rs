@@ -41,9 +41,12 @@ pub struct TestServer {
 
 impl TestServer {
     pub async fn start() -> Self {
-        let database = Arc::new(TestDatabase::create_migrated().await);
+        Self::start_on(TestDatabase::create_migrated().await)
+    }
+
+    pub fn start_on(database: TestDatabase) -> Self {
         let clock = Arc::new(ManualClock::new(INITIAL_TIME.parse().unwrap()));
-        Self::start_instance(database, clock, Arc::default(), "")
+        Self::start_instance(Arc::new(database), clock, Arc::default(), "")
     }
 
     /// Starts another instance with the same database, clock and mailer.
@@ -54,16 +57,6 @@ impl TestServer {
     /// Starts another instance that takes the tests for a trusted reverse proxy.
     pub fn start_proxied_instance(&self) -> Self {
         self.start_instance_trusting("127.0.0.1")
-    }
-
-    /// Starts a server with the same clock and mailer on another database.
-    pub fn start_on_database(&self, database: TestDatabase) -> Self {
-        Self::start_instance(
-            Arc::new(database),
-            self.clock.clone(),
-            self.mailer.clone(),
-            "",
-        )
     }
 
     fn start_instance_trusting(&self, trusted_proxies: &str) -> Self {
