@@ -64,6 +64,24 @@ test('linking an unmatched ID puts the member inside', async ({
   await expect(page.getByRole('tab', { name: 'Inside now 1' })).toBeVisible();
 });
 
+test('a member added from an unmatched ID gets its punch as a visit', async ({
+  page,
+  gym,
+}) => {
+  await postPunch(await createDevice(gym), '99');
+  await openEmptyAttendance(page, gym.ownerEmail);
+  await openTab(page, 'Unmatched 1');
+  await pressButton(page, 'Link ID 99');
+
+  await pressButton(page, 'New member');
+  await fillField(page, 'Name', 'Ben Okafor');
+  await fillField(page, 'Phone', '415 555 0132');
+  await pressButton(page, 'Save and choose a plan');
+  await pressButton(page, 'Not now');
+
+  await expect(page.getByRole('tab', { name: 'Inside now 1' })).toBeVisible();
+});
+
 test('renewing resolves a punch without an active plan', async ({
   page,
   gym,

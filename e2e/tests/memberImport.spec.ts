@@ -44,3 +44,15 @@ test('an owner imports a spreadsheet, then its corrected rows', async ({
   );
   await expect(page.getByText('=Aarav', { exact: true })).toBeVisible();
 });
+
+test('Back from the columns returns to the preview', async ({ page, gym }) => {
+  await openApp(page, gym.ownerEmail);
+  await openTab(page, 'Members');
+  await pressButton(page, 'Import a spreadsheet');
+  await chooseCsvFile(page, ['Name,Phone', 'Meera Nair,4155550132']);
+  await pressButton(page, /^Columns/);
+
+  await pressButton(page, 'Back');
+
+  await expect(page.getByText('Ready to import')).toBeVisible();
+});
