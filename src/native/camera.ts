@@ -4,7 +4,10 @@ import { CaptureModal } from './CaptureModal';
 import { QrScanner } from './QrScanner';
 
 export const camera: Camera = {
-  requestPermission: () => VisionCamera.requestCameraPermission(),
+  // On Android, a request starts a system activity even when access is granted.
+  requestPermission: async () =>
+    VisionCamera.cameraPermissionStatus === 'authorized' ||
+    VisionCamera.requestCameraPermission(),
   CaptureModal,
   QrScanner,
 };

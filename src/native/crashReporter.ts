@@ -17,7 +17,7 @@ export function createCrashReporter(): CrashReporter {
   if (getApps().length === 0) {
     return DISABLED_REPORTER;
   }
-  // Also installs the handlers of uncaught errors and unhandled rejections.
+  // Also installs the handler of uncaught errors.
   const crashlytics = getCrashlytics();
   return {
     setUser(user) {

@@ -1,7 +1,7 @@
 import { downloadFile, writeFile } from '@dr.pogodin/react-native-fs';
 import Share from 'react-native-share';
 import { DownloadError } from '../services';
-import type { FileSharing, LocalFile } from '../services';
+import type { FileSharing, LocalFile, RemoteFile } from '../services';
 import { convertPathToUri, prepareSharePath } from './sharedFiles';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
@@ -20,6 +20,25 @@ async function shareFile({
   });
 }
 
+/** Resolves to the HTTP status, whatever it is, and rejects on a transport failure. */
+function downloadToPath(
+  { url, accessToken }: RemoteFile,
+  path: string,
+): Promise<number> {
+  return new Promise((resolve, reject) => {
+    downloadFile({
+      fromUrl: url,
+      toFile: path,
+      headers: { Authorization: `Bearer ${accessToken}` },
+      cacheable: false,
+      connectionTimeout: CONNECTION_TIMEOUT_MS,
+      readTimeout: READ_TIMEOUT_MS,
+      // When iOS could resume a failed download, it calls this and never settles `promise`.
+      resumable: () => reject(new Error('Download was interrupted')),
+    }).promise.then(({ statusCode }) => resolve(statusCode), reject);
+  });
+}
+
 export const fileSharing: FileSharing = {
   shareFile,
   async shareTextFile({ content, fileName, mimeType }) {
@@ -27,19 +46,12 @@ export const fileSharing: FileSharing = {
     await writeFile(path, content, 'utf8');
     await shareFile({ uri: convertPathToUri(path), fileName, mimeType });
   },
-  async shareRemoteFile({ url, accessToken, fileName, mimeType }) {
+  async shareRemoteFile(file) {
+    const { fileName, mimeType } = file;
     const path = await prepareSharePath(fileName);
-    // The promise resolves for every HTTP status, and rejects only on a transport failure.
-    const { statusCode } = await downloadFile({
-      fromUrl: url,
-      toFile: path,
-      headers: { Authorization: `Bearer ${accessToken}` },
-      cacheable: false,
-      connectionTimeout: CONNECTION_TIMEOUT_MS,
-      readTimeout: READ_TIMEOUT_MS,
-    }).promise;
-    if (statusCode !== 200) {
-      throw new DownloadError(statusCode);
+    const status = await downloadToPath(file, path);
+    if (status !== 200) {
+      throw new DownloadError(status);
     }
     await shareFile({ uri: convertPathToUri(path), fileName, mimeType });
   },

@@ -1,11 +1,16 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Camera, usePhotoOutput } from 'react-native-vision-camera';
+import {
+  Camera,
+  usePhotoOutput,
+  VisionCamera,
+} from 'react-native-vision-camera';
 import { camera } from '../camera';
 
 jest.mock('react-native-vision-camera', () => ({
   Camera: jest.fn(() => null),
   CommonResolutions: {},
   usePhotoOutput: jest.fn(),
+  VisionCamera: {},
 }));
 jest.mock('../QrScanner', () => ({}));
 jest.mock('../jpegEncoding', () => ({
@@ -29,6 +34,26 @@ async function takePhoto() {
     fireEvent.press(screen.getByRole('button', { name: 'Take photo' })),
   );
 }
+
+function mockPermission(cameraPermissionStatus: string) {
+  return Object.assign(VisionCamera, {
+    cameraPermissionStatus,
+    requestCameraPermission: jest.fn().mockResolvedValue(false),
+  });
+}
+
+it('does not request a permission that is granted', async () => {
+  const { requestCameraPermission } = mockPermission('authorized');
+
+  await expect(camera.requestPermission()).resolves.toBe(true);
+  expect(requestCameraPermission).not.toHaveBeenCalled();
+});
+
+it('resolves to false when the user denies the permission', async () => {
+  mockPermission('not-determined');
+
+  await expect(camera.requestPermission()).resolves.toBe(false);
+});
 
 it('disables the shutter until the session has started', () => {
   renderCaptureModal(jest.fn());

@@ -78,6 +78,17 @@ it('shares nothing when the download is refused', async () => {
   expect(Share.open).not.toHaveBeenCalled();
 });
 
+it('rejects when iOS reports an interrupted download as resumable', async () => {
+  jest.mocked(downloadFile).mockImplementation(({ resumable }) => {
+    resumable?.({ jobId: 1 });
+    return { jobId: 1, promise: new Promise(() => undefined) };
+  });
+
+  await expect(fileSharing.shareRemoteFile(remoteFile)).rejects.toThrow(
+    'Download was interrupted',
+  );
+});
+
 it('moves a rendered PDF to a path without separators from its name', async () => {
   const file = await pdfRenderer.renderPdf({
     html: '<p>',
