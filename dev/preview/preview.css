@@ -27,9 +27,10 @@ body {
   scrollbar-width: none;
 }
 
-/* In a browser React Navigation prefers the desktop's own font. */
-[role='tablist'] * {
-  font-family: Roboto, sans-serif !important;
+/* As on a phone, text in a row shrinks only when its style says so. */
+:where([dir='auto']:not(input, textarea)) {
+  flex-shrink: 0;
+  max-width: 100%;
 }
 
 /* Fields draw their own focus state, as on a phone. */

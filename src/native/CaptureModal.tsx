@@ -35,6 +35,7 @@ export function CaptureModal({
 }: CaptureModalProps): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   const [position, setPosition] = useState<'back' | 'front'>('back');
+  const [isShown, setIsShown] = useState(false);
   const [isStarted, setIsStarted] = useState(false);
   const [isCapturing, setIsCapturing] = useState(false);
   const photoOutput = usePhotoOutput({
@@ -48,17 +49,27 @@ export function CaptureModal({
   }
 
   return (
-    <Modal animationType="slide" statusBarTranslucent onRequestClose={onCancel}>
+    <Modal
+      animationType="slide"
+      statusBarTranslucent
+      onShow={() => setIsShown(true)}
+      onRequestClose={onCancel}
+    >
       <View style={[styles.screen, { paddingTop: top, paddingBottom: bottom }]}>
-        <Camera
-          isActive
-          device={position}
-          outputs={[photoOutput]}
-          resizeMode="contain"
-          style={styles.viewfinder}
-          onStarted={() => setIsStarted(true)}
-          onError={onError}
-        />
+        <View style={styles.viewfinder}>
+          {/* A camera error unmounts the modal, which iOS cannot dismiss while it slides in. */}
+          {isShown && (
+            <Camera
+              isActive
+              device={position}
+              outputs={[photoOutput]}
+              resizeMode="contain"
+              style={styles.viewfinder}
+              onStarted={() => setIsStarted(true)}
+              onError={onError}
+            />
+          )}
+        </View>
         <Row justify="space-between" style={styles.controls}>
           <IconButton
             icon={X}

@@ -22,6 +22,9 @@ export function IosDateTimeDialog(props: DateTimeDialogProps): ReactElement {
     onCancel,
   } = props;
   const [value, setValue] = useState(initialValue);
+  const [status, setStatus] = useState<'open' | 'confirmed' | 'cancelled'>(
+    'open',
+  );
 
   // UIDatePicker displays an out-of-range value as the nearest bound without reporting a change.
   let clampedValue = value;
@@ -33,10 +36,13 @@ export function IosDateTimeDialog(props: DateTimeDialogProps): ReactElement {
 
   return (
     <Sheet
-      isVisible
+      isVisible={status === 'open'}
       title={title}
-      onClose={onCancel}
-      footer={<Button label="Done" onPress={() => onConfirm(clampedValue)} />}
+      onClose={() => setStatus('cancelled')}
+      onHidden={() =>
+        status === 'confirmed' ? onConfirm(clampedValue) : onCancel()
+      }
+      footer={<Button label="Done" onPress={() => setStatus('confirmed')} />}
     >
       <Stack align="center">
         <NativePicker

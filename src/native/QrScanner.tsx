@@ -15,6 +15,8 @@ export function QrScanner({
       isActive={isActive}
       device="back"
       outputs={[output]}
+      // Android's default surface supports neither rounded corners nor views drawn over it.
+      implementationMode="compatible"
       style={StyleSheet.absoluteFill}
       onError={onError}
     />

@@ -2,8 +2,9 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import type { ComponentType, ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Text } from '../components';
 import { useCurrentUser } from '../store';
-import { colors, sizes, spacing, typography } from '../theme';
+import { colors, sizes, spacing } from '../theme';
 import { TABS_BY_ROLE } from './tabs';
 import type { TabRoute } from './types';
 
@@ -18,6 +19,17 @@ function createTabOptions({
   return {
     title: label,
     tabBarAccessibilityLabel: label,
+    // The default label scales without a limit on Android, and the bar has a fixed height.
+    tabBarLabel: ({ focused }) => (
+      <Text
+        variant="microStrong"
+        color={focused ? 'accent' : 'textMuted'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+      >
+        {label}
+      </Text>
+    ),
     tabBarIcon: ({ color }) => <Icon color={color} size={sizes.iconLarge} />,
   };
 }
@@ -32,7 +44,6 @@ export function TabNavigator(): ReactElement {
         tabBarHideOnKeyboard: true,
         tabBarInactiveTintColor: colors.textMuted,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: typography.microStrong,
         tabBarStyle: {
           height: TAB_BAR_HEIGHT + insets.bottom,
           paddingTop: spacing.xxs,

@@ -14,7 +14,7 @@ export interface TextProps extends NativeTextProps {
 const LARGE_FONT_SIZE = 24;
 const IsNestedContext = createContext(false);
 
-/** Themed text. A nested `Text` inherits the `variant` and `color` that it does not set. */
+/** Themed text. A nested `Text` inherits the `variant`, `color` and scaling limit that it does not set. */
 export function Text({
   variant,
   color,
@@ -24,10 +24,11 @@ export function Text({
 }: TextProps): ReactElement {
   const isNested = useContext(IsNestedContext);
   const isLarge = variant && typography[variant].fontSize >= LARGE_FONT_SIZE;
+  const maxFontScale = isLarge ? 1.4 : 2;
   return (
     <IsNestedContext value>
       <NativeText
-        maxFontSizeMultiplier={isLarge ? 1.4 : 2}
+        maxFontSizeMultiplier={isNested ? undefined : maxFontScale}
         {...props}
         style={[
           !isNested && styles.root,

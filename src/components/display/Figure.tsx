@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Text } from '../base/Text';
 import type { TextProps } from '../base/Text';
 
@@ -25,6 +26,7 @@ export function Figure({
   children,
   variant = 'figure',
   fitLength = 9,
+  style,
   ...props
 }: FigureProps): ReactElement {
   const stepCount = Math.ceil(
@@ -40,8 +42,14 @@ export function Figure({
       numberOfLines={1}
       adjustsFontSizeToFit
       {...props}
+      style={[styles.figure, style]}
     >
       {children}
     </Text>
   );
 }
+
+const styles = StyleSheet.create({
+  // iOS does not shrink a set line height. If layout rounds the frame below it, no font size fits.
+  figure: { lineHeight: undefined },
+});

@@ -9,6 +9,7 @@ import { Text } from '../base/Text';
 import { FieldError } from './Field';
 import type { FormFieldProps } from './Field';
 import { boxStyles, INPUT_THEME_PROPS } from './TextBox';
+import { useInputRef } from './useInputRef';
 
 const MAX_DISPLAY_LENGTH = 9;
 
@@ -22,6 +23,7 @@ export function AmountField<Values extends FieldValues, Output>({
 }: FormFieldProps<Values, Output> & { autoFocus?: boolean }): ReactElement {
   const { currencySymbol } = useFormatters();
   const { field, fieldState } = useController({ control, name });
+  const inputRef = useInputRef(field.ref, autoFocus);
   const text: string = field.value;
   const variant =
     currencySymbol.length + text.length > MAX_DISPLAY_LENGTH
@@ -49,14 +51,13 @@ export function AmountField<Values extends FieldValues, Output>({
           </Text>
           <TextInput
             {...INPUT_THEME_PROPS}
-            ref={field.ref}
+            ref={inputRef}
             aria-label={label}
             accessibilityHint={errorMessage ?? hint}
             value={text}
             onChangeText={field.onChange}
             onBlur={field.onBlur}
             allowFontScaling={false}
-            autoFocus={autoFocus}
             keyboardType="decimal-pad"
             maxLength={13}
             placeholder="0"

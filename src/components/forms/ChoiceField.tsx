@@ -45,7 +45,11 @@ export function ChoiceField<Values extends FieldValues, Output, Value>({
   }
 
   return (
-    <Field {...layoutProps} errorMessage={fieldState.error?.message}>
+    <Field
+      {...layoutProps}
+      ref={field.ref}
+      errorMessage={fieldState.error?.message}
+    >
       <ChoiceGroup
         label={layoutProps.label}
         options={options}

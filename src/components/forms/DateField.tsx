@@ -77,7 +77,11 @@ function DateTimeField<Values extends FieldValues, Output>({
   const [isOpen, setIsOpen] = useState(false);
   const { icon, formatValue } = MODES[mode];
   return (
-    <Field {...layoutProps} errorMessage={fieldState.error?.message}>
+    <Field
+      {...layoutProps}
+      ref={field.ref}
+      errorMessage={fieldState.error?.message}
+    >
       <PickerBox
         label={layoutProps.label}
         text={field.value ? formatValue(field.value) : undefined}

@@ -1,9 +1,11 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import type { ReactElement, ReactNode } from 'react';
+import { useContext, useEffect, useImperativeHandle, useRef } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { colors, sizes, spacing } from '../../theme';
 import { Text } from '../base/Text';
+import { ScrollIntoViewContext } from './FieldScrollView';
 
 export interface FieldLayoutProps {
   label: string;
@@ -26,6 +28,10 @@ export interface FormFieldProps<
 
 interface FieldProps extends FieldLayoutProps {
   errorMessage?: string;
+  /** Keeps the field and its message above the keyboard. */
+  isFocused?: boolean;
+  /** `field.ref` of a control without a text input. A failed submit then scrolls to the field. */
+  ref?: Ref<{ focus: () => void }>;
   children: ReactNode;
 }
 
@@ -36,10 +42,24 @@ export function Field({
   hint,
   fill,
   errorMessage,
+  isFocused,
+  ref,
   children,
 }: FieldProps): ReactElement {
+  const viewRef = useRef<View>(null);
+  const scrollIntoView = useContext(ScrollIntoViewContext);
+
+  useImperativeHandle(ref, () => ({
+    focus: () => viewRef.current && scrollIntoView(viewRef.current),
+  }));
+  useEffect(() => {
+    if (isFocused && viewRef.current) {
+      scrollIntoView(viewRef.current);
+    }
+  }, [errorMessage, isFocused, scrollIntoView]);
+
   return (
-    <View style={[styles.field, fill && styles.fill]}>
+    <View ref={viewRef} style={[styles.field, fill && styles.fill]}>
       {!isLabelHidden && (
         <Text aria-hidden variant="caption" color="textMuted">
           {label}

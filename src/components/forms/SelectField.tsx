@@ -35,7 +35,11 @@ export function SelectField<Values extends FieldValues, Output, Value>({
   const [isOpen, setIsOpen] = useState(false);
   const selectedOption = options.find(option => option.value === field.value);
   return (
-    <Field {...layoutProps} errorMessage={fieldState.error?.message}>
+    <Field
+      {...layoutProps}
+      ref={field.ref}
+      errorMessage={fieldState.error?.message}
+    >
       <PickerBox
         label={layoutProps.label}
         text={selectedOption?.label}

@@ -11,6 +11,7 @@ import {
   typography,
 } from '../../theme';
 import { useControlBackground } from '../overlays/useControlBackground';
+import { useInputRef } from './useInputRef';
 
 export interface TextBoxProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -36,6 +37,8 @@ export const INPUT_THEME_PROPS = {
 
 /** The bordered text input, without a label or a form binding. */
 export function TextBox({
+  ref,
+  autoFocus,
   leading,
   trailing,
   action,
@@ -46,6 +49,7 @@ export function TextBox({
   ...props
 }: TextBoxProps): ReactElement {
   const background = useControlBackground();
+  const inputRef = useInputRef(ref, autoFocus);
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View
@@ -62,6 +66,7 @@ export function TextBox({
         {...INPUT_THEME_PROPS}
         maxFontSizeMultiplier={2}
         {...props}
+        ref={inputRef}
         onFocus={event => {
           setIsFocused(true);
           onFocus?.(event);

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import type { FieldValues } from 'react-hook-form';
@@ -26,10 +27,12 @@ export function TextField<Values extends FieldValues, Output>({
   fill,
   onNext,
   onChangeText,
+  onFocus,
   onBlur,
   ...inputProps
 }: TextFieldProps<Values, Output>): ReactElement {
   const { field, fieldState } = useController({ control, name });
+  const [isFocused, setIsFocused] = useState(false);
   const errorMessage = fieldState.error?.message;
   return (
     <Field
@@ -38,6 +41,7 @@ export function TextField<Values extends FieldValues, Output>({
       hint={hint}
       fill={fill}
       errorMessage={errorMessage}
+      isFocused={isFocused}
     >
       <TextBox
         aria-label={label}
@@ -56,7 +60,12 @@ export function TextField<Values extends FieldValues, Output>({
           field.onChange(text);
           onChangeText?.(text);
         }}
+        onFocus={event => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
         onBlur={event => {
+          setIsFocused(false);
           field.onBlur();
           onBlur?.(event);
         }}

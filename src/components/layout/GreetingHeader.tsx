@@ -43,7 +43,7 @@ export function GreetingHeader({
         maxFontSizeMultiplier={1.3}
       >
         {firstName ? `${greeting}, ` : greeting}
-        <Text variant="heading" color="text" maxFontSizeMultiplier={1.3}>
+        <Text variant="heading" color="text">
           {firstName}
         </Text>
       </Text>

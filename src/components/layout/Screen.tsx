@@ -1,15 +1,11 @@
 import { createContext, useContext } from 'react';
 import type { ReactElement, ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, spacing } from '../../theme';
-import { Banner } from '../display/Banner';
+import { FieldScrollView } from '../forms/FieldScrollView';
+import { SubmitError } from '../forms/SubmitError';
 import { useBottomInset } from './useBottomInset';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 import { useRefreshControl } from './useRefreshControl';
@@ -42,7 +38,7 @@ export function Screen({
   const { top, left, right } = useSafeAreaInsets();
   const banner = useContext(ScreenBannerContext);
   return (
-    // Android 15 and later draw edge to edge and no longer resize the window, so both platforms pad.
+    // An edge-to-edge window does not resize for the keyboard, so Android pads as iOS does.
     <KeyboardAvoidingView
       behavior="padding"
       style={styles.screen}
@@ -92,10 +88,8 @@ export function ScrollScreen({
   const paddingBottom = (props.footer ? 0 : bottomInset) + spacing.base;
   return (
     <Screen {...props}>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
+      <FieldScrollView
         refreshControl={refreshControl}
-        indicatorStyle="white"
         contentContainerStyle={[
           styles.content,
           { paddingBottom },
@@ -103,7 +97,7 @@ export function ScrollScreen({
         ]}
       >
         {children}
-      </ScrollView>
+      </FieldScrollView>
     </Screen>
   );
 }
@@ -127,9 +121,7 @@ export function FormScreen({
       footer={
         (footer || errorMessage) && (
           <>
-            {errorMessage ? (
-              <Banner tone="danger" message={errorMessage} />
-            ) : null}
+            {errorMessage ? <SubmitError message={errorMessage} /> : null}
             {footer}
           </>
         )

@@ -5,13 +5,14 @@ import { IconTile } from '../display/IconTile';
 import { ListGroup, ListRow } from '../display/ListRow';
 import { Sheet } from './Sheet';
 import type { SheetProps } from './Sheet';
+import { NATIVE_DISMISS_DELAY_MS } from './SheetQueue';
 
 export interface MenuAction {
   label: string;
   description?: string;
   icon: LucideIcon;
   isDestructive?: boolean;
-  /** Called after the sheet has left the screen, so it may present any other modal. */
+  /** Called after the sheet has left the screen, so it may open the camera or a system picker. */
   onPress: () => void;
 }
 
@@ -32,7 +33,9 @@ export function ActionMenuSheet({
   function runSelectedAction(): void {
     const action = selectedAction.current;
     selectedAction.current = null;
-    action?.onPress();
+    if (action) {
+      setTimeout(() => action.onPress(), NATIVE_DISMISS_DELAY_MS);
+    }
   }
 
   return (

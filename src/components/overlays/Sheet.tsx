@@ -1,35 +1,21 @@
-import { useEffect, useId, useRef, useState } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, useId, useRef } from 'react';
 import type { ReactElement } from 'react';
-import {
-  Keyboard,
-  KeyboardAvoidingView,
-  StyleSheet,
-  useWindowDimensions,
-} from 'react-native';
-import Modal from 'react-native-modal';
-import { useReducedMotion } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, spacing } from '../../theme';
-import { SheetPanel } from './SheetPanel';
+import { Keyboard } from 'react-native';
+import { SheetModal } from './SheetModal';
 import type { SheetPanelProps } from './SheetPanel';
-import { SheetQueueProvider, useSheetQueue } from './SheetQueue';
-import { IsInSheetContext } from './useControlBackground';
+import { useSheetQueue } from './SheetQueue';
 
 export interface SheetVisibilityProps {
   isVisible: boolean;
-  /** Called for the close button, the backdrop, a downward swipe and Android's back button. */
+  /** Called for the close button, the backdrop, a downward swipe, Android's back button or a new screen. */
   onClose: () => void;
 }
 
 export interface SheetProps extends SheetPanelProps, SheetVisibilityProps {
-  /** Called once the sheet has left the screen. Present a camera or share sheet from here. */
+  /** Called when the sheet has left the screen, before the screen can receive a touch. */
   onHidden?: () => void;
 }
-
-const ENTER_DURATION_MS = 260;
-const EXIT_DURATION_MS = 180;
-// UIKit finishes dismissing the view controller after `onModalHide` has been called.
-const NATIVE_DISMISS_DELAY_MS = 60;
 
 /**
  * A bottom sheet. Opening one replaces a sibling sheet; one rendered inside
@@ -41,6 +27,7 @@ export function Sheet({
   ...panelProps
 }: SheetProps): ReactElement | null {
   const id = useId();
+  const navigation = useContext(NavigationContext);
   const [{ requestedIds, mountedId }, dispatch] = useSheetQueue();
 
   // The exit animation shows the last visible content, so the caller may clear its state on close.
@@ -62,6 +49,14 @@ export function Sheet({
 
   useEffect(() => () => dispatch({ type: 'unmounted', id }), [dispatch, id]);
 
+  // A tapped notification opens a screen. iOS would keep the sheet over it; Android would hide it.
+  const { onClose } = panelProps;
+  useEffect(
+    () =>
+      isVisible ? navigation?.addListener('blur', () => onClose()) : undefined,
+    [isVisible, navigation, onClose],
+  );
+
   if (mountedId !== id) {
     return null;
   }
@@ -78,67 +73,3 @@ export function Sheet({
     />
   );
 }
-
-function SheetModal({
-  isVisible,
-  onHidden,
-  ...panelProps
-}: SheetProps & { onHidden: () => void }): ReactElement {
-  const { top, bottom } = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
-  const isMotionReduced = useReducedMotion();
-  const [hasExited, setHasExited] = useState(false);
-
-  const onHiddenRef = useRef(onHidden);
-  useEffect(() => {
-    onHiddenRef.current = onHidden;
-  });
-  useEffect(() => {
-    if (!hasExited) {
-      return undefined;
-    }
-    const timer = setTimeout(() => {
-      setHasExited(false);
-      onHiddenRef.current();
-    }, NATIVE_DISMISS_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [hasExited]);
-
-  return (
-    <Modal
-      isVisible={isVisible && !hasExited}
-      aria-label={panelProps.title}
-      animationIn={isMotionReduced ? 'fadeIn' : 'slideInUp'}
-      animationOut={isMotionReduced ? 'fadeOut' : 'slideOutDown'}
-      animationInTiming={ENTER_DURATION_MS}
-      animationOutTiming={EXIT_DURATION_MS}
-      backdropTransitionInTiming={ENTER_DURATION_MS}
-      backdropTransitionOutTiming={EXIT_DURATION_MS}
-      backdropColor={colors.backdrop}
-      backdropOpacity={0.7}
-      deviceHeight={height + top + bottom}
-      onBackdropPress={panelProps.onClose}
-      onBackButtonPress={panelProps.onClose}
-      onModalHide={() => setHasExited(true)}
-      statusBarTranslucent
-      useNativeDriver
-      style={styles.modal}
-    >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.container, { paddingTop: top + spacing.md }]}
-      >
-        <SheetQueueProvider>
-          <IsInSheetContext value>
-            <SheetPanel {...panelProps} isOpen={isVisible} />
-          </IsInSheetContext>
-        </SheetQueueProvider>
-      </KeyboardAvoidingView>
-    </Modal>
-  );
-}
-
-const styles = StyleSheet.create({
-  modal: { margin: 0 },
-  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
-});

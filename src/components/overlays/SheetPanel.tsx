@@ -1,12 +1,13 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { Animated, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { applyOpacity, colors, radii, sizes, spacing } from '../../theme';
 import { Row, Stack } from '../base/Stack';
 import { Text } from '../base/Text';
 import { IconButton } from '../controls/IconButton';
-import { Banner } from '../display/Banner';
+import { FieldScrollView } from '../forms/FieldScrollView';
+import { SubmitError } from '../forms/SubmitError';
 import { useIsKeyboardVisible } from '../layout/useIsKeyboardVisible';
 import { useSheetQueue } from './SheetQueue';
 import { ToastOutlet } from './Toast';
@@ -87,20 +88,17 @@ export function SheetPanel({
         {isFullHeight ? (
           <View style={[styles.content, styles.fill]}>{children}</View>
         ) : (
-          <ScrollView
+          <FieldScrollView
             bounces={false}
-            keyboardShouldPersistTaps="handled"
             style={styles.scroll}
             contentContainerStyle={styles.content}
           >
             {children}
-          </ScrollView>
+          </FieldScrollView>
         )}
         {footer || errorMessage ? (
           <View style={[styles.content, styles.footer]}>
-            {errorMessage ? (
-              <Banner tone="danger" message={errorMessage} />
-            ) : null}
+            {errorMessage ? <SubmitError message={errorMessage} /> : null}
             {footer}
           </View>
         ) : null}

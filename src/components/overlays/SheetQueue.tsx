@@ -1,45 +1,57 @@
-import { createContext, useContext, useReducer } from 'react';
+import { createContext, useContext, useEffect, useReducer } from 'react';
 import type { Dispatch, PropsWithChildren, ReactElement } from 'react';
 
 // iOS drops a modal that is presented while a sibling modal is still on screen.
 // The queue mounts one sheet at a time: the most recently requested one.
 
+/** UIKit finishes dismissing a modal some frames after React has unmounted it. */
+export const NATIVE_DISMISS_DELAY_MS = 100;
+
 interface SheetQueueState {
   requestedIds: readonly string[];
   /** The sheet whose modal is mounted, including during its exit animation. */
   mountedId: string | undefined;
+  /** True for `NATIVE_DISMISS_DELAY_MS` after a modal has unmounted. */
+  isDismissing: boolean;
 }
 
-interface SheetQueueAction {
-  type: 'requested' | 'released' | 'unmounted';
-  id: string;
-}
+type SheetQueueAction =
+  | { type: 'requested' | 'released' | 'unmounted'; id: string }
+  | { type: 'dismissed' };
 
 const INITIAL_STATE: SheetQueueState = {
   requestedIds: [],
   mountedId: undefined,
+  isDismissing: false,
 };
 
 function reduceSheetQueue(
   state: SheetQueueState,
-  { type, id }: SheetQueueAction,
+  action: SheetQueueAction,
 ): SheetQueueState {
-  const { requestedIds, mountedId } = state;
-  switch (type) {
+  const { requestedIds, mountedId, isDismissing } = state;
+  switch (action.type) {
     case 'requested':
       return {
-        requestedIds: [...requestedIds, id],
-        mountedId: mountedId ?? id,
+        ...state,
+        requestedIds: [...requestedIds, action.id],
+        mountedId: isDismissing ? undefined : (mountedId ?? action.id),
       };
     case 'released':
       return {
-        requestedIds: requestedIds.filter(requestedId => requestedId !== id),
-        mountedId,
+        ...state,
+        requestedIds: requestedIds.filter(id => id !== action.id),
       };
     case 'unmounted':
-      return mountedId === id
-        ? { requestedIds, mountedId: requestedIds.at(-1) }
+      return mountedId === action.id
+        ? { requestedIds, mountedId: undefined, isDismissing: true }
         : state;
+    case 'dismissed':
+      return {
+        requestedIds,
+        mountedId: requestedIds.at(-1),
+        isDismissing: false,
+      };
   }
 }
 
@@ -51,6 +63,19 @@ export function SheetQueueProvider({
   children,
 }: PropsWithChildren): ReactElement {
   const queue = useReducer(reduceSheetQueue, INITIAL_STATE);
+  const [{ isDismissing }, dispatch] = queue;
+
+  useEffect(() => {
+    if (!isDismissing) {
+      return undefined;
+    }
+    const timer = setTimeout(
+      () => dispatch({ type: 'dismissed' }),
+      NATIVE_DISMISS_DELAY_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [dispatch, isDismissing]);
+
   return <SheetQueueContext value={queue}>{children}</SheetQueueContext>;
 }
 

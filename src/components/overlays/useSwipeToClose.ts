@@ -1,6 +1,7 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { Animated, PanResponder } from 'react-native';
 import type { GestureResponderHandlers } from 'react-native';
+import { useStableCallback } from '../../utils';
 
 const MIN_DRAG_DISTANCE = 4;
 const CLOSE_DISTANCE = 80;
@@ -13,10 +14,7 @@ interface SwipeToClose {
 
 /** Tracks a downward drag and calls `onClose` when it is far or fast enough. */
 export function useSwipeToClose(onClose: () => void): SwipeToClose {
-  const onCloseRef = useRef(onClose);
-  useEffect(() => {
-    onCloseRef.current = onClose;
-  });
+  const closeSheet = useStableCallback(onClose);
 
   const [swipe] = useState<SwipeToClose>(() => {
     const translateY = new Animated.Value(0);
@@ -36,7 +34,7 @@ export function useSwipeToClose(onClose: () => void): SwipeToClose {
           dy > CLOSE_DISTANCE ||
           (dy > MIN_DRAG_DISTANCE && vy > CLOSE_VELOCITY)
         ) {
-          onCloseRef.current();
+          closeSheet();
         }
         resetPosition();
       },

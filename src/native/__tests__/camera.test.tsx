@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 import {
   Camera,
   usePhotoOutput,
@@ -29,6 +30,7 @@ function renderCaptureModal(capturePhoto: jest.Mock) {
 }
 
 async function takePhoto() {
+  fireEvent(screen.UNSAFE_getByType(Modal), 'show');
   act(() => jest.mocked(Camera).mock.lastCall?.[0].onStarted?.());
   await act(async () =>
     fireEvent.press(screen.getByRole('button', { name: 'Take photo' })),
@@ -53,6 +55,12 @@ it('resolves to false when the user denies the permission', async () => {
   mockPermission('not-determined');
 
   await expect(camera.requestPermission()).resolves.toBe(false);
+});
+
+it('does not start the camera before the modal is shown', () => {
+  renderCaptureModal(jest.fn());
+
+  expect(screen.UNSAFE_queryByType(Camera)).toBeNull();
 });
 
 it('disables the shutter until the session has started', () => {

@@ -4,6 +4,7 @@ import { OverlayProvider } from '../../components';
 import { ServicesProvider } from '../../services';
 import type { DateTimeDialogProps } from '../../services';
 import { createFakeServices } from '../../test-utils/createFakeServices';
+import { finishAnimations } from '../../test-utils/finishAnimations';
 import { AndroidDateTimeDialog } from '../AndroidDateTimeDialog';
 import { IosDateTimeDialog } from '../IosDateTimeDialog';
 
@@ -66,21 +67,36 @@ describe('IosDateTimeDialog', () => {
     );
   }
 
-  it('confirms the picked date on Done', () => {
+  async function closeDialog(buttonName: string) {
+    fireEvent.press(screen.getByRole('button', { name: buttonName }));
+    await finishAnimations();
+  }
+
+  it('confirms nothing when it is closed', async () => {
+    const props = createProps();
+    renderDialog(props);
+
+    await closeDialog('Close');
+
+    expect(props.onCancel).toHaveBeenCalledTimes(1);
+    expect(props.onConfirm).not.toHaveBeenCalled();
+  });
+
+  it('confirms the picked date on Done', async () => {
     const props = createProps();
     renderDialog(props);
 
     pickDate(new Date(2027, 1, 28));
-    fireEvent.press(screen.getByRole('button', { name: 'Done' }));
+    await closeDialog('Done');
 
     expect(props.onConfirm).toHaveBeenCalledWith('2027-02-28');
   });
 
-  it('confirms the bound when the initial value is out of range', () => {
+  it('confirms the bound when the initial value is out of range', async () => {
     const props = createProps({ minimumDate: '2027-03-01' });
     renderDialog(props);
 
-    fireEvent.press(screen.getByRole('button', { name: 'Done' }));
+    await closeDialog('Done');
 
     expect(props.onConfirm).toHaveBeenCalledWith('2027-03-01');
   });

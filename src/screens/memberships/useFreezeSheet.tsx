@@ -13,9 +13,7 @@ interface FreezeSheetHandle {
 /** The target is held in state, so that a refetch cannot close or alter the open sheet. */
 export function useFreezeSheet(): FreezeSheetHandle {
   const [target, setTarget] = useState<MembershipDetails | Freeze | null>(null);
-  // A sheet reports its close after its exit animation, when the next target may be set already.
-  const closeSheet = (): void =>
-    setTarget(current => (current === target ? null : current));
+  const closeSheet = (): void => setTarget(null);
   return {
     openSheet: setTarget,
     sheet:
