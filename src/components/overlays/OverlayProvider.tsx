@@ -1,7 +1,8 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { SheetQueueProvider, useSheetQueue } from './SheetQueue';
-import { ToastOutlet, ToastProvider } from './Toast';
+import { ToastProvider } from './Toast';
+import { ToastOutlet } from './ToastOutlet';
 
 /** Hosts toasts and sheets. Mount it once, inside the safe-area and services providers. */
 export function OverlayProvider({ children }: PropsWithChildren): ReactElement {

@@ -10,7 +10,7 @@ import { FieldScrollView } from '../forms/FieldScrollView';
 import { SubmitError } from '../forms/SubmitError';
 import { useIsKeyboardVisible } from '../layout/useIsKeyboardVisible';
 import { useSheetQueue } from './SheetQueue';
-import { ToastOutlet } from './Toast';
+import { ToastOutlet } from './ToastOutlet';
 import { useSwipeToClose } from './useSwipeToClose';
 
 export interface SheetPanelProps {

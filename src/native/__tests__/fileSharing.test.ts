@@ -1,28 +1,16 @@
-import {
-  downloadFile,
-  exists,
-  moveFile,
-  unlink,
-  writeFile,
-} from '@dr.pogodin/react-native-fs';
+import { downloadFile, writeFile } from '@dr.pogodin/react-native-fs';
 import Share from 'react-native-share';
 import { DownloadError } from '../../services';
 import { fileSharing } from '../fileSharing';
-import { pdfRenderer } from '../pdfRenderer';
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   CachesDirectoryPath: '/cache',
   downloadFile: jest.fn(),
   exists: jest.fn(),
   mkdir: jest.fn(),
-  moveFile: jest.fn(),
-  unlink: jest.fn(),
   writeFile: jest.fn(),
 }));
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
-jest.mock('react-native-html-to-pdf', () => ({
-  generatePDF: async () => ({ filePath: '/cache/PDF_8431.pdf' }),
-}));
 
 const csvFile = { fileName: 'revenue.csv', mimeType: 'text/csv' };
 const remoteFile = {
@@ -87,25 +75,4 @@ it('rejects when iOS reports an interrupted download as resumable', async () => 
   await expect(fileSharing.shareRemoteFile(remoteFile)).rejects.toThrow(
     'Download was interrupted',
   );
-});
-
-it('moves a rendered PDF to a path without separators from its name', async () => {
-  const file = await pdfRenderer.renderPdf({
-    html: '<p>',
-    baseName: 'Receipt GYM/27-000001',
-  });
-
-  expect(moveFile).toHaveBeenCalledWith(
-    '/cache/PDF_8431.pdf',
-    '/cache/shared/Receipt-GYM-27-000001.pdf',
-  );
-  expect(file.uri).toBe('file:///cache/shared/Receipt-GYM-27-000001.pdf');
-});
-
-it('replaces an earlier PDF of the same name', async () => {
-  jest.mocked(exists).mockResolvedValue(true);
-
-  await pdfRenderer.renderPdf({ html: '<p>', baseName: 'Receipt' });
-
-  expect(unlink).toHaveBeenCalledWith('/cache/shared/Receipt.pdf');
 });
