@@ -5,6 +5,7 @@ pub mod rejected;
 pub mod unmatched;
 
 use diesel::sql_types::BigInt;
+use futures_util::join;
 use jiff::civil::DateTime;
 use jiff::{SignedDuration, Timestamp};
 
@@ -58,15 +59,14 @@ pub async fn lock_branch_punches(
 
 /// Locks the members of the branch who have `biometric_ids`, and shares `lock_branch_punches`.
 pub async fn lock_members_by_biometric_ids(
-    mut connection: &AsyncPgConnection,
+    connection: &AsyncPgConnection,
     gym_id: GymId,
     branch_id: BranchId,
     biometric_ids: &[&str],
 ) -> AppResult<Vec<Member>> {
-    diesel::select(pg_advisory_xact_lock_shared(derive_lock_key(branch_id)))
-        .execute(&mut connection)
-        .await?;
-    Ok(members::table
+    let branch_lock = diesel::select(pg_advisory_xact_lock_shared(derive_lock_key(branch_id)))
+        .execute(&mut &*connection);
+    let members = members::table
         .filter(members::gym_id.eq(gym_id))
         .filter(members::branch_id.eq(branch_id))
         .filter(members::biometric_id.eq_any(biometric_ids))
@@ -74,8 +74,9 @@ pub async fn lock_members_by_biometric_ids(
         .order(members::id)
         .select(Member::as_select())
         .for_no_key_update()
-        .load(&mut connection)
-        .await?)
+        .load(&mut &*connection);
+    let (branch_lock, members) = join!(branch_lock, members);
+    Ok(branch_lock.and(members)?)
 }
 
 /// Returns the `rows` that were not stored before.

@@ -1,15 +1,16 @@
 //! Attendance recorded at the desk: check-in, check-out and undo.
 
+use futures_util::join;
 use jiff::Timestamp;
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::check_in::{
-    CheckIn, CheckInOutcome, NoPlanPolicy, check_in_member, publish_attendance_change,
+    CheckIn, CheckInContext, CheckInOutcome, NoPlanPolicy, change_sessions, check_in_member,
+    load_check_in_context, publish_attendance_change,
 };
 use super::idempotency::claim_request;
-use super::member_summary::refresh_member_summary;
 use super::state::AppState;
 use super::transaction::Transaction;
 use crate::db;
@@ -52,6 +53,13 @@ pub struct CheckOutRequest {
     pub check_out: Option<Timestamp>,
 }
 
+/// A check-in with its locked member, before any rule has been applied.
+struct PendingCheckIn {
+    time: Timestamp,
+    member: Member,
+    context: CheckInContext,
+}
+
 /// Returns the new attendance, or the existing one that the check-in duplicates.
 pub async fn record_check_in(
     state: &AppState,
@@ -61,12 +69,14 @@ pub async fn record_check_in(
     let gym_id = scope.gym.id;
     state
         .run_transaction(async |transaction| {
-            let claim = claim_request(transaction, gym_id, request.id.0, "check_in", request);
-            let attendance_id = match claim.await? {
-                Some(result_id) => AttendanceId(result_id),
-                None => save_check_in(transaction, scope, request).await?,
+            let (claim, pending) = join!(
+                claim_request(transaction, gym_id, request.id.0, "check_in", request),
+                prepare_check_in(transaction, scope, request),
+            );
+            let mut attendance = match claim? {
+                Some(id) => find_attendance(transaction, gym_id, AttendanceId(id)).await?,
+                None => save_check_in(transaction, scope, request, pending?).await?,
             };
-            let mut attendance = find_attendance(transaction, gym_id, attendance_id).await?;
             // A duplicate can be an attendance at a branch outside the caller's scope.
             if !scope.manages_branch(attendance.branch_id) {
                 attendance.override_reason = None;
@@ -129,8 +139,10 @@ pub async fn undo_attendance(
     update_attendance(transaction, gym.id, attendance.id, &changes).await?;
     db::punches::mark_punches_undone(transaction, gym.id, attendance).await?;
     if let Some(membership_id) = attendance.membership_id {
-        db::memberships::add_sessions(transaction, gym.id, membership_id, 1).await?;
-        refresh_member_summary(transaction, gym, member).await?;
+        let membership = db::memberships::find_membership(transaction, gym.id, membership_id);
+        if !membership.await?.is_time_based() {
+            change_sessions(transaction, gym, member, membership_id, 1).await?;
+        }
     }
     let details = AuditDetails {
         member_id: Some(member.id),
@@ -159,14 +171,31 @@ pub async fn lock_attendance(
     Ok((member, attendance))
 }
 
+async fn prepare_check_in(
+    transaction: &Transaction,
+    scope: &AccessScope,
+    request: &CheckInRequest,
+) -> AppResult<PendingCheckIn> {
+    scope.require_branch(request.branch_id)?;
+    let time = resolve_client_time("checkIn", request.check_in, transaction.now)?;
+    let (member, context) = join!(
+        db::members::lock_gym_member(transaction, scope.gym.id, request.member_id),
+        load_check_in_context(transaction, scope.gym.id, request.member_id, time),
+    );
+    Ok(PendingCheckIn {
+        time,
+        member: member?,
+        context: context?,
+    })
+}
+
 async fn save_check_in(
     transaction: &Transaction,
     scope: &AccessScope,
     request: &CheckInRequest,
-) -> AppResult<AttendanceId> {
-    scope.require_branch(request.branch_id)?;
-    let gym = &scope.gym;
-    let member = db::members::lock_gym_member(transaction, gym.id, request.member_id).await?;
+    pending: PendingCheckIn,
+) -> AppResult<Attendance> {
+    let (gym, member) = (&scope.gym, pending.member);
     let (source, is_admitted) = match &request.check_in_token {
         Some(token) => {
             let holder = db::check_in_tokens::find_token_holder(transaction, gym.id, token).await?;
@@ -184,16 +213,15 @@ async fn save_check_in(
     let check_in = CheckIn {
         id: request.id,
         branch_id: request.branch_id,
-        time: resolve_client_time("checkIn", request.check_in, transaction.now)?,
+        time: pending.time,
         source,
         recorded_by: Some(scope.user_id),
         no_plan_policy: reason.map_or(NoPlanPolicy::Refuse, |reason| NoPlanPolicy::Override {
             reason,
         }),
     };
-    match check_in_member(transaction, gym, &member, &check_in).await? {
-        CheckInOutcome::Recorded => Ok(request.id),
-        CheckInOutcome::RecordedWithoutPlan => {
+    match check_in_member(transaction, gym, &member, &check_in, pending.context).await? {
+        CheckInOutcome::Recorded(attendance) if attendance.membership_id.is_none() => {
             let details = AuditDetails {
                 member_id: Some(member.id),
                 reason,
@@ -202,12 +230,13 @@ async fn save_check_in(
             transaction
                 .record_audit(scope, AuditAction::CheckInOverridden, details)
                 .await?;
-            Ok(request.id)
+            Ok(attendance)
         }
+        CheckInOutcome::Recorded(attendance) => Ok(attendance),
         CheckInOutcome::Duplicate(existing_id) => {
             db::idempotency::update_result_id(transaction, gym.id, request.id.0, existing_id.0)
                 .await?;
-            Ok(existing_id)
+            find_attendance(transaction, gym.id, existing_id).await
         }
     }
 }

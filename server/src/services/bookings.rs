@@ -1,6 +1,6 @@
 //! Booking, joining a waitlist and cancelling.
 
-use futures_util::try_join;
+use futures_util::{join, try_join};
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
@@ -45,14 +45,17 @@ pub async fn create_booking(
     };
     state
         .run_transaction(async |transaction| {
-            let claim = claim_request(transaction, gym.id, request.id.0, operation, request);
-            if claim.await?.is_none() {
-                save_booking(transaction, scope, request, policy).await?;
-            } else {
-                let stored = db::bookings::find_booking_record(transaction, gym.id, request.id);
-                require_booking_access(transaction, scope, &stored.await?).await?;
+            let (claim, locked) = join!(
+                claim_request(transaction, gym.id, request.id.0, operation, request),
+                lock_booking_member(transaction, scope, request),
+            );
+            if claim?.is_some() {
+                let stored = find_booking(transaction, gym, request.id, transaction.now).await?;
+                require_booking_access(transaction, scope, &stored.record).await?;
+                return Ok(stored);
             }
-            find_booking(transaction, gym, request.id, transaction.now).await
+            let (slot, member_bookings) = locked?;
+            save_booking(transaction, scope, request, policy, &slot, &member_bookings).await
         })
         .await
 }
@@ -89,11 +92,12 @@ async fn save_booking(
     scope: &AccessScope,
     request: &BookingRequest,
     policy: FullSlotPolicy,
-) -> AppResult<()> {
+    slot: &SlotRecord,
+    member_bookings: &MemberBookings,
+) -> AppResult<Booking> {
     let (gym_id, now) = (scope.gym.id, transaction.now);
-    let (slot, member_bookings) = lock_booking_member(transaction, scope, request).await?;
     slot.require_upcoming(now)?;
-    member_bookings.check_eligibility(&slot)?;
+    member_bookings.check_eligibility(slot)?;
 
     if policy == FullSlotPolicy::JoinWaitlist {
         // Without this lock, a seat freed before the entry commits would be offered to nobody.
@@ -106,7 +110,7 @@ async fn save_booking(
     } else {
         let current = db::slots::find_slot_record(transaction, gym_id, slot.id).await?;
         current.require_upcoming(now)?;
-        require_waitlist_entry_allowed(&slot, policy, &previous)?;
+        require_waitlist_entry_allowed(slot, policy, &previous)?;
     }
 
     let booking = NewBooking {
@@ -124,12 +128,14 @@ async fn save_booking(
         created_at: now,
         booked_at: has_seat.then_some(now),
     };
-    db::bookings::insert_booking(transaction, &booking).await?;
-    if !has_seat || !previous.is_empty() {
-        db::slots::recount_bookings(transaction, gym_id, &[slot.id]).await?;
-    }
-    publish_schedule_change(transaction, gym_id, &slot);
-    Ok(())
+    publish_schedule_change(transaction, gym_id, slot);
+    let (insertion, stored) = join!(db::bookings::insert_booking(transaction, &booking), async {
+        if !has_seat || !previous.is_empty() {
+            db::slots::recount_bookings(transaction, gym_id, &[slot.id]).await?;
+        }
+        find_booking(transaction, &scope.gym, request.id, now).await
+    },);
+    insertion.and(stored)
 }
 
 /// The member's lock makes the weekly limit, the sessions left and the one seat per member hold
@@ -140,19 +146,21 @@ async fn lock_booking_member(
     request: &BookingRequest,
 ) -> AppResult<(SlotRecord, MemberBookings)> {
     let (gym_id, now) = (scope.gym.id, transaction.now);
-    let member = db::members::lock_gym_member(transaction, gym_id, request.member_id).await?;
+    let today = scope.gym.to_local_date(now);
+    let (member, slot, member_bookings) = join!(
+        db::members::lock_gym_member(transaction, gym_id, request.member_id),
+        db::slots::find_slot_record(transaction, gym_id, request.slot_id),
+        db::bookings::load_member_bookings(transaction, gym_id, request.member_id, today, now),
+    );
+    let member = member?;
     if member.deleted_at.is_some() || !scope.can_read_member(member.id, member.branch_id) {
         return Err(AppError::not_found("member", member.id));
     }
-    let today = scope.gym.to_local_date(now);
-    let (slot, member_bookings) = try_join!(
-        db::slots::find_slot_record(transaction, gym_id, request.slot_id),
-        db::bookings::load_member_bookings(transaction, gym_id, member.id, today, now),
-    )?;
+    let slot = slot?;
     if !scope.member_ids.contains(&member.id) && !slot.is_run_by(scope) {
         return Err(AppError::not_found("slot", slot.id));
     }
-    Ok((slot, member_bookings))
+    Ok((slot, member_bookings?))
 }
 
 /// A new seat replaces the member's waitlist entry and late cancellation for the same slot.

@@ -1,17 +1,19 @@
 //! The check-in rules, shared by every source of attendance.
 
-use futures_util::try_join;
+use futures_util::{join, try_join};
 use jiff::{SignedDuration, Timestamp};
 
 use super::member_summary::refresh_member_summary;
 use super::punches::attendance::replay_member_punches;
 use super::transaction::Transaction;
 use crate::db;
-use crate::db::attendance::{AttendanceChanges, NewAttendance};
+use crate::db::attendance::{Attendance, AttendanceChanges, NewAttendance};
 use crate::db::members::Member;
-use crate::domain::attendance::{AttendanceSource, calculate_auto_close, find_duplicate};
+use crate::domain::attendance::{
+    AttendanceInterval, AttendanceSource, calculate_auto_close, find_duplicate,
+};
 use crate::domain::gyms::Gym;
-use crate::domain::ids::{AttendanceId, BranchId, GymId, MemberId, UserId};
+use crate::domain::ids::{AttendanceId, BranchId, GymId, MemberId, MembershipId, UserId};
 use crate::domain::live_events::Change;
 use crate::domain::memberships::MembershipHistory;
 use crate::error::{AppError, AppResult, ErrorCode};
@@ -36,11 +38,29 @@ pub struct CheckIn<'a> {
     pub no_plan_policy: NoPlanPolicy<'a>,
 }
 
-#[derive(Debug, Clone, Copy, PartialEq, Eq)]
+/// What the rules read about a member for a check-in at one time.
+pub struct CheckInContext {
+    intervals: Vec<AttendanceInterval>,
+    history: MembershipHistory,
+}
+
 pub enum CheckInOutcome {
-    Recorded,
-    RecordedWithoutPlan,
+    Recorded(Attendance),
     Duplicate(AttendanceId),
+}
+
+/// The member must be locked.
+pub async fn load_check_in_context(
+    transaction: &Transaction,
+    gym_id: GymId,
+    member_id: MemberId,
+    time: Timestamp,
+) -> AppResult<CheckInContext> {
+    let (intervals, history) = try_join!(
+        db::attendance::list_intervals_near(transaction, gym_id, member_id, time),
+        db::memberships::load_history(transaction, gym_id, member_id),
+    )?;
+    Ok(CheckInContext { intervals, history })
 }
 
 /// Checks in the locked `member`. Every rule is judged at `check_in.time`, not at arrival.
@@ -49,12 +69,9 @@ pub async fn check_in_member(
     gym: &Gym,
     member: &Member,
     check_in: &CheckIn<'_>,
+    CheckInContext { intervals, history }: CheckInContext,
 ) -> AppResult<CheckInOutcome> {
     let time = check_in.time;
-    let (intervals, history) = try_join!(
-        db::attendance::list_intervals_near(transaction, gym.id, member.id, time),
-        db::memberships::load_history(transaction, gym.id, member.id),
-    )?;
     if let Some(duplicate) = find_duplicate(&intervals, check_in.branch_id, time) {
         return Ok(CheckInOutcome::Duplicate(duplicate.id));
     }
@@ -62,7 +79,7 @@ pub async fn check_in_member(
     let max_duration = get_max_duration(gym);
     let auto_close_at = calculate_auto_close(&intervals, time, max_duration);
     let now = transaction.now;
-    let attendance = build_attendance(gym, member.id, &history, check_in, auto_close_at, now)?;
+    let row = build_attendance(gym, member.id, &history, check_in, auto_close_at, now)?;
 
     // An attendance that contains `time` and is no duplicate was left open at another branch.
     if let Some(previous) = intervals.iter().find(|interval| interval.contains(time)) {
@@ -73,25 +90,40 @@ pub async fn check_in_member(
         db::attendance::update_attendance(transaction, gym.id, previous.id, &changes).await?;
         publish_attendance_change(transaction, gym.id, previous.branch_id, member.id);
     }
-    db::attendance::insert_attendance(transaction, &attendance).await?;
+    let (insertion, attendance) = join!(
+        db::attendance::insert_attendance(transaction, &row),
+        db::attendance::find_attendance(transaction, gym.id, row.id),
+    );
+    insertion?;
+    let mut attendance = attendance?;
     publish_attendance_change(transaction, gym.id, check_in.branch_id, member.id);
 
-    let membership = attendance
-        .membership_id
-        .and_then(|id| history.find_membership(id));
+    let membership = row.membership_id.and_then(|id| history.find_membership(id));
     if let Some(membership) = membership.filter(|membership| !membership.is_time_based()) {
-        db::memberships::add_sessions(transaction, gym.id, membership.id, -1).await?;
-        refresh_member_summary(transaction, gym, member).await?;
+        change_sessions(transaction, gym, member, membership.id, -1).await?;
     }
     // A punch that arrived before this late check-in may be its check-out.
     if check_in.source == AttendanceSource::Manual && auto_close_at < time + max_duration {
         let members = std::slice::from_ref(member);
         replay_member_punches(transaction, gym, members, &[(member.id, time)]).await?;
+        attendance = db::attendance::find_attendance(transaction, gym.id, row.id).await?;
     }
-    Ok(match membership {
-        Some(_) => CheckInOutcome::Recorded,
-        None => CheckInOutcome::RecordedWithoutPlan,
-    })
+    Ok(CheckInOutcome::Recorded(attendance))
+}
+
+/// Adds `change` to the sessions left on a membership of the locked `member`.
+pub async fn change_sessions(
+    transaction: &Transaction,
+    gym: &Gym,
+    member: &Member,
+    membership_id: MembershipId,
+    change: i32,
+) -> AppResult<()> {
+    let (update, refresh) = join!(
+        db::memberships::add_sessions(transaction, gym.id, membership_id, change),
+        refresh_member_summary(transaction, gym, member),
+    );
+    update.and(refresh).map(drop)
 }
 
 /// Returns how long attendance stays open with no check-out.

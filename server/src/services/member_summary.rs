@@ -1,5 +1,7 @@
 //! The one writer of a member's stored status and balance.
 
+use futures_util::join;
+
 use super::state::AppState;
 use super::transaction::Transaction;
 use crate::db;
@@ -19,10 +21,21 @@ pub async fn refresh_member_summary(
     member: &Member,
 ) -> AppResult<Ledger> {
     let ledger = db::ledger::load_ledger(transaction, gym.id, member.id).await?;
-    let summary = derive_member_summary(&ledger, gym.to_local_date(transaction.now));
+    save_member_summary(transaction, gym, member, &ledger).await?;
+    Ok(ledger)
+}
+
+/// Like `refresh_member_summary`, for a caller that holds the member's current `ledger`.
+pub async fn save_member_summary(
+    transaction: &Transaction,
+    gym: &Gym,
+    member: &Member,
+    ledger: &Ledger,
+) -> AppResult<()> {
+    let summary = derive_member_summary(ledger, gym.to_local_date(transaction.now));
     db::members::update_summary(transaction, gym.id, member.id, &summary).await?;
     publish_member_change(transaction, gym.id, member);
-    Ok(ledger)
+    Ok(())
 }
 
 /// Recomputes the summaries that the passing of days has outdated, and returns their count.
@@ -35,8 +48,11 @@ pub async fn refresh_expired_summaries(state: &AppState, gym: &Gym) -> AppResult
     for member_id in &member_ids {
         state
             .run_transaction(async |transaction| {
-                let member = db::members::lock_gym_member(transaction, gym.id, *member_id).await?;
-                refresh_member_summary(transaction, gym, &member).await
+                let (member, ledger) = join!(
+                    db::members::lock_gym_member(transaction, gym.id, *member_id),
+                    db::ledger::load_ledger(transaction, gym.id, *member_id),
+                );
+                save_member_summary(transaction, gym, &member?, &ledger?).await
             })
             .await?;
     }

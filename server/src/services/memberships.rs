@@ -168,7 +168,16 @@ pub async fn save_sale(
 
     if let Some(payment) = build_payment_request(request, branch_id) {
         claim_nested_id(transaction, gym.id, payment.id.0).await?;
-        save_payment(transaction, scope, member, Some(request.id), &payment).await?;
+        let ledger = db::ledger::load_ledger(transaction, gym.id, member.id).await?;
+        save_payment(
+            transaction,
+            scope,
+            member,
+            ledger,
+            Some(request.id),
+            &payment,
+        )
+        .await?;
     } else {
         refresh_member_summary(transaction, gym, member).await?;
     }

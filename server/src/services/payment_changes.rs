@@ -114,10 +114,10 @@ pub async fn correct_payment(
             let action = AuditAction::PaymentCorrected;
             audit_payment(transaction, scope, action, &payment, amount, Some(reason)).await?;
 
+            let ledger = db::ledger::load_ledger(transaction, gym.id, payer.id).await?;
             let membership_id = if payer.id == member.id {
                 payment.membership_id
             } else {
-                let ledger = db::ledger::load_ledger(transaction, gym.id, payer.id).await?;
                 ledger.find_oldest_uncleared_membership()
             };
             let replacement = PaymentRequest {
@@ -131,7 +131,15 @@ pub async fn correct_payment(
                 external_ref: request.external_ref.clone(),
                 is_pending: None,
             };
-            save_payment(transaction, scope, &payer, membership_id, &replacement).await
+            save_payment(
+                transaction,
+                scope,
+                &payer,
+                ledger,
+                membership_id,
+                &replacement,
+            )
+            .await
         })
         .await
 }

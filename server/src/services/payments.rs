@@ -1,12 +1,12 @@
 //! Recording a payment and issuing its receipt.
 
-use futures_util::try_join;
+use futures_util::join;
 use jiff::Timestamp;
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
 use super::idempotency::claim_request;
-use super::member_summary::refresh_member_summary;
+use super::member_summary::save_member_summary;
 use super::state::AppState;
 use super::transaction::Transaction;
 use crate::db;
@@ -47,23 +47,28 @@ pub async fn record_payment(
     let gym_id = scope.gym.id;
     state
         .run_transaction(async |transaction| {
-            let claim = claim_request(transaction, gym_id, request.id.0, "payment", request);
-            if claim.await?.is_some() {
+            let (claim, member, ledger) = join!(
+                claim_request(transaction, gym_id, request.id.0, "payment", request),
+                db::members::lock_member(transaction, scope, request.member_id),
+                db::ledger::load_ledger(transaction, gym_id, request.member_id),
+            );
+            if claim?.is_some() {
                 return db::payments::find_gym_payment(transaction, gym_id, request.id).await;
             }
-            let member = db::members::lock_member(transaction, scope, request.member_id).await?;
-            let ledger = db::ledger::load_ledger(transaction, gym_id, member.id).await?;
+            let (member, ledger) = (member?, ledger?);
             let membership_id = ledger.find_oldest_uncleared_membership();
-            save_payment(transaction, scope, &member, membership_id, request).await
+            save_payment(transaction, scope, &member, ledger, membership_id, request).await
         })
         .await
 }
 
 /// Inserts the payment of the locked `member`, refreshes their summary and issues the receipt.
+/// `ledger` is the member's, before the payment.
 pub async fn save_payment(
     transaction: &Transaction,
     scope: &AccessScope,
     member: &Member,
+    mut ledger: Ledger,
     membership_id: Option<MembershipId>,
     request: &PaymentRequest,
 ) -> AppResult<Payment> {
@@ -87,12 +92,19 @@ pub async fn save_payment(
         local_date: gym.to_local_date(paid_at),
         created_at: transaction.now,
     };
-    db::payments::insert_payment(transaction, &new_payment).await?;
-    let (mut payment, ledger) = try_join!(
+    let is_paid = new_payment.status == PaymentStatus::Paid;
+    if is_paid {
+        ledger.net_paid += new_payment.amount;
+    }
+    let (insertion, payment, summary_update) = join!(
+        db::payments::insert_payment(transaction, &new_payment),
         db::payments::find_gym_payment(transaction, gym.id, request.id),
-        refresh_member_summary(transaction, gym, member),
-    )?;
-    if payment.status == PaymentStatus::Paid {
+        save_member_summary(transaction, gym, member, &ledger),
+    );
+    insertion?;
+    let mut payment = payment?;
+    summary_update?;
+    if is_paid {
         let receipt_no = issue_receipt(transaction, gym, &payment, &scope.user_name, &ledger);
         payment.receipt_no = Some(receipt_no.await?);
     }
@@ -109,11 +121,14 @@ pub async fn issue_receipt(
     collector_name: &str,
     ledger: &Ledger,
 ) -> AppResult<String> {
-    let branch = db::branches::find_branch(transaction, gym.id, payment.branch_id).await?;
+    let (branch, number) = join!(
+        db::branches::find_branch(transaction, gym.id, payment.branch_id),
+        db::receipts::allocate_receipt_number(transaction, gym.id),
+    );
+    let (branch, number) = (branch?, number?);
     let membership = payment
         .membership_id
         .and_then(|id| ledger.history.find_membership(id));
-    let number = db::receipts::allocate_receipt_number(transaction, gym.id).await?;
     let receipt = ReceiptSnapshot {
         gym_id: gym.id,
         payment_id: payment.id,

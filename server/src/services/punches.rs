@@ -7,12 +7,13 @@ pub mod unmatched;
 
 use std::collections::HashMap;
 
+use futures_util::join;
 use jiff::tz::Offset;
 use jiff::{SignedDuration, Timestamp};
 use serde::Deserialize;
 use utoipa::ToSchema;
 
-use self::attendance::{ReplayResult, replay_member_punches};
+use self::attendance::{ReplayResult, load_replay_context, replay_with_context};
 use super::devices::{hash_key, publish_device_change};
 use super::state::AppState;
 use super::tokens::build_unauthenticated_error;
@@ -23,6 +24,7 @@ use crate::db::members::Member;
 use crate::db::punches::Punch;
 use crate::domain::devices::{DeviceDirection, DeviceFault, DeviceRecord};
 use crate::domain::gyms::Gym;
+use crate::domain::ids::MemberId;
 use crate::domain::members::BiometricId;
 use crate::domain::punches::{DevicePunch, PunchOutcome, PunchStatus, indicates_wrong_clock};
 use crate::domain::time::truncate_to_microseconds;
@@ -91,14 +93,16 @@ async fn save_punches(
             build_row(device, punch, member.copied(), transaction.now)
         })
         .collect();
-    let new_punches = db::punches::insert_punches(transaction, &rows).await?;
+    let received_times = list_matched_times(&rows);
+    let (new_punches, context) = join!(
+        db::punches::insert_punches(transaction, &rows),
+        load_replay_context(transaction, gym.id, &received_times),
+    );
+    let (new_punches, context) = (new_punches?, context?);
 
     unmatched::count_unmatched_punches(transaction, device, &new_punches).await?;
-    let matched_times: Vec<_> = new_punches
-        .iter()
-        .filter_map(|punch| Some((punch.member_id?, punch.punched_at)))
-        .collect();
-    let replay = replay_member_punches(transaction, gym, &members, &matched_times).await?;
+    let new_times = list_matched_times(&new_punches);
+    let replay = replay_with_context(transaction, gym, &members, &new_times, context).await?;
 
     let fault = new_punches.last().map_or(device.fault, |punch| {
         indicates_wrong_clock(punch.status, punch.device_time).then_some(DeviceFault::WrongClock)
@@ -114,6 +118,13 @@ async fn save_punches(
         punches: new_punches,
         replay,
     })
+}
+
+fn list_matched_times(punches: &[Punch]) -> Vec<(MemberId, Timestamp)> {
+    punches
+        .iter()
+        .filter_map(|punch| Some((punch.member_id?, punch.punched_at)))
+        .collect()
 }
 
 fn build_row(

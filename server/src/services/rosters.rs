@@ -4,7 +4,9 @@ use serde::Deserialize;
 use utoipa::ToSchema;
 
 use super::attendance::undo_attendance;
-use super::check_in::{CheckIn, CheckInOutcome, NoPlanPolicy, check_in_member};
+use super::check_in::{
+    CheckIn, CheckInOutcome, NoPlanPolicy, check_in_member, load_check_in_context,
+};
 use super::state::AppState;
 use super::transaction::Transaction;
 use super::waitlist::publish_schedule_change;
@@ -135,12 +137,11 @@ async fn find_or_record_attendance(
         recorded_by: Some(scope.user_id),
         no_plan_policy: NoPlanPolicy::Flag,
     };
-    Ok(
-        match check_in_member(transaction, gym, member, &check_in).await? {
-            CheckInOutcome::Duplicate(existing_id) => existing_id,
-            CheckInOutcome::Recorded | CheckInOutcome::RecordedWithoutPlan => check_in.id,
-        },
-    )
+    let context = load_check_in_context(transaction, gym.id, member.id, check_in.time).await?;
+    match check_in_member(transaction, gym, member, &check_in, context).await? {
+        CheckInOutcome::Recorded(attendance) => Ok(attendance.id),
+        CheckInOutcome::Duplicate(existing_id) => Ok(existing_id),
+    }
 }
 
 /// Returns the session of a check-in that only a roster recorded, unless another class needs it.

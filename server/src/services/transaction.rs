@@ -1,6 +1,10 @@
 //! The one way to run a transaction.
 //!
 //! Take locks in this order: members by id, slots by id, the receipt counter.
+//!
+//! `futures_util::join!` sends the first statement of each argument in one round trip, and
+//! PostgreSQL runs them in the order written, so a read that is joined after a lock runs under that
+//! lock. Check the results in the same order: after one failure, every later statement fails too.
 
 use std::ops::Deref;
 use std::sync::{Mutex, PoisonError};

@@ -14,14 +14,14 @@ use crate::domain::attendance::{
     AttendanceInterval, AttendanceSource, DUPLICATE_CHECK_IN_WINDOW, MAX_ATTENDANCE_DURATION,
 };
 use crate::domain::gyms::Gym;
-use crate::domain::ids::{AttendanceId, MemberId};
+use crate::domain::ids::{AttendanceId, GymId, MemberId, MembershipId};
 use crate::domain::memberships::MembershipHistory;
-use crate::domain::punches::{AttendanceDiff, StoredAttendance, replay_punches};
+use crate::domain::punches::{AttendanceDiff, MemberPunch, StoredAttendance, replay_punches};
 use crate::error::AppResult;
 use crate::services::check_in::{
-    CheckIn, NoPlanPolicy, build_attendance, get_max_duration, publish_attendance_change,
+    CheckIn, NoPlanPolicy, build_attendance, change_sessions, get_max_duration,
+    publish_attendance_change,
 };
-use crate::services::member_summary::refresh_member_summary;
 use crate::services::transaction::Transaction;
 
 #[derive(Default)]
@@ -31,6 +31,37 @@ pub struct ReplayResult {
     superseded_ids: Vec<AttendanceId>,
 }
 
+/// What a replay reads, by member.
+#[derive(Default)]
+pub struct ReplayContext {
+    punches: HashMap<MemberId, Vec<MemberPunch>>,
+    rows: HashMap<MemberId, Vec<AttendanceRow>>,
+    histories: HashMap<MemberId, MembershipHistory>,
+}
+
+/// Loads what a replay around any of `times` needs. The members must be locked.
+pub async fn load_replay_context(
+    transaction: &Transaction,
+    gym_id: GymId,
+    times: &[(MemberId, Timestamp)],
+) -> AppResult<ReplayContext> {
+    let Some(earliest_time) = times.iter().map(|(_, time)| *time).min() else {
+        return Ok(ReplayContext::default());
+    };
+    let member_ids: Vec<_> = group_by_member(times.iter().copied()).into_keys().collect();
+    let earliest_check_in = earliest_time - MAX_ATTENDANCE_DURATION - DUPLICATE_CHECK_IN_WINDOW;
+    let (punches, rows, histories) = try_join!(
+        db::punches::list_matched_punches(transaction, gym_id, &member_ids, earliest_time),
+        queries::list_attendance_since(transaction, gym_id, &member_ids, earliest_check_in),
+        queries::load_histories(transaction, gym_id, &member_ids),
+    )?;
+    Ok(ReplayContext {
+        punches: group_by_member(punches),
+        rows: group_by_member(rows.into_iter().map(|row| (row.member_id, row))),
+        histories,
+    })
+}
+
 /// Brings the attendance of the locked `members` in line with their punches around `changed_times`.
 pub async fn replay_member_punches(
     transaction: &Transaction,
@@ -38,33 +69,36 @@ pub async fn replay_member_punches(
     members: &[Member],
     changed_times: &[(MemberId, Timestamp)],
 ) -> AppResult<ReplayResult> {
-    let mut result = ReplayResult::default();
-    let Some(earliest_time) = changed_times.iter().map(|(_, time)| *time).min() else {
-        return Ok(result);
-    };
-    let times_by_member = group_by_member(changed_times.iter().copied());
-    let member_ids: Vec<_> = times_by_member.keys().copied().collect();
-    let earliest_check_in = earliest_time - MAX_ATTENDANCE_DURATION - DUPLICATE_CHECK_IN_WINDOW;
-    let (punches, rows, mut histories) = try_join!(
-        db::punches::list_matched_punches(transaction, gym.id, &member_ids, earliest_time),
-        queries::list_attendance_since(transaction, gym.id, &member_ids, earliest_check_in),
-        queries::load_histories(transaction, gym.id, &member_ids),
-    )?;
-    let mut punches_by_member = group_by_member(punches);
-    let mut rows_by_member = group_by_member(rows.into_iter().map(|row| (row.member_id, row)));
+    let context = load_replay_context(transaction, gym.id, changed_times).await?;
+    replay_with_context(transaction, gym, members, changed_times, context).await
+}
 
+/// Like `replay_member_punches`, with a `context` that was loaded for `changed_times` or more.
+pub async fn replay_with_context(
+    transaction: &Transaction,
+    gym: &Gym,
+    members: &[Member],
+    changed_times: &[(MemberId, Timestamp)],
+    mut context: ReplayContext,
+) -> AppResult<ReplayResult> {
+    let times_by_member = group_by_member(changed_times.iter().copied());
+    let mut result = ReplayResult::default();
+    let mut session_changes = Vec::new();
     for member in members {
         let times = times_by_member.get(&member.id).into_iter().flatten();
         let (Some(start), Some(end)) = (times.clone().min(), times.max()) else {
             continue;
         };
-        let rows = rows_by_member.remove(&member.id).unwrap_or_default();
-        let punches = punches_by_member.remove(&member.id).unwrap_or_default();
+        let rows = context.rows.remove(&member.id).unwrap_or_default();
+        let punches = context.punches.remove(&member.id).unwrap_or_default();
         let stored: Vec<_> = rows.iter().map(to_stored_attendance).collect();
         let diff = replay_punches(&stored, &punches, &(*start..=*end), get_max_duration(gym));
-        let history = histories.remove(&member.id).unwrap_or_default();
+        let previous = context.histories.remove(&member.id).unwrap_or_default();
 
-        let inserted = charge_member(transaction, gym, member, history, &rows, &diff).await?;
+        let mut history = previous.clone();
+        let inserted = charge_member(transaction, gym, member, &mut history, &rows, &diff).await?;
+        let changes = list_session_changes(&previous, &history);
+        session_changes.extend(changes.into_iter().map(|change| (member, change)));
         result.inserted.extend(inserted);
         result.updated.extend(diff.updated);
         result.superseded_ids.extend(diff.superseded_ids);
@@ -74,20 +108,23 @@ pub async fn replay_member_punches(
     queries::mark_attendance_undone(transaction, gym.id, &result.superseded_ids, now).await?;
     queries::update_intervals(transaction, gym.id, &result.updated).await?;
     queries::insert_attendance_rows(transaction, &result.inserted).await?;
+    // After the rows: a trigger dates a used-up membership by its last attendance.
+    for (member, (membership_id, change)) in session_changes {
+        change_sessions(transaction, gym, member, membership_id, change).await?;
+    }
     Ok(result)
 }
 
-/// Returns the sessions of the attendance that `diff` supersedes, uses one for each that it
-/// inserts, and publishes the changes. Returns the rows to insert.
+/// In `history`, returns the sessions of the attendance that `diff` supersedes and uses one for
+/// each that it inserts. Publishes the changes, and returns the rows to insert.
 async fn charge_member(
     transaction: &Transaction,
     gym: &Gym,
     member: &Member,
-    mut history: MembershipHistory,
+    history: &mut MembershipHistory,
     rows: &[AttendanceRow],
     diff: &AttendanceDiff,
 ) -> AppResult<Vec<NewAttendance<'static>>> {
-    let previous_history = history.clone();
     let mut was_flagged = false;
     for row in rows {
         if diff.superseded_ids.contains(&row.interval.id) {
@@ -98,7 +135,7 @@ async fn charge_member(
     }
     let mut inserted = Vec::new();
     for interval in &diff.inserted {
-        let row = build_row(gym, member.id, &history, interval, transaction.now)?;
+        let row = build_row(gym, member.id, history, interval, transaction.now)?;
         history.add_sessions(row.membership_id, -1);
         if row.is_flagged && !was_flagged && interval.contains(transaction.now) {
             notify_desk(transaction, gym, row.branch_id, member.id).await?;
@@ -108,19 +145,18 @@ async fn charge_member(
     for interval in diff.inserted.iter().chain(&diff.updated) {
         publish_attendance_change(transaction, gym.id, interval.branch_id, member.id);
     }
-
-    for (previous, current) in previous_history
-        .memberships
-        .iter()
-        .zip(&history.memberships)
-    {
-        let change = current.sessions_left.unwrap_or(0) - previous.sessions_left.unwrap_or(0);
-        if change != 0 {
-            db::memberships::add_sessions(transaction, gym.id, current.id, change).await?;
-            refresh_member_summary(transaction, gym, member).await?;
-        }
-    }
     Ok(inserted)
+}
+
+fn list_session_changes(
+    previous: &MembershipHistory,
+    current: &MembershipHistory,
+) -> Vec<(MembershipId, i32)> {
+    let pairs = previous.memberships.iter().zip(&current.memberships);
+    pairs
+        .filter_map(|(old, new)| Some((new.id, new.sessions_left? - old.sessions_left?)))
+        .filter(|(_, change)| *change != 0)
+        .collect()
 }
 
 fn build_row(
