@@ -2,16 +2,17 @@ import {
   captureNarrowScreen,
   captureScreen,
   createOwner,
-  DEMO_OWNER,
+  createUser,
   enterCode,
-  failRequests,
+  expect,
+  fillField,
   openApp,
-  openDrawer,
   pressButton,
   requestCode,
-  stallRequests,
+  setOffline,
   test,
 } from '../support';
+import { pressSheetClose } from '../support/classes';
 
 test('sign-in', async ({ page }) => {
   await page.goto('/');
@@ -22,11 +23,16 @@ test('sign-in', async ({ page }) => {
   await requestCode(page, 'sam@example.com');
   await page.getByText('No account linked').waitFor();
   await captureScreen(page, 'sign-in-error');
+
+  await setOffline(page, true);
+  await pressButton(page, 'Send me a code');
+  await page.getByText(/No connection/).waitFor();
+  await captureScreen(page, 'sign-in-offline');
 });
 
-test('code entry', async ({ page }) => {
+test('code entry', async ({ page, gym }) => {
   await page.goto('/');
-  await requestCode(page, DEMO_OWNER);
+  await requestCode(page, gym.ownerEmail);
   await enterCode(page, '482');
   await captureScreen(page, 'code');
   await captureNarrowScreen(page, 'code');
@@ -34,18 +40,21 @@ test('code entry', async ({ page }) => {
   await enterCode(page, '000000');
   await page.getByText('That code is wrong').waitFor();
   await captureScreen(page, 'code-error');
+
+  await expect(async () => {
+    await enterCode(page, '000000');
+    await expect(page.getByText(/15 minutes/)).toBeVisible({ timeout: 1000 });
+  }).toPass();
+  await captureScreen(page, 'code-locked');
 });
 
-test('start-up', async ({ page }) => {
-  await stallRequests(page, '/me');
-  await openApp(page, DEMO_OWNER);
-  await page.getByRole('progressbar').waitFor();
-  await captureScreen(page, 'start-up');
-
-  await failRequests(page, '/me');
-  await page.reload();
-  await page.getByRole('button', { name: 'Retry' }).waitFor();
-  await captureScreen(page, 'start-up-error');
+test('expired session', async ({ page, gym }) => {
+  const { id, email } = await createUser(gym, 'trainer');
+  await openApp(page, email);
+  await page.getByText('Classes run').waitFor();
+  await gym.api.patch(`/users/${id}`, { active: false });
+  await page.getByText(/^You were signed out/).waitFor();
+  await captureScreen(page, 'sign-in-expired');
 });
 
 test('gym setup', async ({ page }) => {
@@ -58,13 +67,15 @@ test('gym setup', async ({ page }) => {
 
   await pressButton(page, 'Time zone');
   await captureScreen(page, 'gym-setup-time-zone');
-});
+  await page.getByRole('searchbox').fill('Atlantis');
+  await captureScreen(page, 'gym-setup-no-results');
+  await pressSheetClose(page);
 
-test('drawer', async ({ page }) => {
-  await openApp(page, DEMO_OWNER);
-  await openDrawer(page);
-  await captureScreen(page, 'drawer');
-
-  await pressButton(page, 'Sign out');
-  await captureScreen(page, 'sign-out');
+  await fillField(page, 'Your name', 'Nadia Silva');
+  await fillField(page, 'Gym name', 'Ironworks Gym');
+  await fillField(page, 'First branch', 'Riverside');
+  await setOffline(page, true);
+  await pressButton(page, 'Create my gym');
+  await page.getByText(/No connection/).waitFor();
+  await captureScreen(page, 'gym-setup-offline');
 });

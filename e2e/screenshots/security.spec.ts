@@ -1,8 +1,11 @@
 import {
   captureNarrowScreen,
+  captureRequestStates,
   captureScreen,
+  createUser,
   openApp,
   openDrawerItem,
+  openTab,
   pressButton,
   test,
 } from '../support';
@@ -29,4 +32,19 @@ test('sign-in and security', async ({ page, gym }) => {
   await pressButton(page, 'Remove the passkey of Preview phone');
   await page.getByText('Remove this passkey?').waitFor();
   await captureScreen(page, 'remove');
+  await pressButton(page, 'Cancel');
+
+  await pressButton(page, /^Sign out everywhere/);
+  await page.getByText('Sign out everywhere?').waitFor();
+  await captureScreen(page, 'sign-out-everywhere');
+});
+
+test('passkey states', async ({ page, gym }) => {
+  await openApp(page, (await createUser(gym, 'trainer')).email);
+  await openTab(page, 'Profile');
+  await captureRequestStates(page, {
+    name: 'passkeys',
+    requests: /passkeys$/,
+    open: () => pressButton(page, /Sign-in and security/),
+  });
 });

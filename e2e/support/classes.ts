@@ -14,6 +14,9 @@ import type { TestGym } from './gym';
 
 const MINUTE_MS = 60_000;
 
+/** 40 characters. */
+export const LONG_CLASS_NAME = 'Advanced Olympic Weightlifting Technique';
+
 /** Returns the gym's wall-clock time `minuteCount` minutes from now, as `HH:mm`. */
 export async function getLocalTime(
   gym: TestGym,
@@ -59,12 +62,22 @@ export function bookSlot(
   return gym.api.post('/bookings', { id: randomUUID(), slotId, memberId });
 }
 
+/** Waits for the slots, because a member's schedule can move to the next week while they load. */
+async function openSchedule(page: Page): Promise<void> {
+  await openTab(page, 'Classes');
+  await page.getByRole('radiogroup', { name: 'Day' }).waitFor();
+  await page
+    .getByRole('progressbar', { name: 'Loading' })
+    .last()
+    .waitFor({ state: 'hidden' });
+}
+
 /** Opens the Classes tab on the day of `slot`, which is in this week or the next. */
 export async function openScheduleDay(
   page: Page,
   slot: Pick<Slot, 'localDate'>,
 ): Promise<void> {
-  await openTab(page, 'Classes');
+  await openSchedule(page);
   const name = new Date(slot.localDate)
     .toLocaleDateString('en-GB', {
       weekday: 'long',
@@ -73,10 +86,26 @@ export async function openScheduleDay(
       timeZone: 'UTC',
     })
     .replace(',', '');
-  await page.getByRole('radiogroup', { name: 'Day' }).waitFor();
   const day = page.getByRole('radio', { name, exact: true });
   if ((await day.count()) === 0) {
     await pressButton(page, 'Next week');
   }
   await day.click();
+}
+
+/** Opens next week's Tuesday, on which the demo gym has five classes. */
+export async function openNextTuesday(page: Page): Promise<void> {
+  await openSchedule(page);
+  if (await page.getByText('This week', { exact: true }).isVisible()) {
+    await pressButton(page, 'Next week');
+  }
+  await page.getByRole('radio', { name: /^Tuesday/ }).click();
+  await page.getByRole('button', { name: /^Dance Fit at/ }).waitFor();
+}
+
+export async function pressSheetClose(page: Page): Promise<void> {
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: 'Close', exact: true })
+    .click();
 }

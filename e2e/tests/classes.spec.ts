@@ -1,5 +1,8 @@
 import type { Slot } from '../../src/api/generated/endpoints';
 import {
+  createMember,
+  createPlan,
+  createUniqueEmail,
   createUser,
   expect,
   fillField,
@@ -7,6 +10,7 @@ import {
   openDrawerItem,
   openTab,
   pressButton,
+  sellPlan,
   setOffline,
   test,
 } from '../support';
@@ -69,24 +73,81 @@ test('acceptance check 7: a trainer sees only their own batch', async ({
   await expect(page.getByText('Batch Y')).toHaveCount(0);
 });
 
-test('a member books in two taps from Home and cancels from there', async ({
-  page,
-  gym,
-}) => {
-  const [slot] = await createSlots(gym, {
-    startTime: await getLocalTime(gym, 180),
-  });
+test('a member books in two taps from Home', async ({ page, gym }) => {
+  const [slot] = await createSlots(gym);
   await openApp(page, (await createMemberWithPlan(gym)).email);
 
   await pressButton(page, 'Book a class');
   await pressButton(page, 'Book: Spin');
-  await expect(page.getByText('Spin booked')).toBeVisible();
 
+  await expect(page.getByText('Spin booked')).toBeVisible();
+  expect((await gym.api.get<Slot>(`/slots/${slot.id}`)).bookedCount).toBe(1);
+});
+
+test('booking takes two taps also after the schedule was left on a past week', async ({
+  page,
+  gym,
+}) => {
+  await createSlots(gym);
+  await openApp(page, (await createMemberWithPlan(gym)).email);
+  await openTab(page, 'Classes');
+  await pressButton(page, 'Previous week');
+  await openTab(page, 'Week');
   await openTab(page, 'Home');
-  await pressButton(page, /^Spin (Today|Tomorrow)/);
+
+  await pressButton(page, 'Book a class');
+  await pressButton(page, 'Book: Spin');
+
+  await expect(page.getByText('Spin booked')).toBeVisible();
+});
+
+test('a member cancels a booking from Home', async ({ page, gym }) => {
+  const [slot] = await createSlots(gym);
+  const member = await createMemberWithPlan(gym);
+  await bookSlot(gym, slot.id, member.id);
+  await openApp(page, member.email);
+
+  await pressButton(page, /^Spin Today/);
   await pressButton(page, 'Cancel booking');
+
   await expect(page.getByText('Nothing booked yet')).toBeVisible();
   expect((await gym.api.get<Slot>(`/slots/${slot.id}`)).bookedCount).toBe(0);
+});
+
+test('a parent books one class for two children', async ({ page, gym }) => {
+  const [slot] = await createSlots(gym);
+  const { email } = await createMemberWithPlan(gym);
+  await createMemberWithPlan(gym, { email, name: 'Ada Okafor' });
+  await createMemberWithPlan(gym, { email, name: 'Obi Okafor' });
+  await openApp(page, email);
+  await pressButton(page, 'Book a class');
+
+  for (const name of ['Ada', 'Obi']) {
+    await page.getByRole('radio', { name }).click();
+    await pressButton(page, 'Book: Spin');
+    await page.getByRole('button', { name: /^Spin at.*Booked$/ }).waitFor();
+  }
+
+  expect(await gym.api.get(`/slots/${slot.id}/roster`)).toMatchObject({
+    booked: [{ name: 'Ada Okafor' }, { name: 'Obi Okafor' }],
+  });
+});
+
+test('an open schedule offers booking once the desk has sold a plan', async ({
+  page,
+  gym,
+}) => {
+  await createSlots(gym);
+  const email = createUniqueEmail();
+  const member = await createMember(gym, { email });
+  const plan = await createPlan(gym);
+  await openApp(page, email);
+  await openTab(page, 'Classes');
+  await page.getByText('Choose a plan at the front desk to book.').waitFor();
+
+  await sellPlan(gym, { memberId: member.id, planId: plan.id });
+
+  await expect(page.getByRole('button', { name: 'Book: Spin' })).toBeVisible();
 });
 
 test('a booking without a connection succeeds on retry', async ({
