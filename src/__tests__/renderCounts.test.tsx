@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import type { ComponentType } from 'react';
 import type { Attendance, Member } from '../api';
 import { AttendanceScreen } from '../screens/attendance/AttendanceScreen';
@@ -8,6 +8,7 @@ import { MemberPickerSheet } from '../screens/members/MemberPickerSheet';
 import { MembersScreen } from '../screens/members/MembersScreen';
 import { useLiveUpdates } from '../store/live/useLiveUpdates';
 import {
+  advanceTime,
   buildAttendance,
   buildId,
   buildMember,
@@ -62,10 +63,6 @@ function buildHandlers(members: Member[]): FakeHandlers {
     listMembers: buildPage(members),
     listOpenAttendance: buildPage(members.map(buildVisit)),
   };
-}
-
-function advanceTime(durationMs: number) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
 async function renderLive<Props extends object>(

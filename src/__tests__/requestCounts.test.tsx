@@ -1,8 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import type { EndpointName } from '../api';
 import { operations } from '../api/generated/operations';
 import { enqueueMutation } from '../store/offline';
 import {
+  advanceTime,
   buildAttendance,
   buildMember,
   buildMemberTotals,
@@ -16,7 +17,10 @@ import {
 import type { FakeApi } from '../test-utils';
 import { buildDashboard } from '../test-utils/dashboardFixtures';
 import { PREFERENCES } from '../test-utils/notificationFixtures';
-import { buildCheckInDraft } from '../test-utils/offlineFixtures';
+import {
+  buildCheckInDraft,
+  buildPaymentDraft,
+} from '../test-utils/offlineFixtures';
 import { renderApp } from '../test-utils/renderApp';
 
 const member = buildMember({ balance: '40.00', dueSince: '2027-01-03' });
@@ -27,10 +31,6 @@ const due = {
   daysOverdue: 8,
   lastReminder: null,
 };
-
-function advanceTime(durationMs: number) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
 
 /** One round trip takes this long, so content that needs two rounds is missing after one. */
 const LATENCY_MS = 1000;
@@ -50,6 +50,7 @@ async function renderDesk() {
     listPayments: buildPage([buildPayment()]),
     listPlans: buildPage([]),
     recordCheckIn: buildAttendance(),
+    recordPayment: buildPayment(),
   });
   const { adapter } = api;
   api.adapter = async config => {
@@ -128,6 +129,33 @@ it('shows a profile seen before without waiting for a response', async () => {
   await openProfile();
 
   expect(screen.getByText('$60.00 · Cash')).toBeOnTheScreen();
+});
+
+async function reopenInvalidatedProfile() {
+  const { api, store } = await renderDesk();
+  await openTab('Members');
+  await openProfile();
+  await advanceTime(ONE_ROUND_MS);
+  await pressButton('Back');
+  api.setHandlers({ getMember: { ...member, balance: '15.00' } });
+  store.dispatch(enqueueMutation(buildPaymentDraft(1, '25.00')));
+  await advanceTime(5 * LATENCY_MS);
+  await openProfile();
+}
+
+it('shows a profile seen before a write without waiting for a response', async () => {
+  await reopenInvalidatedProfile();
+
+  expect(screen.getByText('$60.00 · Cash')).toBeOnTheScreen();
+});
+
+it('prefills a payment with the current balance, not the cached one', async () => {
+  await reopenInvalidatedProfile();
+
+  await pressButton(/^Collect/);
+  await advanceTime(ONE_ROUND_MS);
+
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('15');
 });
 
 it('refetches only what a check-in can change', async () => {

@@ -51,7 +51,6 @@ export const baseApi = createApi({
   tagTypes: ALL_TAGS,
   keepUnusedDataFor: CACHE_RETENTION_SECONDS,
   refetchOnMountOrArgChange: REVALIDATE_AFTER_SECONDS,
-  refetchOnFocus: true,
   refetchOnReconnect: true,
   catchSchemaFailure: (error, { endpoint }): ApiError => ({
     code: 'invalid_response',

@@ -8,7 +8,7 @@ export const ALL_TAGS: readonly CacheTag[] = [
 ];
 
 // A photo never changes: a replacement has a new id.
-const MUTABLE_TAGS = ALL_TAGS.filter(tag => tag !== 'photos');
+export const MUTABLE_TAGS = ALL_TAGS.filter(tag => tag !== 'photos');
 
 /** What shows a member's status, sessions or balance, or totals over them. */
 const MEMBER_SUMMARY_TAGS: readonly CacheTag[] = [

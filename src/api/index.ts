@@ -4,6 +4,8 @@ export * from './cacheTags';
 export * from './errorMessages';
 export * from './fieldErrors';
 export * from './generated/endpoints';
+export * from './generated/queryHooks';
+export * from './placeholderData';
 export * from './saveRecord';
 export * from './uploadMemberImport';
 export * from './usePagedList';

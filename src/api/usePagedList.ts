@@ -5,6 +5,7 @@ import { api } from './api';
 import type { EndpointArgs, EndpointName, EndpointResult } from './api';
 import type { ApiError } from './apiError';
 import { operations } from './generated/operations';
+import { usePlaceholderData } from './placeholderData';
 
 interface Page<Item = unknown> {
   items: Item[];
@@ -34,6 +35,8 @@ export interface PagedList<Result extends Page> {
   /** True until the first page has arrived or failed. */
   isLoading: boolean;
   isFetching: boolean;
+  /** True while `items` are outdated, or those of the previous arguments. */
+  hasPlaceholder: boolean;
   isLoadingMore: boolean;
   hasMore: boolean;
   loadMore: () => void;
@@ -81,9 +84,19 @@ export function usePagedList<Name extends PagedEndpointName>(
     args === skipToken ? skipToken : { endpointName, args },
   );
   const { error, isFetching, hasNextPage, fetchNextPage, refetch } = query;
-  const data = isFetching ? query.data : query.currentData;
+  const currentPages = query.currentData?.pages;
+  // The request of a new cache entry loads the first page only.
+  const placeholderPage = usePlaceholderData(
+    ['listPages', endpointName, args],
+    { currentData: currentPages?.[0], isFetching, error },
+  );
+  const previousPages = isFetching ? query.data?.pages : undefined;
+  const pages = useMemo(
+    () => currentPages ?? (placeholderPage ? [placeholderPage] : previousPages),
+    [currentPages, placeholderPage, previousPages],
+  );
 
-  const items = useMemo(() => data?.pages.flatMap(page => page.items), [data]);
+  const items = useMemo(() => pages?.flatMap(page => page.items), [pages]);
   const loadMore = useCallback(() => {
     if (hasNextPage && !isFetching) {
       fetchNextPage();
@@ -96,10 +109,11 @@ export function usePagedList<Name extends PagedEndpointName>(
 
   return {
     items: items as ListPage<Name>['items'] | undefined,
-    firstPage: data?.pages[0] as ListPage<Name> | undefined,
+    firstPage: pages?.[0] as ListPage<Name> | undefined,
     error,
-    isLoading: isFetching && data === undefined,
+    isLoading: isFetching && pages === undefined,
     isFetching,
+    hasPlaceholder: pages !== currentPages,
     isLoadingMore: query.isFetchingNextPage,
     hasMore: hasNextPage,
     loadMore,

@@ -14,6 +14,7 @@ import { authSlice } from './authSlice';
 import { endSession } from './authThunks';
 import { connectionChanged, connectionSlice } from './connectionSlice';
 import { createCrashReportMiddleware } from './crashReportMiddleware';
+import { outdatedTagsSlice } from './live/outdatedTagsSlice';
 import { notificationPermissionSlice } from './notificationPermissionSlice';
 import { OfflineSupport } from './offline/OfflineSupport';
 import { queueSlice } from './offline/queueSlice';
@@ -25,6 +26,7 @@ const rootReducer = combineSlices(
   authSlice,
   connectionSlice,
   notificationPermissionSlice,
+  outdatedTagsSlice,
   queueSlice,
   selectedMemberSlice,
 );

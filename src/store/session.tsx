@@ -1,5 +1,6 @@
 import { createContext, useCallback, useContext } from 'react';
 import type { ReactElement, ReactNode } from 'react';
+import { PlaceholderDataProvider } from '../api';
 import { GymLocaleProvider } from '../utils';
 import { branchSelected } from './authSlice';
 import type { CurrentUser } from './authSlice';
@@ -36,7 +37,7 @@ export function SessionProvider({
         countryCode={countryCode}
         timezone={timezone}
       >
-        {children}
+        <PlaceholderDataProvider>{children}</PlaceholderDataProvider>
       </GymLocaleProvider>
     </UserContext>
   );

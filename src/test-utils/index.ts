@@ -1,3 +1,5 @@
+export * from './advanceTime';
+export * from './changeAppState';
 export * from './createFakeApi';
 export * from './createFakeServices';
 export * from './createTestStore';

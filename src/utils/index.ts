@@ -1,3 +1,4 @@
+export * from './BoundedMap';
 export * from './dates';
 export * from './formatters';
 export * from './GymLocaleProvider';

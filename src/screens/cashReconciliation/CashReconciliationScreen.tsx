@@ -1,7 +1,7 @@
 import History from 'lucide-react-native/icons/history';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { useGetDailyRevenueQuery } from '../../api';
+import { hasPlaceholder, useGetDailyRevenueQuery } from '../../api';
 import {
   Button,
   CardsSkeleton,
@@ -69,7 +69,7 @@ export function CashReconciliationScreen({
       >
         {data => <DailyRevenueView day={data} />}
       </QueryView>
-      {day && isCounting && (
+      {day && isCounting && !hasPlaceholder(query) && (
         <CountCashSheet day={day} onClose={() => setIsCounting(false)} />
       )}
     </ScrollScreen>

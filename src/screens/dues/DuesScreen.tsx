@@ -26,13 +26,20 @@ export function DuesScreen(): ReactElement {
   const branch = useSelectedBranch();
   const list = usePagedList('listDues', { branchId: branch.id });
   const [payer, setPayer] = useState<Member | null>(null);
+  const [requestedPayerId, setRequestedPayerId] = useState<string | null>(null);
+  // A placeholder row may hold an outdated balance, so the sheet waits for the response.
+  if (requestedPayerId !== null && !list.hasPlaceholder) {
+    const due = list.items?.find(item => item.memberId === requestedPayerId);
+    setPayer(due?.member ?? null);
+    setRequestedPayerId(null);
+  }
   const reminderFlow = useReminderFlow('due');
   const renderDue = useCallback(
     (due: Due) => (
       <DueCard
         due={due}
         reminderFlow={reminderFlow}
-        onCollect={() => setPayer(due.member)}
+        onCollect={() => setRequestedPayerId(due.memberId)}
       />
     ),
     [reminderFlow],

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import {
   applySaveError,
+  omitPlaceholder,
   saveRecord,
   useCreatePlanMutation,
   useListPlansQuery,
@@ -45,7 +46,7 @@ export function PlanFormScreen({
 }
 
 function EditPlanForm({ planId }: { planId: string }): ReactElement {
-  const query = useListPlansQuery();
+  const query = omitPlaceholder(useListPlansQuery());
   const plan = query.currentData?.items.find(({ id }) => id === planId);
   return (
     <QueryScreen

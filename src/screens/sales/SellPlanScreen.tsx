@@ -1,6 +1,10 @@
 import Tags from 'lucide-react-native/icons/tags';
 import type { ReactElement } from 'react';
-import { useGetMemberQuery, useListPlansQuery } from '../../api';
+import {
+  omitPlaceholder,
+  useGetMemberQuery,
+  useListPlansQuery,
+} from '../../api';
 import {
   CardsSkeleton,
   EmptyState,
@@ -17,8 +21,10 @@ export function SellPlanScreen({
   route,
 }: RootScreenProps<'SellPlan'>): ReactElement {
   const isAdmin = useCurrentUser().role === 'admin';
-  const memberQuery = useGetMemberQuery({ id: route.params.memberId });
-  const plansQuery = useListPlansQuery();
+  const memberQuery = omitPlaceholder(
+    useGetMemberQuery({ id: route.params.memberId }),
+  );
+  const plansQuery = omitPlaceholder(useListPlansQuery());
   const member = memberQuery.currentData;
   const activePlans =
     plansQuery.currentData?.items.filter(plan => plan.active) ?? [];

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
-import { useGetGymSettingsQuery } from '../../api';
+import { omitPlaceholder, useGetGymSettingsQuery } from '../../api';
 import type { GymSettings } from '../../api';
 import {
   QueryScreen,
@@ -23,7 +23,7 @@ const detailsSchema = regionSchema.extend({
 export function GymDetailsScreen(): ReactElement {
   return (
     <QueryScreen
-      query={useGetGymSettingsQuery()}
+      query={omitPlaceholder(useGetGymSettingsQuery())}
       header={<ScreenHeader title={TITLE} />}
     >
       {settings => <GymDetailsForm {...settings} />}

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod/v3';
-import { useGetGymSettingsQuery } from '../../api';
+import { omitPlaceholder, useGetGymSettingsQuery } from '../../api';
 import type { GymSettings, GymSettingsRequest } from '../../api';
 import {
   Figure,
@@ -49,9 +49,11 @@ const receiptSchema = z.object({
 
 export function ReceiptSettingsScreen(): ReactElement {
   // Every payment moves the next number, so a cached one may be out of date.
-  const query = useGetGymSettingsQuery(undefined, {
-    refetchOnMountOrArgChange: true,
-  });
+  const query = omitPlaceholder(
+    useGetGymSettingsQuery(undefined, {
+      refetchOnMountOrArgChange: true,
+    }),
+  );
   return (
     <QueryScreen query={query} header={<ScreenHeader title={TITLE} />}>
       {settings => <ReceiptSettingsForm {...settings} />}

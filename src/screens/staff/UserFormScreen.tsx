@@ -7,6 +7,7 @@ import {
   applySaveError,
   getErrorMessage,
   hasErrorCode,
+  omitPlaceholder,
   useCreateUserMutation,
   useListUsersQuery,
   useUpdateUserMutation,
@@ -46,7 +47,7 @@ export function UserFormScreen({
 }
 
 function EditUserForm({ userId }: { userId: string }): ReactElement {
-  const query = useListUsersQuery();
+  const query = omitPlaceholder(useListUsersQuery());
   const header = <ScreenHeader title="Team member" leading="close" />;
   return (
     <QueryScreen query={query} header={header}>

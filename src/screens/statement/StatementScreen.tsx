@@ -1,7 +1,11 @@
 import Scale from 'lucide-react-native/icons/scale';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { useGetMemberQuery, useGetStatementQuery } from '../../api';
+import {
+  omitPlaceholder,
+  useGetMemberQuery,
+  useGetStatementQuery,
+} from '../../api';
 import {
   Button,
   CardsSkeleton,
@@ -27,7 +31,9 @@ export function StatementScreen({
 }: RootScreenProps<'Statement'>): ReactElement {
   const id = route.params.memberId;
   const isDesk = DESK_ROLES.includes(useCurrentUser().role);
-  const member = useGetMemberQuery({ id }).currentData;
+  const memberQuery = useGetMemberQuery({ id });
+  const member = memberQuery.currentData;
+  const payer = omitPlaceholder(memberQuery).currentData;
   const query = useGetStatementQuery({ id });
   const [openSheet, setOpenSheet] = useState<'adjust' | 'collect' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
@@ -80,11 +86,11 @@ export function StatementScreen({
           />
         }
       />
-      {member && openSheet === 'adjust' && (
-        <AdjustmentSheet member={member} onClose={closeSheet} />
+      {payer && openSheet === 'adjust' && (
+        <AdjustmentSheet member={payer} onClose={closeSheet} />
       )}
       <CollectPaymentSheet
-        member={member && openSheet === 'collect' ? member : null}
+        member={payer && openSheet === 'collect' ? payer : null}
         onClose={closeSheet}
       />
     </Screen>

@@ -19,9 +19,10 @@ export interface LiveConnectionOptions {
   serverUrl: string;
   /** Resolves to the current access token, or to a new one when `shouldRefresh` is true. */
   getAccessToken: (shouldRefresh: boolean) => Promise<string>;
+  /** Called after each connection. Any data may have changed unreported before it. */
+  onReady: () => void;
   onChange: (topics: readonly LiveTopic[]) => void;
-  /** Called when any data may have changed unreported, as after each connection. */
-  onGap: () => void;
+  onUnknownMessage: () => void;
 }
 
 /** Keeps one WebSocket to `/live` open from `start` until `stop`. Not restartable. */
@@ -78,7 +79,7 @@ export class LiveConnection {
     switch (message?.type) {
       case 'ready':
         this.failureCount = 0;
-        this.options.onGap();
+        this.options.onReady();
         break;
       case 'changed':
         this.options.onChange(message.topics);
@@ -87,7 +88,7 @@ export class LiveConnection {
         break;
       case undefined:
         // A newer server may send a topic that this version does not know.
-        this.options.onGap();
+        this.options.onUnknownMessage();
     }
   }
 

@@ -1,9 +1,10 @@
-import { api } from '../../api';
+import { api, MUTABLE_TAGS } from '../../api';
 import type { CacheTag } from '../../api';
 import { fetchAccessToken } from '../authThunks';
 import type { AppThunk } from '../createStore';
 import { LiveConnection } from './LiveConnection';
 import type { LiveTopic } from './LiveConnection';
+import { invalidateOutdatedTags, tagsOutdated } from './outdatedTagsSlice';
 
 /** The events of this period cause one refetch. */
 const BATCH_WINDOW_MS = 500;
@@ -25,23 +26,17 @@ const TAGS_BY_TOPIC: Record<LiveTopic, readonly CacheTag[]> = {
   gym: ['me', 'gym', 'plans'],
 };
 
-const LIVE_TAGS = Object.values(TAGS_BY_TOPIC).flat();
-
 /** Invalidates cached queries as the server reports changes. Returns the function that stops it. */
 export function startLiveUpdates(): AppThunk<() => void> {
   return (dispatch, getState, { httpClient, services }) => {
-    const pendingTags = new Set<CacheTag>();
     let timer: ReturnType<typeof setTimeout> | undefined;
 
-    function invalidatePendingTags(): void {
-      dispatch(api.util.invalidateTags([...pendingTags]));
-      pendingTags.clear();
-      timer = undefined;
-    }
-
     function enqueueTags(tags: readonly CacheTag[]): void {
-      tags.forEach(tag => pendingTags.add(tag));
-      timer ??= setTimeout(invalidatePendingTags, BATCH_WINDOW_MS);
+      dispatch(tagsOutdated(tags));
+      timer ??= setTimeout(() => {
+        timer = undefined;
+        dispatch(invalidateOutdatedTags());
+      }, BATCH_WINDOW_MS);
     }
 
     const connection = new LiveConnection({
@@ -52,6 +47,7 @@ export function startLiveUpdates(): AppThunk<() => void> {
           ? tokens.accessToken
           : dispatch(fetchAccessToken());
       },
+      onReady: () => dispatch(api.util.invalidateTags([...MUTABLE_TAGS])),
       onChange(topics) {
         enqueueTags(topics.flatMap(topic => TAGS_BY_TOPIC[topic]));
         // GET /me includes the user's own member profiles, and their plans decide what they can book.
@@ -62,7 +58,7 @@ export function startLiveUpdates(): AppThunk<() => void> {
           enqueueTags(['me', 'schedule']);
         }
       },
-      onGap: () => enqueueTags(LIVE_TAGS),
+      onUnknownMessage: () => enqueueTags(MUTABLE_TAGS),
     });
     connection.start();
 

@@ -1,7 +1,7 @@
 import { z } from 'zod/v3';
 import type { HttpClient } from '../../api/HttpClient';
 import type { KeyValueStorage } from '../../services';
-import { BoundedMap } from './BoundedMap';
+import { BoundedMap } from '../../utils';
 import { CacheStorage } from './CacheStorage';
 import { createSerialRunner } from './createSerialRunner';
 import { MemberDirectory } from './MemberDirectory';

@@ -7,6 +7,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import {
   applySaveError,
   hasErrorCode,
+  omitPlaceholder,
   saveRecord,
   useCreateBatchMutation,
   useGetBatchQuery,
@@ -49,7 +50,9 @@ export function BatchFormScreen({
 }: RootScreenProps<'BatchForm'>): ReactElement {
   const batchId = route.params?.batchId;
   const trainersQuery = useListTrainersQuery();
-  const batchQuery = useGetBatchQuery(batchId ? { id: batchId } : skipToken);
+  const batchQuery = omitPlaceholder(
+    useGetBatchQuery(batchId ? { id: batchId } : skipToken),
+  );
   const batch = batchQuery.currentData;
   const header = (
     <ScreenHeader

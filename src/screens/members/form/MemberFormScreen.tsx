@@ -6,6 +6,7 @@ import { useForm } from 'react-hook-form';
 import {
   applySaveError,
   getErrorMessage,
+  omitPlaceholder,
   useGetMemberQuery,
 } from '../../../api';
 import type { Member } from '../../../api';
@@ -42,7 +43,7 @@ export function MemberFormScreen({
 function EditMemberForm({ memberId }: { memberId: string }): ReactElement {
   return (
     <QueryScreen
-      query={useGetMemberQuery({ id: memberId })}
+      query={omitPlaceholder(useGetMemberQuery({ id: memberId }))}
       header={<ScreenHeader title="Edit member" leading="close" />}
     >
       {member => <MemberForm member={member} />}

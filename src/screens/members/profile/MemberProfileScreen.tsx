@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { useGetMemberQuery } from '../../../api';
+import { hasPlaceholder, useGetMemberQuery } from '../../../api';
 import {
   CardsSkeleton,
   QueryList,
@@ -95,7 +95,9 @@ export function MemberProfileScreen({
             }
           />
           <CollectPaymentSheet
-            member={isCollecting ? member : null}
+            member={
+              isCollecting && !hasPlaceholder(memberQuery) ? member : null
+            }
             onClose={() => setIsCollecting(false)}
           />
         </Screen>

@@ -3,7 +3,7 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
-import { useGetPaymentDetailsQuery } from '../../../api';
+import { omitPlaceholder, useGetPaymentDetailsQuery } from '../../../api';
 import type { PaymentDetails, Refund } from '../../../api';
 import {
   Banner,
@@ -34,7 +34,9 @@ export function PaymentDetailsScreen({
   const isDesk = DESK_ROLES.includes(useCurrentUser().role);
   const query = useGetPaymentDetailsQuery({ id: paymentId });
   const payment = query.currentData?.payment;
-  const { actions, sheet } = usePaymentActions(query.currentData);
+  const { actions, sheet } = usePaymentActions(
+    omitPlaceholder(query).currentData,
+  );
   const openPayment = (id: string): void =>
     navigation.push('PaymentDetails', { paymentId: id });
 

@@ -3,7 +3,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Info from 'lucide-react-native/icons/info';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { useGetPaymentDetailsQuery } from '../../../api';
+import { omitPlaceholder, useGetPaymentDetailsQuery } from '../../../api';
 import { ActionMenuSheet, IconButton } from '../../../components';
 import { usePaymentActions } from './usePaymentActions';
 
@@ -13,7 +13,9 @@ export function ReceiptMenu({
   paymentId: string;
 }): ReactElement {
   const navigation = useNavigation();
-  const details = useGetPaymentDetailsQuery({ id: paymentId }).currentData;
+  const details = omitPlaceholder(
+    useGetPaymentDetailsQuery({ id: paymentId }),
+  ).currentData;
   const { actions, sheet } = usePaymentActions(details);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   return (

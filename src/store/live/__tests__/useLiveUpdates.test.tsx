@@ -3,7 +3,9 @@ import { AppState } from 'react-native';
 import { signOut } from '../..';
 import { useGetAttendanceCountsQuery, useListPlansQuery } from '../../../api';
 import {
+  advanceTime,
   buildPage,
+  changeAppState,
   createErrorReply,
   createFakeApi,
   renderWithProviders,
@@ -30,10 +32,6 @@ function closeSocket(code: number, jitter = 0.5) {
   random.mockRestore();
 }
 
-function advanceTime(durationMs: number) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
-
 async function acceptSocket() {
   getSocket().emitOpen();
   getSocket().emitMessage({ type: 'ready' });
@@ -55,11 +53,6 @@ async function renderConnected() {
     plans: api.getRequests('listPlans').length,
   });
   return { ...context, countRequests };
-}
-
-function changeAppState(state: 'active' | 'background') {
-  const { calls } = jest.mocked(AppState.addEventListener).mock;
-  return act(async () => calls.forEach(([, listener]) => listener(state)));
 }
 
 beforeEach(() => {
