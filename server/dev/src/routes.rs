@@ -1,16 +1,22 @@
 //! Routes for the preview and the browser tests.
 
+use std::sync::Arc;
+
 use actix_web::web::{Data, Json, Path, Query, ServiceConfig};
 use actix_web::{HttpResponse, get, post};
+use frontrack_server::domain::ids::GymId;
 use frontrack_server::error::AppResult;
 use frontrack_server::gateways::mailer::Mail;
 use frontrack_server::gateways::push::PushMessage;
+use frontrack_server::jobs::{self, Trigger};
 use frontrack_server::services::auth::CodeRequest;
 use frontrack_server::services::state::AppState;
 use frontrack_server::services::users;
+use frontrack_test_support::clock::ManualClock;
 use frontrack_test_support::mailer::MemoryMailer;
 use frontrack_test_support::passkeys::{IOS_ORIGIN, SoftwareAuthenticator};
 use frontrack_test_support::push::MemoryPushGateway;
+use jiff::Timestamp;
 use serde::Deserialize;
 use serde_json::Value;
 
@@ -23,6 +29,7 @@ pub fn configure(config: &mut ServiceConfig) {
         .service(list_pushes)
         .service(set_push_failure)
         .service(create_owner)
+        .service(run_jobs)
         .service(create_credential)
         .service(create_assertion);
 }
@@ -30,6 +37,13 @@ pub fn configure(config: &mut ServiceConfig) {
 #[derive(Deserialize)]
 struct MailFilter {
     to: Option<String>,
+}
+
+#[derive(Deserialize)]
+#[serde(rename_all = "camelCase")]
+struct JobRunRequest {
+    gym_id: GymId,
+    time: Timestamp,
 }
 
 #[get("/dev/accounts")]
@@ -52,6 +66,17 @@ async fn list_pushes(gateway: Data<MemoryPushGateway>) -> Json<Vec<PushMessage>>
 async fn set_push_failure(gateway: Data<MemoryPushGateway>, body: Json<bool>) -> HttpResponse {
     gateway.set_failing(*body);
     HttpResponse::NoContent().finish()
+}
+
+/// Runs one gym's jobs as `frontrack-server run-jobs` would at `time`.
+#[post("/dev/job-runs")]
+async fn run_jobs(state: Data<AppState>, body: Json<JobRunRequest>) -> AppResult<HttpResponse> {
+    let state = AppState {
+        clock: Arc::new(ManualClock::new(body.time)),
+        ..state.get_ref().clone()
+    };
+    jobs::run_jobs_for_gyms(&state, &[body.gym_id], &jobs::list_jobs(), Trigger::Command).await?;
+    Ok(HttpResponse::NoContent().finish())
 }
 
 #[post("/dev/owners")]

@@ -5,7 +5,7 @@ mod runner;
 mod scheduler;
 
 pub use job::{Job, JobContext, Trigger};
-pub use runner::run_jobs;
+pub use runner::{run_jobs, run_jobs_for_gyms};
 pub use scheduler::run_scheduler;
 
 use crate::domain::reminders::REMINDER_HOURS;

@@ -10,15 +10,26 @@ use crate::domain::ids::GymId;
 use crate::error::AppResult;
 use crate::services::state::AppState;
 
-/// Runs the due `jobs` of every gym. A failure is logged, the remaining jobs and gyms still run,
-/// and the result is an error.
+/// Runs the due `jobs` of every gym.
+pub async fn run_jobs(state: &AppState, jobs: &[Job], trigger: Trigger) -> anyhow::Result<()> {
+    let gym_ids = db::gyms::list_gym_ids(&*state.get_connection().await?).await?;
+    run_jobs_for_gyms(state, &gym_ids, jobs, trigger).await
+}
+
+/// Runs the due `jobs` of each of `gym_ids`. A failure is logged, the remaining jobs and gyms still
+/// run, and the result is an error.
 ///
 /// While another instance runs a gym's jobs, the scheduler skips that gym and the command waits.
-pub async fn run_jobs(state: &AppState, jobs: &[Job], trigger: Trigger) -> anyhow::Result<()> {
+pub async fn run_jobs_for_gyms(
+    state: &AppState,
+    gym_ids: &[GymId],
+    jobs: &[Job],
+    trigger: Trigger,
+) -> anyhow::Result<()> {
     // Detached from the pool: it takes no slot from the jobs, and dropping it releases its lock.
     let connection = PooledConnection::take(state.get_connection().await?);
     let mut failure_count = 0;
-    for gym_id in db::gyms::list_gym_ids(&connection).await? {
+    for &gym_id in gym_ids {
         if trigger == Trigger::Command {
             db::jobs::lock_gym_jobs(&connection, gym_id).await?;
         } else if !db::jobs::try_lock_gym_jobs(&connection, gym_id).await? {
