@@ -3,7 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { applyOpacity, colors, radii, sizes, spacing } from '../../theme';
-import { Stack } from '../base/Stack';
+import { SplitRow } from '../base/SplitRow';
 import { Text } from '../base/Text';
 import { Touchable } from '../base/Touchable';
 import { useControlBackground } from '../overlays/useControlBackground';
@@ -37,15 +37,16 @@ export function RadioCard({
         size={sizes.iconLarge}
         color={isSelected ? colors.accent : colors.textMuted}
       />
-      <Stack fill gap="xxs">
+      <SplitRow
+        trailing={value ? <Text variant="bodyStrong">{value}</Text> : null}
+      >
         <Text variant="bodyStrong">{title}</Text>
         {subtitle ? (
           <Text variant="caption" color="textMuted">
             {subtitle}
           </Text>
         ) : null}
-      </Stack>
-      {value ? <Text variant="bodyStrong">{value}</Text> : null}
+      </SplitRow>
     </Touchable>
   );
 }

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ColorName } from '../../theme';
-import { Row } from '../base/Stack';
+import { spacing } from '../../theme';
+import { Row, Stack } from '../base/Stack';
 import { Text } from '../base/Text';
 
 interface KeyValueRowProps {
@@ -22,7 +23,13 @@ export function KeyValueRow({
   isOnPaper,
 }: KeyValueRowProps): ReactElement {
   return (
-    <Row accessible align="flex-start" justify="space-between">
+    <Row
+      accessible
+      wrap
+      align="flex-start"
+      justify="flex-end"
+      style={styles.row}
+    >
       <Text
         variant={isEmphasized ? 'bodyLarge' : 'body'}
         color={isOnPaper ? 'paperTextMuted' : 'textMuted'}
@@ -42,7 +49,35 @@ export function KeyValueRow({
   );
 }
 
+interface KeyValueListProps {
+  /** By label. An empty value has no row. */
+  values: Record<string, string | null | undefined | false>;
+  isOnPaper?: boolean;
+}
+
+export function KeyValueList({
+  values,
+  isOnPaper,
+}: KeyValueListProps): ReactElement {
+  return (
+    <Stack gap="sm">
+      {Object.entries(values).map(([label, value]) =>
+        value ? (
+          <KeyValueRow
+            key={label}
+            label={label}
+            value={value}
+            isOnPaper={isOnPaper}
+          />
+        ) : null,
+      )}
+    </Stack>
+  );
+}
+
 const styles = StyleSheet.create({
-  label: { maxWidth: '50%' },
-  value: { flex: 1 },
+  row: { rowGap: spacing.xxs },
+  // A value that needs more than the rest of the line moves below its label.
+  label: { flexGrow: 1, flexBasis: '34%' },
+  value: { flexShrink: 1 },
 });

@@ -1,14 +1,18 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, Fragment, isValidElement } from 'react';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, sizes, spacing } from '../../theme';
 import type { ColorName } from '../../theme';
 import { Divider } from '../base/Divider';
-import { Stack } from '../base/Stack';
+import { SplitRow } from '../base/SplitRow';
 import { Text } from '../base/Text';
 import { Touchable } from '../base/Touchable';
 import { Card, CARD_PADDING } from './Card';
+
+const MIN_TEXT_WIDTH_BESIDE_ACTION = 80;
+/** An avatar and the gap after it. */
+const LEADING_WIDTH = 52;
 
 export interface ListRowProps {
   title: string;
@@ -46,10 +50,28 @@ export function ListRow({
   accessibilityLabel,
   testID,
 }: ListRowProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  // `action` moves below the text when less than this is left beside it.
+  const flexBasis =
+    MIN_TEXT_WIDTH_BESIDE_ACTION * fontScale +
+    2 * CARD_PADDING +
+    (leading ? LEADING_WIDTH : 0);
+  const contentStyle = [styles.content, { flexBasis }];
   const content = (
     <>
       {leading}
-      <Stack fill gap="xxs">
+      <SplitRow
+        trailing={
+          <>
+            {value ? (
+              <Text variant="bodyStrong" style={styles.value}>
+                {value}
+              </Text>
+            ) : null}
+            {trailing}
+          </>
+        }
+      >
         <Text variant="bodyStrong" color={titleColor} numberOfLines={2}>
           {title}
         </Text>
@@ -62,13 +84,7 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
-      </Stack>
-      {value ? (
-        <Text variant="bodyStrong" align="right" style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
-      {trailing}
+      </SplitRow>
       {hasChevron && (
         <ChevronRight size={sizes.icon} color={colors.textMuted} />
       )}
@@ -80,12 +96,12 @@ export function ListRow({
         <Touchable
           onPress={() => onPress()}
           aria-label={accessibilityLabel}
-          style={styles.content}
+          style={contentStyle}
         >
           {content}
         </Touchable>
       ) : (
-        <View style={styles.content}>{content}</View>
+        <View style={contentStyle}>{content}</View>
       )}
       {action ? <View style={styles.action}>{action}</View> : null}
     </View>
@@ -109,9 +125,15 @@ export function ListGroup({ children }: PropsWithChildren): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
   content: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
@@ -119,13 +141,14 @@ const styles = StyleSheet.create({
     paddingHorizontal: CARD_PADDING,
     paddingVertical: 10,
   },
-  value: { maxWidth: '50%' },
+  value: { flexShrink: 1 },
   action: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     marginLeft: -spacing.xs,
     paddingRight: CARD_PADDING,
+    paddingVertical: spacing.sm,
   },
   group: { gap: 0, padding: 0 },
 });

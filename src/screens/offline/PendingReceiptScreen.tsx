@@ -6,12 +6,12 @@ import {
   Banner,
   Button,
   DashedDivider,
+  KeyValueList,
   KeyValueRow,
   PaperCard,
   Row,
   ScreenHeader,
   ScrollScreen,
-  Stack,
   Text,
 } from '../../components';
 import { useGym } from '../../store';
@@ -68,13 +68,7 @@ export function PendingReceiptScreen({
           </Text>
         </Row>
         <DashedDivider />
-        <Stack gap="sm">
-          {Object.entries(details).map(([label, value]) =>
-            value ? (
-              <KeyValueRow key={label} label={label} value={value} isOnPaper />
-            ) : null,
-          )}
-        </Stack>
+        <KeyValueList values={details} isOnPaper />
         <DashedDivider />
         <KeyValueRow
           label="Paid"

@@ -7,9 +7,8 @@ import {
   Button,
   ConfirmSheet,
   IconHalo,
-  KeyValueRow,
+  KeyValueList,
   Sheet,
-  Stack,
 } from '../../components';
 import { useAppDispatch, useBranches } from '../../store';
 import {
@@ -145,11 +144,5 @@ function ChangeDetails({
     Note: payment?.note,
     Override: mutation.kind === 'check_in' && mutation.request.overrideReason,
   };
-  return (
-    <Stack gap="sm">
-      {Object.entries(details).map(([label, value]) =>
-        value ? <KeyValueRow key={label} label={label} value={value} /> : null,
-      )}
-    </Stack>
-  );
+  return <KeyValueList values={details} />;
 }

@@ -4,7 +4,7 @@ import {
   Card,
   DataCard,
   Figure,
-  KeyValueRow,
+  KeyValueList,
   Pill,
   Row,
   Stack,
@@ -65,12 +65,7 @@ export function PaymentSummary({
         </Stack>
       </DataCard>
       <Card>
-        <Stack>
-          {Object.entries(facts).map(
-            ([label, value]) =>
-              value && <KeyValueRow key={label} label={label} value={value} />,
-          )}
-        </Stack>
+        <KeyValueList values={facts} />
       </Card>
     </>
   );

@@ -1,0 +1,30 @@
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { spacing } from '../../theme';
+import { Row, Stack } from './Stack';
+
+const MIN_TEXT_WIDTH = 104;
+
+/** Lines of text with `trailing` beside them, or below them when it would leave them too narrow. */
+export function SplitRow({
+  trailing,
+  children,
+}: PropsWithChildren<{ trailing: ReactNode }>): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <Row fill wrap style={styles.row}>
+      <Stack
+        gap="xxs"
+        style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}
+      >
+        {children}
+      </Stack>
+      {trailing}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { rowGap: spacing.xs },
+  text: { flexGrow: 1, flexShrink: 1 },
+});
