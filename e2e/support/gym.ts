@@ -1,8 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import type {
+  Attendance,
+  AttendancePage,
   Me,
   Member,
   MemberRequest,
+  PaymentPage,
   Plan,
   PlanRequest,
   Role,
@@ -121,4 +124,25 @@ export function sellPlan(
       method: 'cash',
     },
   });
+}
+
+/** Sells a plan of 500 to a new member for each of `amounts`, which is what they pay. */
+export async function createPayments(
+  gym: TestGym,
+  amounts: string[],
+): Promise<void> {
+  const plan = await createPlan(gym, { price: '500.00' });
+  for (const paidAmount of amounts) {
+    const member = await createMember(gym);
+    await sellPlan(gym, { memberId: member.id, planId: plan.id, paidAmount });
+  }
+}
+
+export async function listPaidAmounts(gym: TestGym): Promise<string[]> {
+  const { items } = await gym.api.get<PaymentPage>('/payments');
+  return items.map(payment => payment.amount).sort();
+}
+
+export async function listAttendance(gym: TestGym): Promise<Attendance[]> {
+  return (await gym.api.get<AttendancePage>('/attendance')).items;
 }
