@@ -2,12 +2,14 @@ import type { DrawerContentComponentProps } from '@react-navigation/drawer';
 import { useDrawerStatus } from '@react-navigation/drawer';
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import LogOut from 'lucide-react-native/icons/log-out';
+import { useEffect, useRef } from 'react';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   Avatar,
   BrandMark,
+  Divider,
   IconButton,
   Row,
   Stack,
@@ -40,6 +42,13 @@ export function DrawerContent({
   const insets = useSafeAreaInsets();
   const isOpen = useDrawerStatus() === 'open';
   const signOutSheet = useSignOutSheet();
+  const scrollRef = useRef<ScrollView>(null);
+  // An owner's rows overflow a phone's screen, and the last visible one may look like the end.
+  useEffect(() => {
+    if (isOpen) {
+      scrollRef.current?.flashScrollIndicators();
+    }
+  }, [isOpen]);
 
   const tabsRoute = state.routes[0].state?.routes[0];
   const activeTab =
@@ -83,7 +92,12 @@ export function DrawerContent({
         </Stack>
         <SwitchGymButton />
       </Row>
-      <ScrollView contentContainerStyle={styles.sections}>
+      <ScrollView
+        ref={scrollRef}
+        persistentScrollbar
+        indicatorStyle="white"
+        contentContainerStyle={styles.sections}
+      >
         {sections.map(({ title, items }) => (
           <View key={title}>
             <Text
@@ -105,6 +119,7 @@ export function DrawerContent({
           </View>
         ))}
       </ScrollView>
+      <Divider />
       <Row style={styles.identity}>
         <Avatar name={name} />
         <Stack fill gap="xxs">
@@ -161,7 +176,11 @@ const styles = StyleSheet.create({
     paddingRight: spacing.md,
     paddingVertical: spacing.md,
   },
-  sections: { gap: spacing.md, paddingHorizontal: spacing.md },
+  sections: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingBottom: spacing.sm,
+  },
   sectionTitle: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
   row: {
     flexDirection: 'row',

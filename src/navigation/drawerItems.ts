@@ -55,9 +55,9 @@ export const DRAWER_SECTIONS: readonly DrawerSection[] = [
     title: 'Manage',
     items: [
       { label: 'Reports', icon: ChartColumn, route: 'Reports' },
-      { label: 'Staff performance', icon: Trophy, route: 'StaffPerformance' },
       { label: 'Plans', icon: Tags, route: 'Plans' },
       { label: 'Staff and trainers', icon: IdCard, route: 'Staff' },
+      { label: 'Staff performance', icon: Trophy, route: 'StaffPerformance' },
       { label: 'Terminals', icon: FingerprintPattern, route: 'Devices' },
       { label: 'Settings', icon: Settings, route: 'Settings' },
     ],

@@ -69,7 +69,7 @@ export function CodeEntryScreen({
     <AuthLayout header={<ScreenHeader />}>
       <Stack gap="sm">
         <Text role="heading" variant="figure">
-          Check your e-mail
+          Check your inbox
         </Text>
         <Text variant="bodyLarge" color="textSoft">
           We sent a 6-digit code to <Text color="text">{email}</Text>. It works

@@ -1,13 +1,17 @@
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { useGetMeQuery } from '../../api';
-import { EmptyState, Screen } from '../../components';
+import { EmptyState, Screen, ScreenHeader } from '../../components';
+import { SwitchGymButton } from '../gyms/SwitchGymButton';
 import { SignOutButton } from './SignOutButton';
 
 export function NoAccessScreen(): ReactElement {
   const { isFetching, refetch } = useGetMeQuery();
   return (
-    <Screen footer={<SignOutButton />}>
+    <Screen
+      header={<ScreenHeader leading="none" actions={<SwitchGymButton />} />}
+      footer={<SignOutButton />}
+    >
       <EmptyState
         icon={Lock}
         tone="neutral"

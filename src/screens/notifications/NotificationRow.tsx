@@ -9,9 +9,9 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Notification, NotificationKind } from '../../api';
-import { IconTile, ListRow, Stack, Text } from '../../components';
+import { IconTile, Stack, Text, Touchable } from '../../components';
 import { useCurrentUser } from '../../store';
-import { colors, radii } from '../../theme';
+import { colors, radii, spacing } from '../../theme';
 import type { Tone } from '../../theme';
 import { useFormatters } from '../../utils';
 import { formatNotificationTitle } from './formatNotificationTitle';
@@ -33,6 +33,7 @@ interface NotificationRowProps {
   onPress: () => void;
 }
 
+/** Unlike a `ListRow`, it never shortens its text. */
 export function NotificationRow({
   notification,
   onPress,
@@ -41,28 +42,32 @@ export function NotificationRow({
   const time = useFormatters().formatTime(notification.createdAt);
   const isUnread = notification.readAt === null;
   return (
-    <ListRow
-      title={title}
-      titleColor={isUnread ? 'text' : 'textSoft'}
-      subtitle={notification.body}
-      subtitleLineCount={0}
-      leading={<IconTile {...KIND_TILES[notification.kind]} />}
-      trailing={
-        <Stack gap="sm" align="flex-end">
-          <Text variant="micro" color="textMuted">
-            {time}
-          </Text>
-          {isUnread && <View style={styles.unreadDot} />}
-        </Stack>
-      }
-      accessibilityLabel={`${isUnread ? 'Unread. ' : ''}${title}. ${notification.body} ${time}`}
-      onPress={onPress}
-    />
+    <Touchable
+      aria-label={`${isUnread ? 'Unread. ' : ''}${title}. ${notification.body} ${time}`}
+      onPress={() => onPress()}
+      style={styles.row}
+    >
+      <IconTile {...KIND_TILES[notification.kind]} />
+      <Stack fill gap="xxs">
+        <Text variant="bodyStrong" color={isUnread ? 'text' : 'textSoft'}>
+          {title}
+        </Text>
+        <Text variant="caption" color="textMuted">
+          {notification.body}
+        </Text>
+        <Text variant="micro" color="textMuted">
+          {time}
+        </Text>
+      </Stack>
+      {isUnread && <View style={styles.unreadDot} />}
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.md, padding: 14 },
   unreadDot: {
+    marginTop: 6,
     width: 8,
     height: 8,
     borderRadius: radii.pill,

@@ -1,5 +1,4 @@
 import Bell from 'lucide-react-native/icons/bell';
-import CheckCheck from 'lucide-react-native/icons/check-check';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import {
@@ -41,7 +40,7 @@ export function NotificationsScreen({
   const openNotification = useOpenNotification();
   const list = usePagedList('listNotifications', {});
   const unreadCount = useGetNotificationSummaryQuery().data?.unreadCount ?? 0;
-  const [markRead, { isLoading }] = useMarkNotificationsReadMutation();
+  const [markRead] = useMarkNotificationsReadMutation();
 
   async function markAllRead(): Promise<void> {
     const { error } = await markRead({ readRequest: {} });
@@ -57,21 +56,11 @@ export function NotificationsScreen({
           title="Notifications"
           subtitle={unreadCount > 0 ? `${unreadCount} unread` : undefined}
           actions={
-            <>
-              {unreadCount > 0 && (
-                <IconButton
-                  icon={CheckCheck}
-                  label="Mark all as read"
-                  isDisabled={isLoading}
-                  onPress={markAllRead}
-                />
-              )}
-              <IconButton
-                icon={Settings}
-                label="Notification settings"
-                onPress={() => navigation.navigate('NotificationSettings')}
-              />
-            </>
+            <IconButton
+              icon={Settings}
+              label="Notification settings"
+              onPress={() => navigation.navigate('NotificationSettings')}
+            />
           }
         />
       }
@@ -80,8 +69,15 @@ export function NotificationsScreen({
         list={list}
         getKey={notification => notification.id}
         getSectionKey={({ createdAt }) => getLocalDate(createdAt)}
-        renderSectionHeader={({ createdAt }) => (
-          <SectionLabel title={formatRelativeDate(getLocalDate(createdAt))} />
+        renderSectionHeader={({ id, createdAt }) => (
+          <SectionLabel
+            title={formatRelativeDate(getLocalDate(createdAt))}
+            action={
+              unreadCount > 0 && id === list.items?.[0].id
+                ? { label: 'Mark all as read', onPress: markAllRead }
+                : undefined
+            }
+          />
         )}
         renderItem={notification => (
           <NotificationRow

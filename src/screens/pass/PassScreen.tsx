@@ -13,6 +13,7 @@ import {
   ScrollScreen,
   Stack,
   Text,
+  useIsNarrow,
 } from '../../components';
 import type { RootScreenProps } from '../../navigation/types';
 import { useCurrentUser, useGym } from '../../store';
@@ -78,6 +79,7 @@ function PassCard({
   token: string;
 }): ReactElement {
   const gym = useGym();
+  const nameVariant = useIsNarrow() ? 'bodyStrong' : 'subtitle';
   const today = useFormatters().getToday();
   return (
     <>
@@ -92,7 +94,7 @@ function PassCard({
             <Text variant="overline" color="paperTextMuted">
               {gym.name}
             </Text>
-            <Text variant="subtitle" color="paperText">
+            <Text variant={nameVariant} color="paperText">
               {member.name}
             </Text>
             <Text variant="caption" color="paperTextMuted">
@@ -105,8 +107,7 @@ function PassCard({
         </Row>
       </PaperCard>
       <Text variant="caption" color="textMuted" align="center">
-        Show this at the front desk to check in.{'\n'}It opens without a
-        connection.
+        Show this at the front desk. It works offline.
       </Text>
     </>
   );

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import { useCallback, useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
-import { AppState, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AppState, StyleSheet, View } from 'react-native';
 import {
   Button,
   CardsSkeleton,
@@ -18,10 +18,6 @@ import { colors, radii } from '../../theme';
 import { useOpenAppSettings } from '../settings/useOpenAppSettings';
 import { ScanResultCard } from './ScanResultCard';
 import { usePassScan } from './usePassScan';
-
-// What the header, the result, the toast and the footer need.
-const RESERVED_HEIGHT = 450;
-const MIN_VIEWFINDER_HEIGHT = 160;
 
 type CameraStatus = 'requesting' | 'ready' | 'denied' | 'failed';
 
@@ -59,11 +55,6 @@ export function ScanPassScreen(): ReactElement {
     openAppSettings();
   }
 
-  const viewfinderHeight = Math.max(
-    useWindowDimensions().height - RESERVED_HEIGHT,
-    MIN_VIEWFINDER_HEIGHT,
-  );
-  const isUnavailable = status === 'denied' || status === 'failed';
   return (
     <ScrollScreen
       header={
@@ -73,7 +64,6 @@ export function ScanPassScreen(): ReactElement {
           leading="close"
         />
       }
-      contentStyle={isUnavailable && styles.centered}
       footer={
         <Button
           variant="secondary"
@@ -84,12 +74,8 @@ export function ScanPassScreen(): ReactElement {
         />
       }
     >
-      {status === 'requesting' && (
-        <CardsSkeleton heights={[viewfinderHeight]} />
-      )}
-      {status === 'ready' && (
-        <Scanner height={viewfinderHeight} onError={handleError} />
-      )}
+      {status === 'requesting' && <CardsSkeleton heights={[124, 400]} />}
+      {status === 'ready' && <Scanner onError={handleError} />}
       {status === 'denied' && (
         <PermissionDeniedState
           icon={CameraOff}
@@ -112,17 +98,17 @@ export function ScanPassScreen(): ReactElement {
 }
 
 function Scanner({
-  height,
   onError,
 }: {
-  height: number;
   onError: (error: unknown) => void;
 }): ReactElement {
   const { QrScanner } = useServices().camera;
   const { result, handleScan, refusalSheet } = usePassScan();
   return (
     <>
-      <View style={[styles.viewfinder, { height }]}>
+      {/* Above the camera, where the toast with Undo does not cover it. */}
+      <ScanResultCard result={result} />
+      <View style={styles.viewfinder}>
         <QrScanner
           isActive={useIsFocused()}
           onScan={handleScan}
@@ -130,15 +116,15 @@ function Scanner({
         />
         <View style={styles.target} />
       </View>
-      <ScanResultCard result={result} />
       {refusalSheet}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  centered: { flexGrow: 1, justifyContent: 'center' },
   viewfinder: {
+    flexGrow: 1,
+    minHeight: 200,
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
@@ -146,8 +132,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.backdrop,
   },
   target: {
-    height: '80%',
-    maxHeight: 220,
+    width: '60%',
+    maxWidth: 220,
     aspectRatio: 1,
     borderWidth: 3,
     borderColor: colors.accent,

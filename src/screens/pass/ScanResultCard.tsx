@@ -2,14 +2,16 @@ import Check from 'lucide-react-native/icons/check';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import {
   Card,
   CardsSkeleton,
-  EmptyState,
+  IconHalo,
   Pill,
   Row,
   Stack,
   Text,
+  useIsNarrow,
 } from '../../components';
 import type { PillProps } from '../../components';
 import { isVisitor } from '../attendance/checkInCandidate';
@@ -17,6 +19,8 @@ import { MemberAvatar } from '../members/MemberAvatar';
 import { MemberPlanLine } from '../members/MemberPlanLine';
 import type { ScanResult } from './usePassScan';
 
+// The same for every result, so that the camera does not move between scans.
+const CARD_HEIGHT = 124;
 const OUTCOMES = {
   checkingIn: { label: 'Checking in…', tone: 'neutral' },
   checkedIn: { label: 'Checked in', tone: 'accent', icon: Check },
@@ -28,41 +32,48 @@ export function ScanResultCard({
 }: {
   result: ScanResult;
 }): ReactElement {
-  if (result.status === 'failed') {
-    return (
-      <Card tone="danger">
-        <EmptyState
-          isCompact
-          icon={X}
-          tone="danger"
-          title={result.title}
-          message={result.message}
-        />
-      </Card>
-    );
+  const avatarSize = useIsNarrow() ? 56 : 88;
+  if (result.status === 'loading') {
+    return <CardsSkeleton heights={[CARD_HEIGHT]} />;
   }
   if (!('candidate' in result)) {
-    return result.status === 'loading' ? (
-      <CardsSkeleton heights={[140]} />
-    ) : (
-      <EmptyState
-        isCompact
-        icon={QrCode}
-        title="Point the camera at a pass"
-        message="Members are checked in as you scan."
-      />
+    const isFailed = result.status === 'failed';
+    return (
+      <Card tone={isFailed ? 'danger' : undefined} style={styles.card}>
+        <Row gap="base" aria-live="polite">
+          <IconHalo
+            icon={isFailed ? X : QrCode}
+            tone={isFailed ? 'danger' : 'accent'}
+            size={56}
+          />
+          <Stack fill gap="xs">
+            <Text variant="bodyStrong">
+              {isFailed ? result.title : 'Point the camera at a pass'}
+            </Text>
+            <Text variant="caption" color="textMuted">
+              {isFailed
+                ? result.message
+                : 'Members are checked in as you scan.'}
+            </Text>
+          </Stack>
+        </Row>
+      </Card>
     );
   }
 
   const { candidate } = result;
   const outcome = OUTCOMES[result.status];
   return (
-    <Card tone={outcome.tone}>
+    <Card tone={outcome.tone} style={styles.card}>
       <Row gap="base" aria-live="polite">
-        <MemberAvatar member={candidate} size={96} />
-        <Stack fill gap="xs" align="flex-start">
-          <Pill {...outcome} />
-          <Text variant="subtitle">{candidate.name}</Text>
+        <MemberAvatar member={candidate} size={avatarSize} />
+        <Stack fill gap="xs">
+          <Row>
+            <Pill {...outcome} />
+          </Row>
+          <Text variant="heading" numberOfLines={2}>
+            {candidate.name}
+          </Text>
           <Text variant="caption" color="textMuted">
             {isVisitor(candidate) ? (
               'Visiting from another branch'
@@ -75,3 +86,7 @@ export function ScanResultCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { justifyContent: 'center', minHeight: CARD_HEIGHT },
+});

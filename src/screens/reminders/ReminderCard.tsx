@@ -8,7 +8,15 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { DeliveryChannel, Member, Reminder } from '../../api';
-import { Button, Card, Row, Stack, Text, Touchable } from '../../components';
+import {
+  Button,
+  Card,
+  Row,
+  Stack,
+  Text,
+  Touchable,
+  useIsNarrow,
+} from '../../components';
 import type { ButtonProps } from '../../components';
 import { colors, sizes, spacing } from '../../theme';
 import { useFormatters } from '../../utils';
@@ -47,6 +55,7 @@ export function ReminderCard({
 }: ReminderCardProps): ReactElement {
   const navigation = useNavigation();
   const { formatShortDate, getLocalDate, getToday } = useFormatters();
+  const sendLabel = useIsNarrow() ? 'Remind' : 'Send reminder';
   const sentOn = lastReminder && getLocalDate(lastReminder.sentAt);
   const isRemindedToday = sentOn === getToday();
 
@@ -96,7 +105,7 @@ export function ReminderCard({
             fill
             size="small"
             variant="secondary"
-            label="Send reminder"
+            label={sendLabel}
             accessibilityLabel={`Send reminder to ${member.name}`}
             isDisabled={isRemindedToday}
             isLoading={flow.pendingMemberId === member.id}

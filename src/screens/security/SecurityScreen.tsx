@@ -73,7 +73,7 @@ function PasskeysEmptyState(): ReactElement {
         isCompact
         icon={KeyRound}
         title="Sign in without a code"
-        message="A passkey uses your face, fingerprint or screen lock, and works even when codes are locked."
+        message="A passkey signs you in with your face, fingerprint or screen lock."
       />
     </Card>
   );

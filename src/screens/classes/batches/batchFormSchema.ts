@@ -27,12 +27,12 @@ export type BatchFormOutput = z.output<typeof batchFormSchema>;
 
 export function buildBatchFormInput(
   batch: Batch | undefined,
-  defaultBranchId: string,
+  defaults: Pick<BatchFormInput, 'branchId' | 'trainerId'>,
 ): BatchFormInput {
   return {
     name: batch?.name ?? '',
-    branchId: batch?.branchId ?? defaultBranchId,
-    trainerId: batch?.isTrainerActive ? batch.trainerId : '',
+    branchId: batch?.branchId ?? defaults.branchId,
+    trainerId: batch?.isTrainerActive ? batch.trainerId : defaults.trainerId,
     weekdays: batch?.weekdays ?? [],
     startTime: batch?.startTime ?? '',
     durationMin: String(batch?.durationMin ?? 60),
