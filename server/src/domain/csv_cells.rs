@@ -9,6 +9,8 @@ const TEXT_MARKER: char = '\'';
 const FORMULA_STARTS: [char; 10] = ['=', '+', '-', '@', '\t', '\r', '＝', '＋', '－', '＠'];
 /// Excel shows a longer number in scientific notation, and keeps only 15 of its digits.
 const MAX_PLAIN_DIGITS: usize = 11;
+/// The other characters of a number, a date or a time: `12E3`, `3-4`, `1/2`, `10:30`, `5%`.
+const NUMBER_SYMBOLS: [char; 8] = ['E', 'e', '.', ',', '-', '/', ':', '%'];
 
 /// A field as it is written. Converting from text escapes it; other values are left as they are.
 #[derive(Debug, Default, PartialEq, Eq)]
@@ -25,13 +27,21 @@ pub(crate) use build_cells;
 
 /// Prefixes an apostrophe to text that a spreadsheet would run as a formula or alter as a number.
 pub fn escape_text(text: &str) -> String {
-    let is_altered_number = text.bytes().all(|byte| byte.is_ascii_digit())
-        && (text.len() > MAX_PLAIN_DIGITS || (text.len() > 1 && text.starts_with('0')));
-    if is_altered_number || text.starts_with(FORMULA_STARTS) || text.starts_with(TEXT_MARKER) {
+    if is_altered_number(text) || text.starts_with(FORMULA_STARTS) || text.starts_with(TEXT_MARKER)
+    {
         format!("{TEXT_MARKER}{text}")
     } else {
         text.to_owned()
     }
+}
+
+fn is_altered_number(text: &str) -> bool {
+    let is_digit = |character: char| character.is_ascii_digit();
+    let is_numeric = |character: char| is_digit(character) || NUMBER_SYMBOLS.contains(&character);
+    let has_leading_zero = text.len() > 1 && text.starts_with('0');
+    text.starts_with(is_digit)
+        && text.chars().all(is_numeric)
+        && (text.contains(NUMBER_SYMBOLS) || has_leading_zero || text.len() > MAX_PLAIN_DIGITS)
 }
 
 /// Reverses `escape_text`.
@@ -99,6 +109,13 @@ mod tests {
     fn digits_are_escaped_only_when_a_spreadsheet_would_alter_them() {
         let escaped = ["42", "0042", "123456789012"].map(escape_text);
         assert_eq!(escaped, ["42", "'0042", "'123456789012"]);
+    }
+
+    #[test]
+    fn text_that_reads_as_a_number_a_date_or_a_time_is_escaped() {
+        for text in ["12E3", "3-4", "1/2", "10:30", "1.50", "5%"] {
+            assert_eq!(escape_text(text), format!("'{text}"));
+        }
     }
 
     #[test]
