@@ -1,7 +1,9 @@
 //! What each admin, desk user and trainer did over a period.
 
 use std::cmp::Reverse;
+use std::collections::BTreeSet;
 
+use anyhow::Context;
 use futures_util::try_join;
 use serde::Serialize;
 use utoipa::ToSchema;
@@ -9,7 +11,7 @@ use utoipa::ToSchema;
 use super::figures::{ReportScope, load_breakdown};
 use super::slots::{SlotTotals, sum_slots_by_trainer};
 use crate::db::prelude::*;
-use crate::db::users::{User, list_employees};
+use crate::db::users::{User, find_user, list_employees};
 use crate::domain::access::Role;
 use crate::domain::ids::UserId;
 use crate::domain::money::Money;
@@ -48,20 +50,31 @@ pub async fn load_staff_report(
 ) -> AppResult<StaffReport> {
     use Metric::{Joins, RevenueByCollector};
     let previous_period = period.find_previous(scope.today);
-    let (users, figures, previous, slots) = try_join!(
+    let (mut users, figures, previous, slots) = try_join!(
         list_employees(connection, scope.gym_id),
         load_breakdown(connection, scope, &[RevenueByCollector, Joins], period),
         load_breakdown(connection, scope, &[RevenueByCollector], previous_period),
         sum_slots_by_trainer(connection, scope, period),
     )?;
+    let figure_keys: BTreeSet<&String> = (figures.iter(RevenueByCollector))
+        .chain(figures.iter(Joins))
+        .map(|(key, _)| key)
+        .chain(slots.keys())
+        .collect();
+    // A former employee who stayed a member is not in `list_employees`.
+    for key in &figure_keys {
+        let user_id = UserId(key.parse().context("figure key must be a user id")?);
+        if !users.iter().any(|user| user.id == user_id) {
+            users.push(find_user(connection, scope.gym_id, user_id).await?);
+        }
+    }
     let rows = users.into_iter().filter_map(|user| {
         let key = user.id.to_string();
         let (revenue, joins) = (
             figures.get(RevenueByCollector, &key),
             figures.get(Joins, &key),
         );
-        let has_figures = revenue.count > 0 || joins.count > 0 || slots.contains_key(&key);
-        (has_figures || works_in_scope(&user, scope)).then(|| StaffPerformance {
+        (figure_keys.contains(&key) || works_in_scope(&user, scope)).then(|| StaffPerformance {
             user_id: user.id,
             name: user.name,
             role: user.role,

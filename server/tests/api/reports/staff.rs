@@ -72,3 +72,19 @@ async fn cancelled_slot_is_not_counted() {
         0
     );
 }
+
+#[tokio::test(flavor = "multi_thread")]
+async fn former_employee_who_stayed_a_member_keeps_their_revenue() {
+    let gym = TestGym::create().await;
+    let staff = gym.create_user("staff", &gym.branch_id).await;
+    let user = staff.get("/me").await.expect_ok();
+    let member = gym.create_member(json!({"email": user["email"]})).await;
+    let body = gym.build_payment_request(&member, "1000", json!({}));
+    staff.post("/payments", body).await.expect_ok();
+
+    gym.update_user(&user, json!({"role": "member"}))
+        .await
+        .expect_ok();
+
+    assert_eq!(get_performance(&gym, "Sam").await["revenue"], "1000.00");
+}
