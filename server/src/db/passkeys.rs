@@ -103,10 +103,13 @@ pub async fn delete_passkey(
     account_id: AccountId,
     id: PasskeyId,
 ) -> AppResult<()> {
-    diesel::delete(passkeys::table.find(id))
+    let row_count = diesel::delete(passkeys::table.find(id))
         .filter(passkeys::account_id.eq(account_id))
         .execute(&mut connection)
         .await?;
+    if row_count == 0 {
+        return Err(AppError::not_found("passkey", id));
+    }
     Ok(())
 }
 

@@ -122,7 +122,7 @@ async fn list_passkeys(state: State, caller: Caller) -> AppResult<Json<PasskeyLi
 #[utoipa::path(
     tag = "passkeys",
     params(("id" = PasskeyId, Path)),
-    responses((status = 204, description = "The account has no passkey with this id any more"))
+    responses((status = 204, description = "The passkey is removed"))
 )]
 #[delete("/passkeys/{id}")]
 async fn delete_passkey(

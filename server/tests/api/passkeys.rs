@@ -196,8 +196,9 @@ async fn another_account_neither_lists_nor_removes_a_passkey() {
     let other = sign_in_owner(&server, "other@example.com").await;
 
     let path = format!("/passkeys/{}", get_id(&phone.passkey));
-    other.delete(&path).await;
+    let reply = other.delete(&path).await;
 
+    reply.assert_error(404, "not_found");
     assert!(other.list("/passkeys").await.is_empty());
     assert_eq!(owner.list("/passkeys").await, [phone.passkey]);
 }

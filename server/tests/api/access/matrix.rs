@@ -105,7 +105,7 @@ impl Matrix {
             .any(|(_, name)| *name != NEW_ID);
         for &role in EVERY_ROLE {
             let (expected_status, hidden_placeholders) = if rule.roles.contains(&role) {
-                (ExpectedStatus::Admitted, Vec::new())
+                (select_admitted_status(rule), Vec::new())
             } else if names_a_record {
                 (
                     ExpectedStatus::OneOf(&[403, 404]),
@@ -156,7 +156,7 @@ impl Matrix {
         let mut cases = vec![build_case(
             "own ids",
             own_request.clone(),
-            ExpectedStatus::Admitted,
+            select_admitted_status(rule),
         )];
         for (pointer, placeholder) in rule.list_placeholders() {
             if hidden_placeholders.contains(&placeholder) {
@@ -237,5 +237,13 @@ impl Case<'_> {
             expected_status: ExpectedStatus::NoServerError,
             hidden_placeholders: self.hidden_placeholders.clone(),
         })
+    }
+}
+
+fn select_admitted_status(rule: &Rule) -> ExpectedStatus {
+    if rule.has_unknown_id {
+        NOT_FOUND
+    } else {
+        ExpectedStatus::Admitted
     }
 }

@@ -20,6 +20,8 @@ pub struct Rule {
     pub roles: &'static [Role],
     /// `{"path": {…}, "query": {…}, "body": {…}}`.
     pub request: Value,
+    /// The request names no existing record, so an admitted caller gets a 404.
+    pub has_unknown_id: bool,
     shared_records: Vec<(&'static [Role], &'static str)>,
 }
 
@@ -29,6 +31,7 @@ pub fn allow_roles(operation: &'static str, roles: &'static [Role]) -> Rule {
         operation,
         roles,
         request: json!({"path": {}, "query": {}}),
+        has_unknown_id: false,
         shared_records: Vec::new(),
     }
 }
@@ -42,6 +45,12 @@ impl Rule {
     /// Sets the path parameter `{id}`.
     pub fn with_id(self, placeholder: &str) -> Self {
         self.with_path(json!({"id": placeholder}))
+    }
+
+    /// For a record that belongs to one account, which no placeholder can name for every role.
+    pub fn with_unknown_id(mut self) -> Self {
+        self.has_unknown_id = true;
+        self.with_id(NEW_ID)
     }
 
     pub fn with_path(mut self, parameters: Value) -> Self {

@@ -17,7 +17,7 @@ pub fn list_rules() -> Vec<Rule> {
         allow_roles("start_passkey_registration", EVERY_ROLE),
         allow_roles("create_passkey", EVERY_ROLE)
             .with_body(json!({"ceremonyId": NEW_ID, "name": "iPhone", "credential": {}})),
-        allow_roles("delete_passkey", EVERY_ROLE).with_id(NEW_ID),
+        allow_roles("delete_passkey", EVERY_ROLE).with_unknown_id(),
         allow_roles("get_me", EVERY_ROLE),
         allow_roles("switch_gym", EVERY_ROLE).with_body(json!({"gymId": "$gym"})),
         allow_roles("create_gym", ADMIN).with_body(TestGym::build_setup_request()),
