@@ -1,4 +1,5 @@
-use diesel::dsl::auto_type;
+use diesel::dsl::{auto_type, sql};
+use diesel::sql_types::Bool;
 use jiff::Timestamp;
 use jiff::civil::Date;
 use serde::{Deserialize, Serialize};
@@ -73,6 +74,7 @@ pub struct PaymentFilter {
     pub member_id: Option<MemberId>,
     pub branch_id: Option<BranchId>,
     pub method: Option<PaymentMethod>,
+    /// `refunded` also selects the payments that are refunded in part.
     pub status: Option<PaymentStatus>,
     pub from: Option<InputDate>,
     pub to: Option<InputDate>,
@@ -161,9 +163,12 @@ pub async fn list_payments(
     if let Some(method) = filter.method {
         query = query.filter(payments::method.eq(method));
     }
-    if let Some(status) = filter.status {
-        query = query.filter(payments::status.eq(status));
-    }
+    query = match filter.status {
+        // Literal SQL, so that the planner can match the predicate of payments_refunded_index.
+        Some(PaymentStatus::Refunded) => query.filter(sql::<Bool>("payments.refunded_amount > 0")),
+        Some(status) => query.filter(payments::status.eq(status)),
+        None => query,
+    };
     if let Some(from) = filter.from {
         query = query.filter(payments::paid_at.ge(scope.gym.to_start_of_day(from.get())?));
     }

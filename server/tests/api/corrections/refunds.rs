@@ -123,3 +123,18 @@ async fn refund_returns_403_for_staff() {
     reply.assert_error(403, "forbidden");
     assert_eq!(fixture.get_balance().await, "-1000.00");
 }
+
+#[tokio::test(flavor = "multi_thread")]
+async fn refunded_filter_lists_whole_and_partial_refunds() {
+    let fixture = Fixture::create().await;
+    let whole = fixture.pay("100").await;
+    fixture.gym.set_date("2027-01-11");
+    let partial = fixture.pay("200").await;
+    fixture.pay("300").await;
+    fixture.refund(&whole, "100").await.expect_ok();
+    fixture.refund(&partial, "50").await.expect_ok();
+
+    let payments = fixture.gym.admin.list("/payments?status=refunded").await;
+
+    assert_eq!(pluck_field(&payments, "amount"), ["200.00", "100.00"]);
+}
