@@ -100,6 +100,7 @@ pub enum ErrorCode {
     RoomClash,
     BatchEnded,
     ClosureOverlap,
+    ClosureEnded,
 }
 
 #[derive(thiserror::Error)]

@@ -92,6 +92,7 @@ const ERROR_MESSAGES: Record<ApiErrorCode, string> = {
   trainer_clash: 'The trainer has another class at that time.',
   room_clash: 'The room is taken at that time.',
   batch_ended: 'This batch has ended.',
+  closure_ended: 'This closure is already over.',
   closure_overlap: 'The branch is already closed on some of these days.',
 };
 

@@ -26,7 +26,7 @@ pub struct AttendanceFilter {
     pub date: Option<InputDate>,
 }
 
-/// Lists attendance, newest first.
+/// Lists attendance, newest first. A member gets no `override_reason`: it is the desk's note.
 pub async fn list_attendance(
     mut connection: &AsyncPgConnection,
     scope: &AccessScope,
@@ -57,11 +57,16 @@ pub async fn list_attendance(
             .filter(attendance::check_in.le(time))
             .filter(attendance::check_in.lt(time).or(attendance::id.lt(id)));
     }
-    let rows = query
+    let mut rows: Vec<Attendance> = query
         .order((attendance::check_in.desc(), attendance::id.desc()))
         .limit(page.fetch_limit())
         .load(&mut connection)
         .await?;
+    for row in &mut rows {
+        if !scope.manages_any_branch([row.branch_id, row.member_branch_id]) {
+            row.override_reason = None;
+        }
+    }
     page.build_page(rows, |row| (row.check_in, row.id))
 }
 

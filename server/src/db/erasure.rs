@@ -41,6 +41,8 @@ const ERASE_HISTORY_SQL: &str = "
         DELETE FROM notifications WHERE gym_id = $1 AND member_id = $2
     ), member_punches AS (
         DELETE FROM punches WHERE gym_id = $1 AND member_id = $2
+    ), member_lookups AS (
+        DELETE FROM visitor_lookups WHERE gym_id = $1 AND member_id = $2
     ), member_tokens AS (
         DELETE FROM check_in_tokens WHERE gym_id = $1 AND member_id = $2
     )

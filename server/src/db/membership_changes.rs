@@ -1,20 +1,24 @@
 //! Changes to sold memberships, their freezes, and the events that describe the changes.
 
+use diesel::sql_types::{self, Array, Nullable, Timestamptz, Uuid};
 use jiff::Timestamp;
 use jiff::civil::Date;
 use serde::Serialize;
 use utoipa::ToSchema;
 
 use super::prelude::*;
-use super::schema::{attendance, freezes, membership_events, memberships, users};
+use super::schema::{attendance, freezes, membership_events, users};
 use crate::domain::access::AccessScope;
 use crate::domain::gyms::Gym;
-use crate::domain::ids::{FreezeId, GymId, MemberId, MembershipId};
+use crate::domain::ids::{ClosureId, FreezeId, GymId, MemberId, MembershipId};
 use crate::domain::membership_changes::{
     MembershipEventId, MembershipEventKind, NewMembershipEvent,
 };
 use crate::domain::memberships::{Freeze, Membership};
 use crate::domain::money::Money;
+
+/// Keeps one INSERT below PostgreSQL's limit of bind parameters.
+const INSERT_BATCH_SIZE: usize = 1000;
 
 #[derive(Debug, Clone, Queryable, Selectable, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -30,29 +34,52 @@ pub struct MembershipEvent {
     pub last_date: Option<Date>,
     #[schema(required = true)]
     pub credit_amount: Option<Money>,
+    /// `null` for the member, unless it is the reason of a closure.
     #[schema(required = true)]
     pub reason: Option<String>,
+    #[serde(skip)]
+    pub closure_id: Option<ClosureId>,
     #[diesel(select_expression = users::name)]
     pub user_name: String,
     pub created_at: Timestamp,
 }
 
-/// Stores the dates and the cancellation time of `membership`.
-pub async fn update_membership(
+/// Why a change was made, as its events record it.
+#[derive(Debug, Clone, Copy)]
+pub struct EventCause<'a> {
+    pub reason: Option<&'a str>,
+    pub closure_id: Option<ClosureId>,
+}
+
+/// Stores the dates and the cancellation time of each of `memberships`.
+pub async fn update_memberships(
     mut connection: &AsyncPgConnection,
     gym: &Gym,
-    membership: &Membership,
+    memberships: &[&Membership],
 ) -> AppResult<()> {
-    let cancelled_on = membership.cancelled_at.map(|time| gym.to_local_date(time));
-    diesel::update(memberships::table.find((gym.id, membership.id)))
-        .set((
-            memberships::start_date.eq(membership.start_date),
-            memberships::end_date.eq(membership.end_date),
-            memberships::cancelled_at.eq(membership.cancelled_at),
-            memberships::cancelled_on.eq(cancelled_on),
-        ))
-        .execute(&mut connection)
-        .await?;
+    let rows = || memberships.iter();
+    let ids: Vec<_> = rows().map(|row| row.id).collect();
+    let start_dates: Vec<_> = rows().map(|row| row.start_date).collect();
+    let end_dates: Vec<_> = rows().map(|row| row.end_date).collect();
+    let cancellation_times: Vec<_> = rows().map(|row| row.cancelled_at).collect();
+    let cancellation_dates: Vec<_> = rows()
+        .map(|row| row.cancelled_at.map(|time| gym.to_local_date(time)))
+        .collect();
+    diesel::sql_query(
+        "UPDATE memberships SET (start_date, end_date, cancelled_at, cancelled_on)
+             = (changes.start_date, changes.end_date, changes.cancelled_at, changes.cancelled_on)
+         FROM unnest($2, $3, $4, $5, $6)
+             AS changes (id, start_date, end_date, cancelled_at, cancelled_on)
+         WHERE memberships.gym_id = $1 AND memberships.id = changes.id",
+    )
+    .bind::<Uuid, _>(gym.id)
+    .bind::<Array<Uuid>, _>(ids)
+    .bind::<Array<sql_types::Date>, _>(start_dates)
+    .bind::<Array<sql_types::Date>, _>(end_dates)
+    .bind::<Array<Nullable<Timestamptz>>, _>(cancellation_times)
+    .bind::<Array<Nullable<sql_types::Date>>, _>(cancellation_dates)
+    .execute(&mut connection)
+    .await?;
     Ok(())
 }
 
@@ -93,30 +120,38 @@ pub async fn delete_freeze(
     Ok(())
 }
 
-pub async fn insert_event(
+/// An event that is a side effect of the change gets no reason.
+pub async fn insert_events(
     mut connection: &AsyncPgConnection,
     scope: &AccessScope,
-    member_id: MemberId,
-    event: &NewMembershipEvent,
-    reason: Option<&str>,
+    events: &[(MemberId, &NewMembershipEvent)],
+    cause: EventCause<'_>,
     now: Timestamp,
 ) -> AppResult<()> {
-    diesel::insert_into(membership_events::table)
-        .values((
-            membership_events::gym_id.eq(scope.gym.id),
-            membership_events::id.eq(MembershipEventId::generate()),
-            membership_events::member_id.eq(member_id),
-            membership_events::membership_id.eq(event.membership_id),
-            membership_events::kind.eq(event.kind),
-            membership_events::first_date.eq(event.days.map(|days| days.first)),
-            membership_events::last_date.eq(event.days.map(|days| days.last)),
-            membership_events::credit_amount.eq(event.credit_amount),
-            membership_events::reason.eq(reason),
-            membership_events::created_by.eq(scope.user_id),
-            membership_events::created_at.eq(now),
-        ))
-        .execute(&mut connection)
-        .await?;
+    use MembershipEventKind::{FreezeRemoved, Rescheduled};
+    for batch in events.chunks(INSERT_BATCH_SIZE) {
+        let rows = batch.iter().map(|(member_id, event)| {
+            let is_side_effect = matches!(event.kind, Rescheduled | FreezeRemoved);
+            (
+                membership_events::gym_id.eq(scope.gym.id),
+                membership_events::id.eq(MembershipEventId::generate()),
+                membership_events::member_id.eq(*member_id),
+                membership_events::membership_id.eq(event.membership_id),
+                membership_events::kind.eq(event.kind),
+                membership_events::first_date.eq(event.days.map(|days| days.first)),
+                membership_events::last_date.eq(event.days.map(|days| days.last)),
+                membership_events::credit_amount.eq(event.credit_amount),
+                membership_events::reason.eq(cause.reason.filter(|_| !is_side_effect)),
+                membership_events::closure_id.eq(cause.closure_id),
+                membership_events::created_by.eq(scope.user_id),
+                membership_events::created_at.eq(now),
+            )
+        });
+        diesel::insert_into(membership_events::table)
+            .values(rows.collect::<Vec<_>>())
+            .execute(&mut connection)
+            .await?;
+    }
     Ok(())
 }
 

@@ -21,7 +21,10 @@ pub struct Refund {
     pub id: RefundId,
     pub payment_id: PaymentId,
     pub amount: Money,
-    pub reason: String,
+    /// `null` for the member: a reason is the desk's note.
+    #[diesel(select_expression = refunds::reason.nullable())]
+    #[schema(required = true)]
+    pub reason: Option<String>,
     #[diesel(select_expression = users::name)]
     pub user_name: String,
     pub refunded_at: Timestamp,

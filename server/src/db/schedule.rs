@@ -1,6 +1,6 @@
 //! Slots as the API returns them, with names and the state at the time of the request.
 
-use diesel::dsl::auto_type;
+use diesel::dsl::{auto_type, not};
 use futures_util::try_join;
 use jiff::Timestamp;
 use jiff::civil::Date;
@@ -117,6 +117,7 @@ pub async fn list_slots(
     let mut query = join_slot_tables()
         .filter(slots::gym_id.eq(scope.gym.id))
         .filter(slots::local_date.between(from, to))
+        .filter(not(slots::is_replaced))
         .select(SlotRow::as_select())
         .into_boxed();
     let is_own_slot = slots::trainer_id.eq(scope.user_id);

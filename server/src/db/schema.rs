@@ -117,6 +117,7 @@ diesel::table! {
         extends_plans -> Bool,
         created_by -> Uuid,
         created_at -> Timestamptz,
+        reopened_at -> Nullable<Timestamptz>,
     }
 }
 
@@ -322,6 +323,7 @@ diesel::table! {
         reason -> Nullable<Text>,
         created_by -> Uuid,
         created_at -> Timestamptz,
+        closure_id -> Nullable<Uuid>,
     }
 }
 
@@ -571,6 +573,7 @@ diesel::table! {
         no_show_count -> Int4,
         cancelled_at -> Nullable<Timestamptz>,
         cancellation_reason -> Nullable<Text>,
+        is_replaced -> Bool,
     }
 }
 
@@ -611,6 +614,15 @@ diesel::table! {
         role -> Text,
         active -> Bool,
         created_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
+    visitor_lookups (gym_id, member_id, user_id) {
+        gym_id -> Uuid,
+        member_id -> Uuid,
+        user_id -> Uuid,
+        looked_up_at -> Timestamptz,
     }
 }
 
@@ -669,4 +681,5 @@ diesel::allow_tables_to_appear_in_same_query!(
     unreadable_punches,
     user_branches,
     users,
+    visitor_lookups,
 );

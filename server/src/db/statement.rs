@@ -54,6 +54,7 @@ pub struct StatementSource {
     pub discount: Option<Money>,
     #[schema(required = true)]
     pub adjustment_kind: Option<AdjustmentKind>,
+    /// `null` for the member: a reason is the desk's note.
     #[schema(required = true)]
     pub reason: Option<String>,
     #[schema(required = true)]

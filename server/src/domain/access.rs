@@ -58,6 +58,10 @@ impl AccessScope {
         self.role.is_desk() && self.branch_ids.contains(&branch_id)
     }
 
+    pub fn manages_any_branch(&self, branch_ids: impl IntoIterator<Item = BranchId>) -> bool {
+        branch_ids.into_iter().any(|id| self.manages_branch(id))
+    }
+
     pub fn require_branch(&self, branch_id: BranchId) -> AppResult<()> {
         if self.manages_branch(branch_id) {
             Ok(())

@@ -36,6 +36,7 @@ define_text_enum!(
         BranchAdded,
         BranchRenamed,
         BranchClosed,
+        BranchReopened,
         DeviceAdded,
         DeviceChanged,
         DeviceAddressApproved,
@@ -98,6 +99,7 @@ impl AuditAction {
             | BranchAdded
             | BranchRenamed
             | BranchClosed
+            | BranchReopened
             | DeviceAdded
             | DeviceChanged
             | DeviceAddressApproved

@@ -116,6 +116,10 @@ pub enum NotificationContent<'a> {
     WaitlistPromoted {
         slot: SlotDetails<'a>,
     },
+    /// For a waiting member: a seat is free after the cut-off, and open to anyone.
+    SeatOpened {
+        slot: SlotDetails<'a>,
+    },
     /// The member's plan no longer covers `slot`.
     BookingReleased {
         slot: SlotDetails<'a>,
@@ -125,6 +129,12 @@ pub enum NotificationContent<'a> {
         start_date: Date,
         end_date: Date,
         reason: Option<&'a str>,
+    },
+    /// The branch is open on days that a closure had closed.
+    BranchReopened {
+        branch_name: &'a str,
+        start_date: Date,
+        end_date: Date,
     },
     /// For the desk: a device admitted a member who has no active plan.
     CheckInFlagged {
@@ -146,6 +156,7 @@ impl NotificationContent<'_> {
             | Self::ClassChanged { slot, .. }
             | Self::ClassAssigned { slot }
             | Self::WaitlistPromoted { slot }
+            | Self::SeatOpened { slot }
             | Self::BookingReleased { slot } => Some(slot),
             _ => None,
         }
@@ -204,6 +215,14 @@ impl NotificationContent<'_> {
                     format_start(slot)
                 ),
             ),
+            Self::SeatOpened { slot } => (
+                NotificationKind::ClassChanged,
+                format!("A spot opened up in {}", slot.name),
+                format!(
+                    "The class is on {}. The spot goes to whoever books it first.",
+                    format_start(slot)
+                ),
+            ),
             Self::BookingReleased { slot } => (
                 NotificationKind::BookingReleased,
                 format!("Your {} booking was cancelled", slot.name),
@@ -227,6 +246,18 @@ impl NotificationContent<'_> {
                     "Your classes during the closure are cancelled.".to_owned(),
                     reason,
                 ),
+            ),
+            Self::BranchReopened {
+                branch_name,
+                start_date,
+                end_date,
+            } => (
+                NotificationKind::BranchClosed,
+                format!(
+                    "{branch_name} is open {} after all",
+                    describe_date_range(start_date, end_date)
+                ),
+                "Classes are back on the schedule. Book again to get your spot.".to_owned(),
             ),
             Self::CheckInFlagged { branch_name } => (
                 NotificationKind::CheckInFlagged,

@@ -73,6 +73,7 @@ async fn preview_check_in_token(
 ) -> AppResult<Json<CheckInTokenHolder>> {
     let connection = state.get_connection().await?;
     let member = find_token_holder(&connection, scope.gym.id, &body.token).await?;
+    db::visitor_lookups::record_lookup(&connection, &scope, &member, state.clock.now()).await?;
     Ok(Json(CheckInTokenHolder {
         visitor: member.clone().into(),
         member: scope.manages_branch(member.branch_id).then_some(member),

@@ -1,12 +1,14 @@
 use super::prelude::*;
 use crate::db::closures::Closure;
+use crate::domain::ids::ClosureId;
 use crate::services::closures::{ClosurePeriod, ClosurePreview, ClosureRequest};
 
 pub fn configure(config: &mut ServiceConfig) {
     config
         .service(list_closures)
         .service(preview_closure)
-        .service(create_closure);
+        .service(create_closure)
+        .service(reopen_closure);
 }
 
 define_page!(ClosurePage, Closure);
@@ -58,6 +60,22 @@ async fn create_closure(
     body: JsonBody<ClosureRequest>,
 ) -> AppResult<Json<Closure>> {
     services::closures::create_closure(&state, &scope, &body)
+        .await
+        .map(Json)
+}
+
+#[utoipa::path(
+    tag = "schedule",
+    params(("id" = ClosureId, Path)),
+    responses((status = 200, description = "The closure, which closes no day from today on", body = Closure))
+)]
+#[post("/closures/{id}/reopening")]
+async fn reopen_closure(
+    state: State,
+    scope: DeskScope,
+    id: Path<ClosureId>,
+) -> AppResult<Json<Closure>> {
+    services::closures::reopening::reopen_closure(&state, &scope, *id)
         .await
         .map(Json)
 }

@@ -38,10 +38,15 @@ async fn list_memberships(
 ) -> AppResult<Json<MembershipPage>> {
     let connection = state.get_connection().await?;
     let member = db::members::find_member(&connection, &scope, *id).await?;
-    let (history, all_events) = try_join!(
+    let (history, mut all_events) = try_join!(
         db::memberships::load_history(&connection, scope.gym.id, member.id),
         db::membership_changes::list_events(&connection, scope.gym.id, member.id),
     )?;
+    if !scope.manages_branch(member.branch_id) {
+        for event in &mut all_events {
+            event.reason.take_if(|_| event.closure_id.is_none());
+        }
+    }
     let today = scope.gym.to_local_date(state.clock.now());
     let details = history.memberships.into_iter().rev().map(|membership| {
         let mut freezes = history.freezes.clone();

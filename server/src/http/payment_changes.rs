@@ -39,9 +39,15 @@ async fn get_payment_details(
 ) -> AppResult<Json<PaymentDetails>> {
     let connection = state.get_connection().await?;
     let payment = db::payments::find_payment(&connection, &scope, *id).await?;
-    let context = db::payment_changes::load_payment_context(&connection, scope.gym.id, &payment);
+    let mut context =
+        db::payment_changes::load_payment_context(&connection, scope.gym.id, &payment).await?;
+    if !scope.manages_any_branch([payment.branch_id, payment.member_branch_id]) {
+        for refund in &mut context.refunds {
+            refund.reason = None;
+        }
+    }
     Ok(Json(PaymentDetails {
-        context: context.await?,
+        context,
         is_correctable: payment.status == PaymentStatus::Paid
             && can_correct_payment(&scope, &payment, state.clock.now()),
         payment,

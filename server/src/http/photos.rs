@@ -26,7 +26,7 @@ pub fn configure(config: &mut ServiceConfig) {
 #[get("/photos/{id}")]
 async fn get_photo(state: State, scope: AccessScope, id: Path<PhotoId>) -> AppResult<Json<Photo>> {
     let connection = state.get_connection().await?;
-    let jpeg = db::photos::find_photo(&connection, &scope, *id).await?;
+    let jpeg = db::photos::find_photo(&connection, &scope, *id, state.clock.now()).await?;
     Ok(Json(Photo {
         base64: BASE64_STANDARD.encode(jpeg),
     }))

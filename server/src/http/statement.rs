@@ -21,9 +21,13 @@ async fn get_statement(
 ) -> AppResult<Json<Statement>> {
     let connection = state.get_connection().await?;
     let member = db::members::find_member(&connection, &scope, *id).await?;
-    db::statement::load_statement(&connection, &scope.gym, member.id)
-        .await
-        .map(Json)
+    let mut statement = db::statement::load_statement(&connection, &scope.gym, member.id).await?;
+    if !scope.manages_branch(member.branch_id) {
+        for line in &mut statement.lines {
+            line.source.reason = None;
+        }
+    }
+    Ok(Json(statement))
 }
 
 #[utoipa::path(

@@ -60,6 +60,9 @@ async fn list_visitors(
     let connection = state.get_connection().await?;
     let members =
         db::member_search::list_members_by_phone(&connection, scope.gym.id, &phone).await?;
+    for member in &members {
+        db::visitor_lookups::record_lookup(&connection, &scope, member, state.clock.now()).await?;
+    }
     let visitors: Vec<Visitor> = members.into_iter().map(Visitor::from).collect();
     Ok(Json(visitors.into()))
 }

@@ -78,7 +78,7 @@ pub async fn reapply_batches(transaction: &Transaction, gym: &Gym) -> AppResult<
 }
 
 /// A slot inside a closure is created cancelled, so that the schedule shows the reason.
-async fn generate_slots(
+pub async fn generate_slots(
     transaction: &Transaction,
     gym: &Gym,
     batch: &BatchRecord,

@@ -7,7 +7,7 @@ use super::notifications::{notify_employees, notify_members};
 use super::slot_generation::begin_timetable_change;
 use super::state::AppState;
 use super::transaction::Transaction;
-use super::waitlist::{lock_slots_with_waitlists, promote_waitlist, publish_schedule_change};
+use super::waitlist::{lock_slots_with_waitlists, offer_free_seats, publish_schedule_change};
 use crate::db;
 use crate::db::bookings::BookingChanges;
 use crate::db::schedule::{Slot, find_slot};
@@ -130,7 +130,7 @@ pub async fn save_slot_change(
         notify_slot_change(transaction, gym, changed).await?;
     }
     publish_schedule_change(transaction, gym.id, slot);
-    promote_waitlist(transaction, gym, changed).await
+    offer_free_seats(transaction, gym, slot, changed).await
 }
 
 /// Cancels the locked `slots` with all their bookings, none of which counts against its member.

@@ -39,11 +39,11 @@ pub async fn withdraw_booking(
     db::bookings::update_bookings(transaction, gym.id, &[booking.id], &changes).await?;
     if booking.holds_seat() {
         db::slots::release_seat(transaction, gym.id, slot.id).await?;
-        let slot = SlotRecord {
+        let changed = SlotRecord {
             booked_count: slot.booked_count - 1,
             ..slot.clone()
         };
-        promote_waitlist(transaction, gym, &slot).await?;
+        offer_free_seats(transaction, gym, slot, &changed).await?;
     } else {
         db::slots::recount_bookings(transaction, gym.id, &[slot.id]).await?;
     }
@@ -51,18 +51,53 @@ pub async fn withdraw_booking(
     Ok(())
 }
 
-/// Gives the free seats of the locked `slot` to the first waiting members who may book it.
-/// A member who may not keeps their position.
-pub async fn promote_waitlist(
+/// Passes the free seats of a locked slot, which changed from `previous`, on to its waitlist.
+/// After the cut-off nobody is promoted, and the waitlist is told when the slot stops being full.
+pub async fn offer_free_seats(
+    transaction: &Transaction,
+    gym: &Gym,
+    previous: &SlotRecord,
+    slot: &SlotRecord,
+) -> AppResult<()> {
+    let now = transaction.now;
+    if slot.booked_count == slot.capacity || slot.waitlist_count == 0 {
+        return Ok(());
+    }
+    if now <= slot.calculate_cutoff(gym) {
+        promote_waitlist(transaction, gym, slot).await?;
+    } else if now < slot.starts_at && previous.booked_count == previous.capacity {
+        announce_free_seat(transaction, gym, slot).await?;
+    }
+    Ok(())
+}
+
+/// Notifies each waiting member who may book `slot`.
+async fn announce_free_seat(
+    transaction: &Transaction,
+    gym: &Gym,
+    slot: &SlotRecord,
+) -> AppResult<()> {
+    let mut member_ids = Vec::new();
+    for entry in db::bookings::list_waitlist_entries(transaction, gym.id, &[slot.id]).await? {
+        if is_eligible(transaction, gym, slot, entry.member_id).await? {
+            member_ids.push(entry.member_id);
+        }
+    }
+    let content = NotificationContent::SeatOpened {
+        slot: slot.to_details(),
+    };
+    notify_members(transaction, gym, &member_ids, content).await
+}
+
+/// Gives the free seats of `slot` to the first waiting members who may book it. A member who may
+/// not keeps their position.
+async fn promote_waitlist(
     transaction: &Transaction,
     gym: &Gym,
     slot: &SlotRecord,
 ) -> AppResult<()> {
     let now = transaction.now;
     let mut free_count = slot.capacity - slot.booked_count;
-    if free_count == 0 || slot.waitlist_count == 0 || now > slot.calculate_cutoff(gym) {
-        return Ok(());
-    }
     let mut promoted_member_ids = Vec::new();
     for entry in db::bookings::list_waitlist_entries(transaction, gym.id, &[slot.id]).await? {
         if !is_eligible(transaction, gym, slot, entry.member_id).await? {

@@ -1,3 +1,5 @@
+mod access;
+
 use std::io::Cursor;
 
 use base64::Engine;

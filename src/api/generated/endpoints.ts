@@ -342,6 +342,15 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.closurePeriod,
       }),
     }),
+    reopenClosure: build.mutation<
+      ReopenClosureApiResponse,
+      ReopenClosureApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/closures/${encodeURIComponent(String(queryArg.id))}/reopening`,
+        method: "POST",
+      }),
+    }),
     getDailyRevenue: build.query<
       GetDailyRevenueApiResponse,
       GetDailyRevenueApiArg
@@ -1388,6 +1397,11 @@ export type PreviewClosureApiResponse =
 export type PreviewClosureApiArg = {
   closurePeriod: ClosurePeriod;
 };
+export type ReopenClosureApiResponse =
+  /** status 200 The closure, which closes no day from today on */ Closure;
+export type ReopenClosureApiArg = {
+  id: ClosureId;
+};
 export type GetDailyRevenueApiResponse =
   /** status 200 One day of a branch, with its counts */ DailyRevenue;
 export type GetDailyRevenueApiArg = {
@@ -1690,6 +1704,7 @@ export type ListPaymentsApiArg = {
   memberId?: MemberId;
   branchId?: BranchId;
   method?: PaymentMethod;
+  /** `refunded` also selects the payments that are refunded in part. */
   status?: PaymentStatus;
   from?: InputDate;
   to?: InputDate;
@@ -2019,7 +2034,8 @@ export type ErrorCode =
   | "trainer_clash"
   | "room_clash"
   | "batch_ended"
-  | "closure_overlap";
+  | "closure_overlap"
+  | "closure_ended";
 export type ErrorResponse = {
   code: ErrorCode;
   /** For `invalid_field`: the path of the request field, such as `payment.amount`, and its fault.
@@ -2121,6 +2137,7 @@ export type AuditAction =
   | "branch_added"
   | "branch_renamed"
   | "branch_closed"
+  | "branch_reopened"
   | "device_added"
   | "device_changed"
   | "device_address_approved"
@@ -2892,6 +2909,7 @@ export type MembershipEventKind =
   | "unfrozen"
   | "freeze_removed"
   | "extended"
+  | "extension_removed"
   | "rescheduled"
   | "cancelled"
   | "plan_changed";
@@ -2903,6 +2921,7 @@ export type MembershipEvent = {
   id: MembershipEventId;
   kind: MembershipEventKind;
   lastDate: string | null;
+  /** `null` for the member, unless it is the reason of a closure. */
   reason: string | null;
   userName: string;
 };
@@ -2936,6 +2955,7 @@ export type StatementSource = {
   method: PaymentMethod | null;
   paymentId: PaymentId | null;
   planName: string | null;
+  /** `null` for the member: a reason is the desk's note. */
   reason: string | null;
   receiptNo: string | null;
 };
@@ -3028,14 +3048,17 @@ export type SideEffects = {
   removedFreezes: Freeze[];
 };
 export type Credit = {
-  /** All of `maxAmount` without attendance, otherwise `unusedCount / totalCount` of it. */
+  /** `maxAmount` without attendance. Otherwise `unusedCount / totalCount` of the price minus the
+    discount, less `writtenOffAmount`, and at least 0. */
   defaultAmount: Money;
   hasAttendance: boolean;
-  /** The price minus the discount. */
+  /** The price minus the discount and `writtenOffAmount`. */
   maxAmount: Money;
   totalCount: number;
   /** Days from today on, frozen days excepted, or sessions left. */
   unusedCount: number;
+  /** The part of the charge that was written off. It was never paid, so it is not credited. */
+  writtenOffAmount: Money;
 };
 export type CancellationPreview = SideEffects & {
   /** The balance after the credit. */
@@ -3183,7 +3206,8 @@ export type Refund = {
   amount: Money;
   id: RefundId;
   paymentId: PaymentId;
-  reason: string;
+  /** `null` for the member: a reason is the desk's note. */
+  reason: string | null;
   refundedAt: string;
   replacementPaymentId: PaymentId | null;
   userName: string;
@@ -3530,6 +3554,7 @@ export const {
   useLazyListClosuresQuery,
   useCreateClosureMutation,
   useLazyPreviewClosureQuery,
+  useReopenClosureMutation,
   useLazyGetDailyRevenueQuery,
   useLazyGetDashboardQuery,
   useLazyListDeletedMembersQuery,

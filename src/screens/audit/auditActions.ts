@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import BadgePercent from 'lucide-react-native/icons/badge-percent';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
@@ -228,6 +229,11 @@ export const AUDIT_ACTIONS: Record<AuditAction, AuditActionStyle> = {
     icon: CalendarOff,
     tone: 'warning',
     describe: ({ subject }) => [`Scheduled a closure of ${subject}`],
+  },
+  branch_reopened: {
+    icon: CalendarCheck,
+    tone: 'teal',
+    describe: ({ subject }) => [`Reopened ${subject}`],
   },
   device_added: {
     icon: FingerprintPattern,

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CalendarMinus from 'lucide-react-native/icons/calendar-minus';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Snowflake from 'lucide-react-native/icons/snowflake';
@@ -38,6 +39,12 @@ const EVENT_STYLES: Record<
     daysPrefix: 'Closed ',
     icon: CalendarPlus,
     tone: 'teal',
+  },
+  extension_removed: {
+    title: 'Branch reopened',
+    daysPrefix: 'Took back ',
+    icon: CalendarMinus,
+    tone: 'warning',
   },
   rescheduled: {
     title: 'Moved to follow the plan before it',

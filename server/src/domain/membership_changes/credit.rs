@@ -12,10 +12,13 @@ use crate::error::{AppError, AppResult, ErrorCode};
 #[derive(Debug, Clone, Copy, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct Credit {
-    /// All of `maxAmount` without attendance, otherwise `unusedCount / totalCount` of it.
+    /// `maxAmount` without attendance. Otherwise `unusedCount / totalCount` of the price minus the
+    /// discount, less `writtenOffAmount`, and at least 0.
     pub default_amount: Money,
-    /// The price minus the discount.
+    /// The price minus the discount and `writtenOffAmount`.
     pub max_amount: Money,
+    /// The part of the charge that was written off. It was never paid, so it is not credited.
+    pub written_off_amount: Money,
     pub has_attendance: bool,
     /// Days from today on, frozen days excepted, or sessions left.
     pub unused_count: i32,
@@ -43,6 +46,7 @@ pub fn calculate_credit(
     membership: &Membership,
     freezes: &[Freeze],
     has_attendance: bool,
+    written_off_amount: Money,
     today: Date,
 ) -> Credit {
     let count_days_from = |first_date: Date| {
@@ -62,15 +66,17 @@ pub fn calculate_credit(
             count_days_from(membership.start_date),
         ),
     };
-    let max_amount = membership.net_price();
-    let prorated_amount = max_amount.prorate(unused_count, total_count.max(1));
+    let net_price = membership.net_price();
+    let max_amount = (net_price - written_off_amount).max(Money::ZERO);
+    let prorated_amount = net_price.prorate(unused_count, total_count.max(1)) - written_off_amount;
     Credit {
         default_amount: if has_attendance {
-            prorated_amount.min(max_amount)
+            prorated_amount.clamp(Money::ZERO, max_amount)
         } else {
             max_amount
         },
         max_amount,
+        written_off_amount,
         has_attendance,
         unused_count,
         total_count,

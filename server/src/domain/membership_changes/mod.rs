@@ -1,13 +1,17 @@
 //! Freezing, extending and cancelling, computed in memory. A preview and the saved change both
 //! come from one `CoverageChange`.
 
+mod closure;
 mod credit;
+mod diff;
 mod reschedule;
+mod write_offs;
 
 use jiff::Timestamp;
 use jiff::civil::Date;
 
 pub use credit::{Credit, calculate_credit};
+pub use write_offs::BalanceTimeline;
 
 use super::ids::{FreezeId, MembershipId};
 use super::macros::{define_id, define_integer, define_text_enum};
@@ -24,6 +28,7 @@ define_text_enum!(MembershipEventKind {
     Unfrozen,
     FreezeRemoved,
     Extended,
+    ExtensionRemoved,
     Rescheduled,
     Cancelled,
     PlanChanged
@@ -77,6 +82,7 @@ pub struct NewMembershipEvent {
 pub struct CoverageChange {
     pub history: MembershipHistory,
     pub events: Vec<NewMembershipEvent>,
+    previous: MembershipHistory,
     today: Date,
 }
 
@@ -85,6 +91,7 @@ impl CoverageChange {
         Self {
             history: history.clone(),
             events: Vec::new(),
+            previous: history.clone(),
             today,
         }
     }
@@ -153,26 +160,6 @@ impl CoverageChange {
         self.add_event(membership_id, kind, unused_days);
         self.move_end_date(membership_id, -unused_days.count_days())?;
         Ok(unused_days)
-    }
-
-    /// Gives each membership back the days that it loses to `closed_days`, frozen days excepted.
-    pub fn extend_for_closure(&mut self, closed_days: DayRange) -> AppResult<()> {
-        let ids: Vec<MembershipId> = self.history.iter_live().map(|other| other.id).collect();
-        for id in ids {
-            // Read again: extending the previous membership may have moved this one.
-            let membership = self.get_membership(id)?;
-            if closed_days.intersect(membership.into()).count_days() == 0 {
-                continue;
-            }
-            let first_date = closed_days.first.max(membership.start_date);
-            let days = DayRange::new(first_date, closed_days.last);
-            let day_count = days.count_days() - self.count_frozen_days(membership, days);
-            if day_count > 0 {
-                self.add_event(id, MembershipEventKind::Extended, days);
-                self.move_end_date(id, day_count)?;
-            }
-        }
-        Ok(())
     }
 
     /// Cancels a membership. Queued renewals follow `replacement_end_date` when a time-based

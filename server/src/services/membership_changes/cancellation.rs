@@ -64,9 +64,14 @@ impl CancellationDraft {
     ) -> AppResult<Self> {
         let mut change = target.start_change();
         let membership = change.get_uncancelled_membership(target.membership.id)?;
-        let (freezes, today) = (&target.ledger.history.freezes, target.today);
-        let has_attendance = !target.attendance_dates.is_empty();
-        let credit = calculate_credit(membership, freezes, has_attendance, today);
+        let history = &target.ledger.history;
+        let credit = calculate_credit(
+            membership,
+            &history.freezes,
+            !target.attendance_dates.is_empty(),
+            target.timeline.sum_write_offs(history, membership.id),
+            target.today,
+        );
         let requested_amount = requested_credit.map(NonNegativeAmount::get);
         let credit_amount = credit.resolve_amount(requested_amount, target.scope.is_admin())?;
         let cancellation = Cancellation {

@@ -4,6 +4,8 @@ pub mod cancellation;
 pub mod freeze;
 pub mod plan_change;
 
+use std::slice;
+
 use diesel_async::AsyncPgConnection;
 use futures_util::try_join;
 use jiff::Timestamp;
@@ -11,16 +13,17 @@ use jiff::civil::Date;
 use serde::Serialize;
 use utoipa::ToSchema;
 
-use super::coverage::save_coverage_change;
+use super::coverage::save_coverage_changes;
 use super::state::AppState;
 use super::transaction::Transaction;
 use crate::db;
 use crate::db::members::Member;
+use crate::db::membership_changes::EventCause;
 use crate::domain::access::AccessScope;
 use crate::domain::audit::{AuditAction, AuditDetails};
 use crate::domain::ids::MembershipId;
 use crate::domain::ledger::Ledger;
-use crate::domain::membership_changes::{CoverageChange, MembershipEventKind};
+use crate::domain::membership_changes::{BalanceTimeline, CoverageChange, MembershipEventKind};
 use crate::domain::memberships::{Freeze, Membership};
 use crate::domain::money::Money;
 use crate::error::{AppError, AppResult};
@@ -41,6 +44,7 @@ struct ChangeTarget<'a> {
     member: Member,
     membership: Membership,
     ledger: Ledger,
+    timeline: BalanceTimeline,
     attendance_dates: Vec<Date>,
     now: Timestamp,
     today: Date,
@@ -79,8 +83,9 @@ impl<'a> ChangeTarget<'a> {
         if member.deleted_at.is_some() || !scope.manages_branch(member.branch_id) {
             return Err(build_error());
         }
-        let (ledger, attendance_dates) = try_join!(
+        let (ledger, timeline, attendance_dates) = try_join!(
             db::ledger::load_ledger(connection, scope.gym.id, member.id),
+            db::write_offs::load_balance_timeline(connection, scope.gym.id, member.id),
             db::membership_changes::list_attendance_dates(connection, scope.gym.id, unlocked),
         )?;
         let membership = ledger.history.find_membership(unlocked.id);
@@ -89,6 +94,7 @@ impl<'a> ChangeTarget<'a> {
             member,
             membership: membership.ok_or_else(build_error)?.clone(),
             ledger,
+            timeline,
             attendance_dates,
             now,
             today: scope.gym.to_local_date(now),
@@ -104,11 +110,9 @@ impl<'a> ChangeTarget<'a> {
         let moved_renewals = events
             .filter(|event| event.kind == MembershipEventKind::Rescheduled)
             .filter_map(|event| change.history.find_membership(event.membership_id));
-        let mut removed_freezes = self.ledger.history.freezes.clone();
-        removed_freezes.retain(|old| !change.history.freezes.iter().any(|new| new.id == old.id));
         SideEffects {
             moved_renewals: moved_renewals.cloned().collect(),
-            removed_freezes,
+            removed_freezes: change.iter_removed_freezes().cloned().collect(),
         }
     }
 
@@ -121,8 +125,12 @@ impl<'a> ChangeTarget<'a> {
         amount: Option<Money>,
         reason: Option<&str>,
     ) -> AppResult<()> {
-        let (scope, member, history) = (self.scope, &self.member, &self.ledger.history);
-        save_coverage_change(transaction, scope, member, history, change, reason).await?;
+        let (scope, member) = (self.scope, &self.member);
+        let cause = EventCause {
+            reason,
+            closure_id: None,
+        };
+        save_coverage_changes(transaction, scope, slice::from_ref(change), cause).await?;
         let details = AuditDetails {
             member_id: Some(member.id),
             subject: Some(&self.membership.plan_name),

@@ -6,6 +6,7 @@ mod bookings;
 mod closures;
 mod races;
 mod release;
+mod reopenings;
 mod rosters;
 mod slots;
 mod trainers;

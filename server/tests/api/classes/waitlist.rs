@@ -159,3 +159,59 @@ async fn waitlist_lapses_when_the_slot_passes() {
     assert_eq!(gym.get_slot(&slot).await["waitlistCount"], 0);
     assert!(gym.list_booking_states(&waiting).await.is_empty());
 }
+
+async fn list_notification_titles(gym: &TestGym, member: &Value) -> Vec<Value> {
+    let client = gym.sign_in_as(member).await;
+    pluck_field(&client.list("/notifications").await, "title")
+}
+
+#[tokio::test(flavor = "multi_thread")]
+async fn seats_freed_after_the_cutoff_notify_each_waiting_member_once() {
+    let gym = TestGym::create().await;
+    let slot = gym.create_slot(json!({"capacity": 2})).await;
+    let (_, first_booking) = gym.add_booked_member(&slot).await;
+    let (_, second_booking) = gym.add_booked_member(&slot).await;
+    let (first, _) = gym.add_waiting_member(&slot).await;
+    let (second, _) = gym.add_waiting_member(&slot).await;
+    gym.set_local_time(MONDAY, "17:00");
+
+    gym.cancel_booking(&first_booking).await.expect_ok();
+    gym.cancel_booking(&second_booking).await.expect_ok();
+
+    for member in [first, second] {
+        let titles = list_notification_titles(&gym, &member).await;
+        assert_eq!(titles, ["A spot opened up in Spin"]);
+    }
+}
+
+#[tokio::test(flavor = "multi_thread")]
+async fn seat_added_after_the_cutoff_notifies_the_waitlist() {
+    let gym = TestGym::create().await;
+    let (slot, _) = create_full_slot(&gym).await;
+    let (waiting, _) = gym.add_waiting_member(&slot).await;
+    gym.set_local_time(MONDAY, "17:00");
+
+    gym.update_slot(&slot, json!({"capacity": 2}))
+        .await
+        .expect_ok();
+
+    let titles = list_notification_titles(&gym, &waiting).await;
+    assert_eq!(titles, ["A spot opened up in Spin"]);
+}
+
+#[tokio::test(flavor = "multi_thread")]
+async fn seat_freed_after_the_cutoff_does_not_notify_a_member_who_may_not_book_it() {
+    let gym = TestGym::create().await;
+    let (slot, booking) = create_full_slot(&gym).await;
+    let limited = gym
+        .create_class_member(json!({"maxBookingsPerWeek": 1}))
+        .await;
+    gym.join_waitlist(&slot, &limited).await.expect_ok();
+    let earlier_slot = gym.create_slot(json!({"startTime": "07:00"})).await;
+    gym.book_slot(&earlier_slot, &limited).await.expect_ok();
+    gym.set_local_time(MONDAY, "17:00");
+
+    gym.cancel_booking(&booking).await.expect_ok();
+
+    assert!(list_notification_titles(&gym, &limited).await.is_empty());
+}

@@ -133,6 +133,25 @@ impl TestGym {
         self.admin.get(&path).await.expect_ok()
     }
 
+    /// Defaults to closing `MONDAY` and `TUESDAY`, without extending plans.
+    pub fn build_closure_request(&self, overrides: Value) -> Value {
+        let defaults = json!({
+            "id": generate_id(), "branchId": self.branch_id, "startDate": MONDAY,
+            "endDate": TUESDAY, "reason": "Holiday", "extendsPlans": false,
+        });
+        merge_json(defaults, overrides)
+    }
+
+    pub async fn close_branch(&self, overrides: Value) -> Reply {
+        let body = self.build_closure_request(overrides);
+        self.admin.post("/closures", body).await
+    }
+
+    pub async fn reopen_closure(&self, closure: &Value) -> Reply {
+        let path = format!("/closures/{}/reopening", get_id(closure));
+        self.admin.post(&path, json!({})).await
+    }
+
     /// Returns the states of the member's bookings, latest slot first.
     pub async fn list_booking_states(&self, member: &Value) -> Vec<Value> {
         let path = format!("/bookings?memberId={}", get_id(member));

@@ -30,6 +30,7 @@ const CANCELLATION_PREVIEW = {
   credit: {
     defaultAmount: '44.52',
     maxAmount: '60.00',
+    writtenOffAmount: '0.00',
     hasAttendance: true,
     unusedCount: 23,
     totalCount: 31,

@@ -150,7 +150,8 @@ function RefundRow({
   onOpenPayment: (paymentId: string) => void;
 }): ReactElement {
   const { formatMoney, formatDateTime } = useFormatters();
-  const { replacementPaymentId } = refund;
+  const { reason, replacementPaymentId } = refund;
+  const byline = `By ${refund.userName} on ${formatDateTime(refund.refundedAt)}`;
   return (
     <ListRow
       title={
@@ -158,7 +159,7 @@ function RefundRow({
           ? 'Replaced by a correction'
           : `${formatMoney(refund.amount)} refunded`
       }
-      subtitle={`${refund.reason}\nBy ${refund.userName} on ${formatDateTime(refund.refundedAt)}`}
+      subtitle={reason === null ? byline : `${reason}\n${byline}`}
       subtitleLineCount={0}
       leading={
         <IconTile

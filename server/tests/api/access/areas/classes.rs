@@ -11,7 +11,9 @@ pub async fn create_records(site: &mut Site) {
     let slot = site.gym.list_batch_slots(&batch).await.remove(0);
     let member = site.get_record("$member");
     let booking = site.gym.book_slot(&slot, &member).await.expect_ok();
+    let closure = site.gym.close_branch(json!({})).await.expect_ok();
 
+    site.add_branch_record("$closure", &closure["id"]);
     site.add_branch_record("$batch", &batch["id"]);
     site.add_branch_record("$slot", &slot["id"]);
     site.add_branch_record("$booking", &booking["id"]);
@@ -79,5 +81,6 @@ pub fn list_rules() -> Vec<Rule> {
         allow_roles("list_closures", DESK).with_query(branch_filter),
         allow_roles("preview_closure", DESK).with_body(closure.clone()),
         allow_roles("create_closure", DESK).with_body(closure),
+        allow_roles("reopen_closure", DESK).with_id("$closure"),
     ]
 }

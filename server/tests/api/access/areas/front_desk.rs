@@ -49,10 +49,7 @@ pub fn list_rules() -> Vec<Rule> {
             .with_id("$member")
             .with_body(build_photo()),
         allow_roles("delete_member_photo", DESK).with_id("$member"),
-        // A photo's id is known only from a reply that may show the photo: a visitor or a roster.
-        allow_roles("get_photo", EVERY_ROLE)
-            .with_id("$photo")
-            .with_shared(EMPLOYEES, "$photo"),
+        allow_roles("get_photo", EVERY_ROLE).with_id("$photo"),
         allow_roles("list_visitors", DESK)
             .with_query(json!({"phone": "98765 43210"}))
             .with_shared(DESK, "$member")

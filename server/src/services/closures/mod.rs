@@ -1,11 +1,13 @@
 //! Closing a branch for some days.
 
-use futures_util::{StreamExt, TryStreamExt, stream};
+mod extension;
+pub mod reopening;
+
 use jiff::civil::Date;
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
-use super::coverage::extend_memberships_for_closure;
+use self::extension::extend_memberships;
 use super::idempotency::claim_request;
 use super::notifications::notify_members;
 use super::slot_generation::begin_timetable_change;
@@ -27,8 +29,6 @@ use crate::domain::time::{InputDate, add_days};
 use crate::error::{AppError, AppResult, ErrorCode};
 
 const MAX_CLOSURE_DAYS: i32 = 90;
-/// Members whose queries are pipelined on the one connection.
-const EXTENSION_CONCURRENCY: usize = 16;
 
 #[derive(Debug, Serialize, Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -100,7 +100,7 @@ pub async fn create_closure(
             if claim.is_none() {
                 save_closure(transaction, scope, request).await?;
             }
-            db::closures::find_closure(transaction, gym_id, request.id).await
+            db::closures::find_closure(transaction, scope, request.id).await
         })
         .await
 }
@@ -125,11 +125,13 @@ async fn save_closure(
         end_date,
         reason: request.reason.to_string(),
         extends_plans: request.extends_plans,
+        created_at: now,
+        reopened_at: None,
     };
-    db::closures::insert_closure(transaction, scope, &closure, now).await?;
+    db::closures::insert_closure(transaction, scope, &closure).await?;
     // Members are locked before slots.
     if closure.extends_plans {
-        extend_plans(transaction, scope, &closure).await?;
+        extend_memberships(transaction, scope, &closure).await?;
     }
 
     let slot_ids =
@@ -160,26 +162,6 @@ async fn save_closure(
     };
     transaction
         .record_audit(scope, AuditAction::BranchClosed, details)
-        .await
-}
-
-async fn extend_plans(
-    transaction: &Transaction,
-    scope: &AccessScope,
-    closure: &Closure,
-) -> AppResult<()> {
-    let gym_id = scope.gym.id;
-    let dates @ (first, last) = (closure.start_date, closure.end_date);
-    let member_ids = list_covered_member_ids(transaction, gym_id, closure.branch_id, dates).await?;
-    db::bookings::lock_members(transaction, gym_id, &member_ids).await?;
-    let members = db::members::list_members_by_ids(transaction, gym_id, &member_ids).await?;
-    let reason = Some(closure.reason.as_str());
-    stream::iter(&members)
-        .map(Ok)
-        .try_for_each_concurrent(EXTENSION_CONCURRENCY, async |member| {
-            extend_memberships_for_closure(transaction, scope, member, first, last, reason).await?;
-            Ok(())
-        })
         .await
 }
 
