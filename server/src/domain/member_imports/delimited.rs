@@ -71,23 +71,28 @@ fn decode_text(bytes: &[u8], country_code: &CountryCode) -> String {
 }
 
 fn sniff_delimiter(text: &str) -> AppResult<u8> {
-    let sample = select_table_lines(&text[..text.floor_char_boundary(SAMPLE_BYTES)]);
+    let sample = &text[..text.floor_char_boundary(SAMPLE_BYTES)];
+    if let Some(delimiter) = sample.lines().find_map(find_header_delimiter) {
+        return Ok(delimiter as u8);
+    }
     // The sniffer also tries these characters, which are common inside cells.
-    let sample = sample.replace([' ', '^', '~', '#', '&', '/'], "_");
+    let sample = select_table_lines(sample).replace([' ', '^', '~', '#', '&', '/'], "_");
     let metadata = Sniffer::new()
         .quote(Quote::Some(b'"'))
         .sniff_bytes(sample.as_bytes());
     Ok(metadata.map_err(build_unreadable_error)?.dialect.delimiter)
 }
 
-/// The sniffer expects a uniform table, so title rows and footers mislead it. A known header is
-/// the best sample, since it has no decimal commas.
+/// Returns the delimiter that splits `line` into the most known headers, if `line` is a header.
+fn find_header_delimiter(line: &str) -> Option<char> {
+    let count_headers = |delimiter: &char| count_known_headers(line.split(*delimiter));
+    let delimiter = DELIMITERS.into_iter().max_by_key(count_headers);
+    delimiter.filter(|delimiter| count_headers(delimiter) >= MIN_KNOWN_HEADERS)
+}
+
+/// The sniffer expects a uniform table, so title rows and footers mislead it.
 fn select_table_lines(text: &str) -> String {
     let mut lines: Vec<&str> = text.trim_start().lines().collect();
-    let is_header = |line: &&&str| count_known_headers(line.split(DELIMITERS)) >= MIN_KNOWN_HEADERS;
-    if let Some(header) = lines.iter().find(is_header) {
-        return (*header).to_owned();
-    }
     let mut counts: Vec<usize> = lines
         .iter()
         .map(|line| line.matches(DELIMITERS).count())
