@@ -73,9 +73,8 @@ async fn changing_the_email_invalidates_the_token() {
     let member = gym.create_paid_member(30).await;
     let token = get_token(&gym.admin, &member).await;
 
-    let body = gym.build_member_request(json!({"email": "meera@example.com"}));
-    let path = format!("/members/{}", get_id(&member));
-    gym.admin.put(&path, body).await.expect_ok();
+    gym.update_member(&member, json!({"email": "meera@example.com"}))
+        .await;
 
     let reply = preview_token(&gym.admin, &token).await;
     reply.assert_error(404, "not_found");

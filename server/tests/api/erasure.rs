@@ -39,8 +39,7 @@ async fn create_member_with_history(gym: &TestGym) -> Value {
     let device = gym.create_device(json!({})).await;
     let now = gym.server.state.clock.now().to_string();
     gym.post_punch(&device, "ZQ77", &now).await.expect_ok();
-    let attendance_path = format!("/attendance?memberId={}", get_id(&member));
-    let attendance = gym.admin.list(&attendance_path).await;
+    let attendance = gym.list_member_attendance(&member).await;
     let override_path = format!("/attendance/{}/override", get_id(&attendance[0]));
     let reply = gym.admin.post(&override_path, json!({"reason": NAME}));
     reply.await.expect_ok();
@@ -68,11 +67,6 @@ async fn create_member_with_history(gym: &TestGym) -> Value {
     member
 }
 
-async fn delete_member(gym: &TestGym, member: &Value) {
-    let path = format!("/members/{}", get_id(member));
-    gym.admin.delete(&path).await.expect_ok();
-}
-
 async fn erase_member(gym: &TestGym, member: &Value) -> Reply {
     let path = format!("/members/{}/erasure", get_id(member));
     gym.admin.post(&path, json!({})).await
@@ -92,7 +86,7 @@ async fn find_tables_matching(gym: &TestGym, pattern: &str) -> String {
 async fn erasure_leaves_no_personal_detail_in_any_table() {
     let gym = TestGym::create().await;
     let member = create_member_with_history(&gym).await;
-    delete_member(&gym, &member).await;
+    gym.delete_member(&member).await;
     assert_eq!(
         find_tables_matching(&gym, DETAILS_PATTERN).await,
         "accounts adjustments attendance audit_entries members membership_events \
@@ -113,7 +107,7 @@ async fn erasure_leaves_no_personal_detail_in_any_table() {
 async fn erasure_keeps_payments_and_totals() {
     let gym = TestGym::create().await;
     let member = create_member_with_history(&gym).await;
-    delete_member(&gym, &member).await;
+    gym.delete_member(&member).await;
     let dashboard = gym.admin.get("/dashboard").await.expect_ok();
     let payments = gym.admin.list("/payments").await;
     let balance = gym.get_member(&member).await["balance"].clone();
@@ -131,11 +125,10 @@ async fn erasure_keeps_payments_and_totals() {
 async fn erased_member_cannot_be_restored() {
     let gym = TestGym::create().await;
     let member = gym.create_member(json!({})).await;
-    delete_member(&gym, &member).await;
+    gym.delete_member(&member).await;
     erase_member(&gym, &member).await.expect_ok();
 
-    let path = format!("/members/{}/restoration", get_id(&member));
-    let reply = gym.admin.post(&path, json!({})).await;
+    let reply = gym.restore_member(&member).await;
 
     reply.assert_error(404, "not_found");
     assert!(gym.admin.list("/deleted-members").await.is_empty());
@@ -157,7 +150,7 @@ async fn erasure_keeps_the_sign_in_of_a_relative_with_the_same_address() {
     let gym = TestGym::create().await;
     let member = gym.create_member(build_details(EMAIL)).await;
     let relative = gym.create_member(json!({"email": EMAIL})).await;
-    delete_member(&gym, &member).await;
+    gym.delete_member(&member).await;
 
     erase_member(&gym, &member).await.expect_ok();
 
@@ -174,7 +167,7 @@ async fn erasure_keeps_the_account_that_another_gym_uses() {
     let member = gym.create_member(build_details(EMAIL)).await;
     let other_gym = gym.create_other_gym().await;
     other_gym.create_member(build_details(EMAIL)).await;
-    delete_member(&gym, &member).await;
+    gym.delete_member(&member).await;
 
     erase_member(&gym, &member).await.expect_ok();
 

@@ -77,14 +77,10 @@ async fn scheduler_catches_up_when_it_starts_after_downtime() {
     gym.server.run_jobs().await;
     gym.set_date("2027-02-20");
 
-    let wait_until_expired = async {
-        while gym.get_member(&member).await["status"] != "expired" {
-            tokio::time::sleep(Duration::from_millis(20)).await;
-        }
-    };
+    let is_expired = async || gym.get_member(&member).await["status"] == "expired";
     tokio::select! {
         result = run_scheduler(&gym.server.state) => panic!("scheduler stopped: {result:?}"),
-        result = tokio::time::timeout(Duration::from_secs(30), wait_until_expired) => result.unwrap(),
+        () = wait_until("the member has expired", is_expired) => {}
     }
 }
 

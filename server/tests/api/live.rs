@@ -1,6 +1,3 @@
-use std::time::Duration;
-
-use diesel_async::SimpleAsyncConnection;
 use frontrack_server::domain::ids::{BranchId, GymId};
 use frontrack_server::domain::live_events::{Change, LiveEvent};
 use frontrack_server::services::live::publish_events_during;
@@ -218,13 +215,10 @@ async fn closed_socket_is_unsubscribed() {
 
     drop(socket);
 
-    let unsubscribing = async {
-        while hub.count_subscribers() > 0 {
-            tokio::time::sleep(Duration::from_millis(20)).await;
-        }
-    };
-    let result = tokio::time::timeout(Duration::from_secs(60), unsubscribing).await;
-    assert!(result.is_ok());
+    wait_until("the hub has no subscriber", async || {
+        hub.count_subscribers() == 0
+    })
+    .await;
 }
 
 #[tokio::test(flavor = "multi_thread")]
@@ -233,10 +227,9 @@ async fn clients_reconnect_and_resume_after_the_listen_connection_is_cut() {
     let second_instance = gym.server.start_second_instance();
     let mut socket = second_instance.subscribe(&gym.admin).await;
 
-    let mut connection = gym.server.state.get_connection().await.unwrap();
     let statement = "SELECT pg_terminate_backend(pid) FROM pg_stat_activity
         WHERE datname = current_database() AND query LIKE 'LISTEN %'";
-    connection.batch_execute(statement).await.unwrap();
+    gym.server.execute_sql(statement).await;
 
     assert_eq!(socket.receive_close_code().await, RECONNECT_CODE);
     let mut socket = second_instance.subscribe(&gym.admin).await;

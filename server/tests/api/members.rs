@@ -7,14 +7,6 @@ async fn search_names(gym: &TestGym, search: &str) -> Vec<Value> {
     pluck_field(&members, "name")
 }
 
-async fn update_member(gym: &TestGym, member: &Value, changes: Value) -> Value {
-    let path = format!("/members/{}", get_id(member));
-    gym.admin
-        .put(&path, merge_json(member.clone(), changes))
-        .await
-        .expect_ok()
-}
-
 #[tokio::test(flavor = "multi_thread")]
 async fn create_member_stores_the_phone_in_e164() {
     let gym = TestGym::create().await;
@@ -123,7 +115,8 @@ async fn changing_the_email_ends_the_old_address_access() {
     let member = gym.create_member(json!({"email": PARENT_EMAIL})).await;
     let old_client = gym.server.sign_in(PARENT_EMAIL).await;
 
-    update_member(&gym, &member, json!({"email": "new@example.com"})).await;
+    gym.update_member(&member, json!({"email": "new@example.com"}))
+        .await;
 
     old_client
         .get("/me")
@@ -207,7 +200,8 @@ async fn totals_follow_a_member_to_another_branch() {
     let branch_id = gym.create_branch("Hillcrest").await;
     let member = gym.create_member_with_plan(json!({})).await;
 
-    update_member(&gym, &member, json!({"branchId": branch_id})).await;
+    gym.update_member(&member, json!({"branchId": branch_id}))
+        .await;
 
     for (branch_id, count, due_amount) in [(&gym.branch_id, 0, "0.00"), (&branch_id, 1, "1000.00")]
     {
@@ -227,7 +221,8 @@ async fn repeated_creation_returns_404_once_the_member_has_left_the_callers_bran
     let request = gym.build_member_request(json!({}));
     let member = staff.post("/members", request.clone()).await.expect_ok();
     let branch_id = gym.create_branch("Hillcrest").await;
-    update_member(&gym, &member, json!({"branchId": branch_id})).await;
+    gym.update_member(&member, json!({"branchId": branch_id}))
+        .await;
 
     let reply = staff.post("/members", request).await;
 

@@ -36,9 +36,9 @@ async fn notifications_follow_a_corrected_email_address() {
     let stranger = gym.create_paid_member(30).await;
     let member = create_reminded_member(&gym, json!({"email": stranger["email"]})).await;
 
-    let path = format!("/members/{}", get_id(&member));
-    let body = gym.build_member_request(json!({"email": "meera@example.com"}));
-    let corrected = gym.admin.put(&path, body).await.expect_ok();
+    let corrected = gym
+        .update_member(&member, json!({"email": "meera@example.com"}))
+        .await;
 
     let stranger_client = gym.sign_in_as(&stranger).await;
     assert!(stranger_client.list("/notifications").await.is_empty());

@@ -21,17 +21,6 @@ fn list_names(changes: &Value) -> Vec<Value> {
     pluck_field(changes["members"].as_array().unwrap(), "name")
 }
 
-async fn update_member(gym: &TestGym, member: &Value, overrides: Value) {
-    let body = merge_json(gym.build_member_request(overrides), json!({"id": null}));
-    let path = format!("/members/{}", get_id(member));
-    gym.admin.put(&path, body).await.expect_ok();
-}
-
-async fn delete_member(gym: &TestGym, member: &Value) {
-    let path = format!("/members/{}", get_id(member));
-    gym.admin.delete(&path).await.expect_ok();
-}
-
 #[tokio::test(flavor = "multi_thread")]
 async fn first_sync_pages_through_every_member_once() {
     let gym = TestGym::create().await;
@@ -88,7 +77,7 @@ async fn sync_removes_a_deleted_member() {
     let member = gym.create_member(json!({})).await;
     let first = fetch_changes(&gym, &Value::Null).await;
 
-    delete_member(&gym, &member).await;
+    gym.delete_member(&member).await;
     let second = fetch_changes(&gym, &first).await;
 
     assert_eq!(second["removedIds"], json!([member["id"]]));
@@ -102,7 +91,8 @@ async fn moved_member_leaves_one_directory_and_joins_the_other() {
     let member = gym.create_member(json!({})).await;
     let first = fetch_changes(&gym, &Value::Null).await;
 
-    update_member(&gym, &member, json!({"branchId": other_branch_id})).await;
+    gym.update_member(&member, json!({"branchId": other_branch_id}))
+        .await;
     let second = fetch_changes(&gym, &first).await;
     let other_path = build_path(&other_branch_id, &Value::Null);
     let other = gym.admin.get(&other_path).await.expect_ok();
@@ -120,7 +110,8 @@ async fn change_that_commits_after_a_later_one_is_not_missed() {
     let slow_id = get_id(&slow_member);
     let slow_write = format!("BEGIN; UPDATE members SET name = 'Slow' WHERE id = '{slow_id}'");
     connection.batch_execute(&slow_write).await.unwrap();
-    update_member(&gym, &fast_member, json!({"name": "Fast"})).await;
+    gym.update_member(&fast_member, json!({"name": "Fast"}))
+        .await;
     let first = fetch_changes(&gym, &Value::Null).await;
 
     connection.batch_execute("COMMIT").await.unwrap();
@@ -161,7 +152,7 @@ async fn cursor_from_after_a_restored_backup_resets_the_copy() {
     let member = gym.create_member(json!({"name": "Before"})).await;
     let first = fetch_changes(&gym, &Value::Null).await;
     let mut connection = gym.server.state.get_connection().await.unwrap();
-    update_member(&gym, &member, json!({"name": "Lost"})).await;
+    gym.update_member(&member, json!({"name": "Lost"})).await;
     let lost = fetch_changes(&gym, &first).await;
     let restore = "UPDATE members SET name = 'Before';
         UPDATE directory_entries SET revision = 1;
@@ -195,7 +186,7 @@ async fn repeated_payment_returns_the_first_result_after_the_member_is_deleted()
     let body = gym.build_payment_request(&member, "500", json!({}));
     let first = gym.admin.post("/payments", body.clone()).await.expect_ok();
 
-    delete_member(&gym, &member).await;
+    gym.delete_member(&member).await;
     let repeat = gym.admin.post("/payments", body).await.expect_ok();
 
     assert_eq!(repeat, first);
@@ -212,7 +203,7 @@ async fn repeated_check_in_returns_the_first_result_after_the_member_is_deleted(
         .await
         .expect_ok();
 
-    delete_member(&gym, &member).await;
+    gym.delete_member(&member).await;
     let repeat = gym.admin.post("/attendance", body).await.expect_ok();
 
     assert_eq!(repeat["id"], first["id"]);

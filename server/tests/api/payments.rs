@@ -147,11 +147,8 @@ async fn receipt_reads_the_same_after_later_changes() {
     gym.record_payment(&member, "600", json!({}))
         .await
         .expect_ok();
-    let renamed = merge_json(member.clone(), json!({"name": "Meera Menon"}));
-    gym.admin
-        .put(&format!("/members/{}", get_id(&member)), renamed)
-        .await
-        .expect_ok();
+    gym.update_member(&member, json!({"name": "Meera Menon"}))
+        .await;
 
     let path = format!("/payments/{}/receipt", get_id(&payment));
     let receipt = gym.admin.get(&path).await.expect_ok();

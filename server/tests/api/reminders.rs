@@ -1,16 +1,12 @@
-use diesel_async::SimpleAsyncConnection;
 use frontrack_server::db::gyms::{find_gym, list_gym_ids};
 use frontrack_server::services::reminders::send_scheduled_reminders;
 
 use crate::support::*;
 
-async fn execute_sql(gym: &TestGym, sql: &str) {
-    let mut connection = gym.server.state.get_connection().await.unwrap();
-    connection.batch_execute(sql).await.unwrap();
-}
-
 async fn mark_members_imported_today(gym: &TestGym) {
-    execute_sql(gym, "UPDATE members SET imported_on = '2027-01-10'").await;
+    gym.server
+        .execute_sql("UPDATE members SET imported_on = '2027-01-10'")
+        .await;
 }
 
 async fn freeze_from_today(gym: &TestGym, member: &Value, day_count: i32) {
@@ -118,8 +114,7 @@ async fn frozen_member_still_gets_dues_reminders() {
 async fn deleted_member_gets_no_reminder() {
     let gym = TestGym::create().await;
     let member = gym.create_debtor(json!({})).await;
-    let path = format!("/members/{}", get_id(&member));
-    gym.admin.delete(&path).await.expect_ok();
+    gym.delete_member(&member).await;
 
     assert!(gym.collect_push_days([11]).await.is_empty());
 }
@@ -261,7 +256,7 @@ async fn remind_all_handles_200_members_a_request() {
         SELECT gym_id, gen_random_uuid(), branch_id, name, search_name, phone, \
             joined_on, created_by, created_at, balance, due_since \
         FROM members, generate_series(1, 204)";
-    execute_sql(&gym, copy_members).await;
+    gym.server.execute_sql(copy_members).await;
 
     let first = gym.admin.post("/dues/reminders", json!({})).await;
     let first = first.expect_ok();

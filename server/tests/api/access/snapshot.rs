@@ -1,7 +1,5 @@
 //! A copy of every table, so that one database serves requests that would disturb each other.
 
-use diesel_async::SimpleAsyncConnection;
-
 use crate::support::*;
 
 /// `restore_tables` empties and refills all tables in one statement each, because foreign keys are
@@ -39,14 +37,9 @@ const SAVE_SQL: &str = r"
 ";
 
 pub async fn save_snapshot(server: &TestServer) {
-    execute_sql(server, SAVE_SQL).await;
+    server.execute_sql(SAVE_SQL).await;
 }
 
 pub async fn restore_snapshot(server: &TestServer) {
-    execute_sql(server, "SELECT snapshot.restore_tables()").await;
-}
-
-async fn execute_sql(server: &TestServer, sql: &str) {
-    let mut connection = server.state.get_connection().await.unwrap();
-    connection.batch_execute(sql).await.unwrap();
+    server.execute_sql("SELECT snapshot.restore_tables()").await;
 }

@@ -1,5 +1,3 @@
-use std::time::Duration;
-
 use diesel::dsl::sql;
 use diesel::sql_types::BigInt;
 use diesel_async::{RunQueryDsl, SimpleAsyncConnection};
@@ -9,27 +7,17 @@ use rand::prelude::*;
 
 use crate::support::*;
 
-const POLL_INTERVAL: Duration = Duration::from_millis(10);
-const BLOCKING_TIMEOUT: Duration = Duration::from_secs(60);
-
 async fn wait_until_blocked(gym: &TestGym, expected_count: i64) {
     let mut connection = connect(&gym.server.database.url).await.unwrap();
     let query = diesel::select(sql::<BigInt>(
         "(SELECT count(*) FROM pg_stat_activity
           WHERE datname = current_database() AND wait_event_type = 'Lock')",
     ));
-    let poll = async {
-        while query
-            .clone()
-            .get_result::<i64>(&mut connection)
-            .await
-            .unwrap()
-            < expected_count
-        {
-            tokio::time::sleep(POLL_INTERVAL).await;
-        }
-    };
-    tokio::time::timeout(BLOCKING_TIMEOUT, poll).await.unwrap();
+    wait_until("the requests are blocked", async || {
+        let blocked_count = query.clone().get_result::<i64>(&mut connection).await;
+        blocked_count.unwrap() >= expected_count
+    })
+    .await;
 }
 
 /// Holds every slot's lock until both requests are blocked, so that each has made its unlocked

@@ -109,10 +109,7 @@ async fn deleting_a_member_gives_their_seat_to_the_waitlist() {
     let (member, _) = gym.add_booked_member(&slot).await;
     let (waiting, _) = gym.add_waiting_member(&slot).await;
 
-    gym.admin
-        .delete(&format!("/members/{}", get_id(&member)))
-        .await
-        .expect_ok();
+    gym.delete_member(&member).await;
 
     assert_eq!(gym.list_booking_states(&member).await, ["cancelled"]);
     assert_eq!(gym.list_booking_states(&waiting).await, ["booked"]);
@@ -125,10 +122,7 @@ async fn deleting_a_member_removes_them_from_waitlists() {
     gym.add_booked_member(&slot).await;
     let (waiting, _) = gym.add_waiting_member(&slot).await;
 
-    gym.admin
-        .delete(&format!("/members/{}", get_id(&waiting)))
-        .await
-        .expect_ok();
+    gym.delete_member(&waiting).await;
 
     assert_eq!(gym.get_slot(&slot).await["waitlistCount"], 0);
 }

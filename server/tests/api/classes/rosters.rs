@@ -9,12 +9,6 @@ async fn book_pack_holder(gym: &TestGym) -> (Value, Value) {
     (member, booking)
 }
 
-async fn list_attendance(gym: &TestGym, member: &Value) -> Vec<Value> {
-    gym.admin
-        .list(&format!("/attendance?memberId={}", get_id(member)))
-        .await
-}
-
 #[tokio::test(flavor = "multi_thread")]
 async fn roster_holds_no_money_or_contact_details() {
     let gym = TestGym::create().await;
@@ -47,7 +41,7 @@ async fn marking_present_twice_records_one_check_in_and_uses_one_session() {
 
     assert_eq!(roster["slot"]["attendedCount"], 1);
     assert_eq!(
-        pluck_field(&list_attendance(&gym, &member).await, "source"),
+        pluck_field(&gym.list_member_attendance(&member).await, "source"),
         ["roster"]
     );
     assert_eq!(gym.get_member(&member).await["sessionsLeft"], 4);
@@ -87,7 +81,7 @@ async fn marking_on_a_later_day_records_the_check_in_at_the_start_of_the_class()
     gym.mark_booking(&booking, "attended").await.expect_ok();
 
     assert_eq!(
-        list_attendance(&gym, &member).await[0]["checkIn"],
+        gym.list_member_attendance(&member).await[0]["checkIn"],
         booking["slot"]["startsAt"]
     );
 }
@@ -108,7 +102,7 @@ async fn correcting_present_to_absent_returns_the_session() {
         ],
         [0, 1]
     );
-    assert!(list_attendance(&gym, &member).await.is_empty());
+    assert!(gym.list_member_attendance(&member).await.is_empty());
     assert_eq!(gym.get_member(&member).await["sessionsLeft"], 5);
 }
 
@@ -122,7 +116,7 @@ async fn correcting_present_keeps_a_check_in_made_at_the_desk() {
 
     gym.mark_booking(&booking, "booked").await.expect_ok();
 
-    assert_eq!(list_attendance(&gym, &member).await.len(), 1);
+    assert_eq!(gym.list_member_attendance(&member).await.len(), 1);
 }
 
 #[tokio::test(flavor = "multi_thread")]
@@ -151,7 +145,10 @@ async fn marking_present_flags_a_member_whose_pack_ran_out() {
 
     gym.mark_booking(&booking, "attended").await.expect_ok();
 
-    assert_eq!(list_attendance(&gym, &member).await[0]["isFlagged"], true);
+    assert_eq!(
+        gym.list_member_attendance(&member).await[0]["isFlagged"],
+        true
+    );
 }
 
 #[tokio::test(flavor = "multi_thread")]

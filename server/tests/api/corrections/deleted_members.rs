@@ -1,22 +1,12 @@
 use super::support::*;
 
-async fn delete_member(fixture: &Fixture, member: &Value) -> Value {
-    let path = format!("/members/{}", get_id(member));
-    fixture.gym.admin.delete(&path).await.expect_ok()
-}
-
-async fn restore_member(fixture: &Fixture, member: &Value) -> Value {
-    let path = format!("/members/{}/restoration", get_id(member));
-    fixture.gym.admin.post(&path, json!({})).await.expect_ok()
-}
-
 #[tokio::test(flavor = "multi_thread")]
 async fn deleted_member_leaves_the_lists_but_their_payments_stay() {
     let fixture = Fixture::create().await;
     fixture.sell(json!({})).await;
     fixture.pay("400").await;
 
-    delete_member(&fixture, &fixture.member).await;
+    fixture.gym.delete_member(&fixture.member).await;
 
     assert!(fixture.gym.admin.list("/members").await.is_empty());
     assert!(fixture.gym.admin.list("/dues").await.is_empty());
@@ -27,9 +17,13 @@ async fn deleted_member_leaves_the_lists_but_their_payments_stay() {
 async fn restored_member_has_their_dues_again() {
     let fixture = Fixture::create().await;
     fixture.sell(json!({})).await;
-    delete_member(&fixture, &fixture.member).await;
+    fixture.gym.delete_member(&fixture.member).await;
 
-    restore_member(&fixture, &fixture.member).await;
+    fixture
+        .gym
+        .restore_member(&fixture.member)
+        .await
+        .expect_ok();
 
     assert_eq!(
         fixture.gym.admin.list("/dues").await[0]["balance"],
@@ -45,9 +39,9 @@ async fn restoration_takes_back_a_biometric_id_that_is_still_free() {
         .gym
         .create_member(json!({"biometricId": "42"}))
         .await;
-    delete_member(&fixture, &member).await;
+    fixture.gym.delete_member(&member).await;
 
-    let restored = restore_member(&fixture, &member).await;
+    let restored = fixture.gym.restore_member(&member).await.expect_ok();
 
     assert_eq!(restored["biometricId"], "42");
 }
@@ -59,13 +53,13 @@ async fn restoration_leaves_a_biometric_id_with_its_new_holder() {
         .gym
         .create_member(json!({"biometricId": "42"}))
         .await;
-    delete_member(&fixture, &member).await;
+    fixture.gym.delete_member(&member).await;
     fixture
         .gym
         .create_member(json!({"biometricId": "42"}))
         .await;
 
-    let restored = restore_member(&fixture, &member).await;
+    let restored = fixture.gym.restore_member(&member).await.expect_ok();
 
     assert_eq!(restored["biometricId"], Value::Null);
 }
@@ -73,9 +67,9 @@ async fn restoration_leaves_a_biometric_id_with_its_new_holder() {
 #[tokio::test(flavor = "multi_thread")]
 async fn repeated_deletion_is_audited_once() {
     let fixture = Fixture::create().await;
-    delete_member(&fixture, &fixture.member).await;
+    fixture.gym.delete_member(&fixture.member).await;
 
-    delete_member(&fixture, &fixture.member).await;
+    fixture.gym.delete_member(&fixture.member).await;
 
     assert_eq!(fixture.count_audit_entries("member_deleted").await, 1);
 }
@@ -84,9 +78,9 @@ async fn repeated_deletion_is_audited_once() {
 async fn deleted_members_are_paged_latest_first() {
     let fixture = Fixture::create().await;
     let other = fixture.gym.create_member(json!({})).await;
-    delete_member(&fixture, &other).await;
+    fixture.gym.delete_member(&other).await;
     fixture.gym.set_date("2027-01-11");
-    delete_member(&fixture, &fixture.member).await;
+    fixture.gym.delete_member(&fixture.member).await;
 
     let deleted = fixture
         .gym
@@ -104,7 +98,7 @@ async fn deleted_members_are_paged_latest_first() {
 async fn membership_of_a_deleted_member_cannot_be_frozen() {
     let fixture = Fixture::create().await;
     let membership = fixture.sell(json!({})).await;
-    delete_member(&fixture, &fixture.member).await;
+    fixture.gym.delete_member(&fixture.member).await;
 
     fixture
         .freeze(&membership, "2027-01-10", 5)

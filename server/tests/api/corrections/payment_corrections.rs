@@ -153,8 +153,7 @@ async fn retried_correction_returns_the_same_payment() {
 async fn payment_of_a_deleted_member_can_be_corrected() {
     let fixture = Fixture::create().await;
     let payment = fixture.pay("1000").await;
-    let path = format!("/members/{}", get_id(&fixture.member));
-    fixture.gym.admin.delete(&path).await.expect_ok();
+    fixture.gym.delete_member(&fixture.member).await;
 
     let reply = correct_payment(&fixture.gym.admin, &payment, json!({})).await;
 

@@ -88,8 +88,7 @@ async fn override_resolves_the_flag_with_its_reason() {
 #[tokio::test(flavor = "multi_thread")]
 async fn removed_attendance_uses_no_session_of_a_later_renewal() {
     let (gym, member, attendance) = create_flagged_attendance().await;
-    let path = format!("/attendance/{}/undo", get_id(&attendance));
-    gym.admin.post(&path, json!({})).await.expect_ok();
+    gym.undo_check_in(&attendance).await;
 
     gym.sell_sessions(&member).await;
 

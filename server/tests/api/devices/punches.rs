@@ -116,8 +116,7 @@ async fn late_punch_does_not_restore_undone_attendance() {
     let member = gym.create_enrolled_member("42").await;
     gym.punch_at(&device, "42", &["07:00"]).await;
     let attendance = &gym.admin.list("/attendance/open").await[0];
-    let path = format!("/attendance/{}/undo", get_id(attendance));
-    gym.admin.post(&path, json!({})).await.expect_ok();
+    gym.undo_check_in(attendance).await;
 
     gym.punch_at(&device, "42", &["05:00", "06:00"]).await;
 

@@ -98,9 +98,8 @@ async fn editing_a_member_links_their_id() {
     let member = gym.create_member(json!({})).await;
     gym.punch_at(&device, "99", &["06:00"]).await;
 
-    let body = gym.build_member_request(json!({"biometricId": "99"}));
-    let path = format!("/members/{}", get_id(&member));
-    gym.admin.put(&path, body).await.expect_ok();
+    gym.update_member(&member, json!({"biometricId": "99"}))
+        .await;
 
     assert_eq!(gym.list_attendance_times(&member).await, ["06:00-"]);
 }
@@ -161,15 +160,9 @@ async fn member_who_reuses_an_ignored_id_gets_none_of_its_punches() {
 async fn restoring_a_member_links_the_punches_since_their_deletion() {
     let (gym, device) = create_gym_with_device().await;
     let member = gym.create_enrolled_member("99").await;
-    let path = format!("/members/{}", get_id(&member));
-    gym.admin.delete(&path).await.expect_ok();
+    gym.delete_member(&member).await;
     assert_eq!(gym.punch_at(&device, "99", &["06:00"]).await, ["unmatched"]);
 
-    let reply = gym
-        .admin
-        .post(&format!("{path}/restoration"), json!({}))
-        .await;
-
-    reply.expect_ok();
+    gym.restore_member(&member).await.expect_ok();
     assert_eq!(gym.list_attendance_times(&member).await, ["06:00-"]);
 }

@@ -5,7 +5,6 @@ use frontrack_test_support::database::connect_to_server;
 use reqwest::Method;
 
 use super::deployment::Deployment;
-use super::wait_until;
 use crate::support::*;
 
 const SENDER_COUNT: usize = 4;

@@ -2,8 +2,8 @@ use std::process::{Child, Command, ExitStatus};
 
 use tempfile::NamedTempFile;
 
-use super::wait_until;
 use crate::support::database::TestDatabase;
+use crate::support::wait_until;
 
 pub const JWT_SECRET: &str = "production-test-secret-of-at-least-32-bytes";
 

@@ -16,7 +16,8 @@ async fn create_day_of_payments(gym: &TestGym) {
     refund_payment(gym, &previous_day_payment, "50").await;
     gym.server.run_jobs().await;
     refund_payment(gym, &first_pass_payment, "25").await;
-    delete_member(gym, &deleted_member_payment["memberId"]).await;
+    gym.delete_member(&json!({"id": deleted_member_payment["memberId"]}))
+        .await;
 
     gym.server.set_time("2026-11-01T23:58:00-06:00");
     let staff = gym.create_user("staff", &gym.branch_id).await;

@@ -24,7 +24,7 @@ async fn undone_check_in_is_left_out() {
     let attendance = gym.check_in(&member, json!({})).await.expect_ok();
     gym.server.run_jobs().await;
 
-    undo_check_in(&gym, &attendance).await;
+    gym.undo_check_in(&attendance).await;
 
     assert_eq!(
         get_report(&gym, "attendance", JANUARY).await["checkInCount"],

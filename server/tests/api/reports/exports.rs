@@ -30,7 +30,7 @@ async fn duplicate_payment(gym: &TestGym, copy_count: usize) {
             jsonb_populate_record(payments, jsonb_build_object(
                 'id', md5(number::text), 'note', repeat('x', 500))) copy"
     );
-    execute_sql(gym, &statement).await;
+    gym.server.execute_sql(&statement).await;
 }
 
 #[tokio::test(flavor = "multi_thread")]
@@ -77,11 +77,8 @@ async fn summary_states_the_row_count_of_every_file() {
     gym.check_in(&member, json!({})).await.expect_ok();
     let payment = create_payment(&gym, "100", json!({})).await;
     refund_payment(&gym, &payment, "40").await;
-    delete_member(
-        &gym,
-        &create_payment(&gym, "5", json!({})).await["memberId"],
-    )
-    .await;
+    gym.delete_member(&json!({"id": create_payment(&gym, "5", json!({})).await["memberId"]}))
+        .await;
 
     for (kind, expected_count) in KINDS.into_iter().zip([3, 3, 1, 2, 1, 1]) {
         let summary = get_report(&gym, &format!("{kind}/export-summary"), JANUARY).await;
@@ -157,7 +154,7 @@ async fn failure_on_the_last_row_is_an_error_status() {
     create_payment(&gym, "7", json!({})).await;
     let corrupt_last_row = "ALTER TABLE payments DROP CONSTRAINT payments_method_check;
         UPDATE payments SET method = 'unknown' WHERE amount = 7";
-    execute_sql(&gym, corrupt_last_row).await;
+    gym.server.execute_sql(corrupt_last_row).await;
 
     let reply = gym
         .admin

@@ -31,7 +31,7 @@ async fn deleted_member_is_not_new() {
     gym.create_member(json!({})).await;
     let duplicate = gym.create_member(json!({})).await;
 
-    delete_member(&gym, &duplicate["id"]).await;
+    gym.delete_member(&duplicate).await;
 
     assert_eq!(get_report(&gym, "members", JANUARY).await["newCount"], 1);
 }

@@ -9,7 +9,6 @@ mod totals;
 
 use std::collections::HashMap;
 
-use diesel_async::SimpleAsyncConnection;
 use frontrack_server::domain::money::Money;
 
 use crate::support::*;
@@ -45,19 +44,4 @@ async fn refund_payment(gym: &TestGym, payment: &Value, amount: &str) {
     let body = json!({"id": generate_id(), "amount": amount, "reason": "Moved away"});
     let path = format!("/payments/{}/refunds", get_id(payment));
     gym.admin.post(&path, body).await.expect_ok();
-}
-
-async fn undo_check_in(gym: &TestGym, attendance: &Value) {
-    let path = format!("/attendance/{}/undo", get_id(attendance));
-    gym.admin.post(&path, json!({})).await.expect_ok();
-}
-
-async fn delete_member(gym: &TestGym, member_id: &Value) {
-    let path = format!("/members/{}", member_id.as_str().unwrap());
-    gym.admin.delete(&path).await.expect_ok();
-}
-
-async fn execute_sql(gym: &TestGym, statement: &str) {
-    let mut connection = gym.server.state.get_connection().await.unwrap();
-    connection.batch_execute(statement).await.unwrap();
 }

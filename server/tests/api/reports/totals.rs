@@ -1,9 +1,5 @@
 //! The stored totals against the raw rows.
 
-use diesel::dsl::sql;
-use diesel::sql_types::Text;
-use diesel_async::RunQueryDsl;
-
 use super::*;
 
 const REPORTS: [&str; 4] = ["revenue", "attendance", "members", "staff"];
@@ -24,9 +20,9 @@ async fn create_activity(gym: &TestGym) {
     gym.server.run_jobs().await;
 
     gym.set_date("2027-01-13");
-    undo_check_in(gym, &undone).await;
+    gym.undo_check_in(&undone).await;
     refund_payment(gym, &refunded, "700").await;
-    delete_member(gym, &deleted["memberId"]).await;
+    gym.delete_member(&json!({"id": deleted["memberId"]})).await;
     let path = format!("/payments/{}/confirmation", get_id(&pending));
     gym.admin.post(&path, json!({})).await.expect_ok();
     let late_time = "2027-01-11T07:00:00+05:30";
@@ -37,15 +33,6 @@ async fn create_activity(gym: &TestGym) {
         .await
         .expect_ok();
     gym.check_in(&member, other_branch).await.expect_ok();
-}
-
-async fn query_text(gym: &TestGym, query: &str) -> String {
-    let mut connection = gym.server.state.get_connection().await.unwrap();
-    let expression = sql::<Text>(&format!("({query})::text"));
-    diesel::select(expression)
-        .get_result(&mut connection)
-        .await
-        .unwrap()
 }
 
 async fn get_every_report(gym: &TestGym) -> Vec<Value> {
@@ -63,12 +50,15 @@ async fn totals_equal_the_raw_rows() {
     let discrepancies = "SELECT array(SELECT facts FROM gyms, list_report_discrepancies(id) facts)";
 
     let reports = get_every_report(&gym).await;
-    assert_eq!(reports[0]["total"], query_text(&gym, raw_revenue).await);
+    assert_eq!(
+        reports[0]["total"],
+        gym.server.query_text(raw_revenue).await
+    );
     assert_eq!(
         reports[1]["checkInCount"].to_string(),
-        query_text(&gym, raw_check_ins).await
+        gym.server.query_text(raw_check_ins).await
     );
-    assert_eq!(query_text(&gym, discrepancies).await, "{}");
+    assert_eq!(gym.server.query_text(discrepancies).await, "{}");
 }
 
 #[tokio::test(flavor = "multi_thread")]
@@ -80,7 +70,9 @@ async fn merging_empties_the_journal_and_changes_no_report() {
     gym.server.run_jobs().await;
 
     assert_eq!(
-        query_text(&gym, "SELECT count(*) FROM report_changes").await,
+        gym.server
+            .query_text("SELECT count(*) FROM report_changes")
+            .await,
         "0"
     );
     assert_eq!(get_every_report(&gym).await, expected_reports);
@@ -91,13 +83,13 @@ async fn rebuilding_restores_every_report() {
     let gym = TestGym::create().await;
     create_activity(&gym).await;
     let expected_reports = get_every_report(&gym).await;
-    execute_sql(
-        &gym,
-        "TRUNCATE report_totals, report_changes, membership_outcomes",
-    )
-    .await;
+    gym.server
+        .execute_sql("TRUNCATE report_totals, report_changes, membership_outcomes")
+        .await;
 
-    execute_sql(&gym, "SELECT rebuild_report_totals(id) FROM gyms").await;
+    gym.server
+        .execute_sql("SELECT rebuild_report_totals(id) FROM gyms")
+        .await;
 
     assert_eq!(get_every_report(&gym).await, expected_reports);
 }
@@ -108,7 +100,9 @@ async fn merging_during_payments_loses_none() {
     let payments = join_all((0..12).map(|_| create_payment(&gym, "10", json!({}))));
     let merge = async || {
         for _ in 0..20 {
-            execute_sql(&gym, "SELECT merge_report_changes(id) FROM gyms").await;
+            gym.server
+                .execute_sql("SELECT merge_report_changes(id) FROM gyms")
+                .await;
         }
     };
 

@@ -95,6 +95,10 @@ impl Client {
         self.send_json(Method::PUT, path, body).await
     }
 
+    pub async fn patch(&self, path: &str, body: Value) -> Reply {
+        self.send_json(Method::PATCH, path, body).await
+    }
+
     pub async fn send_json(&self, method: Method, path: &str, body: Value) -> Reply {
         Reply::receive(self.build_request(method, path).json(&body)).await
     }

@@ -1,7 +1,7 @@
 use reqwest::Method;
 use serde_json::{Value, json};
 
-use super::{Reply, TestGym, get_id, merge_json};
+use super::{Reply, TestGym, merge_json};
 
 pub const SERIAL_NUMBER: &str = "CQZ7232460001";
 
@@ -80,8 +80,7 @@ impl TestGym {
                     .to_string(),
             )
         };
-        let path = format!("/attendance?memberId={}", get_id(member));
-        let rows = self.admin.list(&path).await;
+        let rows = self.list_member_attendance(member).await;
         rows.iter()
             .rev()
             .map(|row| {

@@ -5,6 +5,8 @@ pub mod devices;
 pub mod gym;
 pub mod jobs;
 pub mod live;
+pub mod members;
+pub mod polling;
 pub mod reminders;
 pub mod server;
 pub mod sql;
@@ -14,6 +16,7 @@ pub use client::{Client, Reply};
 pub use futures_util::future::join_all;
 pub use gym::TestGym;
 pub use jiff::SignedDuration;
+pub use polling::wait_until;
 pub use serde_json::{Value, json};
 pub use server::TestServer;
 

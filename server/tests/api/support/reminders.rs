@@ -1,5 +1,6 @@
 use frontrack_server::gateways::mailer::Mail;
 use frontrack_server::services::mail_outbox::send_due_mail;
+use frontrack_test_support::mailer::find_sign_in_code;
 use jiff::SignedDuration;
 use serde_json::{Value, json};
 
@@ -9,8 +10,7 @@ use super::{Client, Reply, TestGym, TestServer, generate_id, merge_json};
 impl TestServer {
     /// Moves the clock on by `minutes`, then does one pass of the mail worker.
     pub async fn send_mail_after(&self, minutes: i64) {
-        let now = self.state.clock.now();
-        self.clock.set(now + SignedDuration::from_mins(minutes));
+        self.clock.advance(SignedDuration::from_mins(minutes));
         send_due_mail(&self.state).await.unwrap();
     }
 
@@ -22,7 +22,7 @@ impl TestServer {
     /// Returns the mail sent to the `email` of `record`, without sign-in codes, newest first.
     pub fn list_mail_of(&self, record: &Value) -> Vec<Mail> {
         let mut mail = self.mailer.list_mail(record["email"].as_str());
-        mail.retain(|mail| !mail.subject.ends_with("Frontrack code"));
+        mail.retain(|mail| find_sign_in_code(&mail.subject).is_none());
         mail
     }
 }

@@ -33,9 +33,3 @@ impl TestGym {
             .collect()
     }
 }
-
-impl Client {
-    pub async fn patch(&self, path: &str, body: Value) -> Reply {
-        self.send_json(reqwest::Method::PATCH, path, body).await
-    }
-}
