@@ -14,15 +14,24 @@ async fn preview_token(client: &Client, token: &Value) -> Reply {
 }
 
 #[tokio::test(flavor = "multi_thread")]
-async fn token_is_stable_and_differs_between_members() {
+async fn token_is_stable() {
     let gym = TestGym::create().await;
     let member = gym.create_paid_member(30).await;
-    let other = gym.create_paid_member(30).await;
     let client = gym.sign_in_as(&member).await;
 
     let token = get_token(&client, &member).await;
 
     assert_eq!(get_token(&client, &member).await, token);
+}
+
+#[tokio::test(flavor = "multi_thread")]
+async fn token_differs_between_members() {
+    let gym = TestGym::create().await;
+    let member = gym.create_member(json!({})).await;
+    let other = gym.create_member(json!({})).await;
+
+    let token = get_token(&gym.admin, &member).await;
+
     assert_ne!(get_token(&gym.admin, &other).await, token);
 }
 

@@ -281,17 +281,27 @@ async fn remind_all_by_staff_leaves_other_branches_alone() {
 }
 
 #[tokio::test(flavor = "multi_thread")]
-async fn expiring_list_is_ordered_by_end_date_and_shows_the_last_reminder() {
+async fn expiring_list_is_ordered_by_end_date() {
     let gym = TestGym::create().await;
     let later = gym.create_paid_member(7).await;
     let sooner = gym.create_paid_member(2).await;
     gym.create_paid_member(8).await;
-    gym.server.run_jobs().await;
 
     let items = gym.admin.list_all_pages("/expiring-members?limit=1").await;
 
     let ids = pluck_field(&pluck_field(&items, "member"), "id");
     assert_eq!(ids, [sooner["id"].clone(), later["id"].clone()]);
+}
+
+#[tokio::test(flavor = "multi_thread")]
+async fn expiring_list_shows_the_last_reminder() {
+    let gym = TestGym::create().await;
+    gym.create_paid_member(7).await;
+    gym.create_paid_member(2).await;
+    gym.server.run_jobs().await;
+
+    let items = gym.admin.list_all_pages("/expiring-members?limit=1").await;
+
     let channels = pluck_field(&pluck_field(&items, "lastReminder"), "channel");
     assert_eq!(channels, [json!("pending"), Value::Null]);
 }

@@ -26,27 +26,35 @@ async fn list_slots_pages_through_slots_that_start_together() {
 }
 
 #[tokio::test(flavor = "multi_thread")]
-async fn list_slots_filters_by_trainer_and_by_branch() {
+async fn list_slots_filters_by_trainer() {
     let gym = TestGym::create().await;
     let (trainer, _) = gym.create_trainer("Priya").await;
-    let branch_id = gym.create_branch("Hillcrest").await;
     gym.create_batch(json!({"name": "Yoga", "trainerId": trainer["id"]}))
         .await;
+    gym.create_batch(json!({})).await;
+
+    let path = format!(
+        "/slots?from={MONDAY}&to={MONDAY}&trainerId={}",
+        get_id(&trainer)
+    );
+
+    assert_eq!(pluck_field(&gym.admin.list(&path).await, "name"), ["Yoga"]);
+}
+
+#[tokio::test(flavor = "multi_thread")]
+async fn list_slots_filters_by_branch() {
+    let gym = TestGym::create().await;
+    let branch_id = gym.create_branch("Hillcrest").await;
     gym.create_batch(json!({"name": "Boxing", "branchId": branch_id}))
         .await;
-    let path = format!("/slots?from={MONDAY}&to={MONDAY}");
+    gym.create_batch(json!({"startTime": "07:00"})).await;
 
-    let by_trainer = gym
-        .admin
-        .list(&format!("{path}&trainerId={}", get_id(&trainer)))
-        .await;
-    let by_branch = gym
-        .admin
-        .list(&format!("{path}&branchId={branch_id}"))
-        .await;
+    let path = format!("/slots?from={MONDAY}&to={MONDAY}&branchId={branch_id}");
 
-    assert_eq!(pluck_field(&by_trainer, "name"), ["Yoga"]);
-    assert_eq!(pluck_field(&by_branch, "name"), ["Boxing"]);
+    assert_eq!(
+        pluck_field(&gym.admin.list(&path).await, "name"),
+        ["Boxing"]
+    );
 }
 
 #[tokio::test(flavor = "multi_thread")]
@@ -136,11 +144,11 @@ async fn capacity_equal_to_the_booked_count_makes_the_slot_full() {
 }
 
 #[tokio::test(flavor = "multi_thread")]
-async fn naming_a_substitute_notifies_the_members_and_the_substitute() {
+async fn naming_a_substitute_notifies_the_members() {
     let gym = TestGym::create().await;
     let slot = gym.create_slot(json!({})).await;
     let (member, _) = gym.add_booked_member(&slot).await;
-    let (substitute, client) = gym.create_trainer("Priya").await;
+    let (substitute, _) = gym.create_trainer("Priya").await;
 
     gym.update_slot(&slot, json!({"trainerId": substitute["id"]}))
         .await
@@ -150,6 +158,18 @@ async fn naming_a_substitute_notifies_the_members_and_the_substitute() {
         gym.list_class_notification_kinds(&member).await,
         ["class_changed"]
     );
+}
+
+#[tokio::test(flavor = "multi_thread")]
+async fn naming_a_substitute_notifies_the_substitute() {
+    let gym = TestGym::create().await;
+    let slot = gym.create_slot(json!({})).await;
+    let (substitute, client) = gym.create_trainer("Priya").await;
+
+    gym.update_slot(&slot, json!({"trainerId": substitute["id"]}))
+        .await
+        .expect_ok();
+
     assert_eq!(
         pluck_field(&client.list("/notifications").await, "kind"),
         ["class_assigned"]

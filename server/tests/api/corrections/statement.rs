@@ -27,6 +27,21 @@ async fn statement_lists_each_line_with_its_running_balance() {
         pluck_field(lines, "balance"),
         ["550.00", "350.00", "300.00", "900.00"]
     );
+}
+
+#[tokio::test(flavor = "multi_thread")]
+async fn statement_totals_the_charges_and_the_net_payments() {
+    let fixture = Fixture::create().await;
+    fixture
+        .sell_with(json!({}), json!({"discount": "100"}))
+        .await;
+    let payment = fixture.pay("600").await;
+    fixture.gym.set_date("2027-01-11");
+    fixture.adjust("joining_fee", "50").await.expect_ok();
+    fixture.refund(&payment, "200").await.expect_ok();
+
+    let statement = get_statement(&fixture).await;
+
     assert_eq!(
         [&statement["chargedAmount"], &statement["paidAmount"]],
         ["950.00", "400.00"]

@@ -53,17 +53,30 @@ async fn file_is_utf8_with_a_byte_order_mark_and_crlf() {
 }
 
 #[tokio::test(flavor = "multi_thread")]
-async fn formula_stays_text_and_a_refund_stays_a_number() {
+async fn formula_stays_text() {
     let gym = TestGym::create().await;
     let member = gym.create_member(json!({"name": "=SUM(A1)"})).await;
     let note = json!({"note": "@cmd", "method": "online", "externalRef": "-1+1"});
-    let payment = gym.record_payment(&member, "600", note).await.expect_ok();
-    refund_payment(&gym, &payment, "600").await;
+    gym.record_payment(&member, "600", note).await.expect_ok();
 
     let rows = download_rows(&gym, "revenue", JANUARY).await;
 
     let texts = ["Member", "Note", "Reference"].map(|column| &rows[0][column]);
     assert_eq!(texts, ["'=SUM(A1)", "'@cmd", "'-1+1"]);
+}
+
+#[tokio::test(flavor = "multi_thread")]
+async fn refund_stays_a_number() {
+    let gym = TestGym::create().await;
+    let member = gym.create_member(json!({})).await;
+    let payment = gym
+        .record_payment(&member, "600", json!({}))
+        .await
+        .expect_ok();
+    refund_payment(&gym, &payment, "600").await;
+
+    let rows = download_rows(&gym, "revenue", JANUARY).await;
+
     assert_eq!(
         [&rows[1]["Type"], &rows[1]["Amount"]],
         ["Refund", "-600.00"]

@@ -54,7 +54,7 @@ async fn pending_payment_counts_on_the_date_of_its_confirmation() {
 }
 
 #[tokio::test(flavor = "multi_thread")]
-async fn revenue_is_split_by_method_and_by_plan() {
+async fn revenue_is_split_by_method() {
     let gym = TestGym::create().await;
     let member = gym.create_member_with_plan(json!({})).await;
     let card = json!({"method": "card"});
@@ -72,6 +72,19 @@ async fn revenue_is_split_by_method_and_by_plan() {
         report["byMethod"][1],
         json!({"method": "cash", "total": "50.00"})
     );
+}
+
+#[tokio::test(flavor = "multi_thread")]
+async fn revenue_is_split_by_plan() {
+    let gym = TestGym::create().await;
+    let member = gym.create_member_with_plan(json!({})).await;
+    let card = json!({"method": "card"});
+    let payment = gym.record_payment(&member, "900", card).await.expect_ok();
+    refund_payment(&gym, &payment, "100").await;
+    create_payment(&gym, "50", json!({})).await;
+
+    let report = get_report(&gym, "revenue", JANUARY).await;
+
     let by_plan = report["byPlan"].as_array().unwrap();
     assert_eq!(
         pluck_field(by_plan, "planName"),
