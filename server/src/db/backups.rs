@@ -5,7 +5,7 @@ use diesel::sql_types::{BigInt, Bool};
 use jiff::Timestamp;
 
 use super::prelude::*;
-use super::schema::{backups, payments, receipt_counters};
+use super::schema::{backups, payments};
 use crate::domain::ids::GymId;
 
 /// Returns `false` when another connection holds the lock, which lasts until `connection` closes.
@@ -55,18 +55,6 @@ pub async fn count_busiest_day(
         .await
         .optional()?;
     Ok(count.unwrap_or(0))
-}
-
-pub async fn skip_receipt_numbers(
-    mut connection: &AsyncPgConnection,
-    gym_id: GymId,
-    count: i64,
-) -> AppResult<()> {
-    diesel::update(receipt_counters::table.find(gym_id))
-        .set(receipt_counters::next_number.eq(receipt_counters::next_number + count))
-        .execute(&mut connection)
-        .await?;
-    Ok(())
 }
 
 /// A dump holds no planner statistics.

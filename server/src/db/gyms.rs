@@ -106,31 +106,6 @@ pub async fn find_gym_settings(
         .await?)
 }
 
-/// Returns the next receipt number. Payments wait for the lock until commit.
-pub async fn lock_receipt_counter(
-    mut connection: &AsyncPgConnection,
-    gym_id: GymId,
-) -> AppResult<i64> {
-    Ok(receipt_counters::table
-        .find(gym_id)
-        .select(receipt_counters::next_number)
-        .for_no_key_update()
-        .get_result(&mut connection)
-        .await?)
-}
-
-pub async fn update_receipt_counter(
-    mut connection: &AsyncPgConnection,
-    gym_id: GymId,
-    next_number: i64,
-) -> AppResult<()> {
-    diesel::update(receipt_counters::table.find(gym_id))
-        .set(receipt_counters::next_number.eq(next_number))
-        .execute(&mut connection)
-        .await?;
-    Ok(())
-}
-
 /// Makes the status job recompute the summary of every member who has a membership.
 pub async fn expire_member_summaries(
     mut connection: &AsyncPgConnection,

@@ -50,6 +50,43 @@ pub async fn allocate_receipt_number(
     Ok(next_number - 1)
 }
 
+/// Returns the next receipt number. Payments wait for the lock until commit.
+pub async fn lock_receipt_counter(
+    mut connection: &AsyncPgConnection,
+    gym_id: GymId,
+) -> AppResult<i64> {
+    Ok(receipt_counters::table
+        .find(gym_id)
+        .select(receipt_counters::next_number)
+        .for_no_key_update()
+        .get_result(&mut connection)
+        .await?)
+}
+
+pub async fn update_receipt_counter(
+    mut connection: &AsyncPgConnection,
+    gym_id: GymId,
+    next_number: i64,
+) -> AppResult<()> {
+    diesel::update(receipt_counters::table.find(gym_id))
+        .set(receipt_counters::next_number.eq(next_number))
+        .execute(&mut connection)
+        .await?;
+    Ok(())
+}
+
+pub async fn skip_receipt_numbers(
+    mut connection: &AsyncPgConnection,
+    gym_id: GymId,
+    count: i64,
+) -> AppResult<()> {
+    diesel::update(receipt_counters::table.find(gym_id))
+        .set(receipt_counters::next_number.eq(receipt_counters::next_number + count))
+        .execute(&mut connection)
+        .await?;
+    Ok(())
+}
+
 pub async fn insert_receipt(
     mut connection: &AsyncPgConnection,
     receipt: &ReceiptSnapshot,

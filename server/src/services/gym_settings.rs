@@ -144,13 +144,13 @@ async fn raise_receipt_number(
     number: ReceiptNumber,
 ) -> AppResult<Option<SettingChange>> {
     const FIELD: &str = "nextReceiptNumber";
-    let old_number = db::gyms::lock_receipt_counter(transaction, gym_id).await?;
+    let old_number = db::receipts::lock_receipt_counter(transaction, gym_id).await?;
     let new_number = i64::from(number.get());
     if new_number < old_number {
         let message = format!("must be at least {old_number}, got {new_number}");
         return Err(AppError::invalid_field(FIELD, message));
     }
-    db::gyms::update_receipt_counter(transaction, gym_id, new_number).await?;
+    db::receipts::update_receipt_counter(transaction, gym_id, new_number).await?;
     Ok((new_number > old_number).then(|| SettingChange {
         name: FIELD,
         old_value: Some(old_number.to_string()),

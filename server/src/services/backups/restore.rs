@@ -75,7 +75,7 @@ async fn finish_restore(
     for gym_id in db::gyms::list_gym_ids(connection).await? {
         let busiest_day_count = db::backups::count_busiest_day(connection, gym_id).await?;
         let skip = calculate_receipt_skip(busiest_day_count, now.duration_since(created_at));
-        db::backups::skip_receipt_numbers(connection, gym_id, skip).await?;
+        db::receipts::skip_receipt_numbers(connection, gym_id, skip).await?;
     }
     db::backups::insert_backup(connection, created_at).await?;
     Ok(db::backups::analyze_database(connection).await?)
