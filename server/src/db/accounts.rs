@@ -60,3 +60,14 @@ pub async fn find_or_insert_account(
         .get_result(&mut connection)
         .await?)
 }
+
+pub async fn find_email(
+    mut connection: &AsyncPgConnection,
+    account_id: AccountId,
+) -> AppResult<String> {
+    Ok(accounts::table
+        .find(account_id)
+        .select(accounts::email)
+        .get_result(&mut connection)
+        .await?)
+}

@@ -2,9 +2,7 @@ use jiff::Timestamp;
 use uuid::Uuid;
 
 use super::prelude::*;
-use super::schema::{accounts, mail_outbox, users};
-use crate::domain::access::Role;
-use crate::domain::contact::Email;
+use super::schema::mail_outbox;
 use crate::domain::ids::{GymId, NotificationId, UserId};
 
 /// Exactly one of `notification_id` and `invited_user_id` is set.
@@ -98,18 +96,4 @@ pub async fn delete_notification_entries(
         .execute(&mut connection)
         .await?;
     Ok(())
-}
-
-/// Returns the address, name and role of the user, unless they are deactivated.
-pub async fn find_active_user(
-    mut connection: &AsyncPgConnection,
-    user_id: UserId,
-) -> AppResult<Option<(Email, String, Role)>> {
-    Ok(users::table
-        .inner_join(accounts::table)
-        .filter(users::id.eq(user_id).and(users::active))
-        .select((accounts::email, users::name, users::role))
-        .get_result(&mut connection)
-        .await
-        .optional()?)
 }

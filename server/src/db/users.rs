@@ -8,6 +8,7 @@ use utoipa::ToSchema;
 use super::prelude::*;
 use super::schema::{accounts, gyms, members, user_branches, users};
 use crate::domain::access::Role;
+use crate::domain::contact::Email;
 use crate::domain::ids::{AccountId, BranchId, GymId, UserId};
 
 #[derive(Debug, Clone, Queryable, Serialize, ToSchema)]
@@ -144,9 +145,23 @@ async fn load_users(
         .into_boxed();
     let query = match user_id {
         Some(user_id) => query.filter(users::id.eq(user_id)),
-        None => query.filter(users::role.eq_any([Role::Admin, Role::Staff, Role::Trainer])),
+        None => query.filter(users::role.eq_any(Role::EMPLOYEES)),
     };
     Ok(query.load(&mut connection).await?)
+}
+
+/// Returns the address, name and role of the user, unless they are deactivated.
+pub async fn find_active_user(
+    mut connection: &AsyncPgConnection,
+    user_id: UserId,
+) -> AppResult<Option<(Email, String, Role)>> {
+    Ok(users::table
+        .inner_join(accounts::table)
+        .filter(users::id.eq(user_id).and(users::active))
+        .select((accounts::email, users::name, users::role))
+        .get_result(&mut connection)
+        .await
+        .optional()?)
 }
 
 pub async fn has_active_admin(
@@ -157,17 +172,6 @@ pub async fn has_active_admin(
         .filter(users::gym_id.eq(gym_id))
         .filter(users::role.eq(Role::Admin).and(users::active));
     Ok(diesel::select(exists(admins))
-        .get_result(&mut connection)
-        .await?)
-}
-
-pub async fn find_email(
-    mut connection: &AsyncPgConnection,
-    account_id: AccountId,
-) -> AppResult<String> {
-    Ok(accounts::table
-        .find(account_id)
-        .select(accounts::email)
         .get_result(&mut connection)
         .await?)
 }

@@ -39,7 +39,7 @@ struct Me {
 async fn get_me(state: State, caller: Caller) -> AppResult<Json<Me>> {
     let connection = state.get_connection().await?;
     let (email, gym_users) = try_join!(
-        db::users::find_email(&connection, caller.account_id),
+        db::accounts::find_email(&connection, caller.account_id),
         db::users::list_gym_users(&connection, caller.account_id),
     )?;
     let (mut members, mut branches) = (Vec::new(), Vec::new());

@@ -125,7 +125,7 @@ async fn load_invitation_mail(
     gym: &Gym,
     user_id: UserId,
 ) -> AppResult<Option<Mail>> {
-    let user = db::mail_outbox::find_active_user(connection, user_id).await?;
+    let user = db::users::find_active_user(connection, user_id).await?;
     Ok(user.map(|(email, name, role)| {
         build_invitation_mail(&gym.name, &Addressee { email, name }, role)
     }))
@@ -150,8 +150,7 @@ async fn load_notification_mail(
     let Some(user_id) = notification.user_id.or(member_user_id) else {
         return Ok(None);
     };
-    let Some((email, user_name, _)) =
-        db::mail_outbox::find_active_user(connection, user_id).await?
+    let Some((email, user_name, _)) = db::users::find_active_user(connection, user_id).await?
     else {
         return Ok(None);
     };

@@ -57,7 +57,7 @@ pub async fn start_registration(
     state
         .run_transaction(async |transaction| {
             check_passkey_count(transaction, account_id).await?;
-            let email = db::users::find_email(transaction, account_id).await?;
+            let email = db::accounts::find_email(transaction, account_id).await?;
             let challenge = relying_party.start_registration(account_id, &email)?;
             save_ceremony(transaction, Some(account_id), challenge).await
         })
