@@ -133,6 +133,20 @@ pub async fn update_member(
         .map_err(map_duplicate_biometric_id)
 }
 
+pub async fn update_biometric_id(
+    mut connection: &AsyncPgConnection,
+    gym_id: GymId,
+    member_id: MemberId,
+    biometric_id: &str,
+) -> AppResult<Member> {
+    diesel::update(members::table.find((gym_id, member_id)))
+        .set(members::biometric_id.eq(biometric_id))
+        .returning(Member::as_returning())
+        .get_result(&mut connection)
+        .await
+        .map_err(map_duplicate_biometric_id)
+}
+
 pub async fn update_summary(
     mut connection: &AsyncPgConnection,
     gym_id: GymId,
@@ -234,7 +248,7 @@ pub async fn list_expired_summaries(
         .await?)
 }
 
-pub(super) fn map_duplicate_biometric_id(error: diesel::result::Error) -> AppError {
+fn map_duplicate_biometric_id(error: diesel::result::Error) -> AppError {
     AppError::from(error).map_constraint(
         "members_biometric_id_key",
         "biometricId",

@@ -164,6 +164,26 @@ pub async fn find_active_user(
         .optional()?)
 }
 
+/// Lists the active admins of the gym and the active staff of the branch.
+pub async fn list_desk_user_ids(
+    mut connection: &AsyncPgConnection,
+    gym_id: GymId,
+    branch_id: BranchId,
+) -> AppResult<Vec<UserId>> {
+    let has_branch = diesel::dsl::exists(
+        user_branches::table
+            .filter(user_branches::user_id.eq(users::id))
+            .filter(user_branches::branch_id.eq(branch_id)),
+    );
+    Ok(users::table
+        .filter(users::gym_id.eq(gym_id).and(users::active))
+        .filter(users::role.eq_any(Role::DESK))
+        .filter(users::role.eq(Role::Admin).or(has_branch))
+        .select(users::id)
+        .load(&mut connection)
+        .await?)
+}
+
 pub async fn has_active_admin(
     mut connection: &AsyncPgConnection,
     gym_id: GymId,

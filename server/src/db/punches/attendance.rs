@@ -8,10 +8,9 @@ use jiff::Timestamp;
 
 use crate::db::attendance::NewAttendance;
 use crate::db::prelude::*;
-use crate::db::schema::{attendance, freezes, memberships, user_branches, users};
-use crate::domain::access::Role;
+use crate::db::schema::{attendance, freezes, memberships};
 use crate::domain::attendance::{AttendanceInterval, AttendanceSource};
-use crate::domain::ids::{AttendanceId, BranchId, GymId, MemberId, MembershipId, UserId};
+use crate::domain::ids::{AttendanceId, GymId, MemberId, MembershipId, UserId};
 use crate::domain::memberships::{Freeze, Membership, MembershipHistory};
 
 /// Keeps one INSERT below PostgreSQL's limit of bind parameters.
@@ -173,24 +172,4 @@ pub async fn clear_flag(
         .execute(&mut connection)
         .await?;
     Ok(())
-}
-
-/// Lists the active admins of the gym and the active staff of the branch.
-pub async fn list_desk_user_ids(
-    mut connection: &AsyncPgConnection,
-    gym_id: GymId,
-    branch_id: BranchId,
-) -> AppResult<Vec<UserId>> {
-    let has_branch = diesel::dsl::exists(
-        user_branches::table
-            .filter(user_branches::user_id.eq(users::id))
-            .filter(user_branches::branch_id.eq(branch_id)),
-    );
-    Ok(users::table
-        .filter(users::gym_id.eq(gym_id).and(users::active))
-        .filter(users::role.eq_any(Role::DESK))
-        .filter(users::role.eq(Role::Admin).or(has_branch))
-        .select(users::id)
-        .load(&mut connection)
-        .await?)
 }

@@ -7,9 +7,8 @@ use jiff::Timestamp;
 use serde::Serialize;
 use utoipa::ToSchema;
 
-use crate::db::members::{Member, map_duplicate_biometric_id};
 use crate::db::prelude::*;
-use crate::db::schema::{members, punches, unmatched_punches};
+use crate::db::schema::{punches, unmatched_punches};
 use crate::domain::ids::{BranchId, GymId, MemberId};
 use crate::domain::members::BiometricId;
 use crate::domain::pagination::{Page, PageRequest};
@@ -153,18 +152,4 @@ pub async fn assign_punches(
         .returning(punches::punched_at)
         .get_results(&mut connection)
         .await?)
-}
-
-pub async fn update_biometric_id(
-    mut connection: &AsyncPgConnection,
-    gym_id: GymId,
-    member_id: MemberId,
-    biometric_id: &str,
-) -> AppResult<Member> {
-    diesel::update(members::table.find((gym_id, member_id)))
-        .set(members::biometric_id.eq(biometric_id))
-        .returning(Member::as_returning())
-        .get_result(&mut connection)
-        .await
-        .map_err(map_duplicate_biometric_id)
 }

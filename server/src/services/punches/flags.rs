@@ -5,9 +5,8 @@ use utoipa::ToSchema;
 
 use crate::db;
 use crate::db::attendance::{Attendance, find_attendance};
-use crate::db::punches::attendance::{
-    FlagResolution, clear_flag, list_desk_user_ids, list_flagged_intervals,
-};
+use crate::db::punches::attendance::{FlagResolution, clear_flag, list_flagged_intervals};
+use crate::db::users::list_desk_user_ids;
 use crate::domain::access::AccessScope;
 use crate::domain::audit::{AuditAction, AuditDetails};
 use crate::domain::gyms::Gym;

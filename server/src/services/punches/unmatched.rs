@@ -58,7 +58,8 @@ pub async fn link_biometric_id(
                 return Err(AppError::invalid_field("memberId", message));
             }
             let member =
-                queries::update_biometric_id(transaction, gym.id, member.id, biometric_id).await?;
+                db::members::update_biometric_id(transaction, gym.id, member.id, biometric_id)
+                    .await?;
             publish_member_change(transaction, gym.id, &member);
             link_member_punches(transaction, gym, member).await
         })
