@@ -153,7 +153,8 @@ async fn search_by_name<'a>(
     Ok(rows)
 }
 
-fn select_page(
+/// Orders `query` by name, and limits it to the page after `cursor`.
+pub fn select_page(
     mut query: MemberQuery<'_>,
     cursor: Option<NameCursor>,
     limit: i64,

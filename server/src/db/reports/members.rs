@@ -8,12 +8,11 @@ use utoipa::ToSchema;
 
 use super::attendance::{CountPoint, list_count_points};
 use super::figures::{Figures, ReportScope, load_breakdown, load_series};
-use crate::db::member_search::select_members;
+use crate::db::member_search::{select_members, select_page};
 use crate::db::members::Member;
 use crate::db::prelude::*;
 use crate::db::schema::{attendance, members};
 use crate::domain::gyms::Gym;
-use crate::domain::ids::MemberId;
 use crate::domain::member_summary::{MemberStatus, PlanPhase};
 use crate::domain::pagination::{Page, PageRequest};
 use crate::domain::reports::{Metric, ReportPeriod, calculate_percentage};
@@ -117,20 +116,13 @@ pub async fn list_absent_members(
         .order(attendance::check_in.desc())
         .select(attendance::local_date)
         .single_value();
-    let mut query = select_members(gym.id, scope.branch_ids.clone())
+    let query = select_members(gym.id, scope.branch_ids.clone())
         .filter(members::plan_phase.eq(PlanPhase::Current))
         .filter(members::status.ne(MemberStatus::Frozen))
         .filter(members::joined_on.le(cutoff_date))
         .filter((members::imported_on.is_null()).or(members::imported_on.le(cutoff_date)))
         .filter(not(exists(recent_attendance)));
-    if let Some((name, id)) = page.decode_cursor::<(String, MemberId)>()? {
-        query = query
-            .filter(members::search_name.ge(name.clone()))
-            .filter(members::search_name.gt(name).or(members::id.gt(id)));
-    }
-    let rows: Vec<AbsentMember> = query
-        .order((members::search_name, members::id))
-        .limit(page.fetch_limit())
+    let rows: Vec<AbsentMember> = select_page(query, page.decode_cursor()?, page.fetch_limit())
         .select((Member::as_select(), last_date))
         .load(&mut connection)
         .await?;
