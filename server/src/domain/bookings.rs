@@ -46,7 +46,7 @@ impl BookingRecord {
         self.cancelled_at.is_none() && self.state != BookingState::Waitlisted
     }
 
-    pub fn counts_toward_limit(&self) -> bool {
+    fn counts_toward_limit(&self) -> bool {
         self.holds_seat() || self.is_late_cancellation
     }
 

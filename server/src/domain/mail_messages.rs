@@ -6,6 +6,7 @@ use serde::Serialize;
 use super::access::Role;
 use super::contact::Email;
 use super::notifications::{NotificationKind, NotificationText};
+use super::text::collapse_whitespace;
 
 #[derive(Debug, Clone, Serialize)]
 pub struct Mail {
@@ -24,7 +25,7 @@ impl Mail {
         Self {
             to: to.clone(),
             // Names may contain line breaks, which a header must not.
-            subject: subject.split_whitespace().collect::<Vec<_>>().join(" "),
+            subject: collapse_whitespace(subject),
             text: paragraphs.join("\n\n") + "\n",
         }
     }

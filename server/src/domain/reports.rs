@@ -9,7 +9,7 @@ use super::macros::define_text_enum;
 use super::time::{add_days, count_days_between};
 use crate::error::{AppError, AppResult};
 
-pub const MAX_PERIOD_DAYS: i32 = 366;
+const MAX_PERIOD_DAYS: i32 = 366;
 
 define_text_enum!(
     /// A stored total. The SQL functions named `list_report_facts` define what each one counts.

@@ -122,7 +122,7 @@ impl SlotRecord {
             && attendance.end() > self.starts_at
     }
 
-    pub fn require_not_cancelled(&self) -> AppResult<()> {
+    fn require_not_cancelled(&self) -> AppResult<()> {
         if self.cancelled_at.is_some() {
             let message = format!("slot {} is cancelled", self.id);
             return Err(AppError::refused(ErrorCode::SlotCancelled, message));

@@ -18,6 +18,10 @@ define_text!(
     100
 );
 
+pub fn collapse_whitespace(text: &str) -> String {
+    text.split_whitespace().collect::<Vec<_>>().join(" ")
+}
+
 /// Trims `text` and checks that 1 to `max_length` printable characters remain.
 pub fn trim_text(text: &str, max_length: usize) -> Result<&str, String> {
     let trimmed = text.trim();

@@ -5,7 +5,7 @@ use lettre::message::{Mailbox, SinglePart};
 use lettre::{AsyncSmtpTransport, AsyncTransport, Message, Tokio1Executor};
 use secrecy::{ExposeSecret, SecretString};
 
-pub use crate::domain::mail_messages::Mail;
+use crate::domain::mail_messages::Mail;
 
 /// Shorter than the app's request timeout, so that the app learns of a failed send.
 const SEND_TIMEOUT: Duration = Duration::from_secs(8);

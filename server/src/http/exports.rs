@@ -1,5 +1,5 @@
 use actix_web::body::SizedStream;
-use actix_web::http::header::{CacheControl, CacheDirective, ContentDisposition};
+use actix_web::http::header::ContentDisposition;
 use actix_web::web::Bytes;
 use futures_util::TryStreamExt;
 
@@ -48,6 +48,5 @@ async fn download_export(
     Ok(HttpResponse::Ok()
         .content_type("text/csv; charset=utf-8")
         .insert_header(ContentDisposition::attachment(export.format_file_name()))
-        .insert_header(CacheControl(vec![CacheDirective::NoStore]))
         .body(body))
 }

@@ -12,7 +12,7 @@ use uuid::Uuid;
 use crate::domain::ids::{AccountId, SessionId};
 use crate::error::{AppError, AppResult, ErrorCode};
 
-pub const ACCESS_TOKEN_LIFETIME: SignedDuration = SignedDuration::from_mins(15);
+const ACCESS_TOKEN_LIFETIME: SignedDuration = SignedDuration::from_mins(15);
 pub const REFRESH_TOKEN_LIFETIME: SignedDuration = SignedDuration::from_hours(60 * 24);
 
 #[derive(Debug, Serialize, ToSchema)]

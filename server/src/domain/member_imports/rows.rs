@@ -10,16 +10,15 @@ use super::amounts::parse_amount;
 use super::columns::{ColumnMapping, ImportField};
 use super::dates::{DateOrder, parse_date};
 use super::sheet::SheetRow;
-pub use super::values::build_comparison_key;
-use super::values::{
-    collapse_whitespace, parse_gender, parse_phone, parse_sessions_left, strip_zero_fraction,
-};
+use super::values::{parse_gender, parse_phone, parse_sessions_left, strip_zero_fraction};
 use crate::domain::contact::Email;
 use crate::domain::gyms::Gym;
 use crate::domain::ids::BranchId;
 use crate::domain::members::{BiometricId, Gender};
 use crate::domain::money::Money;
-use crate::domain::text::{Name, ShortText};
+use crate::domain::text::{Name, ShortText, collapse_whitespace};
+
+pub use super::values::build_comparison_key;
 
 #[derive(Debug, Clone, Copy, PartialEq, Eq, Serialize, ToSchema)]
 #[serde(rename_all = "snake_case")]

@@ -50,10 +50,6 @@ pub fn has_phone_length(cell: &str) -> bool {
         >= MIN_PHONE_DIGITS
 }
 
-pub fn collapse_whitespace(text: &str) -> String {
-    text.split_whitespace().collect::<Vec<_>>().join(" ")
-}
-
 /// Removes the `.0` that a program adds when it treats digits as a number.
 pub fn strip_zero_fraction(text: &str) -> &str {
     let integer = [".0", ".00", ",0", ",00"]

@@ -1,4 +1,4 @@
-use frontrack_server::gateways::mailer::Mail;
+use frontrack_server::domain::mail_messages::Mail;
 use frontrack_server::services::mail_outbox::send_due_mail;
 use frontrack_test_support::mailer::find_sign_in_code;
 use jiff::SignedDuration;

@@ -3,7 +3,8 @@ use std::sync::{Mutex, PoisonError};
 
 use anyhow::ensure;
 use async_trait::async_trait;
-use frontrack_server::gateways::mailer::{Mail, Mailer};
+use frontrack_server::domain::mail_messages::Mail;
+use frontrack_server::gateways::mailer::Mailer;
 
 /// Keeps mail in memory and logs each sign-in code.
 #[derive(Default)]
