@@ -15,7 +15,7 @@ use crate::db::cash_reconciliations::{
     CashReconciliation, CashReconciliationId, NewCashReconciliation, count_late_check_ins,
     find_reconciliation, insert_reconciliation, list_reconciliations,
 };
-use crate::db::reports::entries::{RevenueEntry, visit_revenue_entries};
+use crate::db::reports::entries::{RevenueEntry, for_each_revenue_entry};
 use crate::db::reports::figures::ReportScope;
 use crate::db::reports::revenue::{MethodRevenue, RevenueTotals, list_method_revenue};
 use crate::domain::access::AccessScope;
@@ -154,7 +154,7 @@ async fn list_entries(
     date: Date,
 ) -> AppResult<Vec<RevenueEntry>> {
     let mut entries = Vec::new();
-    visit_revenue_entries(
+    for_each_revenue_entry(
         connection,
         scope,
         ReportPeriod::new(date, date),

@@ -1,4 +1,4 @@
-//! The rows behind the totals. Each is passed to `visit` as it arrives, so memory stays constant.
+//! The rows behind the totals. Each is passed to `handle` as it arrives, so memory stays constant.
 
 use futures_util::{Stream, TryStreamExt};
 use jiff::Timestamp;
@@ -64,12 +64,12 @@ pub struct AttendanceEntry {
     pub override_reason: Option<String>,
 }
 
-/// Visits the entries of `period`, oldest first. A refund follows a payment of the same instant.
-pub async fn visit_revenue_entries(
+/// Handles the entries of `period`, oldest first. A refund follows a payment of the same instant.
+pub async fn for_each_revenue_entry(
     mut connection: &AsyncPgConnection,
     scope: &ReportScope,
     period: ReportPeriod,
-    visit: impl AsyncFnMut(RevenueEntry) -> AppResult<()>,
+    handle: impl AsyncFnMut(RevenueEntry) -> AppResult<()>,
 ) -> AppResult<()> {
     use revenue_entries::{amount, branch_id, gym_id, local_date, occurred_at, receipt_no};
     let rows = revenue_entries::table
@@ -79,15 +79,15 @@ pub async fn visit_revenue_entries(
         .order((occurred_at, receipt_no, amount.desc()))
         .select(RevenueEntry::as_select())
         .load_stream(&mut connection);
-    visit_rows(rows.await?, visit).await
+    for_each_row(rows.await?, handle).await
 }
 
-/// Visits the attendance of `period` that was not undone, oldest first.
-pub async fn visit_attendance_entries(
+/// Handles the attendance of `period` that was not undone, oldest first.
+pub async fn for_each_attendance_entry(
     mut connection: &AsyncPgConnection,
     scope: &ReportScope,
     period: ReportPeriod,
-    visit: impl AsyncFnMut(AttendanceEntry) -> AppResult<()>,
+    handle: impl AsyncFnMut(AttendanceEntry) -> AppResult<()>,
 ) -> AppResult<()> {
     let rows = join_attendance_tables()
         .filter(attendance::gym_id.eq(scope.gym_id))
@@ -97,48 +97,48 @@ pub async fn visit_attendance_entries(
         .order((attendance::check_in, attendance::id))
         .select(AttendanceEntry::as_select())
         .load_stream(&mut connection);
-    visit_rows(rows.await?, visit).await
+    for_each_row(rows.await?, handle).await
 }
 
-/// Visits the members who are not deleted, by name.
-pub async fn visit_members(
+/// Handles the members who are not deleted, by name.
+pub async fn for_each_member(
     connection: &AsyncPgConnection,
     scope: &ReportScope,
-    visit: impl AsyncFnMut(Member) -> AppResult<()>,
+    handle: impl AsyncFnMut(Member) -> AppResult<()>,
 ) -> AppResult<()> {
     let query = select_members(scope.gym_id, scope.branch_ids.clone())
         .order((members::search_name, members::id));
-    visit_member_query(connection, query, visit).await
+    for_each_selected_member(connection, query, handle).await
 }
 
-/// Visits the members whose balance is above 0, longest overdue first.
-pub async fn visit_debtors(
+/// Handles the members whose balance is above 0, longest overdue first.
+pub async fn for_each_debtor(
     connection: &AsyncPgConnection,
     scope: &ReportScope,
-    visit: impl AsyncFnMut(Member) -> AppResult<()>,
+    handle: impl AsyncFnMut(Member) -> AppResult<()>,
 ) -> AppResult<()> {
     let query = select_members(scope.gym_id, scope.branch_ids.clone())
         .filter(members::due_since.is_not_null())
         .order((members::due_since, members::id));
-    visit_member_query(connection, query, visit).await
+    for_each_selected_member(connection, query, handle).await
 }
 
-async fn visit_member_query(
+async fn for_each_selected_member(
     mut connection: &AsyncPgConnection,
     query: MemberQuery<'_>,
-    visit: impl AsyncFnMut(Member) -> AppResult<()>,
+    handle: impl AsyncFnMut(Member) -> AppResult<()>,
 ) -> AppResult<()> {
     let rows = query.select(Member::as_select());
-    visit_rows(rows.load_stream(&mut connection).await?, visit).await
+    for_each_row(rows.load_stream(&mut connection).await?, handle).await
 }
 
-async fn visit_rows<T>(
+async fn for_each_row<T>(
     rows: impl Stream<Item = QueryResult<T>>,
-    mut visit: impl AsyncFnMut(T) -> AppResult<()>,
+    mut handle: impl AsyncFnMut(T) -> AppResult<()>,
 ) -> AppResult<()> {
     let mut rows = std::pin::pin!(rows);
     while let Some(row) = rows.try_next().await? {
-        visit(row).await?;
+        handle(row).await?;
     }
     Ok(())
 }

@@ -10,7 +10,8 @@ use super::csv_file::{CsvFile, FinishedFile};
 use super::{Export, ExportKind};
 use crate::db::branches::list_branches;
 use crate::db::reports::entries::{
-    RevenueEntry, visit_attendance_entries, visit_debtors, visit_members, visit_revenue_entries,
+    RevenueEntry, for_each_attendance_entry, for_each_debtor, for_each_member,
+    for_each_revenue_entry,
 };
 use crate::db::reports::figures::ReportScope;
 use crate::db::reports::staff::load_staff_report;
@@ -60,7 +61,7 @@ impl FileWriter<'_> {
             "Date", "Time", "Type", "Receipt No", "Member", "Plan", "Branch", "Method",
             "Reference", "Collected By", "Amount", "Tax Rate", "Tax", "Currency", "Note",
         ]).await?;
-        visit_revenue_entries(self.connection, self.scope, self.period, async |entry| {
+        for_each_revenue_entry(self.connection, self.scope, self.period, async |entry| {
             let cells = build_cells![
                 entry.local_date,
                 self.to_local_time(entry.occurred_at),
@@ -86,7 +87,7 @@ impl FileWriter<'_> {
 
     async fn write_accounting(&self) -> AppResult<FinishedFile> {
         let mut file = CsvFile::create(["Date", "Description", "Amount"]).await?;
-        visit_revenue_entries(self.connection, self.scope, self.period, async |entry| {
+        for_each_revenue_entry(self.connection, self.scope, self.period, async |entry| {
             let details = [
                 Some(describe_entry_type(&entry)),
                 entry.receipt_no.as_deref(),
@@ -112,7 +113,7 @@ impl FileWriter<'_> {
             "Date", "Check-in", "Check-out", "Minutes", "Member", "Phone", "Branch", "Source",
             "Override Reason",
         ]).await?;
-        visit_attendance_entries(self.connection, self.scope, self.period, async |entry| {
+        for_each_attendance_entry(self.connection, self.scope, self.period, async |entry| {
             let cells = build_cells![
                 entry.local_date,
                 self.to_local_time(entry.check_in),
@@ -138,7 +139,7 @@ impl FileWriter<'_> {
             "Branch", "Plan", "Joined", "Start Date", "End Date", "Sessions Left", "Balance",
             "Status",
         ]).await?;
-        visit_members(self.connection, self.scope, async |member| {
+        for_each_member(self.connection, self.scope, async |member| {
             let summary = member.summary;
             let cells = build_cells![
                 member.name,
@@ -168,7 +169,7 @@ impl FileWriter<'_> {
         let mut file = CsvFile::create([
             "Name", "Phone", "Email", "Branch", "Plan", "Due Since", "Days Overdue", "Balance",
         ]).await?;
-        visit_debtors(self.connection, self.scope, async |member| {
+        for_each_debtor(self.connection, self.scope, async |member| {
             let summary = member.summary;
             let cells = build_cells![
                 member.name,
