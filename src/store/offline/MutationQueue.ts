@@ -49,6 +49,10 @@ export class MutationQueue {
   readonly flush = createCoalescedTask(() => this.runFlush());
   private readonly options: MutationQueueOptions;
   private readonly storage: MutationStorage;
+  private readonly submissions = new Map<
+    string,
+    Promise<MutationResult | null>
+  >();
   private readonly waiters = new Map<string, Waiter>();
   private readonly faultCounts = new Map<string, number>();
   private retryDelayMs = MIN_RETRY_DELAY_MS;
@@ -71,38 +75,16 @@ export class MutationQueue {
    * server's result, or to null when the item stays queued. Rejects when it
    * cannot be stored, or with the `ApiError` of a prompt refusal; it is then not queued.
    */
-  async submit<Draft extends MutationDraft>(
+  submit<Draft extends MutationDraft>(
     draft: Draft,
   ): Promise<MutationResults[Draft['kind']] | null> {
     const { id } = draft.request;
-    if (this.waiters.has(id) || this.storage.find(id)) {
-      // A repeat must not change the body, which the server may have received.
-      return null;
-    }
-    const result = new Promise<MutationResult | null>((resolve, reject) =>
-      this.waiters.set(id, { resolve, reject }),
-    );
-    const confirmAsPending = (): void => {
-      const waiter = this.takeWaiter(id);
-      if (waiter) {
-        this.publishSnapshot();
-        this.options.onDataChanged();
-        waiter.resolve(null);
-      }
-    };
-    const { isOffline } = this.options.httpClient.connection;
-    await this.append(draft, !isOffline).catch(error => {
-      this.takeWaiter(id);
-      throw error;
-    });
-    const timer = setTimeout(
-      confirmAsPending,
-      isOffline ? 0 : RESULT_TIMEOUT_MS,
-    );
-    this.flush().then(confirmAsPending);
-    return result.finally(() => clearTimeout(timer)) as Promise<
-      MutationResults[Draft['kind']] | null
-    >;
+    // A repeat shares the first call's result, which may still be a refusal.
+    const submission =
+      this.submissions.get(id) ??
+      this.storeAndSend(draft).finally(() => this.submissions.delete(id));
+    this.submissions.set(id, submission);
+    return submission as Promise<MutationResults[Draft['kind']] | null>;
   }
 
   /** Queues an item of "Not saved" again as the current user's. A refusal returns it there. */
@@ -139,6 +121,38 @@ export class MutationQueue {
       this.flush();
     }
     return isQueued;
+  }
+
+  private async storeAndSend(
+    draft: MutationDraft,
+  ): Promise<MutationResult | null> {
+    const { id } = draft.request;
+    if (this.storage.find(id)) {
+      // A repeat must not change the body, which the server may have received.
+      return null;
+    }
+    const result = new Promise<MutationResult | null>((resolve, reject) =>
+      this.waiters.set(id, { resolve, reject }),
+    );
+    const confirmAsPending = (): void => {
+      const waiter = this.takeWaiter(id);
+      if (waiter) {
+        this.publishSnapshot();
+        this.options.onDataChanged();
+        waiter.resolve(null);
+      }
+    };
+    const { isOffline } = this.options.httpClient.connection;
+    await this.append(draft, !isOffline).catch(error => {
+      this.takeWaiter(id);
+      throw error;
+    });
+    const timer = setTimeout(
+      confirmAsPending,
+      isOffline ? 0 : RESULT_TIMEOUT_MS,
+    );
+    this.flush().then(confirmAsPending);
+    return result.finally(() => clearTimeout(timer));
   }
 
   private async append(
