@@ -40,7 +40,7 @@ export function convertQueryToList<Data, Item>(
 
 interface QueryListProps<Item> {
   list: ListState<Item>;
-  /** While its identity is unchanged, only the rows whose item changed render again. */
+  /** A new identity renders every row, so keep it constant and put a row's state in its item. */
   renderItem: (item: Item) => ReactElement;
   getKey: (item: Item) => string;
   /** Shown when the list has loaded and has no items. */

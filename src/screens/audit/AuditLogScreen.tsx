@@ -4,6 +4,7 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useListUsersQuery, usePagedList } from '../../api';
+import type { AuditEntry } from '../../api';
 import {
   Banner,
   ChipRow,
@@ -29,6 +30,10 @@ const CATEGORY_OPTIONS = [
 ] as const;
 
 type Category = (typeof CATEGORY_OPTIONS)[number]['value'];
+
+function renderEntry(entry: AuditEntry): ReactElement {
+  return <AuditEntryRow entry={entry} />;
+}
 
 export function AuditLogScreen(): ReactElement {
   const { formatRelativeDate, getLocalDate } = useFormatters();
@@ -103,7 +108,7 @@ export function AuditLogScreen(): ReactElement {
             title={formatRelativeDate(getLocalDate(entry.createdAt))}
           />
         )}
-        renderItem={entry => <AuditEntryRow entry={entry} />}
+        renderItem={renderEntry}
         empty={
           hasFilters || category !== 'all' ? (
             <EmptyState

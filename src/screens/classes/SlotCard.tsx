@@ -29,15 +29,18 @@ import {
 } from '../../utils';
 import { isSlotFull } from './slotStatus';
 
-export interface SlotItemProps {
+export interface SlotStatus {
   slot: Slot;
-  onPress: () => void;
   pill?: PillProps;
+  /** Greys out a slot that has ended or is cancelled. */
+  isMuted?: boolean;
+}
+
+interface SlotItemProps extends SlotStatus {
+  onPress: () => void;
   /** A button at the end, outside the item's own press target. A `SlotRow` leaves it out. */
   action?: ReactNode;
   hasBranchName?: boolean;
-  /** Greys out a slot that has ended or is cancelled. */
-  isMuted?: boolean;
 }
 
 const PADDING = 14;

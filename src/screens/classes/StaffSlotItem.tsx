@@ -1,19 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
 import type { ReactElement } from 'react';
 import type { Slot } from '../../api';
 import { SlotCard } from './SlotCard';
-import type { SlotItemProps } from './SlotCard';
+import type { SlotStatus } from './SlotCard';
 import { getStaffSlotPill, isSlotOver } from './slotStatus';
 
-/** Returns how the desk and trainers see a slot: with its status, opening its roster. */
-export function useStaffSlotProps(now: number): (slot: Slot) => SlotItemProps {
-  const navigation = useNavigation();
-  return slot => ({
+/** Returns how the desk and trainers see `slot`. */
+export function getStaffSlotStatus(slot: Slot, now: number): SlotStatus {
+  return {
     slot,
     pill: getStaffSlotPill(slot, now),
     isMuted: isSlotOver(slot, now),
-    onPress: () => navigation.navigate('Roster', { slotId: slot.id }),
-  });
+  };
+}
+
+export function useOpenRoster(): (slotId: string) => void {
+  const navigation = useNavigation();
+  return useCallback(
+    slotId => navigation.navigate('Roster', { slotId }),
+    [navigation],
+  );
 }
 
 export function StaffSlotCard({
@@ -23,5 +30,11 @@ export function StaffSlotCard({
   slot: Slot;
   now: number;
 }): ReactElement {
-  return <SlotCard {...useStaffSlotProps(now)(slot)} />;
+  const openRoster = useOpenRoster();
+  return (
+    <SlotCard
+      {...getStaffSlotStatus(slot, now)}
+      onPress={() => openRoster(slot.id)}
+    />
+  );
 }

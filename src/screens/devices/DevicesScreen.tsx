@@ -1,5 +1,7 @@
 import FingerprintPattern from 'lucide-react-native/icons/fingerprint-pattern';
+import { useCallback } from 'react';
 import type { ReactElement } from 'react';
+import type { Device } from '../../api';
 import {
   convertQueryToList,
   EmptyState,
@@ -34,6 +36,22 @@ export function DevicesScreen({
     onPress: () => navigation.navigate('DeviceForm'),
   };
 
+  const renderDevice = useCallback(
+    (device: Device) => {
+      const { label, tone } = SYNC_STATES[device.syncState];
+      return (
+        <ListRow
+          title={device.name}
+          subtitle={DIRECTIONS[device.direction].label}
+          leading={<IconTile icon={FingerprintPattern} tone={tone} />}
+          trailing={<Pill label={label} tone={tone} />}
+          onPress={() => navigation.navigate('Device', { deviceId: device.id })}
+        />
+      );
+    },
+    [navigation],
+  );
+
   return (
     <Screen header={<ScreenHeader title="Terminals" />}>
       <QueryList
@@ -44,20 +62,7 @@ export function DevicesScreen({
         renderSectionHeader={device => (
           <SectionLabel title={device.branchName} />
         )}
-        renderItem={device => {
-          const { label, tone } = SYNC_STATES[device.syncState];
-          return (
-            <ListRow
-              title={device.name}
-              subtitle={DIRECTIONS[device.direction].label}
-              leading={<IconTile icon={FingerprintPattern} tone={tone} />}
-              trailing={<Pill label={label} tone={tone} />}
-              onPress={() =>
-                navigation.navigate('Device', { deviceId: device.id })
-              }
-            />
-          );
-        }}
+        renderItem={renderDevice}
         empty={
           <EmptyState
             icon={FingerprintPattern}

@@ -1,9 +1,10 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import FileX from 'lucide-react-native/icons/file-x';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import type { ReactElement } from 'react';
 import { usePagedList } from '../../api';
+import type { FlaggedPunch, UnreadablePunch } from '../../api';
 import {
   EmptyState,
   IconTile,
@@ -54,23 +55,28 @@ export function RejectedPunchesScreen({
 
 function FlaggedPunchList({ deviceId }: { deviceId: string }): ReactElement {
   const { formatDateTime } = useFormatters();
+  const renderPunch = useCallback(
+    (punch: FlaggedPunch) => (
+      <ListRow
+        title={`ID ${punch.biometricId}`}
+        subtitle={`${formatDateTime(punch.punchedAt)}\n${
+          punch.status === 'in_future'
+            ? 'The terminal’s clock was ahead'
+            : 'Before the terminal was added'
+        }`}
+        leading={<IconTile icon={ClockAlert} tone="warning" />}
+      />
+    ),
+    [formatDateTime],
+  );
+
   return (
     <QueryList
       list={usePagedList('listFlaggedPunches', { id: deviceId })}
       getKey={punch =>
         [punch.biometricId, punch.punchedAt, punch.receivedAt].join()
       }
-      renderItem={punch => (
-        <ListRow
-          title={`ID ${punch.biometricId}`}
-          subtitle={`${formatDateTime(punch.punchedAt)}\n${
-            punch.status === 'in_future'
-              ? 'The terminal’s clock was ahead'
-              : 'Before the terminal was added'
-          }`}
-          leading={<IconTile icon={ClockAlert} tone="warning" />}
-        />
-      )}
+      renderItem={renderPunch}
       footer={
         <Text variant="caption" color="textMuted">
           These punches made no visit. A terminal also sends its old punches
@@ -90,17 +96,22 @@ function FlaggedPunchList({ deviceId }: { deviceId: string }): ReactElement {
 
 function UnreadablePunchList({ deviceId }: { deviceId: string }): ReactElement {
   const { formatDateTime } = useFormatters();
+  const renderPunch = useCallback(
+    (punch: UnreadablePunch) => (
+      <ListRow
+        title={punch.line}
+        subtitle={`Received ${formatDateTime(punch.receivedAt)}`}
+        leading={<IconTile icon={FileX} tone="neutral" />}
+      />
+    ),
+    [formatDateTime],
+  );
+
   return (
     <QueryList
       list={usePagedList('listUnreadablePunches', { id: deviceId })}
       getKey={punch => punch.line}
-      renderItem={punch => (
-        <ListRow
-          title={punch.line}
-          subtitle={`Received ${formatDateTime(punch.receivedAt)}`}
-          leading={<IconTile icon={FileX} tone="neutral" />}
-        />
-      )}
+      renderItem={renderPunch}
       footer={
         <Text variant="caption" color="textMuted">
           The terminal sent these lines without a valid ID and time. If more

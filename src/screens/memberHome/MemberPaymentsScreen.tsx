@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactElement } from 'react';
 import { usePagedList } from '../../api';
-import type { Member } from '../../api';
+import type { Member, Payment } from '../../api';
 import {
   DataCard,
   EmptyState,
@@ -44,6 +44,10 @@ export function MemberPaymentsScreen(): ReactElement {
   );
 }
 
+function renderPayment(payment: Payment): ReactElement {
+  return <MemberPaymentRow payment={payment} />;
+}
+
 function PaymentList({ member }: { member: Member }): ReactElement {
   const navigation = useNavigation();
   const list = usePagedList('listPayments', { memberId: member.id });
@@ -53,7 +57,7 @@ function PaymentList({ member }: { member: Member }): ReactElement {
     <QueryList
       list={{ ...list, items: list.items ?? storedItems, refetch }}
       getKey={payment => payment.id}
-      renderItem={payment => <MemberPaymentRow payment={payment} />}
+      renderItem={renderPayment}
       header={
         <>
           <BalanceSummary member={member} />

@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import type { MemberImport, PreviewRow, RejectedRow } from '../../api';
 import { ListRow, Pill, QueryList, Text } from '../../components';
@@ -21,23 +22,27 @@ interface RowListProps {
 
 /** The rows of a file, accepted or rejected, under a `header` that scrolls with them. */
 export function RowList({ rows, columns, header }: RowListProps): ReactElement {
+  const renderRow = useCallback(
+    (row: PreviewRow | RejectedRow) =>
+      'cause' in row ? (
+        <ListRow
+          title={getRejectedName(row, columns) || 'No name'}
+          subtitle={describeRejection(row)}
+          subtitleLineCount={0}
+          trailing={<Pill label={`Row ${row.rowNumber}`} tone="warning" />}
+        />
+      ) : (
+        <AcceptedRow row={row} />
+      ),
+    [columns],
+  );
+
   return (
     <QueryList
       header={header}
       list={{ items: rows, isFetching: false, refetch: () => undefined }}
       getKey={row => String(row.rowNumber)}
-      renderItem={row =>
-        'cause' in row ? (
-          <ListRow
-            title={getRejectedName(row, columns) || 'No name'}
-            subtitle={describeRejection(row)}
-            subtitleLineCount={0}
-            trailing={<Pill label={`Row ${row.rowNumber}`} tone="warning" />}
-          />
-        ) : (
-          <AcceptedRow row={row} />
-        )
-      }
+      renderItem={renderRow}
       empty={null}
     />
   );

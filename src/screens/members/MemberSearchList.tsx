@@ -1,5 +1,5 @@
 import Users from 'lucide-react-native/icons/users';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePagedList } from '../../api';
@@ -12,22 +12,35 @@ import {
 } from '../../components';
 import { sizes } from '../../theme';
 
-interface MemberSearchListProps {
+interface MemberSearchListProps<State> {
   /** The branch that is listed before a search. A search covers every branch of the user. */
   branchId?: string;
-  renderMember: (member: Member) => ReactElement;
+  getRowState?: (member: Member) => State;
+  /** A new identity renders every row. */
+  renderMember: (member: Member, state?: State) => ReactElement;
 }
 
 /** A search field over a list of members, as the content of a full-height sheet. */
-export function MemberSearchList({
+export function MemberSearchList<State>({
   branchId,
+  getRowState,
   renderMember,
-}: MemberSearchListProps): ReactElement {
+}: MemberSearchListProps<State>): ReactElement {
   const [search, setSearch] = useState('');
   const members = usePagedList(
     'listMembers',
     search ? { search } : { branchId },
   );
+  const items = members.items?.map(member => ({
+    member,
+    state: getRowState?.(member),
+  }));
+  const renderRow = useCallback(
+    ({ member, state }: { member: Member; state?: State }) =>
+      renderMember(member, state),
+    [renderMember],
+  );
+
   return (
     <>
       <DebouncedSearchField
@@ -36,10 +49,10 @@ export function MemberSearchList({
       />
       <View style={styles.list}>
         <QueryList
-          list={members}
+          list={{ ...members, items }}
           scrollResetKey={search}
-          getKey={member => member.id}
-          renderItem={renderMember}
+          getKey={({ member }) => member.id}
+          renderItem={renderRow}
           empty={
             search ? (
               <NoResultsState search={search} />

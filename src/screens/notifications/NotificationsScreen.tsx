@@ -1,5 +1,6 @@
 import Bell from 'lucide-react-native/icons/bell';
 import Settings from 'lucide-react-native/icons/settings';
+import { useCallback } from 'react';
 import type { ReactElement } from 'react';
 import {
   getErrorMessage,
@@ -7,6 +8,7 @@ import {
   useMarkNotificationsReadMutation,
   usePagedList,
 } from '../../api';
+import type { Notification } from '../../api';
 import {
   EmptyState,
   IconButton,
@@ -18,7 +20,7 @@ import {
 } from '../../components';
 import type { Role, RootScreenProps } from '../../navigation/types';
 import { useCurrentUser } from '../../store';
-import { useFormatters } from '../../utils';
+import { useFormatters, useStableCallback } from '../../utils';
 import { NotificationRow } from './NotificationRow';
 import { useOpenNotification } from './useOpenNotification';
 
@@ -37,7 +39,7 @@ export function NotificationsScreen({
   const { role } = useCurrentUser();
   const toast = useToast();
   const { formatRelativeDate, getLocalDate } = useFormatters();
-  const openNotification = useOpenNotification();
+  const openNotification = useStableCallback(useOpenNotification());
   const list = usePagedList('listNotifications', {});
   const unreadCount = useGetNotificationSummaryQuery().data?.unreadCount ?? 0;
   const [markRead] = useMarkNotificationsReadMutation();
@@ -48,6 +50,21 @@ export function NotificationsScreen({
       toast.showError(getErrorMessage(error));
     }
   }
+
+  const renderNotification = useCallback(
+    (notification: Notification) => (
+      <NotificationRow
+        notification={notification}
+        onPress={() =>
+          openNotification({
+            ...notification,
+            ids: notification.readAt === null ? [notification.id] : [],
+          })
+        }
+      />
+    ),
+    [openNotification],
+  );
 
   return (
     <Screen
@@ -79,17 +96,7 @@ export function NotificationsScreen({
             }
           />
         )}
-        renderItem={notification => (
-          <NotificationRow
-            notification={notification}
-            onPress={() =>
-              openNotification({
-                ...notification,
-                ids: notification.readAt === null ? [notification.id] : [],
-              })
-            }
-          />
-        )}
+        renderItem={renderNotification}
         empty={
           <EmptyState
             icon={Bell}

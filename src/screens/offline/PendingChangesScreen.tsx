@@ -1,7 +1,7 @@
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import type { ReactElement } from 'react';
 import {
   Banner,
@@ -31,6 +31,11 @@ import { MemberAvatar } from '../members/MemberAvatar';
 import { describeChange, describeRejection } from './describeMutation';
 import { RejectedChangeSheet } from './RejectedChangeSheet';
 
+interface ChangeItem {
+  mutation: QueuedMutation;
+  isRejected: boolean;
+}
+
 export function PendingChangesScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const isOffline = useIsOffline();
@@ -38,8 +43,20 @@ export function PendingChangesScreen(): ReactElement {
   const rejected = useAppSelector(selectRejectedMutations);
   const unreadableCount = useAppSelector(selectUnreadableCount);
   const [openMutation, setOpenMutation] = useState<QueuedMutation | null>(null);
-  const items = [...rejected, ...pending];
-  const rejectedSet = new Set(rejected);
+  const items: ChangeItem[] = [
+    ...rejected.map(mutation => ({ mutation, isRejected: true })),
+    ...pending.map(mutation => ({ mutation, isRejected: false })),
+  ];
+
+  const renderChange = useCallback(
+    ({ mutation, isRejected }: ChangeItem) => (
+      <ChangeRow
+        mutation={mutation}
+        onResolve={isRejected ? () => setOpenMutation(mutation) : undefined}
+      />
+    ),
+    [],
+  );
 
   return (
     <ScreenBannerContext value={null}>
@@ -73,10 +90,10 @@ export function PendingChangesScreen(): ReactElement {
             isFetching: false,
             refetch: () => dispatch(flushOfflineQueue()),
           }}
-          getKey={mutation => mutation.request.id}
-          getSectionKey={mutation => String(rejectedSet.has(mutation))}
-          renderSectionHeader={mutation =>
-            rejectedSet.has(mutation) ? (
+          getKey={({ mutation }) => mutation.request.id}
+          getSectionKey={({ isRejected }) => String(isRejected)}
+          renderSectionHeader={({ isRejected }) =>
+            isRejected ? (
               <SectionLabel title="Not saved" detail={`${rejected.length}`} />
             ) : (
               <SectionLabel
@@ -85,16 +102,7 @@ export function PendingChangesScreen(): ReactElement {
               />
             )
           }
-          renderItem={mutation => (
-            <ChangeRow
-              mutation={mutation}
-              onResolve={
-                rejectedSet.has(mutation)
-                  ? () => setOpenMutation(mutation)
-                  : undefined
-              }
-            />
-          )}
+          renderItem={renderChange}
           empty={
             <EmptyState
               icon={CloudCheck}

@@ -1,6 +1,8 @@
 import Tags from 'lucide-react-native/icons/tags';
+import { useCallback } from 'react';
 import type { ReactElement } from 'react';
 import { useListPlansQuery } from '../../api';
+import type { Plan } from '../../api';
 import {
   convertQueryToList,
   EmptyState,
@@ -24,6 +26,25 @@ export function PlansScreen({
   const plans = convertQueryToList(useListPlansQuery(), page => page.items);
   const addPlan = (): void => navigation.navigate('PlanForm');
 
+  const renderPlan = useCallback(
+    (plan: Plan) => (
+      <ListRow
+        title={plan.name}
+        subtitle={describePlan(plan)}
+        value={formatShortMoney(plan.price)}
+        leading={
+          <IconTile
+            icon={PLAN_TYPES[plan.type].icon}
+            tone={plan.active ? PLAN_TYPES[plan.type].tone : 'neutral'}
+          />
+        }
+        hasChevron={false}
+        onPress={() => navigation.navigate('PlanForm', { planId: plan.id })}
+      />
+    ),
+    [formatShortMoney, navigation],
+  );
+
   return (
     <Screen header={<ScreenHeader title="Plans" />}>
       <QueryList
@@ -34,21 +55,7 @@ export function PlansScreen({
         renderSectionHeader={plan => (
           <SectionLabel title={plan.active ? 'On sale' : 'Not on sale'} />
         )}
-        renderItem={plan => (
-          <ListRow
-            title={plan.name}
-            subtitle={describePlan(plan)}
-            value={formatShortMoney(plan.price)}
-            leading={
-              <IconTile
-                icon={PLAN_TYPES[plan.type].icon}
-                tone={plan.active ? PLAN_TYPES[plan.type].tone : 'neutral'}
-              />
-            }
-            hasChevron={false}
-            onPress={() => navigation.navigate('PlanForm', { planId: plan.id })}
-          />
-        )}
+        renderItem={renderPlan}
         empty={
           <EmptyState
             icon={Tags}

@@ -1,6 +1,6 @@
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import type { ReactElement } from 'react';
 import {
   getErrorMessage,
@@ -22,6 +22,7 @@ import {
   useToast,
 } from '../../components';
 import type { RootScreenProps } from '../../navigation/types';
+import { useStableCallback } from '../../utils';
 import { MemberAvatar } from '../members/MemberAvatar';
 import { MemberRow } from '../members/MemberRow';
 
@@ -50,6 +51,11 @@ export function LinkPunchesScreen({
     onPress: () => navigation.replace('MemberForm', { biometricId }),
   };
 
+  const selectMember = useStableCallback((selected: Member) => {
+    reset();
+    setMember(selected);
+  });
+
   async function linkMember({ id, name }: Member): Promise<void> {
     const result = await link({
       linkPunchesRequest: { branchId, biometricId, memberId: id },
@@ -60,6 +66,13 @@ export function LinkPunchesScreen({
       navigation.goBack();
     }
   }
+
+  const renderMember = useCallback(
+    (item: Member) => (
+      <MemberRow member={item} onPress={() => selectMember(item)} />
+    ),
+    [selectMember],
+  );
 
   return (
     <Screen
@@ -87,15 +100,7 @@ export function LinkPunchesScreen({
         list={members}
         scrollResetKey={search}
         getKey={({ id }) => id}
-        renderItem={item => (
-          <MemberRow
-            member={item}
-            onPress={() => {
-              reset();
-              setMember(item);
-            }}
-          />
-        )}
+        renderItem={renderMember}
         empty={
           search ? (
             <NoResultsState search={search} action={addAction} />

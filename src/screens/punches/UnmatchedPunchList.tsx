@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import FingerprintPattern from 'lucide-react-native/icons/fingerprint-pattern';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import type { ReactElement } from 'react';
 import {
   getErrorMessage,
@@ -22,13 +22,16 @@ import {
   useToast,
 } from '../../components';
 import { useSelectedBranch } from '../../store';
-import { formatCount, joinDetails, useFormatters } from '../../utils';
+import {
+  formatCount,
+  joinDetails,
+  useFormatters,
+  useStableCallback,
+} from '../../utils';
 import { formatRecentInstant } from '../devices/deviceLabels';
 
 export function UnmatchedPunchList(): ReactElement {
-  const navigation = useNavigation();
   const toast = useToast();
-  const formatters = useFormatters();
   const branchId = useSelectedBranch().id;
   const counts = useGetUnmatchedCountsQuery({ branchId }).currentData;
   const hasIgnoredIds = Boolean(counts?.ignoredCount);
@@ -56,35 +59,17 @@ export function UnmatchedPunchList(): ReactElement {
     }
   }
 
-  function renderActions(punch: UnmatchedPunch): ReactElement {
-    const { biometricId } = punch;
-    return punch.isIgnored ? (
-      <Button
-        size="small"
-        variant="secondary"
-        label="Restore"
-        accessibilityLabel={`Restore ID ${biometricId}`}
-        onPress={() => setIsIgnored(biometricId, false)}
+  const changeIgnored = useStableCallback(setIsIgnored);
+  const renderPunch = useCallback(
+    (punch: UnmatchedPunch) => (
+      <UnmatchedPunchRow
+        punch={punch}
+        branchId={branchId}
+        onChangeIgnored={changeIgnored}
       />
-    ) : (
-      <>
-        <IconButton
-          icon={EyeOff}
-          label={`Ignore ID ${biometricId}`}
-          onPress={() => setIsIgnored(biometricId, true)}
-        />
-        <Button
-          size="small"
-          variant="tinted"
-          label="Link"
-          accessibilityLabel={`Link ID ${biometricId}`}
-          onPress={() =>
-            navigation.navigate('LinkPunches', { branchId, biometricId })
-          }
-        />
-      </>
-    );
-  }
+    ),
+    [branchId, changeIgnored],
+  );
 
   return (
     <QueryList
@@ -103,22 +88,7 @@ export function UnmatchedPunchList(): ReactElement {
           />
         ) : undefined
       }
-      renderItem={punch => (
-        <ListRow
-          title={`ID ${punch.biometricId}`}
-          subtitle={joinDetails(
-            formatRecentInstant(punch.lastPunchedAt, formatters),
-            formatCount(punch.punchCount, 'punch', 'punches'),
-          )}
-          leading={
-            <IconTile
-              icon={FingerprintPattern}
-              tone={punch.isIgnored ? 'neutral' : 'warning'}
-            />
-          }
-          action={renderActions(punch)}
-        />
-      )}
+      renderItem={renderPunch}
       footer={
         !isIgnored &&
         Boolean(list.items?.length) && (
@@ -135,6 +105,68 @@ export function UnmatchedPunchList(): ReactElement {
           message="When a terminal sends an ID that no member has, it waits here for you to link it."
         />
       }
+    />
+  );
+}
+
+interface UnmatchedPunchRowProps {
+  punch: UnmatchedPunch;
+  branchId: string;
+  onChangeIgnored: (biometricId: string, isIgnored: boolean) => void;
+}
+
+function UnmatchedPunchRow({
+  punch,
+  branchId,
+  onChangeIgnored,
+}: UnmatchedPunchRowProps): ReactElement {
+  const navigation = useNavigation();
+  const formatters = useFormatters();
+  const { biometricId } = punch;
+
+  function renderActions(): ReactElement {
+    return punch.isIgnored ? (
+      <Button
+        size="small"
+        variant="secondary"
+        label="Restore"
+        accessibilityLabel={`Restore ID ${biometricId}`}
+        onPress={() => onChangeIgnored(biometricId, false)}
+      />
+    ) : (
+      <>
+        <IconButton
+          icon={EyeOff}
+          label={`Ignore ID ${biometricId}`}
+          onPress={() => onChangeIgnored(biometricId, true)}
+        />
+        <Button
+          size="small"
+          variant="tinted"
+          label="Link"
+          accessibilityLabel={`Link ID ${biometricId}`}
+          onPress={() =>
+            navigation.navigate('LinkPunches', { branchId, biometricId })
+          }
+        />
+      </>
+    );
+  }
+
+  return (
+    <ListRow
+      title={`ID ${biometricId}`}
+      subtitle={joinDetails(
+        formatRecentInstant(punch.lastPunchedAt, formatters),
+        formatCount(punch.punchCount, 'punch', 'punches'),
+      )}
+      leading={
+        <IconTile
+          icon={FingerprintPattern}
+          tone={punch.isIgnored ? 'neutral' : 'warning'}
+        />
+      }
+      action={renderActions()}
     />
   );
 }

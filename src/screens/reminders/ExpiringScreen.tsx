@@ -1,6 +1,8 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import { useCallback } from 'react';
 import type { ReactElement } from 'react';
 import { usePagedList } from '../../api';
+import type { ExpiringMember } from '../../api';
 import {
   CardsSkeleton,
   EmptyState,
@@ -25,6 +27,24 @@ export function ExpiringScreen({
   const list = usePagedList('listExpiringMembers', { branchId: branch.id });
   const flow = useReminderFlow('renewal');
 
+  const renderMember = useCallback(
+    ({ member, lastReminder }: ExpiringMember) => (
+      <ReminderCard
+        member={member}
+        lastReminder={lastReminder}
+        flow={flow}
+        detail={<MemberPlanLine member={member} />}
+        action={{
+          label: 'Renew',
+          accessibilityLabel: `Renew ${member.name}`,
+          onPress: () =>
+            navigation.navigate('SellPlan', { memberId: member.id }),
+        }}
+      />
+    ),
+    [flow, navigation],
+  );
+
   return (
     <Screen
       header={
@@ -44,20 +64,7 @@ export function ExpiringScreen({
             <SectionLabel title={`Ends ${formatRelativeDate(endDate)}`} />
           )
         }
-        renderItem={({ member, lastReminder }) => (
-          <ReminderCard
-            member={member}
-            lastReminder={lastReminder}
-            flow={flow}
-            detail={<MemberPlanLine member={member} />}
-            action={{
-              label: 'Renew',
-              accessibilityLabel: `Renew ${member.name}`,
-              onPress: () =>
-                navigation.navigate('SellPlan', { memberId: member.id }),
-            }}
-          />
-        )}
+        renderItem={renderMember}
         skeleton={<CardsSkeleton heights={[126, 126, 126, 126]} />}
         empty={
           <EmptyState

@@ -1,4 +1,5 @@
 import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useCallback } from 'react';
 import type { ReactElement } from 'react';
 import { useListUsersQuery } from '../../api';
 import type { Branch, User } from '../../api';
@@ -70,6 +71,24 @@ export function StaffScreen({
     />
   );
 
+  const renderUser = useCallback(
+    (user: User) => (
+      <ListRow
+        title={user.name}
+        titleColor={user.active ? 'text' : 'textMuted'}
+        subtitle={joinDetails(describeAssignment(user, branches), user.email)}
+        subtitleLineCount={1}
+        leading={<Avatar name={user.name} />}
+        trailing={
+          user.id === currentUserId && <Pill label="You" tone="accent" />
+        }
+        hasChevron
+        onPress={() => navigation.navigate('UserForm', { userId: user.id })}
+      />
+    ),
+    [branches, currentUserId, navigation],
+  );
+
   return (
     <Screen header={<ScreenHeader title="Staff and trainers" />}>
       <QueryList
@@ -80,23 +99,7 @@ export function StaffScreen({
         renderSectionHeader={user => (
           <SectionLabel title={SECTION_TITLES[getSection(user)]} />
         )}
-        renderItem={user => (
-          <ListRow
-            title={user.name}
-            titleColor={user.active ? 'text' : 'textMuted'}
-            subtitle={joinDetails(
-              describeAssignment(user, branches),
-              user.email,
-            )}
-            subtitleLineCount={1}
-            leading={<Avatar name={user.name} />}
-            trailing={
-              user.id === currentUserId && <Pill label="You" tone="accent" />
-            }
-            hasChevron
-            onPress={() => navigation.navigate('UserForm', { userId: user.id })}
-          />
-        )}
+        renderItem={renderUser}
         empty={invitationPrompt}
         footer={isOnlyUser ? invitationPrompt : undefined}
       />

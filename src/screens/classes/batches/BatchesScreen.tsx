@@ -1,5 +1,5 @@
 import Repeat from 'lucide-react-native/icons/repeat';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import type { ReactElement } from 'react';
 import { usePagedList } from '../../../api';
 import type { Batch } from '../../../api';
@@ -74,6 +74,20 @@ export function BatchesScreen({
     );
   }
 
+  const renderBatch = useCallback(
+    (batch: Batch) => (
+      <BatchRow
+        batch={batch}
+        onPress={
+          isDesk && !isEnded
+            ? () => navigation.navigate('BatchForm', { batchId: batch.id })
+            : undefined
+        }
+      />
+    ),
+    [isDesk, isEnded, navigation],
+  );
+
   return (
     <Screen
       header={
@@ -95,16 +109,7 @@ export function BatchesScreen({
         list={batches}
         hasFab={isDesk}
         getKey={batch => batch.id}
-        renderItem={batch => (
-          <BatchRow
-            batch={batch}
-            onPress={
-              isDesk && !isEnded
-                ? () => navigation.navigate('BatchForm', { batchId: batch.id })
-                : undefined
-            }
-          />
-        )}
+        renderItem={renderBatch}
         empty={renderEmptyState()}
       />
       {isDesk && Boolean(batches.items?.length) && (

@@ -9,7 +9,12 @@ import {
 import type { Booking, Slot } from '../../../api';
 import { useToast } from '../../../components';
 import { useAppDispatch } from '../../../store';
-import { createUuid, formatOrdinal, getCalendarRange } from '../../../utils';
+import {
+  createUuid,
+  formatOrdinal,
+  getCalendarRange,
+  useStableCallback,
+} from '../../../utils';
 import { BookingRefusalSheet } from './BookingRefusalSheet';
 
 export interface BookingAttempt {
@@ -103,7 +108,7 @@ export function useBookSlot({ onLeave }: BookSlotOptions = {}): BookSlot {
     pendingKeys.includes(buildKey(slotId, memberId));
 
   return {
-    bookSlot: attempt => sendAttempt(attempt, createUuid()),
+    bookSlot: useStableCallback(attempt => sendAttempt(attempt, createUuid())),
     isPending,
     refusalSheet: (
       <BookingRefusalSheet

@@ -1,7 +1,7 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Clock from 'lucide-react-native/icons/clock';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import type { ReactElement } from 'react';
 import type { Booking } from '../../../api';
 import { IconTile, ListRow, Pill } from '../../../components';
@@ -32,12 +32,15 @@ export function useBookingRows(
     ) ?? openBooking;
 
   return {
-    renderRow: booking => (
-      <BookingRow
-        key={booking.id}
-        booking={booking}
-        onPress={() => setOpenId(booking.id)}
-      />
+    renderRow: useCallback(
+      booking => (
+        <BookingRow
+          key={booking.id}
+          booking={booking}
+          onPress={() => setOpenId(booking.id)}
+        />
+      ),
+      [],
     ),
     sheets: (
       <>

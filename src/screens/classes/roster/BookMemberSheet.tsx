@@ -1,8 +1,9 @@
+import { useCallback } from 'react';
 import type { ReactElement } from 'react';
 import type { Member, Roster } from '../../../api';
 import { Button, Pill, Sheet } from '../../../components';
 import type { SheetVisibilityProps } from '../../../components';
-import { joinDetails } from '../../../utils';
+import { joinDetails, useStableCallback } from '../../../utils';
 import { MemberRow } from '../../members/MemberRow';
 import { MemberSearchList } from '../../members/MemberSearchList';
 import { useBookSlot } from '../booking/useBookSlot';
@@ -31,6 +32,8 @@ export function BookMemberSheet({
   );
 }
 
+type RowState = 'booked' | 'waitlisted' | 'pending' | 'available';
+
 function MemberSearch({ roster, onClose }: BookMemberProps): ReactElement {
   const { slot } = roster;
   const { bookSlot, isPending, refusalSheet } = useBookSlot({
@@ -39,40 +42,61 @@ function MemberSearch({ roster, onClose }: BookMemberProps): ReactElement {
   const isWaitlist = isSlotFull(slot);
   const label = isWaitlist ? 'Waitlist' : 'Book';
 
-  function renderMember(member: Member): ReactElement {
+  const bookMember = useStableCallback((memberId: string) =>
+    bookSlot({ slot, memberId, isWaitlist }),
+  );
+
+  function getRowState({ id }: Member): RowState {
     const isMember = ({ memberId }: { memberId: string }): boolean =>
-      memberId === member.id;
+      memberId === id;
     if (roster.booked.some(isMember)) {
-      return <MemberRow member={member} trailing={<Pill label="Booked" />} />;
+      return 'booked';
     }
     if (isWaitlist && roster.waitlist.some(isMember)) {
+      return 'waitlisted';
+    }
+    return isPending(slot.id, id) ? 'pending' : 'available';
+  }
+
+  const renderMember = useCallback(
+    (member: Member, state?: RowState) => {
+      if (state === 'booked') {
+        return <MemberRow member={member} trailing={<Pill label="Booked" />} />;
+      }
+      if (state === 'waitlisted') {
+        return (
+          <MemberRow
+            member={member}
+            trailing={<Pill label="Waiting" tone="warning" />}
+          />
+        );
+      }
       return (
         <MemberRow
           member={member}
-          trailing={<Pill label="Waiting" tone="warning" />}
+          action={
+            <Button
+              size="small"
+              variant="tinted"
+              label={label}
+              accessibilityLabel={`${label} ${member.name}`}
+              isLoading={state === 'pending'}
+              onPress={() => bookMember(member.id)}
+            />
+          }
         />
       );
-    }
-    return (
-      <MemberRow
-        member={member}
-        action={
-          <Button
-            size="small"
-            variant="tinted"
-            label={label}
-            accessibilityLabel={`${label} ${member.name}`}
-            isLoading={isPending(slot.id, member.id)}
-            onPress={() => bookSlot({ slot, memberId: member.id, isWaitlist })}
-          />
-        }
-      />
-    );
-  }
+    },
+    [bookMember, label],
+  );
 
   return (
     <>
-      <MemberSearchList branchId={slot.branchId} renderMember={renderMember} />
+      <MemberSearchList
+        branchId={slot.branchId}
+        getRowState={getRowState}
+        renderMember={renderMember}
+      />
       {refusalSheet}
     </>
   );

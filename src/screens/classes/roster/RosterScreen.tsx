@@ -1,9 +1,9 @@
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useGetRosterQuery } from '../../../api';
-import type { Roster, RosterEntry } from '../../../api';
+import type { BookingState, Roster, RosterEntry } from '../../../api';
 import {
   Banner,
   Button,
@@ -42,12 +42,24 @@ type Section = keyof typeof SECTION_TITLES;
 interface RosterItem {
   section: Section;
   entry: RosterEntry;
-  index: number;
+  state: BookingState;
+  note?: string;
 }
 
-function listItems(roster: Roster): RosterItem[] {
+function listItems(
+  roster: Roster,
+  getState: (entry: RosterEntry) => BookingState,
+): RosterItem[] {
   return (Object.keys(SECTION_TITLES) as Section[]).flatMap(section =>
-    roster[section].map((entry, index) => ({ section, entry, index })),
+    roster[section].map((entry, index) => ({
+      section,
+      entry,
+      state: getState(entry),
+      note:
+        section === 'waitlist'
+          ? `${formatOrdinal(index + 1)} in line`
+          : undefined,
+    })),
   );
 }
 
@@ -119,6 +131,23 @@ function LoadedRoster({
     );
   }
 
+  const renderEntry = useCallback(
+    ({ section, entry, state, note }: RosterItem) => (
+      <RosterRow
+        entry={entry}
+        state={state}
+        note={note}
+        onMark={
+          section === 'booked' && isMarkable
+            ? mark => markEntries([entry], mark)
+            : undefined
+        }
+        onPress={isManager ? () => setMenuEntry(entry) : undefined}
+      />
+    ),
+    [isManager, isMarkable, markEntries],
+  );
+
   return (
     <Screen
       header={
@@ -139,27 +168,11 @@ function LoadedRoster({
       }
     >
       <QueryList
-        list={convertQueryToList(query, listItems)}
+        list={convertQueryToList(query, data => listItems(data, getState))}
         getKey={({ entry }) => entry.bookingId}
         getSectionKey={({ section }) => section}
         renderSectionHeader={renderSectionHeader}
-        renderItem={({ section, entry, index }) => (
-          <RosterRow
-            entry={entry}
-            state={getState(entry)}
-            note={
-              section === 'waitlist'
-                ? `${formatOrdinal(index + 1)} in line`
-                : undefined
-            }
-            onMark={
-              section === 'booked' && isMarkable
-                ? state => markEntries([entry], state)
-                : undefined
-            }
-            onPress={isManager ? () => setMenuEntry(entry) : undefined}
-          />
-        )}
+        renderItem={renderEntry}
         header={
           <>
             <SlotHeroCard

@@ -4,6 +4,7 @@ import type { BookingState, Mark, RosterEntry } from '../../../api';
 import { useToast } from '../../../components';
 import { useServices } from '../../../services';
 import { useAppDispatch } from '../../../store';
+import { useStableCallback } from '../../../utils';
 
 interface MarkChange {
   bookingIds: string[];
@@ -45,7 +46,7 @@ export function useRosterMarks(slotId: string): RosterMarks {
       unsavedChanges
         .filter(change => change.bookingIds.includes(bookingId))
         .at(-1)?.state ?? state,
-    markEntries: (entries, state) => {
+    markEntries: useStableCallback((entries, state) => {
       const change = {
         bookingIds: entries.map(entry => entry.bookingId),
         state,
@@ -53,6 +54,6 @@ export function useRosterMarks(slotId: string): RosterMarks {
       haptics.trigger('selection');
       setUnsavedChanges(changes => [...changes, change]);
       lastSave.current = lastSave.current.then(() => saveChange(change));
-    },
+    }),
   };
 }

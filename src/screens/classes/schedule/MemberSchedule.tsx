@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { useGetBookingWeekQuery } from '../../../api';
 import type { Slot } from '../../../api';
@@ -11,14 +11,20 @@ import {
   getBookingOffer,
   getMemberSlotPill,
 } from '../booking/bookingStatus';
+import type { BookingOffer } from '../booking/bookingStatus';
 import { MissingPlanBanner } from '../booking/MissingPlanBanner';
 import { SlotSheet } from '../booking/SlotSheet';
 import { useBookSlot } from '../booking/useBookSlot';
 import type { ScheduleTarget } from '../routes';
-import type { SlotItemProps } from '../SlotCard';
+import type { SlotStatus } from '../SlotCard';
 import { getSlotPhase, isSlotOver } from '../slotStatus';
 import { ScheduleLayout } from './ScheduleLayout';
 import { useSchedule } from './useSchedule';
+
+interface MemberSlotItem extends SlotStatus {
+  offer: BookingOffer | undefined;
+  isBooking: boolean;
+}
 
 interface MemberScheduleProps {
   memberId: string;
@@ -71,7 +77,7 @@ export function MemberSchedule({
     Boolean(list.items?.length) &&
     !list.items?.some(slot => getSlotPhase(slot, now) === 'upcoming');
 
-  function getSlotProps(slot: Slot): SlotItemProps {
+  function buildItem(slot: Slot): MemberSlotItem {
     const booking = findSlotBooking(bookingWeek, slot.id);
     const offer = uncoveredDates.includes(slot.localDate)
       ? undefined
@@ -80,21 +86,27 @@ export function MemberSchedule({
       slot,
       pill: getMemberSlotPill(slot, booking, now),
       isMuted: isSlotOver(slot, now),
-      onPress: () => setOpenSlotId(slot.id),
-      action: offer && (
+      offer,
+      isBooking: isPending(slot.id, memberId),
+    };
+  }
+
+  const renderBookButton = useCallback(
+    ({ slot, offer, isBooking }: MemberSlotItem) =>
+      offer && (
         <Button
           size="small"
           label={offer.label}
           accessibilityLabel={`${offer.label}: ${slot.name}`}
           variant={offer.isWaitlist ? 'secondary' : 'primary'}
-          isLoading={isPending(slot.id, memberId)}
+          isLoading={isBooking}
           onPress={() =>
             bookSlot({ slot, memberId, isWaitlist: offer.isWaitlist })
           }
         />
       ),
-    };
-  }
+    [bookSlot, memberId],
+  );
 
   return (
     <ScheduleLayout
@@ -103,12 +115,13 @@ export function MemberSchedule({
       list={{
         ...list,
         // Without the member's bookings, a booked slot would offer "Book".
-        items: bookingWeek && list.items,
+        items: bookingWeek && list.items?.map(buildItem),
         error: list.error ?? weekQuery.error,
         isFetching: list.isFetching || weekQuery.isFetching,
         refetch: () => Promise.all([list.refetch(), weekQuery.refetch()]),
       }}
-      getSlotProps={getSlotProps}
+      onOpenSlot={setOpenSlotId}
+      renderAction={renderBookButton}
       detail={bookingWeek && day && describeAllowance(bookingWeek, day, today)}
       notice={
         noticeDate && (

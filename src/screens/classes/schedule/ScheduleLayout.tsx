@@ -1,6 +1,6 @@
+import { useCallback } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { useGetScheduleOptionsQuery } from '../../../api';
-import type { Slot } from '../../../api';
 import {
   CardsSkeleton,
   ListSkeleton,
@@ -13,7 +13,7 @@ import {
 import type { ListState } from '../../../components';
 import { joinDetails, useFormatters } from '../../../utils';
 import { SlotCard, SlotRow } from '../SlotCard';
-import type { SlotItemProps } from '../SlotCard';
+import type { SlotStatus } from '../SlotCard';
 import { ScheduleEmptyState } from './ScheduleEmptyState';
 import { ScheduleToolbar } from './ScheduleToolbar';
 import { ScheduleViewSwitch } from './ScheduleViewSwitch';
@@ -21,17 +21,19 @@ import type { Schedule } from './useSchedule';
 
 const SKELETON_HEIGHTS = [92, 92, 92, 92];
 
-interface ScheduleLayoutProps {
+interface ScheduleLayoutProps<Item> {
   schedule: Schedule;
-  /** Replaces `schedule.list`. */
-  list?: ListState<Slot>;
+  /** The slots of `schedule`, each with the state that its row shows. */
+  list: ListState<Item>;
   title: string;
   /** Whom the schedule books for; starts the subtitle. */
   subject?: string;
   leading: 'drawer' | 'back' | 'none';
   /** Drawn above the week's controls. */
   switcher?: ReactNode;
-  getSlotProps: (slot: Slot) => SlotItemProps;
+  /** A new identity of this or of `renderAction` renders every row. */
+  onOpenSlot: (slotId: string) => void;
+  renderAction?: (item: Item) => ReactNode;
   /** Shown at the end of the list's heading. */
   detail?: string;
   /** Drawn between the heading and the slots. */
@@ -42,31 +44,47 @@ interface ScheduleLayoutProps {
 }
 
 /** The day and week views that every role shares. */
-export function ScheduleLayout({
+export function ScheduleLayout<Item extends SlotStatus>({
   schedule,
-  list = schedule.list,
+  list,
   title,
   subject,
   leading,
-  getSlotProps,
+  onOpenSlot,
+  renderAction,
   detail,
   notice,
   switcher,
   footer,
   children,
-}: ScheduleLayoutProps): ReactElement {
+}: ScheduleLayoutProps<Item>): ReactElement {
   const { date, week, view, filters } = schedule;
   const { formatDate, formatShortDate } = useFormatters();
   const options = useGetScheduleOptionsQuery().currentData;
   const hasManyBranches = (options?.branches.length ?? 0) > 1;
   const branch = options?.branches.find(({ id }) => id === filters.branchId);
   const trainer = options?.trainers.find(({ id }) => id === filters.trainerId);
+  const hasBranchName = hasManyBranches && !branch;
   const isDayView = view === 'day';
   const SlotItem = isDayView ? SlotCard : SlotRow;
   const dayPattern = useIsNarrow() ? 'ddd D MMM' : 'dddd D MMMM';
   const heading = isDayView
     ? formatDate(date, dayPattern)
     : `${formatShortDate(week.from)} – ${formatShortDate(week.to)}`;
+
+  const renderSlot = useCallback(
+    (item: Item) => (
+      <SlotItem
+        slot={item.slot}
+        pill={item.pill}
+        isMuted={item.isMuted}
+        action={renderAction?.(item)}
+        onPress={() => onOpenSlot(item.slot.id)}
+        hasBranchName={hasBranchName}
+      />
+    ),
+    [SlotItem, hasBranchName, onOpenSlot, renderAction],
+  );
 
   return (
     <Screen
@@ -96,21 +114,16 @@ export function ScheduleLayout({
         list={list}
         layout={isDayView ? 'separate' : 'grouped'}
         scrollResetKey={heading}
-        getKey={slot => slot.id}
-        getSectionKey={slot => slot.localDate}
+        getKey={({ slot }) => slot.id}
+        getSectionKey={({ slot }) => slot.localDate}
         renderSectionHeader={
           isDayView
             ? undefined
-            : slot => (
+            : ({ slot }) => (
                 <SectionLabel title={formatDate(slot.localDate, dayPattern)} />
               )
         }
-        renderItem={slot => (
-          <SlotItem
-            {...getSlotProps(slot)}
-            hasBranchName={hasManyBranches && !branch}
-          />
-        )}
+        renderItem={renderSlot}
         header={
           <>
             {isDayView || detail ? (

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Button } from '../../../components';
 import type { TabScreenProps } from '../../../navigation/types';
 import { useCurrentUser, useSelectedBranch } from '../../../store';
-import { useStaffSlotProps } from '../StaffSlotItem';
+import { getStaffSlotStatus, useOpenRoster } from '../StaffSlotItem';
 import { useIsDesk } from '../useIsDesk';
 import { ScheduleLayout } from './ScheduleLayout';
 import { useSchedule } from './useSchedule';
@@ -18,12 +18,17 @@ export function StaffScheduleScreen({
     defaultBranchId: isDesk ? branch.id : undefined,
     params: route.params,
   });
+  const { list, now } = schedule;
   return (
     <ScheduleLayout
       schedule={schedule}
       title="Classes"
       leading={isDesk ? 'drawer' : 'none'}
-      getSlotProps={useStaffSlotProps(schedule.now)}
+      list={{
+        ...list,
+        items: list.items?.map(slot => getStaffSlotStatus(slot, now)),
+      }}
+      onOpenSlot={useOpenRoster()}
       footer={useCurrentUser().members.map(({ id, name, branchId }) => (
         <Button
           key={id}

@@ -1,6 +1,6 @@
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import type { ReactElement } from 'react';
 import { usePagedList } from '../../../api';
 import type { Member } from '../../../api';
@@ -26,40 +26,43 @@ export function DeletedMembersScreen({
   const [selectedMember, setSelectedMember] = useState<Member | null>(null);
   const [isConfirming, setIsConfirming] = useState(false);
 
-  function confirmErasure(member: Member): void {
-    setSelectedMember(member);
-    setIsConfirming(true);
-  }
+  const renderMember = useCallback(
+    (member: Member) => (
+      <MemberRow
+        member={member}
+        subtitle={joinDetails(
+          member.deletedAt &&
+            `Deleted ${formatShortDate(getLocalDate(member.deletedAt))}`,
+          isPositiveMoney(member.balance) &&
+            `${formatShortMoney(member.balance)}\u00a0due`,
+        )}
+        action={
+          <Row gap="xs">
+            <RestoreButton member={member} />
+            <IconButton
+              icon={Trash}
+              label={`Erase ${member.name}`}
+              onPress={() => {
+                setSelectedMember(member);
+                setIsConfirming(true);
+              }}
+            />
+          </Row>
+        }
+        onPress={() =>
+          navigation.navigate('MemberProfile', { memberId: member.id })
+        }
+      />
+    ),
+    [formatShortDate, formatShortMoney, getLocalDate, navigation],
+  );
 
   return (
     <Screen header={<ScreenHeader title="Deleted members" />}>
       <QueryList
         list={members}
         getKey={member => member.id}
-        renderItem={member => (
-          <MemberRow
-            member={member}
-            subtitle={joinDetails(
-              member.deletedAt &&
-                `Deleted ${formatShortDate(getLocalDate(member.deletedAt))}`,
-              isPositiveMoney(member.balance) &&
-                `${formatShortMoney(member.balance)}\u00a0due`,
-            )}
-            action={
-              <Row gap="xs">
-                <RestoreButton member={member} />
-                <IconButton
-                  icon={Trash}
-                  label={`Erase ${member.name}`}
-                  onPress={() => confirmErasure(member)}
-                />
-              </Row>
-            }
-            onPress={() =>
-              navigation.navigate('MemberProfile', { memberId: member.id })
-            }
-          />
-        )}
+        renderItem={renderMember}
         empty={
           <EmptyState
             icon={ArchiveRestore}

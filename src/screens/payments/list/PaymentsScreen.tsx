@@ -28,6 +28,10 @@ import type { StatusFilter } from './paymentFilters';
 import { PaymentFilterSheet } from './PaymentFilterSheet';
 import { PaymentRow } from './PaymentRow';
 
+function renderPayment(payment: Payment): ReactElement {
+  return <PaymentRow payment={payment} />;
+}
+
 export function PaymentsScreen({
   route,
 }: RootScreenProps<'Payments'>): ReactElement {
@@ -102,7 +106,7 @@ export function PaymentsScreen({
             title={formatters.formatRelativeDate(getDate(payment))}
           />
         )}
-        renderItem={payment => <PaymentRow payment={payment} />}
+        renderItem={renderPayment}
         empty={
           status === 'all' && filterText === '' ? (
             <EmptyState

@@ -4,6 +4,7 @@ import {
   buildPayment,
   createErrorReply,
   createHtmlReply,
+  NETWORK_FAILURE,
   TEST_TOKENS,
 } from '../../../test-utils';
 import {
