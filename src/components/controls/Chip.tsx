@@ -5,6 +5,7 @@ import { colors, radii, sizes, spacing } from '../../theme';
 import { Row } from '../base/Stack';
 import { Text } from '../base/Text';
 import { Touchable } from '../base/Touchable';
+import { useControlBackground } from '../overlays/useControlBackground';
 import { formatOptionLabel } from './Option';
 import type { SelectionProps } from './Option';
 
@@ -23,6 +24,7 @@ export function Chip({
   isSelected = false,
   role = 'button',
 }: ChipProps): ReactElement {
+  const background = useControlBackground();
   const foreground = isSelected ? 'onAccent' : 'textSoft';
   return (
     <Touchable
@@ -31,7 +33,7 @@ export function Chip({
       onPress={() => onPress()}
       style={styles.target}
     >
-      <View style={[styles.chip, isSelected && styles.selected]}>
+      <View style={[styles.chip, background, isSelected && styles.selected]}>
         {Icon && <Icon size={sizes.iconSmall} color={colors[foreground]} />}
         <Text
           variant="captionStrong"
@@ -91,7 +93,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     borderWidth: 1,
     borderColor: colors.border,
-    backgroundColor: colors.surface,
   },
   label: { flexShrink: 1 },
   selected: { backgroundColor: colors.accent, borderColor: colors.accent },

@@ -21,15 +21,12 @@ export function CountCard({
   const { formatMoney, formatDateTime } = formatters;
   return (
     <Card>
-      <Row align="flex-start">
-        <Stack fill gap="xxs">
-          <Text variant="bodyStrong">{`Counted by ${count.userName}`}</Text>
-          <Text variant="caption" color="textMuted">
-            {formatDateTime(count.countedAt)}
-          </Text>
-        </Stack>
-        <Pill {...describeDifference(count, formatters)} />
-      </Row>
+      <Stack gap="xxs">
+        <Text variant="bodyStrong">{`Counted by ${count.userName}`}</Text>
+        <Text variant="caption" color="textMuted">
+          {formatDateTime(count.countedAt)}
+        </Text>
+      </Stack>
       <Divider />
       <KeyValueRow
         label="Opening cash"
@@ -37,6 +34,10 @@ export function CountCard({
       />
       <KeyValueRow label="Expected" value={formatMoney(count.expectedCash)} />
       <KeyValueRow label="Counted" value={formatMoney(count.countedCash)} />
+      <Row accessible wrap gap="xs" justify="space-between">
+        <Text color="textMuted">Difference</Text>
+        <Pill {...describeDifference(count, formatters)} />
+      </Row>
       {count.note !== null && <Text color="textSoft">{`“${count.note}”`}</Text>}
     </Card>
   );

@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import Calculator from 'lucide-react-native/icons/calculator';
 import type { ReactElement } from 'react';
 import type { DailyRevenue } from '../../api';
 import {
   Avatar,
   DataCard,
+  EmptyState,
   Figure,
   ListGroup,
   ListRow,
@@ -13,7 +15,12 @@ import {
   Stack,
   Text,
 } from '../../components';
-import { formatCount, joinDetails, useFormatters } from '../../utils';
+import {
+  formatCount,
+  joinDetails,
+  useFormatters,
+  ZERO_MONEY,
+} from '../../utils';
 import { MethodBreakdown } from '../reports/RevenueBreakdown';
 import { CountCard } from './CountCard';
 import { LateSection } from './LateSection';
@@ -41,18 +48,24 @@ export function DailyRevenueView({ day }: { day: DailyRevenue }): ReactElement {
           <Figure fitLength={14} testID="day-total">
             {formatMoney(day.total)}
           </Figure>
-          <Text variant="caption" color="textMuted">
-            {hasEntries
-              ? joinDetails(
-                  formatCount(day.paymentCount, 'payment'),
-                  day.refundCount > 0 &&
-                    `${formatMoney(day.refunded)} refunded`,
-                  `${formatMoney(day.cashTotal)} cash`,
-                )
-              : 'No payments on this day. You can still count the drawer.'}
-          </Text>
+          {hasEntries && (
+            <Text variant="caption" color="textMuted">
+              {joinDetails(
+                formatCount(day.paymentCount, 'payment'),
+                day.refundCount > 0 && `${formatMoney(day.refunded)} refunded`,
+                `${formatMoney(day.cashTotal)} cash`,
+              )}
+            </Text>
+          )}
         </Stack>
       </DataCard>
+      {!hasEntries && !latestCount && (
+        <EmptyState
+          icon={Calculator}
+          title="No payments on this day"
+          message="You can still count the drawer, to keep a record of what it held."
+        />
+      )}
       {latestCount && <CountCard count={latestCount} />}
       <LateSection day={day} />
       <MethodBreakdown methods={day.byMethod} />
@@ -73,7 +86,8 @@ export function DailyRevenueView({ day }: { day: DailyRevenue }): ReactElement {
                 title={collector.name}
                 subtitle={joinDetails(
                   formatCount(collector.paymentCount, 'payment'),
-                  `${formatMoney(collector.cashTotal)} cash`,
+                  collector.cashTotal !== ZERO_MONEY &&
+                    `${formatMoney(collector.cashTotal)} cash`,
                 )}
                 leading={<Avatar name={collector.name} />}
                 value={formatMoney(collector.total)}

@@ -4,7 +4,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import type { AbsentMember } from '../../api';
-import { IconButton, Row } from '../../components';
+import { IconButton, Row, useIsNarrow } from '../../components';
 import { useGym } from '../../store';
 import { countDaysBetween, getFirstName, useFormatters } from '../../utils';
 import {
@@ -15,7 +15,7 @@ import { MemberRow } from '../members/MemberRow';
 
 export const ABSENCE_TITLE = 'Not seen for 14 days';
 export const NO_ABSENCE_MESSAGE =
-  'Every active member has been in during the last two weeks.';
+  'A member with a plan is listed here after two weeks without a visit.';
 
 export function AbsentMemberRow({
   item: { member, lastAttendanceDate },
@@ -26,6 +26,7 @@ export function AbsentMemberRow({
   const gym = useGym();
   const { getToday } = useFormatters();
   const openApp = useOpenContactApp();
+  const isNarrow = useIsNarrow();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
@@ -41,11 +42,14 @@ export function AbsentMemberRow({
         }
         action={
           <Row gap="sm">
-            <IconButton
-              icon={Phone}
-              label={`Call ${member.name}`}
-              onPress={() => openApp('openDialer', member.phone)}
-            />
+            {/* The sheet offers the call too. */}
+            {!isNarrow && (
+              <IconButton
+                icon={Phone}
+                label={`Call ${member.name}`}
+                onPress={() => openApp('openDialer', member.phone)}
+              />
+            )}
             <IconButton
               icon={MessageCircle}
               label={`Message ${member.name}`}

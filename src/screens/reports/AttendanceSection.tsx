@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import ScanLine from 'lucide-react-native/icons/scan-line';
 import Trophy from 'lucide-react-native/icons/trophy';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
@@ -6,24 +7,22 @@ import { StyleSheet } from 'react-native';
 import type { AttendanceReport, SlotTotals } from '../../api';
 import {
   Card,
+  EmptyState,
   IconTile,
   KeyValueRow,
   ListGroup,
   ListRow,
-  MeterRow,
   SectionLabel,
-  StatsStrip,
-  Text,
 } from '../../components';
 import { spacing } from '../../theme';
-import { countDaysBetween, formatCount, useFormatters } from '../../utils';
+import { formatCount, useFormatters } from '../../utils';
+import { AttendanceStats } from './AttendanceStats';
 import { buildDatePoints, buildHourPoints } from './charts/chartPoints';
 import { HeatMap, sumByHour } from './charts/HeatMap';
 import { ReportChart } from './charts/ReportChart';
+import { FillRateRow } from './FillRateRow';
 import { HeadlineCard } from './HeadlineCard';
 import type { ReportFilter } from './reportFilter';
-
-const NO_VALUE = '–';
 
 export function AttendanceSection({
   report,
@@ -33,21 +32,9 @@ export function AttendanceSection({
   filter: ReportFilter;
 }): ReactElement {
   const navigation = useNavigation();
-  const { formatNumber, getToday } = useFormatters();
-  const {
-    checkInCount,
-    checkInsPerMember,
-    averageDurationMin,
-    series,
-    heatMap,
-  } = report;
+  const { formatNumber } = useFormatters();
+  const { checkInCount, series, heatMap } = report;
   const isOneDay = series.length === 1;
-  const elapsedDayCount = Math.min(
-    series.length,
-    countDaysBetween(filter.from, getToday()) + 1,
-  );
-  const formatAverage = (value: number): string =>
-    formatNumber(Number(value.toFixed(value < 100 ? 1 : 0)));
 
   return (
     <>
@@ -59,9 +46,12 @@ export function AttendanceSection({
         formatValue={formatNumber}
       >
         {checkInCount === 0 ? (
-          <Text color="textMuted">
-            No visits in this period. Check-ins appear here as they happen.
-          </Text>
+          <EmptyState
+            isCompact
+            icon={ScanLine}
+            title="No visits in this period"
+            message="Check-ins appear here as they happen."
+          />
         ) : (
           <ReportChart
             label="Visits over time"
@@ -77,30 +67,7 @@ export function AttendanceSection({
           />
         )}
       </HeadlineCard>
-      {checkInCount > 0 && (
-        <StatsStrip
-          stats={[
-            {
-              label: 'Per day',
-              value: formatAverage(checkInCount / elapsedDayCount),
-            },
-            {
-              label: 'Per member',
-              value:
-                checkInsPerMember === null
-                  ? NO_VALUE
-                  : formatAverage(checkInsPerMember),
-            },
-            {
-              label: 'Avg stay',
-              value:
-                averageDurationMin === null
-                  ? NO_VALUE
-                  : `${averageDurationMin} min`,
-            },
-          ]}
-        />
-      )}
+      {checkInCount > 0 && <AttendanceStats report={report} filter={filter} />}
       {checkInCount > 0 && !isOneDay && (
         <>
           <SectionLabel title="Busy hours" />
@@ -141,11 +108,7 @@ function SlotsCard({ slots }: { slots: SlotTotals }): ReactElement {
         detail={`${formatNumber(slots.slotCount)} run`}
       />
       <Card style={styles.slots}>
-        <MeterRow
-          label="Fill rate"
-          value={`${slots.fillPercentage}%`}
-          fraction={slots.bookedCount / slots.capacity}
-        />
+        <FillRateRow slots={slots} />
         <KeyValueRow
           label="Seats booked"
           value={`${formatNumber(slots.bookedCount)} of ${formatNumber(slots.capacity)}`}

@@ -9,7 +9,6 @@ import {
   Button,
   Card,
   CardsSkeleton,
-  Chip,
   IconTile,
   KeyValueRow,
   QueryView,
@@ -17,9 +16,10 @@ import {
   Sheet,
   Stack,
   Text,
+  useIsNarrow,
 } from '../../components';
-import { spacing } from '../../theme';
 import { formatCount, joinDetails, useFormatters } from '../../utils';
+import { ChipGrid } from './ChipGrid';
 import { useBranchLabel } from './reportFilter';
 import type { ReportFilter } from './reportFilter';
 import { useShareExport } from './useShareExport';
@@ -53,7 +53,10 @@ const EXPORT_FILES: Record<ExportKind, ExportFile> = {
   },
   staff: { label: 'Staff', description: 'Members added, fees and classes run' },
 };
-const EXPORT_KINDS = Object.keys(EXPORT_FILES) as ExportKind[];
+const FILE_OPTIONS = Object.entries(EXPORT_FILES).map(([kind, { label }]) => ({
+  value: kind as ExportKind,
+  label,
+}));
 
 interface ExportSheetProps {
   initialKind: ExportKind;
@@ -69,6 +72,7 @@ export function ExportSheet({
 }: ExportSheetProps): ReactElement {
   const { formatDateRange } = useFormatters();
   const branchLabel = useBranchLabel(filter.branchId);
+  const isNarrow = useIsNarrow();
   const [kind, setKind] = useState(initialKind);
   const [isVisible, setIsVisible] = useState(true);
   const { shareExport, isSharing, errorMessage } = useShareExport(filter);
@@ -112,17 +116,13 @@ export function ExportSheet({
         />
       }
     >
-      <Row role="radiogroup" aria-label="File" wrap style={styles.kinds}>
-        {EXPORT_KINDS.map(option => (
-          <Chip
-            key={option}
-            role="radio"
-            label={EXPORT_FILES[option].label}
-            isSelected={option === kind}
-            onPress={() => setKind(option)}
-          />
-        ))}
-      </Row>
+      <ChipGrid
+        label="File"
+        columnCount={isNarrow ? 2 : 3}
+        options={FILE_OPTIONS}
+        value={kind}
+        onChange={setKind}
+      />
       <QueryView
         query={query}
         isCompact
@@ -150,7 +150,7 @@ function SummaryCard({
           <Text variant="captionStrong">{summary.fileName}</Text>
           <Text variant="caption" color="textMuted">
             {summary.rowCount === 0
-              ? 'Nothing to export. Try another period or branch.'
+              ? `Nothing to export ${file.ignoresPeriod ? 'today' : 'for this period'}`
               : file.description}
           </Text>
         </Stack>
@@ -164,6 +164,5 @@ function SummaryCard({
 }
 
 const styles = StyleSheet.create({
-  kinds: { gap: spacing.xxs, columnGap: spacing.sm },
   summary: { minHeight: 134 },
 });

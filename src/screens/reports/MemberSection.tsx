@@ -1,6 +1,7 @@
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement } from 'react';
 import type { MemberReport } from '../../api';
-import { Card, MeterRow, StatsStrip, Text } from '../../components';
+import { Card, EmptyState, MeterRow, StatsStrip, Text } from '../../components';
 import { formatCount, useFormatters } from '../../utils';
 import { buildDatePoints } from './charts/chartPoints';
 import { ReportChart } from './charts/ReportChart';
@@ -24,7 +25,12 @@ export function MemberSection({
         formatValue={formatNumber}
       >
         {newCount === 0 && (
-          <Text color="textMuted">Nobody joined in this period.</Text>
+          <EmptyState
+            isCompact
+            icon={UserPlus}
+            title="Nobody joined in this period"
+            message="Members you add appear here. Imported ones don’t count as new."
+          />
         )}
         {newCount > 0 && series.length > 1 && (
           <ReportChart
@@ -49,22 +55,20 @@ export function MemberSection({
   );
 }
 
-function RenewalCard({ report }: { report: MemberReport }): ReactElement {
+function RenewalCard({
+  report,
+}: {
+  report: MemberReport;
+}): ReactElement | null {
   const { getToday, formatNumber } = useFormatters();
   const { renewalPercentage, retainedCount, lapsedCount, previous } = report;
   if (renewalPercentage === null) {
-    return (
-      <Card>
-        <Text color="textMuted">
-          No plan ended in this period, so there is no renewal rate.
-        </Text>
-      </Card>
-    );
+    return null;
   }
   const comparison =
     previous.renewalPercentage === null
       ? ''
-      : ` It was ${previous.renewalPercentage}% for ${formatPreviousPeriod(report.previousPeriod, getToday())}.`;
+      : ` The rate was ${previous.renewalPercentage}% for ${formatPreviousPeriod(report.previousPeriod, getToday())}.`;
   return (
     <Card>
       <MeterRow
@@ -73,7 +77,7 @@ function RenewalCard({ report }: { report: MemberReport }): ReactElement {
         fraction={renewalPercentage / 100}
       />
       <Text variant="caption" color="textMuted">
-        {`Renewed: ${formatNumber(retainedCount)} of the ${formatCount(retainedCount + lapsedCount, 'plan')} that ended.${comparison}`}
+        {`${formatCount(retainedCount + lapsedCount, 'plan')} ended, and ${formatNumber(retainedCount)} led to another.${comparison}`}
       </Text>
     </Card>
   );

@@ -1,8 +1,10 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { Chip, ChipRow, useIsNarrow } from '../../components';
+import { StyleSheet } from 'react-native';
+import { Chip, Row } from '../../components';
 import type { Option } from '../../components';
+import { spacing } from '../../theme';
 import { useFormatters } from '../../utils';
 import { convertPeriod, formatPeriod, getPeriodUnit } from './period';
 import type { PeriodUnit } from './period';
@@ -10,7 +12,7 @@ import { PeriodSheet } from './PeriodSheet';
 import { RangeSheet } from './RangeSheet';
 import type { ReportFilterProps } from './reportFilter';
 
-const UNIT_OPTIONS: readonly Option<PeriodUnit | undefined>[] = [
+const UNIT_OPTIONS: readonly Option<PeriodUnit>[] = [
   { value: 'day', label: 'Day' },
   { value: 'month', label: 'Month' },
   { value: 'year', label: 'Year' },
@@ -24,27 +26,29 @@ export function PeriodBar({
   const today = useFormatters().getToday();
   const [isListOpen, setIsListOpen] = useState(false);
   const [isRangeOpen, setIsRangeOpen] = useState(false);
-  const isNarrow = useIsNarrow();
   const unit = getPeriodUnit(filter);
 
   return (
     <>
-      <ChipRow
-        label="Period"
-        options={UNIT_OPTIONS}
-        value={unit}
-        onChange={newUnit =>
-          newUnit && onChange(convertPeriod(filter, newUnit, today))
-        }
-        trailing={
-          <Chip
-            icon={isNarrow ? undefined : Calendar}
-            label={formatPeriod(filter, today)}
-            isSelected={unit === undefined}
-            onPress={() => (unit ? setIsListOpen(true) : setIsRangeOpen(true))}
-          />
-        }
-      />
+      <Row wrap justify="space-between" style={styles.bar}>
+        <Row role="radiogroup" aria-label="Period" gap="sm">
+          {UNIT_OPTIONS.map(({ value, label }) => (
+            <Chip
+              key={value}
+              role="radio"
+              label={label}
+              isSelected={value === unit}
+              onPress={() => onChange(convertPeriod(filter, value, today))}
+            />
+          ))}
+        </Row>
+        <Chip
+          icon={Calendar}
+          label={formatPeriod(filter, today)}
+          isSelected={unit === undefined}
+          onPress={() => (unit ? setIsListOpen(true) : setIsRangeOpen(true))}
+        />
+      </Row>
       {unit && (
         <PeriodSheet
           isVisible={isListOpen}
@@ -65,3 +69,8 @@ export function PeriodBar({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // A chip's touch target is taller than the chip.
+  bar: { marginVertical: -spacing.xs, rowGap: 0, columnGap: spacing.sm },
+});

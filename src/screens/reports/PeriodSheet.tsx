@@ -1,13 +1,12 @@
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { ReportPeriod } from '../../api';
-import { Button, Chip, SectionLabel, Sheet, Stack } from '../../components';
+import { Button, SectionLabel, Sheet, Stack } from '../../components';
 import type { SheetVisibilityProps } from '../../components';
 import { useGym } from '../../store';
-import { spacing } from '../../theme';
 import { useFormatters } from '../../utils';
 import type { CalendarDate } from '../../utils';
+import { ChipGrid } from './ChipGrid';
 import { createPeriod } from './period';
 import type { PeriodUnit } from './period';
 import { listPeriodGroups } from './periodGroups';
@@ -57,41 +56,19 @@ export function PeriodSheet({
         ({ title, options }) => (
           <Stack key={title ?? unit} gap="sm">
             {title && <SectionLabel title={title} />}
-            <View
-              role="radiogroup"
-              aria-label={title ?? TITLES[unit]}
-              style={styles.grid}
-            >
-              {options.map(({ value, label }) => (
-                <View
-                  key={value}
-                  style={[styles.cell, unit === 'day' && styles.wideCell]}
-                >
-                  <Chip
-                    role="radio"
-                    label={label}
-                    isSelected={value === selectedDate}
-                    onPress={() => {
-                      onClose();
-                      onSelect(createPeriod(unit, value));
-                    }}
-                  />
-                </View>
-              ))}
-            </View>
+            <ChipGrid
+              label={title ?? TITLES[unit]}
+              columnCount={unit === 'day' ? 2 : 4}
+              options={options}
+              value={selectedDate}
+              onChange={date => {
+                onClose();
+                onSelect(createPeriod(unit, date));
+              }}
+            />
           </Stack>
         ),
       )}
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  grid: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    marginHorizontal: -spacing.xs,
-  },
-  cell: { width: '25%', paddingHorizontal: spacing.xs },
-  wideCell: { width: '50%' },
-});

@@ -1,28 +1,19 @@
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import type { ReactElement } from 'react';
 import type { RevenuePoint, RevenueReport } from '../../api';
 import {
-  Card,
   CardsSkeleton,
-  Divider,
-  KeyValueRow,
+  EmptyState,
   QueryView,
-  SectionLabel,
   StatsStrip,
-  Text,
 } from '../../components';
 import type { QueryState } from '../../components';
-import {
-  convertFromCents,
-  convertToCents,
-  formatCount,
-  isPositiveMoney,
-  negateMoney,
-  useFormatters,
-} from '../../utils';
+import { convertFromCents, convertToCents, useFormatters } from '../../utils';
 import { buildDatePoints } from './charts/chartPoints';
 import { ReportChart } from './charts/ReportChart';
 import { HeadlineCard } from './HeadlineCard';
 import { MethodBreakdown, RevenueBreakdown } from './RevenueBreakdown';
+import { CollectedTotals, SalesTotals } from './RevenueTotals';
 
 const CENTS_PER_UNIT = 100;
 
@@ -36,7 +27,7 @@ export function RevenueSection({
   report,
   trend,
 }: RevenueSectionProps): ReactElement {
-  const { formatMoney, formatShortMoney, formatNumber } = useFormatters();
+  const { formatShortMoney, formatNumber } = useFormatters();
   const { paymentCount, refundCount, collected, refunded } = report;
   const averageCents = Math.round(
     convertToCents(collected) / Math.max(paymentCount, 1),
@@ -65,9 +56,12 @@ export function RevenueSection({
         )}
         {!trend && hasEntries && <RevenueChart series={report.series} />}
         {!trend && !hasEntries && (
-          <Text color="textMuted">
-            No payments in this period. Pick another to see its revenue.
-          </Text>
+          <EmptyState
+            isCompact
+            icon={ChartColumn}
+            title="No payments in this period"
+            message="Each payment appears here as soon as it is collected."
+          />
         )}
       </HeadlineCard>
       {hasEntries && (
@@ -92,58 +86,8 @@ export function RevenueSection({
           tone: planId ? 'accent' : 'neutral',
         }))}
       />
-      {hasEntries && (
-        <>
-          <SectionLabel title="Money in" />
-          <Card>
-            <KeyValueRow label="Collected" value={formatMoney(collected)} />
-            <KeyValueRow
-              label="Refunded"
-              value={formatMoney(negateMoney(refunded))}
-            />
-            <Divider />
-            <KeyValueRow
-              label="Net"
-              value={formatMoney(report.total)}
-              isEmphasized
-            />
-            {convertToCents(report.tax) !== 0 && (
-              <KeyValueRow
-                label="Tax included"
-                value={formatMoney(report.tax)}
-              />
-            )}
-          </Card>
-        </>
-      )}
-      <SectionLabel title="Sold and outstanding" />
-      <Card>
-        <KeyValueRow
-          label={`${formatCount(report.saleCount, 'plan')} sold`}
-          value={formatMoney(report.sold)}
-        />
-        {isPositiveMoney(report.discounts) && (
-          <KeyValueRow
-            label="Discounts given"
-            value={formatMoney(report.discounts)}
-          />
-        )}
-        {isPositiveMoney(report.cancellationCredits) && (
-          <KeyValueRow
-            label="Cancellation credits"
-            value={formatMoney(negateMoney(report.cancellationCredits))}
-          />
-        )}
-        <Divider />
-        <KeyValueRow
-          label="Outstanding today"
-          value={formatMoney(report.outstanding)}
-          valueColor={report.debtorCount > 0 ? 'danger' : undefined}
-        />
-        <Text variant="caption" color="textMuted">
-          A sale counts as revenue only when it is paid.
-        </Text>
-      </Card>
+      {hasEntries && <CollectedTotals report={report} />}
+      <SalesTotals report={report} />
     </>
   );
 }

@@ -5,13 +5,19 @@ import {
   Card,
   Divider,
   Figure,
-  MeterRow,
   Row,
   Stack,
   Text,
+  useIsNarrow,
 } from '../../components';
 import { ROLE_LABELS } from '../../navigation/roles';
-import { formatCount, joinDetails, useFormatters } from '../../utils';
+import { joinDetails, useFormatters } from '../../utils';
+import { FillRateRow } from './FillRateRow';
+
+interface Stat {
+  label: string;
+  value: string;
+}
 
 interface StaffCardProps {
   item: StaffPerformance;
@@ -20,76 +26,57 @@ interface StaffCardProps {
 export function PerformanceCard({ item }: StaffCardProps): ReactElement {
   const { formatNumber, formatShortMoney } = useFormatters();
   const { slotCount, fillPercentage } = item.slots;
-  const stats = [
-    { label: 'Members added', value: formatNumber(item.addedMemberCount) },
-    { label: 'Classes run', value: formatNumber(slotCount) },
-    {
-      label: 'Class fill',
-      value: fillPercentage === null ? '–' : `${fillPercentage}%`,
-    },
-  ];
   return (
     <StaffCard
       item={item}
-      value={formatShortMoney(item.revenue)}
-      caption="collected"
+      headline={{ label: 'collected', value: formatShortMoney(item.revenue) }}
     >
-      <Row gap="sm" align="flex-start">
-        {stats.map(({ label, value }) => (
-          <Stack key={label} accessible fill gap="xxs">
-            <Text variant="bodyStrong">{value}</Text>
-            <Text variant="micro" color="textMuted">
-              {label}
-            </Text>
-          </Stack>
-        ))}
-      </Row>
+      <StatRow
+        stats={[
+          {
+            label: 'Members added',
+            value: formatNumber(item.addedMemberCount),
+          },
+          { label: 'Classes run', value: formatNumber(slotCount) },
+          {
+            label: 'Fill rate',
+            value: fillPercentage === null ? '–' : `${fillPercentage}%`,
+          },
+        ]}
+      />
     </StaffCard>
   );
 }
 
 export function TrainerCard({ item }: StaffCardProps): ReactElement {
   const { formatNumber } = useFormatters();
-  const {
-    slotCount,
-    capacity,
-    bookedCount,
-    attendedCount,
-    noShowCount,
-    fillPercentage,
-  } = item.slots;
+  const { slots } = item;
   return (
     <StaffCard
       item={item}
-      value={formatNumber(slotCount)}
-      caption={slotCount === 1 ? 'class' : 'classes'}
+      headline={{
+        label: slots.slotCount === 1 ? 'class' : 'classes',
+        value: formatNumber(slots.slotCount),
+      }}
     >
-      <MeterRow
-        label="Fill rate"
-        value={`${fillPercentage}%`}
-        fraction={bookedCount / capacity}
+      <FillRateRow slots={slots} />
+      <StatRow
+        stats={[
+          { label: 'Booked', value: formatNumber(slots.bookedCount) },
+          { label: 'Present', value: formatNumber(slots.attendedCount) },
+          { label: 'No-shows', value: formatNumber(slots.noShowCount) },
+        ]}
       />
-      <Text variant="caption" color="textMuted">
-        {joinDetails(
-          `${formatNumber(bookedCount)} booked`,
-          `${formatNumber(attendedCount)} present`,
-          formatCount(noShowCount, 'no-show'),
-        )}
-      </Text>
     </StaffCard>
   );
 }
 
 function StaffCard({
   item,
-  value,
-  caption,
+  headline,
   children,
-}: StaffCardProps & {
-  value: string;
-  caption: string;
-  children: ReactNode;
-}): ReactElement {
+}: StaffCardProps & { headline: Stat; children: ReactNode }): ReactElement {
+  const isNarrow = useIsNarrow();
   return (
     <Card>
       <Row accessible>
@@ -101,16 +88,36 @@ function StaffCard({
           <Text variant="caption" color="textMuted">
             {joinDetails(ROLE_LABELS[item.role], !item.active && 'Deactivated')}
           </Text>
+          {isNarrow && (
+            <Text variant="captionStrong">{`${headline.value} ${headline.label}`}</Text>
+          )}
         </Stack>
-        <Stack gap="xxs" align="flex-end">
-          <Figure variant="heading">{value}</Figure>
-          <Text variant="caption" color="textMuted">
-            {caption}
-          </Text>
-        </Stack>
+        {!isNarrow && (
+          <Stack gap="xxs" align="flex-end">
+            <Figure variant="heading">{headline.value}</Figure>
+            <Text variant="caption" color="textMuted">
+              {headline.label}
+            </Text>
+          </Stack>
+        )}
       </Row>
       <Divider />
       {children}
     </Card>
+  );
+}
+
+function StatRow({ stats }: { stats: readonly Stat[] }): ReactElement {
+  return (
+    <Row gap="sm" align="flex-start">
+      {stats.map(({ label, value }) => (
+        <Stack key={label} accessible fill gap="xxs">
+          <Text variant="bodyStrong">{value}</Text>
+          <Text variant="micro" color="textMuted">
+            {label}
+          </Text>
+        </Stack>
+      ))}
+    </Row>
   );
 }
