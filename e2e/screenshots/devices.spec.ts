@@ -1,9 +1,11 @@
-import type { Page } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
+import type { SyncState } from '../../src/api/generated/endpoints';
 import {
   captureNarrowScreen,
+  captureRequestStates,
   captureScreen,
+  createUser,
   DEMO_OWNER,
-  failRequests,
   fillField,
   openApp,
   openDrawerItem,
@@ -12,53 +14,13 @@ import {
   stubResponse,
   test,
 } from '../support';
-import { createDevice, postPunch } from '../support/devices';
+import { createDevice } from '../support/devices';
 
-async function openUnmatched(page: Page) {
-  await page.getByRole('tab', { name: /^Unmatched/ }).click();
-}
-
-test('flagged visit', async ({ page }) => {
-  await openApp(page, DEMO_OWNER);
-  await openTab(page, 'Check-in');
-  await page.getByRole('button', { name: /^Resolve/ }).waitFor();
-  await captureScreen(page, 'inside-now');
-  await captureNarrowScreen(page, 'inside-now');
-
-  await pressButton(page, /^Resolve/);
-  await captureScreen(page, 'resolve');
-  await captureNarrowScreen(page, 'resolve');
-});
-
-test('unmatched punches', async ({ page }) => {
-  await openApp(page, DEMO_OWNER);
-  await openTab(page, 'Check-in');
-  await openUnmatched(page);
-  await page.getByText('ID 731', { exact: true }).waitFor();
-  await captureScreen(page, 'unmatched');
-  await captureNarrowScreen(page, 'unmatched');
-
-  await pressButton(page, 'Link ID 731');
-  const member = page.getByRole('button', { name: /Monthly/ }).first();
-  await member.waitFor();
-  await captureScreen(page, 'link');
-  await member.click();
-  await captureScreen(page, 'link-confirm');
-});
-
-test('ignored punches', async ({ page, gym }) => {
-  await postPunch(await createDevice(gym), '7');
-  await openApp(page, gym.ownerEmail);
-  await openTab(page, 'Check-in');
-  await openUnmatched(page);
-  await pressButton(page, 'Ignore ID 7');
-  await page.getByText('Every punch is matched').waitFor();
-  await captureScreen(page, 'unmatched-empty');
-
-  await page.getByText('Ignored 1').click();
-  await page.getByText('Restore').waitFor();
-  await captureScreen(page, 'ignored');
-});
+const FAULT_STATES: readonly SyncState[] = [
+  'offline',
+  'wrong_clock',
+  'wrong_mode',
+];
 
 test('terminals', async ({ page }) => {
   await openApp(page, DEMO_OWNER);
@@ -68,6 +30,19 @@ test('terminals', async ({ page }) => {
 
   await pressButton(page, /Front door/);
   await captureScreen(page, 'details');
+
+  await pressButton(page, /^How to connect it/);
+  await captureScreen(page, 'steps');
+  await pressButton(page, /^Close$/);
+
+  await pressButton(page, 'Remove terminal');
+  await captureScreen(page, 'remove');
+  await pressButton(page, 'Cancel');
+
+  await pressButton(page, 'Edit terminal');
+  await captureScreen(page, 'edit');
+  await pressButton(page, /^Close$/);
+
   await pressButton(page, /Punches not counted/);
   await page.getByText('ID 117').waitFor();
   await captureScreen(page, 'wrong-time');
@@ -90,12 +65,51 @@ test('first terminal', async ({ page, gym }) => {
   await page.getByText('Other', { exact: true }).click();
   await pressButton(page, 'Save terminal');
   await page.getByTestId('device-key').waitFor();
+  await captureScreen(page, 'key');
   await captureNarrowScreen(page, 'key');
 
   await pressButton(page, 'I’ve saved it');
   await page.getByText('Waiting for the terminal').waitFor();
   await captureScreen(page, 'set-up');
   await captureNarrowScreen(page, 'set-up');
+
+  await pressButton(page, 'Replace key');
+  await captureScreen(page, 'replace-key');
+  await pressButton(page, 'Cancel');
+
+  await pressButton(page, /Punches not counted/);
+  await page.getByText('No punches with a wrong time').waitFor();
+  await captureScreen(page, 'wrong-time-empty');
+});
+
+test('no terminals, at the front desk', async ({ page, gym }) => {
+  const { email } = await createUser(gym, 'staff');
+  await openApp(page, email);
+  await openDrawerItem(page, 'Terminals');
+  await page.getByText('No terminals yet').waitFor();
+  await captureScreen(page, 'empty-staff');
+});
+
+test('faults', async ({ page, gym }) => {
+  const device = await createDevice(gym);
+  const items = FAULT_STATES.map((syncState, index) => ({
+    ...device,
+    id: randomUUID(),
+    name: `Side entrance turnstile by the car park ${index + 1}`,
+    lastSeenAt: device.createdAt,
+    syncState,
+  }));
+  await stubResponse(page, '/devices', { items, nextCursor: null });
+  await openApp(page, gym.ownerEmail);
+  await openDrawerItem(page, 'Terminals');
+  await page.getByText('Wrong mode').waitFor();
+  await captureNarrowScreen(page, 'list');
+
+  for (const { name, syncState } of items) {
+    await pressButton(page, name);
+    await captureScreen(page, `fault-${syncState}`);
+    await pressButton(page, 'Back');
+  }
 });
 
 test('new address', async ({ page, gym }) => {
@@ -118,12 +132,26 @@ test('new address', async ({ page, gym }) => {
 
   await pressButton(page, /Needs approval/);
   await captureScreen(page, 'new-address');
+  await captureNarrowScreen(page, 'new-address');
 });
 
-test('load failure', async ({ page, gym }) => {
-  await failRequests(page, '/devices');
+test('list request states', async ({ page, gym }) => {
+  await openApp(page, gym.ownerEmail);
+  await captureRequestStates(page, {
+    name: 'list',
+    requests: '/devices',
+    open: () => openDrawerItem(page, 'Terminals'),
+  });
+});
+
+test('rejected punches request states', async ({ page, gym }) => {
+  await createDevice(gym);
   await openApp(page, gym.ownerEmail);
   await openDrawerItem(page, 'Terminals');
-  await page.getByRole('button', { name: /Retry|Try again/ }).waitFor();
-  await captureScreen(page, 'error');
+  await pressButton(page, /Front door/);
+  await captureRequestStates(page, {
+    name: 'wrong-time',
+    requests: /flagged-punches$/,
+    open: () => pressButton(page, /Punches not counted/),
+  });
 });

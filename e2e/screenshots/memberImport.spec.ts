@@ -3,9 +3,11 @@ import {
   captureNarrowScreen,
   captureScreen,
   getLocalDate,
+  LONG_NAME,
   openApp,
   openTab,
   pressButton,
+  setOffline,
   stallRequests,
   test,
 } from '../support';
@@ -16,7 +18,7 @@ const REGISTER = [
   `1,Aisha Khan,415 555 0131,Annual,${getLocalDate(260)},,,14`,
   `2,Ben Okafor,415 555 0132,Monthly,${getLocalDate(3)},,$40,`,
   '3,Carla Mendes,415 555 0133,10-class pack,,6,-15,',
-  `4,Maximiliana Featherstonehaugh-Villanueva,415 555 0134,Monthly,${getLocalDate(-12)},,"1,234,567",`,
+  `4,${LONG_NAME},415 555 0134,Monthly,${getLocalDate(-12)},,"1,234,567",`,
   '5,Daniel Cho,4.15555E+09,Monthly,,,,',
   '6,Elena Petrova,415 555 0136,Monthly,31/02/2027,,,',
   '7,,415 555 0137,,,,,',
@@ -37,17 +39,20 @@ test('import', async ({ page, gym }) => {
 
   await pressButton(page, 'Import a spreadsheet');
   await captureScreen(page, 'file');
+  await captureNarrowScreen(page, 'file');
 
   await chooseCsvFile(page, REGISTER);
   await page.getByText('Ready to import').waitFor();
   await captureScreen(page, 'preview');
   await captureNarrowScreen(page, 'preview');
+  await captureNarrowScreen(page, 'preview-rows', page.getByText(LONG_NAME));
 
   await page.getByText(/^To fix/).click();
   await captureScreen(page, 'preview-rejected');
 
   await pressButton(page, /^Columns/);
   await captureScreen(page, 'columns');
+  await captureNarrowScreen(page, 'columns');
 
   await pressButton(page, 'Back');
   await pressButton(page, 'Import 4 members');
@@ -80,6 +85,16 @@ test('questions', async ({ page, gym }) => {
   await pressButton(page, 'Show preview');
   await page.getByRole('radio', { name: /5 April/ }).click();
   await captureScreen(page, 'date-order');
+});
+
+test('without a connection', async ({ page, gym }) => {
+  await openImport(page, gym.ownerEmail);
+  await chooseCsvFile(page, REGISTER);
+  await page.getByText('Ready to import').waitFor();
+  await setOffline(page, true);
+  await pressButton(page, 'Import 4 members');
+  await page.getByText(/nobody is added twice/).waitFor();
+  await captureScreen(page, 'preview-offline');
 });
 
 test('failure and progress', async ({ page, gym }) => {

@@ -1,11 +1,12 @@
 import {
   captureNarrowScreen,
+  captureRequestStates,
   captureScreen,
   createMember,
   createUser,
   DEMO_OWNER,
-  failRequests,
   fillField,
+  LONG_NAME,
   openApp,
   openDrawerItem,
   pressButton,
@@ -17,7 +18,6 @@ test('staff list and user form', async ({ page }) => {
   await openDrawerItem(page, 'Staff and trainers');
   await page.getByText('Alex Moreno').waitFor();
   await captureScreen(page, 'list');
-  await captureNarrowScreen(page, 'list');
 
   await pressButton(page, /Alex Moreno/);
   await captureScreen(page, 'deactivated');
@@ -25,7 +25,6 @@ test('staff list and user form', async ({ page }) => {
 
   await pressButton(page, /Sam Carter/);
   await captureScreen(page, 'edit');
-  await captureNarrowScreen(page, 'edit');
 });
 
 test('first invitation', async ({ page, gym }) => {
@@ -35,6 +34,7 @@ test('first invitation', async ({ page, gym }) => {
   await captureScreen(page, 'only-owner');
 
   await pressButton(page, 'Invite someone');
+  await captureScreen(page, 'invite');
   await fillField(page, 'Name', 'Jo Tanaka');
   await fillField(page, 'E-mail', gym.ownerEmail);
   await pressButton(page, 'Send invitation');
@@ -43,24 +43,26 @@ test('first invitation', async ({ page, gym }) => {
 });
 
 test('deactivating a user who is also a member', async ({ page, gym }) => {
-  const { email } = await createUser(
-    gym,
-    'trainer',
-    'Alexandria Venkataraghavan-Featherstone',
-  );
+  const { email } = await createUser(gym, 'trainer', LONG_NAME);
   await createMember(gym, { email });
   await openApp(page, gym.ownerEmail);
   await openDrawerItem(page, 'Staff and trainers');
-  await pressButton(page, /Alexandria/);
+  await page.getByText(LONG_NAME).waitFor();
+  await captureNarrowScreen(page, 'list');
+
+  await pressButton(page, LONG_NAME);
+  await captureNarrowScreen(page, 'edit');
+
   await pressButton(page, 'Deactivate');
   await captureScreen(page, 'deactivate');
   await captureNarrowScreen(page, 'deactivate');
 });
 
-test('staff list failure', async ({ page, gym }) => {
+test('request states', async ({ page, gym }) => {
   await openApp(page, gym.ownerEmail);
-  await failRequests(page, '/users');
-  await openDrawerItem(page, 'Staff and trainers');
-  await page.getByRole('button', { name: /Retry|Try again/ }).waitFor();
-  await captureScreen(page, 'error');
+  await captureRequestStates(page, {
+    name: 'list',
+    requests: '/users',
+    open: () => openDrawerItem(page, 'Staff and trainers'),
+  });
 });
