@@ -17,6 +17,8 @@ const LEADING_WIDTH = 52;
 export interface ListRowProps {
   title: string;
   titleColor?: ColorName;
+  /** 0 removes the limit. */
+  titleLineCount?: number;
   /** A string, or inline `Text` spans. */
   subtitle?: ReactNode;
   /** 0 removes the limit. */
@@ -39,6 +41,7 @@ export interface ListRowProps {
 export function ListRow({
   title,
   titleColor,
+  titleLineCount = 2,
   subtitle,
   subtitleLineCount = 3,
   leading,
@@ -72,7 +75,11 @@ export function ListRow({
           </>
         }
       >
-        <Text variant="bodyStrong" color={titleColor} numberOfLines={2}>
+        <Text
+          variant="bodyStrong"
+          color={titleColor}
+          numberOfLines={titleLineCount}
+        >
           {title}
         </Text>
         {subtitle ? (

@@ -74,7 +74,7 @@ export function ConfirmSheet({
     >
       <Stack align="center" style={styles.summary}>
         {illustration}
-        <Stack gap="xs">
+        <Stack gap="xs" style={styles.texts}>
           <Text role="heading" variant="title" align="center">
             {sheetProps.title}
           </Text>
@@ -92,4 +92,5 @@ export function ConfirmSheet({
 
 const styles = StyleSheet.create({
   summary: { paddingHorizontal: spacing.base, paddingVertical: spacing.sm },
+  texts: { alignSelf: 'stretch' },
 });

@@ -33,6 +33,7 @@ export function AuditEntryRow({ entry }: { entry: AuditEntry }): ReactElement {
   return (
     <ListRow
       title={title}
+      titleLineCount={0}
       subtitle={
         <>
           {explanation !== '' && (

@@ -5,13 +5,12 @@ import type { BackupStatus } from '../../api';
 import {
   CardsSkeleton,
   DataCard,
-  IconHalo,
+  EmptyState,
   KeyValueRow,
   QueryView,
   ScreenHeader,
   ScrollScreen,
   Stack,
-  Text,
 } from '../../components';
 import type { Tone } from '../../theme';
 import { useFormatters } from '../../utils';
@@ -22,22 +21,34 @@ interface StatusText {
   tone: Tone;
 }
 
-function describeStatus(status: BackupStatus): StatusText {
-  if (status.isOverdue) {
+const UNSCHEDULED_ADVICE =
+  'Ask whoever runs your Frontrack server to turn on nightly backups.';
+
+function describeStatus({
+  isOverdue,
+  isScheduled,
+  lastSuccessAt,
+}: BackupStatus): StatusText {
+  if (isOverdue) {
     return {
       title: 'No backup in the last 2 days',
-      message: status.isScheduled
+      message: isScheduled
         ? 'The nightly backup is failing. Ask whoever runs your Frontrack server to look at its log.'
-        : 'Ask whoever runs your Frontrack server to turn on nightly backups.',
+        : UNSCHEDULED_ADVICE,
       tone: 'danger',
     };
   }
-  if (status.lastSuccessAt === null) {
+  if (!isScheduled) {
+    return {
+      title: 'Nightly backups are off',
+      message: UNSCHEDULED_ADVICE,
+      tone: 'warning',
+    };
+  }
+  if (lastSuccessAt === null) {
     return {
       title: 'No backup yet',
-      message: status.isScheduled
-        ? 'The first one will be made within a day.'
-        : 'Ask whoever runs your Frontrack server to turn on nightly backups.',
+      message: 'The first one will be made within a day.',
       tone: 'warning',
     };
   }
@@ -54,7 +65,7 @@ export function BackupsScreen(): ReactElement {
   return (
     <ScrollScreen
       onRefresh={query.refetch}
-      header={<ScreenHeader title="Backups" leading="back" />}
+      header={<ScreenHeader title="Backups" />}
     >
       <QueryView query={query} skeleton={<CardsSkeleton heights={[180, 88]} />}>
         {status => <BackupSummary status={status} />}
@@ -65,18 +76,9 @@ export function BackupsScreen(): ReactElement {
 
 function BackupSummary({ status }: { status: BackupStatus }): ReactElement {
   const { formatDateTime } = useFormatters();
-  const { title, message, tone } = describeStatus(status);
   return (
-    <Stack gap="xl">
-      <Stack align="center">
-        <IconHalo icon={DatabaseBackup} tone={tone} />
-        <Text variant="subtitle" align="center" role="heading">
-          {title}
-        </Text>
-        <Text color="textMuted" align="center">
-          {message}
-        </Text>
-      </Stack>
+    <Stack gap="xs">
+      <EmptyState icon={DatabaseBackup} {...describeStatus(status)} />
       <DataCard>
         <Stack>
           <KeyValueRow

@@ -60,6 +60,8 @@ export function BranchesScreen(): ReactElement {
       <Text variant="caption" color="textMuted">
         A plan is valid at every branch. Staff see only the branches you give
         them.
+        {branches.length > 1 &&
+          ' To work in another branch, tap the greeting on Home.'}
       </Text>
       {editor && (
         <BranchFormSheet {...editor} onClose={() => setEditor(null)} />

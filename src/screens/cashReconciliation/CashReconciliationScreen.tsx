@@ -56,7 +56,9 @@ export function CashReconciliationScreen({
         day && (
           <Button
             label={isClosed ? 'Count again' : 'Count the cash'}
-            variant={isClosed ? 'secondary' : 'primary'}
+            variant={
+              isClosed && day.lateEntries.length === 0 ? 'secondary' : 'primary'
+            }
             onPress={() => setIsCounting(true)}
           />
         )

@@ -86,6 +86,7 @@ function DeviceForm({ device }: { device?: Device }): ReactElement {
     control,
     name: ['protocol', 'direction'],
   });
+  const hasSerialField = !device && protocol === 'adms';
 
   function openDevice(): void {
     guard.allowLeave();
@@ -151,9 +152,12 @@ function DeviceForm({ device }: { device?: Device }): ReactElement {
         control={control}
         name="name"
         label="Name"
-        placeholder="Front door"
+        placeholder="Such as Front door"
         autoComplete="off"
         maxLength={MAX_NAME_LENGTH}
+        onNext={
+          hasSerialField ? () => form.setFocus('serialNumber') : undefined
+        }
       />
       {!device && (
         <ChoiceField
@@ -164,7 +168,7 @@ function DeviceForm({ device }: { device?: Device }): ReactElement {
           hint={PROTOCOL_HINTS[protocol]}
         />
       )}
-      {!device && protocol === 'adms' && (
+      {hasSerialField && (
         <TextField
           control={control}
           name="serialNumber"

@@ -3,7 +3,7 @@ import FingerprintPattern from 'lucide-react-native/icons/fingerprint-pattern';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Device } from '../../api';
-import { Pill, Touchable } from '../../components';
+import { Pill, Touchable, useIsNarrow } from '../../components';
 import type { PillProps } from '../../components';
 import { useIsOffline } from '../../store';
 import { sizes } from '../../theme';
@@ -49,6 +49,7 @@ export function SyncBadge({
   const navigation = useNavigation();
   const formatters = useFormatters();
   const isAppOffline = useIsOffline();
+  const isNarrow = useIsNarrow();
   const [device] = [...devices].sort(compareUrgency);
   if (device === undefined) {
     return null;
@@ -61,7 +62,11 @@ export function SyncBadge({
       style={styles.target}
       onPress={() => navigation.navigate('Device', { deviceId: device.id })}
     >
-      <Pill {...pill} icon={FingerprintPattern} />
+      <Pill
+        tone={pill.tone}
+        label={isNarrow ? SYNC_STATES[device.syncState].shortLabel : pill.label}
+        icon={FingerprintPattern}
+      />
     </Touchable>
   );
 }

@@ -16,6 +16,8 @@ export const DIRECTIONS: Record<
 
 interface SyncStateDescription {
   label: string;
+  /** For the badge on a narrow screen. */
+  shortLabel: string;
   tone: Tone;
   title: string;
   advice: string;
@@ -26,6 +28,7 @@ interface SyncStateDescription {
 export const SYNC_STATES: Record<SyncState, SyncStateDescription> = {
   synced: {
     label: 'Synced',
+    shortLabel: 'Synced',
     tone: 'accent',
     title: 'Connected',
     advice: 'Punches appear under Inside now as they happen.',
@@ -33,6 +36,7 @@ export const SYNC_STATES: Record<SyncState, SyncStateDescription> = {
   },
   never_connected: {
     label: 'Not set up',
+    shortLabel: 'Set up',
     tone: 'neutral',
     title: 'Waiting for the terminal',
     advice: 'Follow the steps below. This page updates when it connects.',
@@ -40,6 +44,7 @@ export const SYNC_STATES: Record<SyncState, SyncStateDescription> = {
   },
   offline: {
     label: 'Offline',
+    shortLabel: 'Offline',
     tone: 'warning',
     title: 'Not connected',
     advice:
@@ -48,6 +53,7 @@ export const SYNC_STATES: Record<SyncState, SyncStateDescription> = {
   },
   wrong_clock: {
     label: 'Wrong time',
+    shortLabel: 'Fix',
     tone: 'danger',
     title: 'Its clock is wrong',
     advice:
@@ -56,6 +62,7 @@ export const SYNC_STATES: Record<SyncState, SyncStateDescription> = {
   },
   wrong_mode: {
     label: 'Wrong mode',
+    shortLabel: 'Fix',
     tone: 'danger',
     title: 'In access-control mode',
     advice:
@@ -64,6 +71,7 @@ export const SYNC_STATES: Record<SyncState, SyncStateDescription> = {
   },
   address_changed: {
     label: 'Needs approval',
+    shortLabel: 'Approve',
     tone: 'danger',
     title: 'Connecting from a new address',
     advice:

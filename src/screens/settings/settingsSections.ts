@@ -47,7 +47,7 @@ export const SETTINGS_SECTIONS: readonly SettingsSection[] = [
       },
       {
         title: 'Sign-in and security',
-        describe: ({ email }) => email,
+        describe: () => 'Passkeys, and what to do about a lost phone',
         icon: KeyRound,
         tone: 'accent',
         route: 'Security',

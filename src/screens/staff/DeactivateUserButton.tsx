@@ -24,6 +24,7 @@ export function DeactivateUserButton({
   const [isConfirming, setIsConfirming] = useState(false);
   const [keepsMemberAccess, setKeepsMemberAccess] = useState(user.isMember);
   const [updateUser, { error, isLoading, reset }] = useUpdateUserMutation();
+  const firstName = getFirstName(user.name);
 
   async function deactivateUser(): Promise<void> {
     const result = await updateUser({
@@ -57,10 +58,10 @@ export function DeactivateUserButton({
         isVisible={isConfirming}
         onClose={() => setIsConfirming(false)}
         illustration={<Avatar name={user.name} size={64} />}
-        title={`Deactivate ${user.name}?`}
+        title={`Deactivate ${firstName}?`}
         message="They lose staff access at once, on every phone. What they recorded stays."
         footnote="Give any classes they teach to another trainer."
-        confirmLabel={`Deactivate ${getFirstName(user.name)}`}
+        confirmLabel={`Deactivate ${firstName}`}
         isDestructive
         isLoading={isLoading}
         errorMessage={error && getErrorMessage(error)}

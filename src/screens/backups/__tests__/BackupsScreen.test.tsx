@@ -25,6 +25,19 @@ it('says who can turn backups on when none is scheduled', async () => {
   expect(await screen.findByText(/turn on nightly backups/)).toBeOnTheScreen();
 });
 
+it('warns after a recent backup when no next one is scheduled', async () => {
+  const api = createFakeApi({
+    getBackupStatus: {
+      isScheduled: false,
+      lastSuccessAt: '2027-01-09T12:00:00Z',
+      isOverdue: false,
+    },
+  });
+  await renderScreen(BackupsScreen, { api });
+
+  expect(await screen.findByText('Nightly backups are off')).toBeOnTheScreen();
+});
+
 it('shows the warning banner when the backup is overdue', async () => {
   const api = createFakeApi({ getBackupStatus: OVERDUE });
   await renderScreen(BackupWarningBanner, { api });
