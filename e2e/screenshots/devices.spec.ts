@@ -135,6 +135,16 @@ test('new address', async ({ page, gym }) => {
   await captureNarrowScreen(page, 'new-address');
 });
 
+test('removed on another phone', async ({ page, gym }) => {
+  const { id } = await createDevice(gym);
+  await openApp(page, gym.ownerEmail);
+  await openDrawerItem(page, 'Terminals');
+  await pressButton(page, /Front door/);
+  await gym.api.delete(`/devices/${id}`);
+  await page.getByText('This terminal was removed').waitFor();
+  await captureScreen(page, 'removed');
+});
+
 test('list request states', async ({ page, gym }) => {
   await openApp(page, gym.ownerEmail);
   await captureRequestStates(page, {

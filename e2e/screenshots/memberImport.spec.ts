@@ -87,6 +87,19 @@ test('questions', async ({ page, gym }) => {
   await captureScreen(page, 'date-order');
 });
 
+test('a gym with two branches', async ({ page, gym }) => {
+  await gym.api.post('/branches', { name: 'Hillcrest' });
+  await openImport(page, gym.ownerEmail);
+  await chooseCsvFile(page, [
+    'Name,Phone,Expiry',
+    'Aisha Khan,415 555 0131,05/04/2099',
+  ]);
+  await page.getByRole('radio', { name: /5 April/ }).click();
+  await pressButton(page, 'Show preview');
+  await page.getByText('Ready to import').waitFor();
+  await captureScreen(page, 'preview-branches');
+});
+
 test('without a connection', async ({ page, gym }) => {
   await openImport(page, gym.ownerEmail);
   await chooseCsvFile(page, REGISTER);

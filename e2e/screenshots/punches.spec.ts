@@ -76,7 +76,7 @@ test('linking in a gym without members', async ({ page, gym }) => {
   await captureScreen(page, 'link-empty');
 });
 
-test('request states', async ({ page, gym }) => {
+test('unmatched request states', async ({ page, gym }) => {
   await createDevice(gym);
   await openApp(page, gym.ownerEmail);
   await openTab(page, 'Check-in');
@@ -84,5 +84,17 @@ test('request states', async ({ page, gym }) => {
     name: 'unmatched',
     requests: '/unmatched-punches',
     open: () => openUnmatched(page),
+  });
+});
+
+test('link request states', async ({ page, gym }) => {
+  await postPunch(await createDevice(gym), '7');
+  await openApp(page, gym.ownerEmail);
+  await openTab(page, 'Check-in');
+  await openUnmatched(page);
+  await captureRequestStates(page, {
+    name: 'link',
+    requests: '/members',
+    open: () => pressButton(page, 'Link ID 7'),
   });
 });

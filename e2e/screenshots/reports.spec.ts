@@ -12,6 +12,7 @@ import {
   openTab,
   pickDateTime,
   pressButton,
+  stubResponse,
   test,
 } from '../support';
 import {
@@ -186,6 +187,15 @@ test('export request states', async ({ page, gym }) => {
     requests: /export-summary$/,
     open: () => pressButton(page, 'Export CSV'),
   });
+});
+
+test('nobody absent', async ({ page }) => {
+  await openReport(page, DEMO_OWNER, 'Members');
+  await page.getByRole('button', { name: 'See all' }).waitFor();
+  await stubResponse(page, '/reports/absent-members');
+  await pressButton(page, 'See all');
+  await page.getByText('Nobody is missing').waitFor();
+  await captureScreen(page, 'absent-members-empty');
 });
 
 test('absent members request states', async ({ page }) => {

@@ -70,7 +70,8 @@ export function ReportsScreen({
       header={
         <ReportHeader
           title="Reports"
-          isTopLevel
+          // A card on Home passes a period, and expects Back to return to it.
+          isTopLevel={route.params === undefined}
           exportKind={segment}
           {...filterProps}
         />
