@@ -71,6 +71,32 @@ mod tests {
     }
 
     #[test]
+    fn national_number_may_start_with_the_calling_code() {
+        assert_eq!(normalize_in("IN", "91234 56780").unwrap(), "+919123456780");
+        assert_eq!(normalize_in("IT", "393 123 4567").unwrap(), "+393931234567");
+    }
+
+    #[test]
+    fn calling_code_is_recognized_without_a_plus() {
+        assert_eq!(
+            normalize_in("IN", "91 98765 43210").unwrap(),
+            "+919876543210"
+        );
+        assert_eq!(
+            normalize_in("US", "1 415 555 0132").unwrap(),
+            "+14155550132"
+        );
+    }
+
+    #[test]
+    fn foreign_number_keeps_a_first_digit_that_is_the_local_trunk_prefix() {
+        assert_eq!(
+            normalize_in("US", "+49 1512 3456789").unwrap(),
+            "+4915123456789"
+        );
+    }
+
+    #[test]
     fn phone_rejects_too_few_digits() {
         assert!(normalize_in("IN", "12345").is_err());
     }

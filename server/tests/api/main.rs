@@ -27,7 +27,6 @@ mod notifications;
 mod offline;
 mod passkeys;
 mod payments;
-mod phone_numbers;
 mod photos;
 mod plans;
 mod production;
