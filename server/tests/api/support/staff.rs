@@ -16,6 +16,11 @@ impl TestGym {
             .await
     }
 
+    pub async fn rename_branch(&self, name: &str) -> Reply {
+        let path = format!("/branches/{}", self.branch_id);
+        self.admin.put(&path, json!({"name": name})).await
+    }
+
     pub async fn update_settings(&self, body: Value) -> Reply {
         self.admin.patch("/gym/settings", body).await
     }
