@@ -9,7 +9,6 @@ pub mod adjustments;
 pub mod attendance;
 pub mod attendance_lists;
 pub mod audit;
-pub mod audit_log;
 pub mod backups;
 pub mod batches;
 pub mod booking_lists;

@@ -12,7 +12,7 @@ pub mod scope;
 
 mod adms;
 mod attendance;
-mod audit_log;
+mod audit;
 mod auth;
 mod backups;
 mod batches;
@@ -57,7 +57,7 @@ pub use app::build_app;
 fn configure_routes(config: &mut prelude::ServiceConfig) {
     adms::configure(config);
     attendance::configure(config);
-    audit_log::configure(config);
+    audit::configure(config);
     auth::configure(config);
     backups::configure(config);
     batches::configure(config);

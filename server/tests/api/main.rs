@@ -7,7 +7,7 @@ mod support;
 
 mod access;
 mod attendance;
-mod audit_log;
+mod audit;
 mod auth;
 mod backups;
 mod branches;

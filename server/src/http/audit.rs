@@ -1,5 +1,5 @@
 use super::prelude::*;
-use crate::db::audit_log::{AuditEntry, AuditFilter};
+use crate::db::audit::{AuditEntry, AuditFilter};
 
 pub fn configure(config: &mut ServiceConfig) {
     config.service(list_audit_entries);
@@ -20,7 +20,6 @@ async fn list_audit_entries(
     page: QueryParams<PageRequest>,
 ) -> AppResult<Json<AuditEntryPage>> {
     let connection = state.get_connection().await?;
-    let entries =
-        db::audit_log::list_audit_entries(&connection, &scope.gym, &filter, &page).await?;
+    let entries = db::audit::list_audit_entries(&connection, &scope.gym, &filter, &page).await?;
     Ok(Json(entries.into()))
 }
