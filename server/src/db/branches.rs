@@ -47,6 +47,19 @@ pub async fn list_branches(
         .await?)
 }
 
+/// Lists every branch of the gym, oldest first.
+pub async fn list_gym_branches(
+    mut connection: &AsyncPgConnection,
+    gym_id: GymId,
+) -> AppResult<Vec<Branch>> {
+    Ok(branches::table
+        .filter(branches::gym_id.eq(gym_id))
+        .order((branches::created_at, branches::id))
+        .select(Branch::as_select())
+        .load(&mut connection)
+        .await?)
+}
+
 pub async fn find_branch(
     connection: &AsyncPgConnection,
     gym_id: GymId,

@@ -53,7 +53,7 @@ pub mod receipts;
 pub mod reminders;
 pub mod reports;
 pub mod rosters;
-pub mod schedule;
+pub mod slot_lists;
 #[rustfmt::skip]
 pub mod schema;
 pub mod sessions;

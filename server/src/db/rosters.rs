@@ -9,8 +9,8 @@ use serde::Serialize;
 use utoipa::ToSchema;
 
 use super::prelude::*;
-use super::schedule::{Slot, find_slot};
 use super::schema::{bookings, members};
+use super::slot_lists::{Slot, find_slot};
 use crate::domain::access::AccessScope;
 use crate::domain::bookings::{BookingRecord, BookingState};
 use crate::domain::ids::{BookingId, GymId, MemberId, PhotoId, SlotId};

@@ -1,4 +1,4 @@
-//! Locks and writes of slots. The reads that the API returns are in `schedule`.
+//! Locks and writes of slots. The reads that the API returns are in `slot_lists`.
 
 use diesel::dsl::{exists, not};
 use diesel::sql_types::{Array, Bool, Text, Uuid};

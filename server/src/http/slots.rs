@@ -3,7 +3,7 @@ use futures_util::try_join;
 use super::prelude::*;
 use crate::db::branches::Branch;
 use crate::db::rosters::Roster;
-use crate::db::schedule::{Slot, SlotFilter};
+use crate::db::slot_lists::{Slot, SlotFilter};
 use crate::db::trainers::TrainerName;
 use crate::domain::access::Role;
 use crate::domain::ids::SlotId;
@@ -45,7 +45,7 @@ async fn list_slots(
 ) -> AppResult<Json<SlotPage>> {
     let now = state.clock.now();
     let connection = state.get_connection().await?;
-    let slots = db::schedule::list_slots(&connection, &scope, &filter, now, &page).await?;
+    let slots = db::slot_lists::list_slots(&connection, &scope, &filter, now, &page).await?;
     Ok(Json(slots.into()))
 }
 
@@ -61,7 +61,7 @@ async fn get_schedule_options(
     let today = scope.gym.to_local_date(state.clock.now());
     let connection = state.get_connection().await?;
     let (mut branches, mut trainers) = try_join!(
-        db::schedule::list_gym_branches(&connection, scope.gym.id),
+        db::branches::list_gym_branches(&connection, scope.gym.id),
         db::trainers::list_scheduled_trainers(&connection, scope.gym.id, today),
     )?;
     // Whoever has a member profile may book at every branch, with any trainer.
@@ -80,7 +80,7 @@ async fn get_schedule_options(
 #[get("/slots/{id}")]
 async fn get_slot(state: State, scope: AccessScope, id: Path<SlotId>) -> AppResult<Json<Slot>> {
     let connection = state.get_connection().await?;
-    db::schedule::find_slot(&connection, &scope, *id, state.clock.now())
+    db::slot_lists::find_slot(&connection, &scope, *id, state.clock.now())
         .await
         .map(Json)
 }

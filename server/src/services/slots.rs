@@ -10,7 +10,7 @@ use super::transaction::Transaction;
 use super::waitlist::{lock_slots_with_waitlists, offer_free_seats, publish_schedule_change};
 use crate::db;
 use crate::db::bookings::BookingChanges;
-use crate::db::schedule::{Slot, find_slot};
+use crate::db::slot_lists::{Slot, find_slot};
 use crate::domain::access::AccessScope;
 use crate::domain::batches::Capacity;
 use crate::domain::bookings::{BookingRecord, BookingState};

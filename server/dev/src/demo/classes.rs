@@ -150,7 +150,8 @@ async fn list_slots(demo: &DemoGym) -> anyhow::Result<Vec<SlotRecord>> {
     }))?;
     let page = parse_request(json!({"limit": 200}))?;
     let connection = demo.state.get_connection().await?;
-    let page = db::schedule::list_slots(&connection, &demo.owner, &filter, demo.now, &page).await?;
+    let page =
+        db::slot_lists::list_slots(&connection, &demo.owner, &filter, demo.now, &page).await?;
     Ok(page.items.into_iter().map(|slot| slot.record).collect())
 }
 

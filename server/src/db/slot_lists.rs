@@ -7,13 +7,13 @@ use jiff::civil::Date;
 use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
 
-use super::branches::{Branch, find_branch};
+use super::branches::find_branch;
 use super::prelude::*;
 use super::schema::{branches, slots, users};
 use super::users::find_user;
 use crate::domain::access::{AccessScope, Role};
 use crate::domain::gyms::Gym;
-use crate::domain::ids::{BranchId, GymId, MemberId, SlotId, UserId};
+use crate::domain::ids::{BranchId, MemberId, SlotId, UserId};
 use crate::domain::pagination::{Page, PageRequest};
 use crate::domain::slots::{SlotRecord, SlotState};
 use crate::domain::time::InputDate;
@@ -149,19 +149,6 @@ pub async fn list_slots(
     page.build_page(slots.collect(), |Slot { record, .. }| {
         (record.local_date, record.starts_at, record.id)
     })
-}
-
-/// Lists every branch of the gym, oldest first.
-pub async fn list_gym_branches(
-    mut connection: &AsyncPgConnection,
-    gym_id: GymId,
-) -> AppResult<Vec<Branch>> {
-    Ok(branches::table
-        .filter(branches::gym_id.eq(gym_id))
-        .order((branches::created_at, branches::id))
-        .select(Branch::as_select())
-        .load(&mut connection)
-        .await?)
 }
 
 async fn validate_filter(
