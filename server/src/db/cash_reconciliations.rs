@@ -9,13 +9,10 @@ use uuid::Uuid;
 
 use super::prelude::*;
 use super::schema::{attendance, cash_reconciliations, users};
-use crate::domain::ids::{BranchId, GymId, UserId};
-use crate::domain::macros::define_id;
+use crate::domain::ids::{BranchId, CashReconciliationId, GymId, UserId};
 use crate::domain::money::Money;
 use crate::domain::pagination::{Page, PageRequest};
 use crate::domain::time::InputDate;
-
-define_id!(CashReconciliationId);
 
 #[derive(Debug, Queryable, Selectable, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]

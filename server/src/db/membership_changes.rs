@@ -10,10 +10,8 @@ use super::prelude::*;
 use super::schema::{attendance, freezes, membership_events, users};
 use crate::domain::access::AccessScope;
 use crate::domain::gyms::Gym;
-use crate::domain::ids::{ClosureId, FreezeId, GymId, MemberId, MembershipId};
-use crate::domain::membership_changes::{
-    MembershipEventId, MembershipEventKind, NewMembershipEvent,
-};
+use crate::domain::ids::{ClosureId, FreezeId, GymId, MemberId, MembershipEventId, MembershipId};
+use crate::domain::membership_changes::{MembershipEventKind, NewMembershipEvent};
 use crate::domain::memberships::{Freeze, Membership};
 use crate::domain::money::Money;
 

@@ -12,14 +12,14 @@ use utoipa::ToSchema;
 use super::idempotency::claim_request;
 use super::state::AppState;
 use crate::db::cash_reconciliations::{
-    CashReconciliation, CashReconciliationId, NewCashReconciliation, count_late_check_ins,
-    find_reconciliation, insert_reconciliation, list_reconciliations,
+    CashReconciliation, NewCashReconciliation, count_late_check_ins, find_reconciliation,
+    insert_reconciliation, list_reconciliations,
 };
 use crate::db::reports::entries::{RevenueEntry, for_each_revenue_entry};
 use crate::db::reports::figures::ReportScope;
 use crate::db::reports::revenue::{MethodRevenue, RevenueTotals, list_method_revenue};
 use crate::domain::access::AccessScope;
-use crate::domain::ids::{BranchId, UserId};
+use crate::domain::ids::{BranchId, CashReconciliationId, UserId};
 use crate::domain::money::{Money, NonNegativeAmount};
 use crate::domain::pagination::PageRequest;
 use crate::domain::payments::PaymentMethod;

@@ -1,6 +1,6 @@
 //! The closed days of each demo branch.
 
-use frontrack_server::db::cash_reconciliations::CashReconciliationId;
+use frontrack_server::domain::ids::CashReconciliationId;
 use frontrack_server::domain::money::Money;
 use frontrack_server::domain::time::add_days;
 use frontrack_server::services::cash_reconciliations::{create_reconciliation, load_daily_revenue};
