@@ -139,6 +139,10 @@ impl AppError {
         Self::InvalidField { field, message }
     }
 
+    pub fn unauthenticated(message: impl Into<String>) -> Self {
+        Self::refused(ErrorCode::Unauthenticated, message)
+    }
+
     /// Also the error for a record outside the caller's scope.
     pub fn not_found(resource: &str, id: impl fmt::Display) -> Self {
         Self::refused(ErrorCode::NotFound, format!("{resource} {id} not found"))
@@ -200,6 +204,12 @@ impl From<DieselError> for AppError {
 
 impl From<jiff::Error> for AppError {
     fn from(error: jiff::Error) -> Self {
+        Self::Internal(error.into())
+    }
+}
+
+impl From<tokio::task::JoinError> for AppError {
+    fn from(error: tokio::task::JoinError) -> Self {
         Self::Internal(error.into())
     }
 }

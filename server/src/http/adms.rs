@@ -11,7 +11,6 @@ use super::input::read_body;
 use super::prelude::*;
 use crate::domain::adms::split_lines;
 use crate::services::punches::adms::{self, AdmsDevice};
-use crate::services::tokens::build_unauthenticated_error;
 
 /// About 200,000 punches. Terminals send far fewer in one request.
 const MAX_UPLOAD_BYTES: usize = 8 * 1024 * 1024;
@@ -80,7 +79,7 @@ async fn answer_device(
     let result = async {
         let serial_number = find_parameter(request, "SN")
             .and_then(|text| text.parse().ok())
-            .ok_or_else(|| build_unauthenticated_error("SN is missing or invalid"))?;
+            .ok_or_else(|| AppError::unauthenticated("SN is missing or invalid"))?;
         let address = get_client_address(request)?;
         handle(&adms::authenticate_device(state, &serial_number, address).await?).await
     };

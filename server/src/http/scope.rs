@@ -11,7 +11,6 @@ use futures_util::future::LocalBoxFuture;
 use super::prelude::*;
 use crate::db::sessions::Caller;
 use crate::domain::access::Role;
-use crate::services::tokens::build_unauthenticated_error;
 
 /// Any signed-in user, including an owner whose gym is not set up.
 impl FromRequest for Caller {
@@ -26,7 +25,7 @@ impl FromRequest for Caller {
                 .headers()
                 .get(AUTHORIZATION)
                 .and_then(|value| value.to_str().ok()?.strip_prefix("Bearer "))
-                .ok_or_else(|| build_unauthenticated_error("a bearer token is required"))?;
+                .ok_or_else(|| AppError::unauthenticated("a bearer token is required"))?;
             services::sessions::authenticate_caller(state, token).await
         })
     }

@@ -10,11 +10,10 @@ use std::collections::HashSet;
 
 use super::sessions::authenticate_caller;
 use super::state::AppState;
-use super::tokens::build_unauthenticated_error;
 use crate::db;
 use crate::domain::ids::GymId;
 use crate::domain::live_events::{Audience, list_scope_audiences};
-use crate::error::AppResult;
+use crate::error::{AppError, AppResult};
 
 /// Subscribes the holder of `access_token` to the changes that their scope covers.
 pub async fn subscribe_caller(state: &AppState, access_token: &str) -> AppResult<Subscription> {
@@ -23,9 +22,7 @@ pub async fn subscribe_caller(state: &AppState, access_token: &str) -> AppResult
     // A `Change::Access` delivered between the first read and `subscribe` would otherwise be missed.
     let (_, current_audiences) = load_audiences(state, access_token).await?;
     if current_audiences != audiences {
-        return Err(build_unauthenticated_error(
-            "scope changed while subscribing",
-        ));
+        return Err(AppError::unauthenticated("scope changed while subscribing"));
     }
     Ok(subscription)
 }

@@ -26,8 +26,7 @@ pub async fn replace_photo(
     photo: Option<Photo>,
 ) -> AppResult<Member> {
     let jpeg = tokio::task::spawn_blocking(move || photo.as_ref().map(convert_photo).transpose())
-        .await
-        .map_err(anyhow::Error::from)??;
+        .await??;
     let gym_id = scope.gym.id;
     state
         .run_transaction(async |transaction| {

@@ -7,16 +7,15 @@ pub mod unmatched;
 
 use std::collections::HashMap;
 
+use self::attendance::{ReplayResult, load_replay_context, replay_with_context};
 use futures_util::join;
 use jiff::tz::Offset;
 use jiff::{SignedDuration, Timestamp};
 use serde::Deserialize;
 use utoipa::ToSchema;
 
-use self::attendance::{ReplayResult, load_replay_context, replay_with_context};
 use super::devices::{hash_key, publish_device_change};
 use super::state::AppState;
-use super::tokens::build_unauthenticated_error;
 use super::transaction::Transaction;
 use crate::db;
 use crate::db::devices::DeviceChanges;
@@ -58,7 +57,7 @@ pub async fn record_punch(state: &AppState, request: &PunchRequest) -> AppResult
         .run_transaction(async |transaction| {
             let (device, gym) = db::devices::find_device_by_key(transaction, &key_hash)
                 .await?
-                .ok_or_else(|| build_unauthenticated_error("deviceKey is unknown"))?;
+                .ok_or_else(|| AppError::unauthenticated("deviceKey is unknown"))?;
             let saved = save_punches(transaction, &gym, &device, &punches).await?;
             Ok(saved.derive_outcome())
         })

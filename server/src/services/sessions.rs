@@ -5,7 +5,7 @@ use sha2::{Digest, Sha256};
 use utoipa::ToSchema;
 
 use super::state::AppState;
-use super::tokens::{REFRESH_TOKEN_LIFETIME, TokenKind, TokenPair, build_unauthenticated_error};
+use super::tokens::{REFRESH_TOKEN_LIFETIME, TokenKind, TokenPair};
 use super::transaction::Transaction;
 use crate::db;
 use crate::db::sessions::{Caller, Session};
@@ -73,7 +73,7 @@ pub async fn authenticate_caller(state: &AppState, access_token: &str) -> AppRes
     let connection = state.get_connection().await?;
     db::sessions::find_caller(&connection, claims.session_id)
         .await?
-        .ok_or_else(|| build_unauthenticated_error("session has ended"))
+        .ok_or_else(|| AppError::unauthenticated("session has ended"))
 }
 
 /// Rotates the refresh token. The last one used stays valid until its successor is used, because
@@ -109,7 +109,7 @@ pub async fn refresh_session(state: &AppState, request: &RefreshRequest) -> AppR
             Ok(Some(tokens))
         })
         .await?;
-    tokens.ok_or_else(|| build_unauthenticated_error("session has ended"))
+    tokens.ok_or_else(|| AppError::unauthenticated("session has ended"))
 }
 
 /// Ends the session of `refresh_token`, which revokes its access tokens too.

@@ -10,7 +10,7 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use crate::domain::ids::{AccountId, SessionId};
-use crate::error::{AppError, AppResult, ErrorCode};
+use crate::error::{AppError, AppResult};
 
 const ACCESS_TOKEN_LIFETIME: SignedDuration = SignedDuration::from_mins(15);
 pub const REFRESH_TOKEN_LIFETIME: SignedDuration = SignedDuration::from_hours(60 * 24);
@@ -88,14 +88,14 @@ impl TokenKeys {
 
     pub fn verify_token(&self, token: &str, kind: TokenKind, now: Timestamp) -> AppResult<Claims> {
         let claims = jsonwebtoken::decode::<Claims>(token, &self.decoding_key, &self.validation)
-            .map_err(|error| build_unauthenticated_error(format!("token is invalid: {error}")))?
+            .map_err(|error| AppError::unauthenticated(format!("token is invalid: {error}")))?
             .claims;
         if claims.kind != kind {
             let message = format!("token kind must be {kind:?}, got {:?}", claims.kind);
-            return Err(build_unauthenticated_error(message));
+            return Err(AppError::unauthenticated(message));
         }
         if claims.expires_at_second <= now.as_second() {
-            return Err(build_unauthenticated_error("token has expired"));
+            return Err(AppError::unauthenticated("token has expired"));
         }
         Ok(claims)
     }
@@ -106,8 +106,4 @@ impl TokenKeys {
         let mac = mac.chain_update(format!("code {account_id} {code}"));
         mac.finalize().into_bytes().to_vec()
     }
-}
-
-pub fn build_unauthenticated_error(message: impl Into<String>) -> AppError {
-    AppError::refused(ErrorCode::Unauthenticated, message)
 }

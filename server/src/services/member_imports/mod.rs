@@ -7,6 +7,7 @@ mod report;
 use std::sync::Arc;
 
 pub use report::MemberImport;
+use tokio::task::spawn_blocking;
 
 use super::punches::unmatched::link_unmatched_punches;
 use super::state::AppState;
@@ -41,7 +42,7 @@ pub async fn import_members(
         options,
     } = request;
     let context = load_context(state, scope, branch_id).await?;
-    let file = Arc::new(run_blocking(move || parse_file(&file, options, &context)).await??);
+    let file = Arc::new(spawn_blocking(move || parse_file(&file, options, &context)).await??);
     if !is_dry_run {
         require_complete_layout(&file.layout)?;
     }
@@ -105,7 +106,7 @@ async fn import_rows(
     let existing =
         db::member_imports::load_existing_members(transaction, origin.gym_id, &file).await?;
     let plans = db::plans::list_plans(transaction, origin.gym_id).await?;
-    let (outcome, report) = run_blocking(move || {
+    let (outcome, report) = spawn_blocking(move || {
         let outcome = outcome::resolve_rows(&file, &existing, plans, origin);
         let report = report::build_report(&file, &outcome);
         (outcome, report)
@@ -157,12 +158,4 @@ async fn record_import(
     transaction
         .record_audit(scope, AuditAction::MembersImported, details)
         .await
-}
-
-async fn run_blocking<T: Send + 'static>(
-    work: impl FnOnce() -> T + Send + 'static,
-) -> AppResult<T> {
-    Ok(tokio::task::spawn_blocking(work)
-        .await
-        .map_err(anyhow::Error::from)?)
 }

@@ -10,10 +10,9 @@ use crate::db::devices::DeviceChanges;
 use crate::domain::adms::{format_handshake, parse_punch_line, sanitize_line, split_lines};
 use crate::domain::devices::{DeviceFault, DeviceRecord, SerialNumber};
 use crate::domain::gyms::Gym;
-use crate::error::AppResult;
+use crate::error::{AppError, AppResult};
 use crate::services::devices::publish_device_change;
 use crate::services::state::AppState;
-use crate::services::tokens::build_unauthenticated_error;
 
 /// Bounds how long one transaction of a backlog holds its members' locks.
 const MAX_LINES_PER_TRANSACTION: usize = 256;
@@ -34,7 +33,7 @@ pub async fn authenticate_device(
     let (mut record, gym) =
         db::devices::find_device_by_serial_number(&connection, serial_number.as_str())
             .await?
-            .ok_or_else(|| build_unauthenticated_error("SN is not registered"))?;
+            .ok_or_else(|| AppError::unauthenticated("SN is not registered"))?;
     drop(connection);
 
     let address = Some(address.to_string());
@@ -47,7 +46,7 @@ pub async fn authenticate_device(
         record = record_address(state, &record, address.as_deref()).await?;
     }
     if record.pinned_address != address {
-        return Err(build_unauthenticated_error("address is not approved"));
+        return Err(AppError::unauthenticated("address is not approved"));
     }
     Ok(AdmsDevice { record, gym })
 }
