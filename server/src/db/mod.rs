@@ -53,10 +53,10 @@ pub mod receipts;
 pub mod reminders;
 pub mod reports;
 pub mod rosters;
-pub mod slot_lists;
 #[rustfmt::skip]
 pub mod schema;
 pub mod sessions;
+pub mod slot_lists;
 pub mod slots;
 pub mod statement;
 pub mod trainers;

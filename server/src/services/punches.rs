@@ -7,13 +7,13 @@ pub mod unmatched;
 
 use std::collections::HashMap;
 
-use self::attendance::{ReplayResult, load_replay_context, replay_with_context};
 use futures_util::join;
 use jiff::tz::Offset;
 use jiff::{SignedDuration, Timestamp};
 use serde::Deserialize;
 use utoipa::ToSchema;
 
+use self::attendance::{ReplayResult, load_replay_context, replay_with_context};
 use super::devices::{hash_key, publish_device_change};
 use super::state::AppState;
 use super::transaction::Transaction;

@@ -10,15 +10,15 @@ mod write_offs;
 use jiff::Timestamp;
 use jiff::civil::Date;
 
+pub use credit::{Credit, calculate_credit};
+pub use write_offs::BalanceTimeline;
+
 use super::ids::{FreezeId, MembershipId};
 use super::macros::{define_integer, define_text_enum};
 use super::memberships::{Freeze, Membership, MembershipHistory};
 use super::money::Money;
 use super::time::{add_days, count_days_between};
 use crate::error::{AppError, AppResult, ErrorCode};
-
-pub use credit::{Credit, calculate_credit};
-pub use write_offs::BalanceTimeline;
 
 define_integer!(FreezeDayCount, 1..=365);
 
