@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import type { ScheduleOptions } from '../../../api';
 import { EmptyState } from '../../../components';
 import type { ButtonProps } from '../../../components';
-import { formatDate } from '../../../utils';
+import { addDays, formatDate, useFormatters } from '../../../utils';
 import { useIsDesk } from '../useIsDesk';
 import type { Schedule } from './useSchedule';
 
@@ -14,11 +14,12 @@ interface ScheduleEmptyStateProps {
 }
 
 export function ScheduleEmptyState({
-  schedule: { view, filters, nextDate, selectDate, changeFilters },
+  schedule: { view, week, filters, nextDate, selectDate, changeFilters },
   options,
 }: ScheduleEmptyStateProps): ReactElement {
   const navigation = useNavigation();
   const isDesk = useIsDesk();
+  const today = useFormatters().getToday();
   const trainer = options?.trainers.find(({ id }) => id === filters.trainerId);
   const addBatchAction = isDesk
     ? { label: 'Add a batch', onPress: () => navigation.navigate('BatchForm') }
@@ -59,6 +60,16 @@ export function ScheduleEmptyState({
           ? 'Add a batch for each class that repeats every week.'
           : 'They appear here once the gym adds them.',
         action: addBatchAction,
+      };
+    }
+    if (week.from <= today) {
+      return {
+        title,
+        action: {
+          label: 'See the next week',
+          variant: 'secondary',
+          onPress: () => selectDate(addDays(week.to, 1)),
+        },
       };
     }
     const hasOtherBranches =
