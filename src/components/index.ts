@@ -45,6 +45,7 @@ export { ChoiceField } from './forms/ChoiceField';
 export { DateField, TimeField } from './forms/DateField';
 export { Field, FieldError } from './forms/Field';
 export { PickerBox } from './forms/PickerBox';
+export { FieldRow } from './forms/FieldRow';
 export { SelectField } from './forms/SelectField';
 export { SwitchField } from './forms/SwitchField';
 export { TextBox } from './forms/TextBox';

@@ -54,6 +54,7 @@ const DEFAULT_HANDLERS: FakeHandlers = {
   getNotificationSummary: { unreadCount: 0, undelivered: [] },
   getUnmatchedCounts: { unmatchedCount: 0, ignoredCount: 0 },
   listBookings: { items: [], nextCursor: null },
+  listPayments: { items: [], nextCursor: null },
   listSlots: { items: [], nextCursor: null },
   listDevices: { items: [], nextCursor: null },
 };

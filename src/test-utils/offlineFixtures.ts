@@ -1,5 +1,7 @@
+import { act } from '@testing-library/react-native';
 import type { DirectoryChanges, Member } from '../api';
 import type { MutationDraft } from '../store/offline';
+import { enqueueMutation } from '../store/offline';
 import type { TestContext } from './createTestStore';
 import { buildMember, TEST_NOW } from './memberFixtures';
 import { buildId, TEST_BRANCH } from './sessionFixtures';
@@ -62,6 +64,20 @@ export async function syncDirectory(
   await store.dispatch((_dispatch, _getState, { offline }) =>
     offline.cache.syncDirectory(TEST_BRANCH.id),
   );
+}
+
+/** Queues `draft` offline and reconnects, so that the API's reply keeps it pending or rejects it. */
+export function queueAndReconnect(
+  context: TestContext,
+  draft: MutationDraft,
+): Promise<void> {
+  return act(async () => {
+    await setOnline(context, false);
+    const result = context.store.dispatch(enqueueMutation(draft));
+    await jest.advanceTimersByTimeAsync(0);
+    await result;
+    await setOnline(context, true);
+  });
 }
 
 /** Switches the network and the API together, and lets the app react. */

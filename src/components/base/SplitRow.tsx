@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../theme';
-import { Row, Stack } from './Stack';
+import { Stack } from './Stack';
 
 const MIN_TEXT_WIDTH = 104;
 
@@ -12,7 +12,7 @@ export function SplitRow({
 }: PropsWithChildren<{ trailing: ReactNode }>): ReactElement {
   const { fontScale } = useWindowDimensions();
   return (
-    <Row fill wrap style={styles.row}>
+    <View style={styles.row}>
       <Stack
         gap="xxs"
         style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}
@@ -20,11 +20,19 @@ export function SplitRow({
         {children}
       </Stack>
       {trailing}
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { rowGap: spacing.xs },
+  row: {
+    flex: 1,
+    minWidth: 0,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+  },
   text: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { ColorName } from '../../theme';
 import { spacing } from '../../theme';
-import { Row, Stack } from '../base/Stack';
+import { Stack } from '../base/Stack';
 import { Text } from '../base/Text';
 
 interface KeyValueRowProps {
@@ -23,13 +23,7 @@ export function KeyValueRow({
   isOnPaper,
 }: KeyValueRowProps): ReactElement {
   return (
-    <Row
-      accessible
-      wrap
-      align="flex-start"
-      justify="flex-end"
-      style={styles.row}
-    >
+    <View accessible style={styles.row}>
       <Text
         variant={isEmphasized ? 'bodyLarge' : 'body'}
         color={isOnPaper ? 'paperTextMuted' : 'textMuted'}
@@ -45,7 +39,7 @@ export function KeyValueRow({
       >
         {value}
       </Text>
-    </Row>
+    </View>
   );
 }
 
@@ -76,7 +70,13 @@ export function KeyValueList({
 }
 
 const styles = StyleSheet.create({
-  row: { rowGap: spacing.xxs },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
+  },
   // A value that needs more than the rest of the line moves below its label.
   label: { flexGrow: 1, flexBasis: '34%' },
   value: { flexShrink: 1 },

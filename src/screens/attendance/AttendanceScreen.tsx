@@ -13,6 +13,7 @@ import {
   SearchField,
   SegmentedControl,
   Stack,
+  useIsNarrow,
 } from '../../components';
 import type { Option } from '../../components';
 import type { TabScreenProps } from '../../navigation/types';
@@ -40,6 +41,7 @@ export function AttendanceScreen({
   route,
 }: TabScreenProps<'Attendance'>): ReactElement {
   const branch = useSelectedBranch();
+  const isNarrow = useIsNarrow();
   const hasManyBranches = useBranches().length > 1;
   const counts = useGetAttendanceCountsQuery({
     branchId: branch.id,
@@ -97,7 +99,9 @@ export function AttendanceScreen({
             <Stack fill>
               <SearchField
                 ref={searchInput}
-                placeholder="Find a member to check in"
+                placeholder={
+                  isNarrow ? 'Find a member' : 'Find a member to check in'
+                }
                 value={searchText}
                 onChangeText={setSearchText}
               />

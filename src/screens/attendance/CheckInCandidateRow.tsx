@@ -6,7 +6,7 @@ import { toneColors } from '../../theme';
 import { formatCount, isPositiveMoney, useFormatters } from '../../utils';
 import { MemberAvatar } from '../members/MemberAvatar';
 import { describeMemberStatus } from '../members/memberStatus';
-import { PendingAmount } from '../offline/UnsentPayments';
+import { PendingAmount } from '../offline/PendingAmount';
 import { hasActivePlan, isVisitor } from './checkInCandidate';
 import type { CheckInCandidate } from './checkInCandidate';
 import { CheckOutButton } from './CheckOutButton';

@@ -11,6 +11,7 @@ import {
   useFormatters,
   useStableCallback,
 } from '../../utils';
+import { convertSearchToPrefill } from '../members/form/memberPrefill';
 import { isVisitor } from './checkInCandidate';
 import type { CheckInCandidate } from './checkInCandidate';
 import { CheckInCandidateRow } from './CheckInCandidateRow';
@@ -96,7 +97,8 @@ export function CheckInSearchResults({
           search={debouncedSearch}
           action={{
             label: 'Add member',
-            onPress: () => navigation.navigate('MemberForm'),
+            onPress: () =>
+              navigation.navigate('MemberForm', convertSearchToPrefill(search)),
           }}
         />
       }

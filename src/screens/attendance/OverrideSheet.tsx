@@ -7,9 +7,9 @@ import { Button, ChoiceGroup, Sheet, TextField } from '../../components';
 import type { SheetVisibilityProps } from '../../components';
 import { createTextInputSchema } from '../../utils';
 import { MemberAvatar } from '../members/MemberAvatar';
+import { MAX_REASON_LENGTH } from '../payments/ReasonField';
 import type { CheckInCandidate } from './checkInCandidate';
 
-const MAX_REASON_LENGTH = 500;
 const COMMON_REASONS = ['Will renew', 'Trial visit', 'Guest'];
 
 const overrideSchema = z.object({

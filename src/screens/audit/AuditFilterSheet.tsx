@@ -2,7 +2,13 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { UseFormReturn } from 'react-hook-form';
 import type { User } from '../../api';
-import { Button, DateField, Row, SelectField, Sheet } from '../../components';
+import {
+  Button,
+  DateField,
+  FieldRow,
+  SelectField,
+  Sheet,
+} from '../../components';
 import type { SheetVisibilityProps } from '../../components';
 
 /** An empty string leaves that filter off. */
@@ -45,9 +51,8 @@ export function AuditFilterSheet({
         label="Done by"
         options={userOptions}
       />
-      <Row>
+      <FieldRow>
         <DateField
-          fill
           control={control}
           name="from"
           label="From"
@@ -56,7 +61,6 @@ export function AuditFilterSheet({
           isClearable
         />
         <DateField
-          fill
           control={control}
           name="to"
           label="To"
@@ -64,7 +68,7 @@ export function AuditFilterSheet({
           minimumDate={from || undefined}
           isClearable
         />
-      </Row>
+      </FieldRow>
     </Sheet>
   );
 }

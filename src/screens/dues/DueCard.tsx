@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { Due } from '../../api';
 import { Text } from '../../components';
 import { useFormatters } from '../../utils';
-import { PendingAmount } from '../offline/UnsentPayments';
+import { PendingAmount } from '../offline/PendingAmount';
 import { ReminderCard } from '../reminders/ReminderCard';
 import type { ReminderFlow } from '../reminders/useReminderFlow';
 import { describeDueDate } from './describeDueDate';

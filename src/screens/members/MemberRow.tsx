@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { Member, MemberSummary } from '../../api';
 import { ListRow } from '../../components';
 import type { ListRowProps } from '../../components';
-import { PendingAmount } from '../offline/UnsentPayments';
+import { PendingAmount } from '../offline/PendingAmount';
 import { MemberAvatar } from './MemberAvatar';
 import { MemberPlanLine } from './MemberPlanLine';
 import { MemberStatusPill } from './MemberStatusPill';

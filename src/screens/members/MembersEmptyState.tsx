@@ -4,6 +4,7 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { EmptyState, NoResultsState } from '../../components';
 import { useCurrentUser } from '../../store';
+import { convertSearchToPrefill } from './form/memberPrefill';
 import type { MemberFilter } from './memberFilters';
 
 interface MembersEmptyStateProps {
@@ -25,7 +26,8 @@ export function MembersEmptyState({
   };
   const addAction = {
     label: 'Add member',
-    onPress: () => navigation.navigate('MemberForm'),
+    onPress: () =>
+      navigation.navigate('MemberForm', convertSearchToPrefill(search)),
   };
   const clearAction = {
     label: 'Show all members',

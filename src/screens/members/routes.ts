@@ -3,6 +3,7 @@ import { ADMIN_ROLES, DESK_ROLES } from '../../navigation/roles';
 import type { StackRoutes, TabRoute } from '../../navigation/types';
 import { DeletedMembersScreen } from './deletion/DeletedMembersScreen';
 import { MemberFormScreen } from './form/MemberFormScreen';
+import type { MemberPrefill } from './form/memberPrefill';
 import type { MemberFilter } from './memberFilters';
 import { MembersScreen } from './MembersScreen';
 import { MemberProfileScreen } from './profile/MemberProfileScreen';
@@ -11,8 +12,7 @@ declare module '../../navigation/types' {
   interface StackParams {
     DeletedMembers: undefined;
     MemberProfile: { memberId: string };
-    /** `biometricId` prefills the form of a new member. */
-    MemberForm: { memberId?: string; biometricId?: string } | undefined;
+    MemberForm: ({ memberId?: string } & MemberPrefill) | undefined;
   }
   interface TabParams {
     Members: { status?: MemberFilter } | undefined;

@@ -20,7 +20,8 @@ import { formatBalance } from '../payments/formatBalance';
 import { ReasonField, reasonSchema } from '../payments/ReasonField';
 import { useSaveOnce } from '../payments/useSaveOnce';
 import { getCreditUnit } from './membershipState';
-import { PreviewCard, SideEffectRows } from './PreviewCard';
+import { PreviewCard } from './PreviewCard';
+import { SideEffectRows } from './SideEffectRows';
 import { useCreditInput } from './useCreditInput';
 
 export function CancelMembershipSheet({
@@ -58,7 +59,7 @@ export function CancelMembershipSheet({
     <FormSheet
       isDestructive
       title={`Cancel ${planName}`}
-      subtitle="Ends now and releases its booked classes"
+      subtitle="Ends now, and cancels its booked classes"
       leading={<IconTile icon={CircleX} tone="danger" />}
       form={form}
       submitLabel={
@@ -82,10 +83,7 @@ export function CancelMembershipSheet({
         hint={creditInput.hint}
         onNext={() => form.setFocus('reason')}
       />
-      <ReasonField
-        control={control}
-        placeholder="Moved away, sold by mistake…"
-      />
+      <ReasonField control={control} placeholder="Moved away, wrong plan…" />
       <PreviewCard query={query}>
         {preview => (
           <>

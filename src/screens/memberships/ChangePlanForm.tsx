@@ -13,26 +13,26 @@ import type {
 } from '../../api';
 import {
   Button,
+  FieldRow,
   FormScreen,
   KeyValueRow,
   MoneyField,
-  Row,
   useDiscardGuard,
 } from '../../components';
 import { useSelectedBranch } from '../../store';
 import {
   compareMoney,
-  convertToCents,
   optionalMoneyInputSchema,
   useDebouncedValue,
   useFormatters,
 } from '../../utils';
 import { BalanceRow } from '../payments/BalanceRow';
-import { formatBalance } from '../payments/formatBalance';
+import { EarlierBalanceRow } from '../payments/EarlierBalanceRow';
 import { useSaveOnce } from '../payments/useSaveOnce';
 import { PlanRadioGroup } from '../plans/PlanRadioGroup';
 import { getCreditUnit } from './membershipState';
-import { PreviewCard, SideEffectRows } from './PreviewCard';
+import { PreviewCard } from './PreviewCard';
+import { SideEffectRows } from './SideEffectRows';
 import { useCreditInput } from './useCreditInput';
 
 interface ChangePlanFormProps {
@@ -126,17 +126,16 @@ export function ChangePlanForm({
         value={planField.value}
         onChange={planField.onChange}
       />
-      <Row align="flex-start">
+      <FieldRow>
         <MoneyField
-          fill
           control={control}
           name="creditAmount"
           label="Credit"
           hint={creditInput.hint}
           onNext={() => form.setFocus('discount')}
         />
-        <MoneyField fill control={control} name="discount" label="Discount" />
-      </Row>
+        <MoneyField control={control} name="discount" label="Discount" />
+      </FieldRow>
       <PreviewCard query={query}>
         {preview => <PlanChangeRows preview={preview} />}
       </PreviewCard>
@@ -150,8 +149,7 @@ function PlanChangeRows({
 }: {
   preview: PlanChangePreview;
 }): ReactElement {
-  const formatters = useFormatters();
-  const { formatMoney, formatDateRange } = formatters;
+  const { formatMoney, formatDateRange } = useFormatters();
   return (
     <>
       <KeyValueRow
@@ -164,12 +162,7 @@ function PlanChangeRows({
         label="Old plan’s credit"
         value={`−${formatMoney(cancellation.creditAmount)}`}
       />
-      {convertToCents(cancellation.previousBalance) !== 0 && (
-        <KeyValueRow
-          label="Earlier balance"
-          value={formatBalance(cancellation.previousBalance, formatters)}
-        />
-      )}
+      <EarlierBalanceRow balance={cancellation.previousBalance} />
       <BalanceRow label="Balance after" balance={quote.balance} />
     </>
   );

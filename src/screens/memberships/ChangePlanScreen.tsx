@@ -1,18 +1,16 @@
-import Tags from 'lucide-react-native/icons/tags';
 import type { ReactElement } from 'react';
 import { useListPlansQuery, usePreviewCancellationQuery } from '../../api';
 import {
   CardsSkeleton,
-  EmptyState,
   QueryScreen,
   ScreenHeader,
   ScrollScreen,
 } from '../../components';
 import type { RootScreenProps } from '../../navigation/types';
+import { NoPlansState } from '../plans/NoPlansState';
 import { ChangePlanForm } from './ChangePlanForm';
 
 export function ChangePlanScreen({
-  navigation,
   route,
 }: RootScreenProps<'ChangePlan'>): ReactElement {
   const { membership } = route.params;
@@ -36,12 +34,7 @@ export function ChangePlanScreen({
       {() =>
         plans.length === 0 ? (
           <ScrollScreen header={header}>
-            <EmptyState
-              icon={Tags}
-              title="No plans on sale"
-              message="The gym’s owner can put one on sale under Plans."
-              secondaryAction={{ label: 'Go back', onPress: navigation.goBack }}
-            />
+            <NoPlansState />
           </ScrollScreen>
         ) : (
           <QueryScreen query={creditQuery} header={header} skeleton={skeleton}>

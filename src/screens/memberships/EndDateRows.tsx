@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { FreezePreview } from '../../api';
 import { KeyValueRow } from '../../components';
 import { formatDate } from '../../utils';
-import { SideEffectRows } from './PreviewCard';
+import { SideEffectRows } from './SideEffectRows';
 
 export function EndDateRows({
   preview,

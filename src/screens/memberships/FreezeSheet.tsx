@@ -9,11 +9,11 @@ import type { MembershipDetails } from '../../api';
 import {
   ChoiceGroup,
   DateField,
+  FieldRow,
   FormSheet,
   IconTile,
   KeyValueRow,
   NumberField,
-  Row,
 } from '../../components';
 import {
   addDays,
@@ -114,9 +114,8 @@ export function FreezeSheet({
       }
       onClose={onClose}
     >
-      <Row align="flex-start">
+      <FieldRow>
         <DateField
-          fill
           control={control}
           name="startDate"
           label="From"
@@ -124,13 +123,12 @@ export function FreezeSheet({
           maximumDate={membership.endDate}
         />
         <NumberField
-          fill
           control={control}
           name="dayCount"
           label="For"
           unit="days"
         />
-      </Row>
+      </FieldRow>
       <ChoiceGroup
         label="Common lengths"
         options={DAY_COUNT_OPTIONS}

@@ -13,6 +13,7 @@ import {
   Pill,
   Row,
   SectionLabel,
+  SplitRow,
   Stack,
   Text,
 } from '../../components';
@@ -50,25 +51,30 @@ export function MembershipOverview({
   return (
     <>
       <SummaryCard>
-        <Row align="flex-start">
-          <Stack fill gap="xs">
-            <Text role="heading" variant="title">
-              {planName}
-            </Text>
-            <Text color="textSoft">
-              {joinDetails(
-                formatDateRange(startDate, endDate),
-                sessionsLeft !== null &&
-                  `${sessionsLeft} of ${durationValue} sessions left`,
-              )}
-            </Text>
-          </Stack>
-          <Pill
-            {...(currentFreeze
-              ? { label: 'Frozen', tone: 'info' }
-              : MEMBERSHIP_STATE_PILLS[state])}
-          />
-        </Row>
+        <Stack gap="xs">
+          <Row>
+            <SplitRow
+              trailing={
+                <Pill
+                  {...(currentFreeze
+                    ? { label: 'Frozen', tone: 'info' }
+                    : MEMBERSHIP_STATE_PILLS[state])}
+                />
+              }
+            >
+              <Text role="heading" variant="title">
+                {planName}
+              </Text>
+            </SplitRow>
+          </Row>
+          <Text color="textSoft">
+            {joinDetails(
+              formatDateRange(startDate, endDate),
+              sessionsLeft !== null &&
+                `${sessionsLeft} of ${durationValue} sessions left`,
+            )}
+          </Text>
+        </Stack>
       </SummaryCard>
       {!isReadOnly && state !== 'cancelled' && (
         <>

@@ -1,15 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { getErrorMessage, isApiError } from '../../api';
-import type { SideEffects } from '../../api';
-import {
-  Banner,
-  CardsSkeleton,
-  DataCard,
-  ErrorState,
-  KeyValueRow,
-} from '../../components';
+import { Banner, CardsSkeleton, DataCard, ErrorState } from '../../components';
 import type { QueryState } from '../../components';
-import { useFormatters } from '../../utils';
 
 const REFUSAL_STATUSES = [409, 422];
 
@@ -40,30 +32,4 @@ export function PreviewCard<Preview>({
   return error ? (
     <ErrorState isCompact error={error} onRetry={refetch} />
   ) : null;
-}
-
-export function SideEffectRows({
-  movedRenewals,
-  removedFreezes,
-}: SideEffects): ReactElement {
-  const { formatDateRange } = useFormatters();
-  return (
-    <>
-      {movedRenewals.map(({ id, startDate, endDate }) => (
-        <KeyValueRow
-          key={id}
-          label="Renewal moves to"
-          value={formatDateRange(startDate, endDate)}
-        />
-      ))}
-      {removedFreezes.map(({ id, startDate, endDate }) => (
-        <KeyValueRow
-          key={id}
-          label="Freeze removed"
-          value={formatDateRange(startDate, endDate)}
-          valueColor="warning"
-        />
-      ))}
-    </>
-  );
 }

@@ -41,7 +41,7 @@ export function useCreditInput(
       : limitMoneyInput(
           optionalMoneyInputSchema,
           defaultAmount,
-          `Only an admin can credit more than ${formatMoney(defaultAmount)}.`,
+          `Only the owner can credit more than ${formatMoney(defaultAmount)}.`,
         ),
     defaultText: formatMoneyInput(defaultAmount),
     hint: hasAttendance

@@ -4,13 +4,11 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod/v3';
-import { applySaveError, hasErrorCode } from '../../api';
+import { applySaveError, hasErrorCode, useListPaymentsQuery } from '../../api';
 import {
   AmountField,
   Button,
-  ListGroup,
   Sheet,
-  SwitchField,
   TextField,
   useToast,
 } from '../../components';
@@ -27,7 +25,8 @@ import {
 } from '../../utils';
 import type { Formatters, Money } from '../../utils';
 import { MemberAvatar } from '../members/MemberAvatar';
-import { UnsentPaymentsBanner } from '../offline/UnsentPayments';
+import { useRejectedAmount } from '../offline/unsentAmounts';
+import { UnsentPaymentsBanner } from '../offline/UnsentPaymentsBanner';
 import { formatBalance } from './formatBalance';
 import {
   buildPaymentMethodRequest,
@@ -35,7 +34,8 @@ import {
   PaymentMethodFields,
   paymentMethodSchema,
 } from './PaymentMethodFields';
-import { hasExternalRef } from './paymentMethods';
+import { PendingPaymentBanner } from './PendingPaymentBanner';
+import { isPendingPayment, PendingPaymentSwitch } from './PendingPaymentSwitch';
 import { useOverpaymentPrompt } from './useOverpaymentPrompt';
 import { useRecordPayment } from './useRecordPayment';
 import type { Payer } from './useRecordPayment';
@@ -84,30 +84,41 @@ function PaymentForm({
   const [member] = useState(initialMember);
   const [paymentId] = useState(createUuid);
   const [isVisible, setIsVisible] = useState(true);
-  const hasDues = isPositiveMoney(member.balance);
+  // Money in "Not saved" has been collected, although no balance counts it.
+  const balance = subtractMoney(member.balance, useRejectedAmount(member.id));
+  const hasDues = isPositiveMoney(balance);
+  // Offline this fails, and the sheet works without it.
+  const pendingPayments = useListPaymentsQuery({
+    memberId: member.id,
+    status: 'pending',
+  }).currentData?.items;
   const form = useForm({
     resolver: zodResolver(paymentSchema),
     defaultValues: {
       ...DEFAULT_PAYMENT_METHOD_VALUES,
-      amount: hasDues ? formatMoneyInput(member.balance) : '',
+      amount: hasDues ? formatMoneyInput(balance) : '',
       note: '',
       isPending: false,
     },
   });
   const { control, formState } = form;
   const typedAmount = parseMoneyInput(useWatch({ control, name: 'amount' }));
-  const canBePending = hasExternalRef(useWatch({ control, name: 'method' }));
-  const isPending = useWatch({ control, name: 'isPending' }) && canBePending;
+  const isPending = isPendingPayment({
+    method: useWatch({ control, name: 'method' }),
+    isPending: useWatch({ control, name: 'isPending' }),
+  });
+
+  function openPayment(route: 'PaymentDetails' | 'Receipt', id: string): void {
+    setIsVisible(false);
+    navigation.navigate(route, { paymentId: id });
+  }
 
   function showReceipt(): void {
-    setIsVisible(false);
-    navigation.navigate(isPending ? 'PaymentDetails' : 'Receipt', {
-      paymentId,
-    });
+    openPayment(isPending ? 'PaymentDetails' : 'Receipt', paymentId);
   }
 
   const submitPayment = form.handleSubmit(async values => {
-    if (!(await overpayment.confirmAmount(values.amount, member.balance))) {
+    if (!(await overpayment.confirmAmount(values.amount, balance))) {
       return;
     }
     try {
@@ -137,7 +148,7 @@ function PaymentForm({
   });
 
   const remainderHint = typedAmount
-    ? describeRemainder(subtractMoney(member.balance, typedAmount), formatters)
+    ? describeRemainder(subtractMoney(balance, typedAmount), formatters)
     : 'Enter the amount received';
   const collectLabel = typedAmount
     ? `Collect ${formatters.formatMoney(typedAmount)}`
@@ -148,9 +159,7 @@ function PaymentForm({
       isVisible={isVisible}
       title={member.name}
       subtitle={
-        hasDues
-          ? `${formatters.formatMoney(member.balance)} due`
-          : 'Nothing due'
+        hasDues ? `${formatters.formatMoney(balance)} due` : 'Nothing due'
       }
       leading={<MemberAvatar member={member} />}
       errorMessage={formState.errors.root?.message}
@@ -168,7 +177,19 @@ function PaymentForm({
         />
       }
     >
-      <UnsentPaymentsBanner memberId={member.id} exceptId={paymentId} />
+      <UnsentPaymentsBanner
+        memberId={member.id}
+        excludedPaymentId={paymentId}
+      />
+      {pendingPayments
+        ?.filter(({ id }) => id !== paymentId)
+        .map(({ id, amount }) => (
+          <PendingPaymentBanner
+            key={id}
+            amount={amount}
+            onPress={() => openPayment('PaymentDetails', id)}
+          />
+        ))}
       <FormProvider {...form}>
         <AmountField
           control={control}
@@ -179,16 +200,7 @@ function PaymentForm({
           }
         />
         <PaymentMethodFields />
-        {canBePending && (
-          <ListGroup>
-            <SwitchField
-              control={control}
-              name="isPending"
-              label="Not arrived yet"
-              hint="It counts once you confirm it"
-            />
-          </ListGroup>
-        )}
+        <PendingPaymentSwitch />
         <TextField
           control={control}
           name="note"

@@ -49,7 +49,7 @@ export function PaymentMethodFields(): ReactElement {
           name="externalRef"
           label="Reference"
           isLabelHidden
-          placeholder="Transaction reference (optional)"
+          placeholder="Reference (optional)"
           autoCapitalize="characters"
           autoCorrect={false}
           maxLength={MAX_EXTERNAL_REF_LENGTH}

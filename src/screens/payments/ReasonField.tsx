@@ -3,7 +3,7 @@ import type { Control, FieldValues, Path } from 'react-hook-form';
 import { TextField } from '../../components';
 import { createTextInputSchema } from '../../utils';
 
-const MAX_REASON_LENGTH = 500;
+export const MAX_REASON_LENGTH = 500;
 
 export const reasonSchema = createTextInputSchema(
   MAX_REASON_LENGTH,

@@ -15,12 +15,12 @@ import type { Plan, PlanType } from '../../api';
 import {
   Button,
   ChoiceField,
+  FieldRow,
   FormScreen,
   ListGroup,
   MoneyField,
   NumberField,
   QueryScreen,
-  Row,
   ScreenHeader,
   SwitchField,
   TextField,
@@ -123,9 +123,8 @@ function PlanForm({ plan }: { plan?: Plan }): ReactElement {
         options={TYPE_OPTIONS}
         hint={explanation}
       />
-      <Row>
+      <FieldRow>
         <NumberField
-          fill
           control={control}
           name="durationValue"
           label="Duration"
@@ -133,13 +132,12 @@ function PlanForm({ plan }: { plan?: Plan }): ReactElement {
           onNext={() => form.setFocus('price')}
         />
         <MoneyField
-          fill
           control={control}
           name="price"
           label="Price"
           onNext={() => form.setFocus('maxBookingsPerWeek')}
         />
-      </Row>
+      </FieldRow>
       <NumberField
         control={control}
         name="maxBookingsPerWeek"

@@ -1,15 +1,10 @@
 import type { ReactElement } from 'react';
 import type { Quote } from '../../api';
 import { DataCard, KeyValueRow } from '../../components';
-import {
-  convertToCents,
-  isPositiveMoney,
-  subtractMoney,
-  useFormatters,
-} from '../../utils';
+import { isPositiveMoney, subtractMoney, useFormatters } from '../../utils';
 import type { Money } from '../../utils';
 import { BalanceRow } from '../payments/BalanceRow';
-import { formatBalance } from '../payments/formatBalance';
+import { EarlierBalanceRow } from '../payments/EarlierBalanceRow';
 
 interface QuoteCardProps {
   quote: Quote;
@@ -28,12 +23,7 @@ export function QuoteCard({ quote, paidAmount }: QuoteCardProps): ReactElement {
         }
         value={formatters.formatMoney(quote.netPrice)}
       />
-      {convertToCents(quote.previousBalance) !== 0 && (
-        <KeyValueRow
-          label="Earlier balance"
-          value={formatBalance(quote.previousBalance, formatters)}
-        />
-      )}
+      <EarlierBalanceRow balance={quote.previousBalance} />
       <BalanceRow label="Balance after payment" balance={balance} />
     </DataCard>
   );

@@ -13,9 +13,9 @@ import {
   DateField,
   ErrorState,
   FieldError,
+  FieldRow,
   FormScreen,
   MoneyField,
-  Row,
   useDiscardGuard,
 } from '../../components';
 import {
@@ -24,11 +24,15 @@ import {
   useFormatters,
   ZERO_MONEY,
 } from '../../utils';
-import { UnsentPaymentsBanner } from '../offline/UnsentPayments';
+import { UnsentPaymentsBanner } from '../offline/UnsentPaymentsBanner';
 import {
   DEFAULT_PAYMENT_METHOD_VALUES,
   PaymentMethodFields,
 } from '../payments/PaymentMethodFields';
+import {
+  isPendingPayment,
+  PendingPaymentSwitch,
+} from '../payments/PendingPaymentSwitch';
 import { useOverpaymentPrompt } from '../payments/useOverpaymentPrompt';
 import { PlanRadioGroup } from '../plans/PlanRadioGroup';
 import { QuoteCard } from './QuoteCard';
@@ -54,6 +58,7 @@ export function SaleForm({ member, plans }: SaleFormProps): ReactElement {
       startDate: '',
       discount: '',
       amount: '',
+      isPending: false,
     },
   });
   const { control, formState } = form;
@@ -61,6 +66,10 @@ export function SaleForm({ member, plans }: SaleFormProps): ReactElement {
   const selectedPlan = plans.find(({ id }) => id === planField.value);
   const paidAmount =
     parseMoneyInput(useWatch({ control, name: 'amount' })) ?? ZERO_MONEY;
+  const isPending = isPendingPayment({
+    method: useWatch({ control, name: 'method' }),
+    isPending: useWatch({ control, name: 'isPending' }),
+  });
   const { quote, displayedQuote, query, discountError, startDateError } =
     useSaleQuote(form, member.id, selectedPlan);
   const guard = useDiscardGuard(formState.isDirty);
@@ -78,7 +87,12 @@ export function SaleForm({ member, plans }: SaleFormProps): ReactElement {
 
   function renderQuote(): ReactElement | null {
     if (displayedQuote) {
-      return <QuoteCard quote={displayedQuote} paidAmount={paidAmount} />;
+      return (
+        <QuoteCard
+          quote={displayedQuote}
+          paidAmount={isPending ? ZERO_MONEY : paidAmount}
+        />
+      );
     }
     if (query.isFetching) {
       return <CardsSkeleton heights={[108]} />;
@@ -90,6 +104,9 @@ export function SaleForm({ member, plans }: SaleFormProps): ReactElement {
 
   const verb = member.planPhase === 'none' ? 'Sell' : 'Renew';
   const hasPayment = isPositiveMoney(paidAmount);
+  const paymentLabel = isPending
+    ? `with ${formatMoney(paidAmount)} pending`
+    : `and collect ${formatMoney(paidAmount)}`;
 
   return (
     <FormScreen
@@ -97,39 +114,35 @@ export function SaleForm({ member, plans }: SaleFormProps): ReactElement {
       errorMessage={formState.errors.root?.message}
       footer={
         <Button
-          label={
-            hasPayment
-              ? `${verb} and collect ${formatMoney(paidAmount)}`
-              : `${verb} without payment`
-          }
+          label={`${verb} ${hasPayment ? paymentLabel : 'without payment'}`}
           isDisabled={!quote}
           isLoading={formState.isSubmitting}
           onPress={confirmSale}
         />
       }
     >
-      <UnsentPaymentsBanner memberId={member.id} isServerBalance />
+      <UnsentPaymentsBanner memberId={member.id} />
       <PlanRadioGroup
         plans={plans}
         value={planField.value}
         onChange={planField.onChange}
       />
-      <Row>
-        <DateField fill control={control} name="startDate" label="Starts" />
+      <FieldRow>
+        <DateField control={control} name="startDate" label="Starts" />
         <MoneyField
-          fill
           control={control}
           name="discount"
           label="Discount"
           onNext={() => form.setFocus('amount')}
         />
-      </Row>
+      </FieldRow>
       {startDateError && <FieldError message={startDateError} />}
       {discountError && <FieldError message={discountError} />}
       <MoneyField control={control} name="amount" label="Paid now" />
       {hasPayment && (
         <FormProvider {...form}>
           <PaymentMethodFields />
+          <PendingPaymentSwitch />
         </FormProvider>
       )}
       {renderQuote()}

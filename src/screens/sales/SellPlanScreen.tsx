@@ -1,26 +1,18 @@
-import Tags from 'lucide-react-native/icons/tags';
 import type { ReactElement } from 'react';
 import {
   omitPlaceholder,
   useGetMemberQuery,
   useListPlansQuery,
 } from '../../api';
-import {
-  CardsSkeleton,
-  EmptyState,
-  QueryView,
-  ScrollScreen,
-} from '../../components';
+import { CardsSkeleton, QueryView, ScrollScreen } from '../../components';
 import type { RootScreenProps } from '../../navigation/types';
-import { useCurrentUser } from '../../store/session';
+import { NoPlansState } from '../plans/NoPlansState';
 import { SaleForm } from './SaleForm';
 import { SaleHeader } from './SaleHeader';
 
 export function SellPlanScreen({
-  navigation,
   route,
 }: RootScreenProps<'SellPlan'>): ReactElement {
-  const isAdmin = useCurrentUser().role === 'admin';
   const memberQuery = omitPlaceholder(
     useGetMemberQuery({ id: route.params.memberId }),
   );
@@ -39,29 +31,7 @@ export function SellPlanScreen({
       <QueryView query={memberQuery} skeleton={skeleton}>
         {() => (
           <QueryView query={plansQuery} skeleton={skeleton}>
-            {() => (
-              <EmptyState
-                icon={Tags}
-                title="No plans on sale yet"
-                message={
-                  isAdmin
-                    ? 'Create a plan, then sell it here.'
-                    : 'Ask the gym’s owner to create a plan.'
-                }
-                action={
-                  isAdmin
-                    ? {
-                        label: 'Create a plan',
-                        onPress: () => navigation.navigate('PlanForm'),
-                      }
-                    : undefined
-                }
-                secondaryAction={{
-                  label: 'Not now',
-                  onPress: navigation.goBack,
-                }}
-              />
-            )}
+            {() => <NoPlansState />}
           </QueryView>
         )}
       </QueryView>

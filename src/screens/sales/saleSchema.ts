@@ -8,6 +8,7 @@ export const saleSchema = paymentMethodSchema.extend({
   startDate: z.string(),
   discount: optionalMoneyInputSchema,
   amount: optionalMoneyInputSchema,
+  isPending: z.boolean(),
 });
 
 export type SaleInput = z.input<typeof saleSchema>;

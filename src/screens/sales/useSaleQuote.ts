@@ -1,5 +1,4 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useEffect, useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import {
   getErrorMessage,
@@ -9,17 +8,20 @@ import {
 import type { Plan, Quote } from '../../api';
 import type { QueryState } from '../../components';
 import {
-  clampMoneyToZero,
+  addMoney,
   compareMoney,
-  formatMoneyInput,
   optionalMoneyInputSchema,
+  subtractMoney,
   useDebouncedValue,
   useFormatters,
 } from '../../utils';
+import type { Money } from '../../utils';
+import { usePendingAmount, useRejectedAmount } from '../offline/unsentAmounts';
 import type { SaleFormHandle } from './saleSchema';
+import { useQuoteDefaults } from './useQuoteDefaults';
 
 interface SaleQuote {
-  /** The quote for exactly the current inputs. */
+  /** The quote for exactly the current inputs, less the payments that are only on this phone. */
   quote: Quote | undefined;
   /** `quote`, or the previous one while it loads. */
   displayedQuote: Quote | undefined;
@@ -29,13 +31,26 @@ interface SaleQuote {
   startDateError: string | undefined;
 }
 
+function deductFromBalances(
+  quote: Quote | undefined,
+  amount: Money,
+): Quote | undefined {
+  return (
+    quote && {
+      ...quote,
+      previousBalance: subtractMoney(quote.previousBalance, amount),
+      balance: subtractMoney(quote.balance, amount),
+    }
+  );
+}
+
 /** Requests the server's quote for `form`, and fills in the start date and amount from it. */
 export function useSaleQuote(
   form: SaleFormHandle,
   memberId: string,
   plan: Plan | undefined,
 ): SaleQuote {
-  const { control, formState, getFieldState, resetField } = form;
+  const { control, formState } = form;
   const { formatMoney } = useFormatters();
   const [startDate, discountText] = useWatch({
     control,
@@ -66,34 +81,23 @@ export function useSaleQuote(
   const query = useQuoteMembershipQuery(
     quoteRequest ? { quoteRequest } : skipToken,
   );
-  const { currentData, data, error, isFetching } = query;
-
-  // Each request fills the form once. A refetch after a lost response already counts the sale, and
-  // must not change the values that the retry sends.
-  const requestKey = JSON.stringify(quoteRequest);
-  const appliedRequestKey = useRef<string>(undefined);
-  useEffect(() => {
-    if (!currentData || appliedRequestKey.current === requestKey) {
-      return;
-    }
-    appliedRequestKey.current = requestKey;
-    if (!getFieldState('startDate').isDirty) {
-      resetField('startDate', { defaultValue: currentData.startDate });
-    }
-    if (!getFieldState('amount').isDirty) {
-      resetField('amount', {
-        defaultValue: formatMoneyInput(clampMoneyToZero(currentData.balance)),
-      });
-    }
-  }, [currentData, getFieldState, requestKey, resetField]);
+  const { error, isFetching } = query;
+  const unsentAmount = addMoney(
+    usePendingAmount(memberId),
+    useRejectedAmount(memberId),
+  );
+  const currentQuote = deductFromBalances(query.currentData, unsentAmount);
+  useQuoteDefaults(form, currentQuote, JSON.stringify(quoteRequest));
 
   return {
-    quote: discountText === debouncedDiscountText ? currentData : undefined,
-    displayedQuote: isFetching ? data : currentData,
+    quote: discountText === debouncedDiscountText ? currentQuote : undefined,
+    displayedQuote: isFetching
+      ? deductFromBalances(query.data, unsentAmount)
+      : currentQuote,
     query,
     discountError,
     startDateError:
-      !currentData && hasErrorCode(error, 'membership_overlap')
+      !currentQuote && hasErrorCode(error, 'membership_overlap')
         ? getErrorMessage(error)
         : undefined,
   };

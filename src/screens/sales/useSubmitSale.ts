@@ -10,6 +10,7 @@ import { useServices } from '../../services';
 import { useSelectedBranch } from '../../store/session';
 import { createUuid, isPositiveMoney, useFormatters } from '../../utils';
 import { buildPaymentMethodRequest } from '../payments/PaymentMethodFields';
+import { isPendingPayment } from '../payments/PendingPaymentSwitch';
 import type { SaleFormHandle, SaleValues } from './saleSchema';
 
 /** Returns the function that saves the sale and leaves the screen, or shows the failure in `form`. */
@@ -30,8 +31,14 @@ export function useSubmitSale(
 
   return async values => {
     const { planId, startDate, discount, amount } = values;
+    const isPending = isPendingPayment(values);
     const payment = isPositiveMoney(amount)
-      ? { id: paymentId, amount, ...buildPaymentMethodRequest(values) }
+      ? {
+          id: paymentId,
+          amount,
+          isPending,
+          ...buildPaymentMethodRequest(values),
+        }
       : null;
     try {
       const sale = await sellMembership({
@@ -48,7 +55,11 @@ export function useSubmitSale(
       allowLeave();
       if (sale.payment) {
         haptics.trigger('success');
-        navigation.dispatch(StackActions.replace('Receipt', { paymentId }));
+        navigation.dispatch(
+          StackActions.replace(isPending ? 'PaymentDetails' : 'Receipt', {
+            paymentId,
+          }),
+        );
       } else {
         toast.showSuccess(
           `${sale.planName} runs until ${formatDate(sale.endDate)}`,

@@ -5,11 +5,11 @@ import { z } from 'zod/v3';
 import { omitPlaceholder, useGetGymSettingsQuery } from '../../api';
 import type { GymSettings, GymSettingsRequest } from '../../api';
 import {
+  FieldRow,
   Figure,
   HeroCard,
   NumberField,
   QueryScreen,
-  Row,
   ScreenHeader,
   SectionLabel,
   Text,
@@ -114,9 +114,8 @@ function ReceiptSettingsForm({
           Receipts already issued never change.
         </Text>
       </HeroCard>
-      <Row align="flex-start">
+      <FieldRow>
         <TextField
-          fill
           control={control}
           name="receiptPrefix"
           label="Prefix"
@@ -127,14 +126,13 @@ function ReceiptSettingsForm({
           onNext={() => form.setFocus('nextReceiptNumber')}
         />
         <NumberField
-          fill
           control={control}
           name="nextReceiptNumber"
           label="Next number"
           maxLength={9}
           onNext={() => form.setFocus('taxRate')}
         />
-      </Row>
+      </FieldRow>
       <SectionLabel title="Tax" />
       <NumberField
         control={control}

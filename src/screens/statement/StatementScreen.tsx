@@ -21,6 +21,7 @@ import { DESK_ROLES } from '../../navigation/roles';
 import type { RootScreenProps } from '../../navigation/types';
 import { useCurrentUser } from '../../store';
 import { formatDate, isPositiveMoney } from '../../utils';
+import { UnsentPaymentsBanner } from '../offline/UnsentPaymentsBanner';
 import { CollectPaymentSheet } from '../payments/CollectPaymentSheet';
 import { AdjustmentSheet } from './AdjustmentSheet';
 import { StatementLineRow } from './StatementLineRow';
@@ -66,7 +67,10 @@ export function StatementScreen({
         list={convertQueryToList(query, statement => statement.lines)}
         header={
           query.currentData && (
-            <StatementSummary statement={query.currentData} />
+            <>
+              <StatementSummary statement={query.currentData} />
+              <UnsentPaymentsBanner memberId={id} isServerBalance />
+            </>
           )
         }
         skeleton={<CardsSkeleton heights={[170, 260]} />}

@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactElement } from 'react';
 import type { Statement } from '../../api';
 import {
-  Banner,
   DataCard,
   Divider,
   Figure,
@@ -18,6 +16,7 @@ import {
   useFormatters,
 } from '../../utils';
 import { formatBalance } from '../payments/formatBalance';
+import { PendingPaymentBanner } from '../payments/PendingPaymentBanner';
 
 export function StatementSummary({
   statement,
@@ -52,11 +51,9 @@ export function StatementSummary({
         <KeyValueRow label="Total paid" value={formatMoney(paidAmount)} />
       </DataCard>
       {pendingPayments.map(({ id, amount }) => (
-        <Banner
+        <PendingPaymentBanner
           key={id}
-          icon={Hourglass}
-          message={`${formatMoney(amount)} is pending`}
-          detail="It counts once it has arrived."
+          amount={amount}
           onPress={() =>
             navigation.navigate('PaymentDetails', { paymentId: id })
           }

@@ -1,3 +1,4 @@
+export { listQueuedPayments } from './memberSummary';
 export {
   applyPendingAttendance,
   findDuplicateAttendance,

@@ -157,14 +157,18 @@ it('checks a member out from the search, also one on a later page of Inside now'
   ]);
 });
 
-it('offers to add a member whom the search does not find', async () => {
+it.each([
+  ['Ada Obi', { name: 'Ada Obi' }],
+  ['415 555', { phone: '415 555' }],
+])('offers to add a member when nobody matches "%s"', async (text, params) => {
   const { onNavigate } = await renderAttendance({ listMembers: buildPage([]) });
-  typeSearch('Ada Obi');
+  typeSearch(text);
 
   await pressButton('Add member');
 
   expect(onNavigate.mock.lastCall[0].payload).toMatchObject({
     name: 'MemberForm',
+    params,
   });
 });
 

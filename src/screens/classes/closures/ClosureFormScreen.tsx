@@ -8,10 +8,10 @@ import {
   Button,
   ConfirmSheet,
   DateField,
+  FieldRow,
   FormScreen,
   IconHalo,
   ListGroup,
-  Row,
   ScreenHeader,
   SectionLabel,
   SwitchField,
@@ -87,9 +87,8 @@ export function ClosureFormScreen({
       }
     >
       <BranchField control={control} name="branchId" />
-      <Row align="flex-start">
+      <FieldRow>
         <DateField
-          fill
           control={control}
           name="startDate"
           label="First day"
@@ -97,7 +96,6 @@ export function ClosureFormScreen({
           minimumDate={getToday()}
         />
         <DateField
-          fill
           control={control}
           name="endDate"
           label="Last day"
@@ -105,7 +103,7 @@ export function ClosureFormScreen({
           initialValue={startDate || undefined}
           minimumDate={startDate || getToday()}
         />
-      </Row>
+      </FieldRow>
       <TextField
         control={control}
         name="reason"

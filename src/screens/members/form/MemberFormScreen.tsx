@@ -27,6 +27,7 @@ import {
   createMemberFormSchema,
 } from './memberFormSchema';
 import type { MemberFormOutput } from './memberFormSchema';
+import type { MemberPrefill } from './memberPrefill';
 import { useSaveMember } from './useSaveMember';
 
 export function MemberFormScreen({
@@ -34,7 +35,7 @@ export function MemberFormScreen({
 }: RootScreenProps<'MemberForm'>): ReactElement {
   const memberId = route.params?.memberId;
   return memberId === undefined ? (
-    <MemberForm biometricId={route.params?.biometricId} />
+    <MemberForm prefill={route.params} />
   ) : (
     <EditMemberForm memberId={memberId} />
   );
@@ -53,10 +54,10 @@ function EditMemberForm({ memberId }: { memberId: string }): ReactElement {
 
 function MemberForm({
   member,
-  biometricId,
+  prefill,
 }: {
   member?: Member;
-  biometricId?: string;
+  prefill?: MemberPrefill;
 }): ReactElement {
   const navigation = useNavigation();
   const toast = useToast();
@@ -64,7 +65,7 @@ function MemberForm({
   const branch = useSelectedBranch();
   const [memberId] = useState(() => member?.id ?? createUuid());
   const [defaultValues] = useState(() =>
-    buildMemberFormInput(member, { branchId: branch.id, biometricId }),
+    buildMemberFormInput(member, { ...prefill, branchId: branch.id }),
   );
   const saveMember = useSaveMember(memberId, member === undefined);
   const form = useForm({

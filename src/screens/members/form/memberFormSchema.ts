@@ -8,6 +8,7 @@ import {
   formatPhone,
 } from '../../../utils';
 import type { InputSchema } from '../../../utils';
+import type { MemberPrefill } from './memberPrefill';
 
 const photoSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('none') }),
@@ -37,11 +38,11 @@ export function createMemberFormSchema(countryCode: string): typeof baseSchema {
 
 export function buildMemberFormInput(
   member: Member | undefined,
-  defaults: { branchId: string; biometricId?: string },
+  defaults: MemberPrefill & { branchId: string },
 ): MemberFormInput {
   return {
-    name: member?.name ?? '',
-    phone: member ? formatPhone(member.phone) : '',
+    name: member?.name ?? defaults.name ?? '',
+    phone: member ? formatPhone(member.phone) : (defaults.phone ?? ''),
     email: member?.email ?? '',
     gender: member?.gender ?? null,
     birthDate: member?.birthDate ?? '',

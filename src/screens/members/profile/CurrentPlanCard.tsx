@@ -17,6 +17,7 @@ import {
 } from '../../../utils';
 import type { Formatters } from '../../../utils';
 import { MemberStatusPill } from '../MemberStatusPill';
+import { useTitleVariant } from './useTitleVariant';
 
 const PHASE_LABELS: Record<PlanPhase, string> = {
   none: 'Membership',
@@ -52,6 +53,8 @@ export function CurrentPlanCard({ member }: { member: Member }): ReactElement {
   const navigation = useNavigation();
   const formatters = useFormatters();
   const { planPhase, planName, startDate, endDate, sessionsLeft } = member;
+  const title = planName ?? 'Choose a plan';
+  const titleVariant = useTitleVariant(title);
   const isRunningByTime =
     planPhase === 'current' &&
     sessionsLeft === null &&
@@ -69,7 +72,7 @@ export function CurrentPlanCard({ member }: { member: Member }): ReactElement {
         </Row>
         <Row>
           <Stack fill gap="xxs">
-            <Text variant="title">{planName ?? 'Choose a plan'}</Text>
+            <Text variant={titleVariant}>{title}</Text>
             <Text variant="caption" color="textSoft">
               {describeValidity(member, formatters)}
             </Text>

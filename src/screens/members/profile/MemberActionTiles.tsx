@@ -7,7 +7,8 @@ import type { Member } from '../../../api';
 import { ActionTile, Row } from '../../../components';
 import { useCheckIn } from '../../attendance/useCheckIn';
 import { FreezeTile } from '../../memberships/FreezeTile';
-import { ContactMemberSheet, useOpenContactApp } from '../ContactMemberSheet';
+import { ContactMemberSheet } from '../ContactMemberSheet';
+import { useOpenContactApp } from '../useOpenContactApp';
 
 export function MemberActionTiles({
   member,

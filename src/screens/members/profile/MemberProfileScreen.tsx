@@ -10,7 +10,7 @@ import {
   SegmentedControl,
 } from '../../../components';
 import type { RootScreenProps } from '../../../navigation/types';
-import { UnsentPaymentsBanner } from '../../offline/UnsentPayments';
+import { UnsentPaymentsBanner } from '../../offline/UnsentPaymentsBanner';
 import { CollectPaymentSheet } from '../../payments/CollectPaymentSheet';
 import { DeletedMemberCard } from '../deletion/DeletedMemberCard';
 import { BalanceCard } from './BalanceCard';

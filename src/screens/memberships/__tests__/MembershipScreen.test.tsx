@@ -158,7 +158,7 @@ it('stops staff from crediting more than the default', async () => {
   await pressButton('Cancel and credit $50.00');
 
   expect(
-    await screen.findByText('Only an admin can credit more than $44.52.'),
+    await screen.findByText('Only the owner can credit more than $44.52.'),
   ).toBeOnTheScreen();
   expect(api.getRequests('cancelMembership')).toEqual([]);
 });

@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { PaymentRequest } from '../../../api';
 import {
   buildMember,
+  buildPage,
   buildPayment,
   createErrorReply,
   createFakeApi,
@@ -11,6 +12,10 @@ import {
   TEST_BRANCH,
 } from '../../../test-utils';
 import type { FakeHandlers } from '../../../test-utils';
+import {
+  buildPaymentDraft,
+  queueAndReconnect,
+} from '../../../test-utils/offlineFixtures';
 import { CollectPaymentSheet } from '../CollectPaymentSheet';
 
 const member = buildMember({ balance: '600.00' });
@@ -56,6 +61,38 @@ it('collects the whole balance in cash by default', async () => {
       note: null,
     },
   ]);
+});
+
+it('deducts a payment in Not saved from the amount to collect', async () => {
+  const context = await renderWithProviders(
+    <CollectPaymentSheet member={member} onClose={jest.fn()} />,
+    {
+      api: createFakeApi({ recordPayment: createErrorReply(404, 'not_found') }),
+    },
+  );
+
+  await queueAndReconnect(context, buildPaymentDraft(1, '100.00', member));
+
+  expect(await screen.findByText('$500.00 due')).toBeOnTheScreen();
+});
+
+it('leads to a transfer that is already pending', async () => {
+  const transfer = buildPayment({
+    status: 'pending',
+    method: 'bank',
+    receiptNo: null,
+  });
+  const { onNavigate } = await renderWithProviders(
+    <CollectPaymentSheet member={member} onClose={jest.fn()} />,
+    { api: createFakeApi({ listPayments: buildPage([transfer]) }) },
+  );
+
+  await pressButton(/\$60.00 is pending/);
+
+  expect(onNavigate.mock.lastCall[0].payload).toMatchObject({
+    name: 'PaymentDetails',
+    params: { paymentId: transfer.id },
+  });
 });
 
 it('shows what remains due after a partial amount', async () => {

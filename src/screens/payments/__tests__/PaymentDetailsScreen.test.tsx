@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { PaymentDetails, Role } from '../../../api';
 import {
+  buildMember,
   buildPayment,
   buildUser,
   createErrorReply,
@@ -24,6 +25,7 @@ function renderDetails(
 ) {
   const api = createFakeApi({
     getPaymentDetails: buildPaymentDetails(overrides),
+    getMember: buildMember(),
     ...handlers,
   });
   return renderScreen(PaymentDetailsScreen, {
@@ -47,6 +49,18 @@ it('refuses a refund above what is left of the payment', async () => {
     await screen.findByText('Up to $45.00 can be refunded.'),
   ).toBeOnTheScreen();
   expect(api.getRequests('refundPayment')).toEqual([]);
+});
+
+it('suggests refunding the credit of a member whose plan was cancelled', async () => {
+  const { api } = await renderDetails(
+    {},
+    { getMember: buildMember({ balance: '-40.00' }) },
+  );
+  await waitFor(() => expect(api.getRequests('getMember')).toHaveLength(1));
+
+  await pressButton(/Refund payment/);
+
+  expect(await screen.findByLabelText('Amount')).toHaveDisplayValue('40');
 });
 
 it('keeps the reason when the server refuses a refund', async () => {

@@ -14,6 +14,7 @@ import {
   ListRow,
 } from '../../../components';
 import {
+  createUuid,
   formatMoneyInput,
   parseMoneyInput,
   positiveMoneyInputSchema,
@@ -51,7 +52,8 @@ export function CorrectPaymentSheet({
     name: payment.memberName,
   });
   const [isPickingPayer, setIsPickingPayer] = useState(false);
-  const savedPaymentId = useRef<string>(undefined);
+  const [newPaymentId] = useState(createUuid);
+  const isSaved = useRef(false);
   const form = useForm({
     resolver: zodResolver(correctionSchema),
     defaultValues: {
@@ -70,30 +72,29 @@ export function CorrectPaymentSheet({
   async function saveCorrection(
     values: z.output<typeof correctionSchema>,
   ): Promise<boolean> {
-    let paymentId: string | undefined;
-    const isSaved = await saveOnce(id => {
-      paymentId = id;
-      return correctPayment({
-        id: payment.id,
-        paymentCorrectionRequest: {
-          ...buildPaymentMethodRequest(values),
-          id,
-          memberId: payer.id,
-          amount: values.amount,
-          note: payment.note,
-          reason: values.reason,
-        },
-      });
-    }, 'Payment corrected');
-    savedPaymentId.current = isSaved ? paymentId : undefined;
-    return isSaved;
+    isSaved.current = await saveOnce(
+      () =>
+        correctPayment({
+          id: payment.id,
+          paymentCorrectionRequest: {
+            ...buildPaymentMethodRequest(values),
+            id: newPaymentId,
+            memberId: payer.id,
+            amount: values.amount,
+            note: payment.note,
+            reason: values.reason,
+          },
+        }),
+      'Payment corrected',
+    );
+    return isSaved.current;
   }
 
   function closeSheet(): void {
     onClose();
-    if (savedPaymentId.current) {
+    if (isSaved.current) {
       navigation.dispatch(
-        StackActions.replace('Receipt', { paymentId: savedPaymentId.current }),
+        StackActions.replace('Receipt', { paymentId: newPaymentId }),
       );
     }
   }

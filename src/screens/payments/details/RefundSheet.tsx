@@ -7,26 +7,45 @@ import { useRefundPaymentMutation } from '../../../api';
 import type { Payment } from '../../../api';
 import { AmountField, Banner, FormSheet } from '../../../components';
 import {
+  compareMoney,
   formatMoneyInput,
   getFirstName,
+  isNegativeMoney,
+  isPositiveMoney,
   joinDetails,
+  negateMoney,
   parseMoneyInput,
   positiveMoneyInputSchema,
   subtractMoney,
   useFormatters,
+  ZERO_MONEY,
 } from '../../../utils';
+import type { Money } from '../../../utils';
 import { limitMoneyInput } from '../limitMoneyInput';
 import { PaymentMethodTile } from '../PaymentMethodTile';
 import { ReasonField, reasonSchema } from '../ReasonField';
 import { useSaveOnce } from '../useSaveOnce';
 
+interface RefundSheetProps {
+  payment: Payment;
+  /** The payer's balance; undefined until it has loaded. */
+  balance: Money | undefined;
+  onClose: () => void;
+}
+
+/** A member who is in credit, as after a cancellation, gets that credit back by default. */
+function selectDefaultAmount(maxAmount: Money, balance: Money): Money {
+  const credit = negateMoney(balance);
+  return isPositiveMoney(credit) && compareMoney(credit, maxAmount) < 0
+    ? credit
+    : maxAmount;
+}
+
 export function RefundSheet({
   payment,
+  balance = ZERO_MONEY,
   onClose,
-}: {
-  payment: Payment;
-  onClose: () => void;
-}): ReactElement {
+}: RefundSheetProps): ReactElement {
   const { formatMoney } = useFormatters();
   const [refundPayment] = useRefundPaymentMutation();
   // Fixed while the sheet is open: after a lost response, the retry must still be valid.
@@ -45,11 +64,18 @@ export function RefundSheet({
         reason: reasonSchema,
       }),
     ),
-    defaultValues: { amount: formatMoneyInput(maxAmount), reason: '' },
+    defaultValues: {
+      amount: formatMoneyInput(selectDefaultAmount(maxAmount, balance)),
+      reason: '',
+    },
   });
   const { control } = form;
   const saveOnce = useSaveOnce(form);
   const typedAmount = parseMoneyInput(useWatch({ control, name: 'amount' }));
+  const firstName = getFirstName(payment.memberName);
+  const balanceNote = isNegativeMoney(balance)
+    ? `The refund comes out of ${firstName}’s credit of ${formatMoney(negateMoney(balance))}.`
+    : `${firstName} will owe this amount again. If they are leaving, cancel their plan too.`;
 
   return (
     <FormSheet
@@ -80,7 +106,7 @@ export function RefundSheet({
       <Banner
         tone="info"
         message="Hand the money back yourself"
-        detail={`This records the refund and adds it to ${getFirstName(payment.memberName)}’s balance. If they are leaving, cancel their plan too.`}
+        detail={balanceNote}
       />
     </FormSheet>
   );

@@ -1,8 +1,10 @@
+import { skipToken } from '@reduxjs/toolkit/query';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import type { PaymentDetails } from '../../../api';
+import { omitPlaceholder, useGetMemberQuery } from '../../../api';
 import type { MenuAction } from '../../../components';
 import { useCurrentUser } from '../../../store';
 import { CorrectPaymentSheet } from './CorrectPaymentSheet';
@@ -19,6 +21,12 @@ export function usePaymentActions(
 ): PaymentActions {
   const isAdmin = useCurrentUser().role === 'admin';
   const [openSheet, setOpenSheet] = useState<'correct' | 'refund' | null>(null);
+  const isRefundable = isAdmin && details?.payment.status === 'paid';
+  const payer = omitPlaceholder(
+    useGetMemberQuery(
+      isRefundable ? { id: details.payment.memberId } : skipToken,
+    ),
+  ).currentData;
   if (!details) {
     return { actions: [], sheet: null };
   }
@@ -32,7 +40,7 @@ export function usePaymentActions(
       onPress: () => setOpenSheet('correct'),
     });
   }
-  if (isAdmin && details.payment.status === 'paid') {
+  if (isRefundable) {
     actions.push({
       label: 'Refund payment',
       description: 'All of it, or a part',
@@ -41,15 +49,13 @@ export function usePaymentActions(
       onPress: () => setOpenSheet('refund'),
     });
   }
-  const ActionSheet =
-    openSheet === 'refund' ? RefundSheet : CorrectPaymentSheet;
-  return {
-    actions,
-    sheet: openSheet && (
-      <ActionSheet
-        payment={details.payment}
-        onClose={() => setOpenSheet(null)}
-      />
-    ),
+  const sheetProps = {
+    payment: details.payment,
+    onClose: () => setOpenSheet(null),
   };
+  const sheets = {
+    correct: <CorrectPaymentSheet {...sheetProps} />,
+    refund: <RefundSheet {...sheetProps} balance={payer?.balance} />,
+  };
+  return { actions, sheet: openSheet && sheets[openSheet] };
 }

@@ -7,8 +7,8 @@ import {
   ChipRow,
   ChoiceField,
   DateField,
+  FieldRow,
   FormSheet,
-  Row,
 } from '../../../components';
 import {
   addDays,
@@ -84,9 +84,8 @@ export function PaymentFilterSheet({
         }
         onChange={name => form.reset({ ...form.getValues(), ...periods[name] })}
       />
-      <Row align="flex-start">
+      <FieldRow>
         <DateField
-          fill
           isClearable
           control={control}
           name="from"
@@ -94,14 +93,13 @@ export function PaymentFilterSheet({
           placeholder="Any day"
         />
         <DateField
-          fill
           isClearable
           control={control}
           name="to"
           label="To"
           placeholder="Any day"
         />
-      </Row>
+      </FieldRow>
       <ChoiceField
         control={control}
         name="method"
