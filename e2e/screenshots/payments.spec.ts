@@ -153,11 +153,6 @@ test('statement with a long name and a large amount', async ({
   await pickProfileAction(page, 'Statement');
   await page.getByText('Balance due').waitFor();
   await captureNarrowScreen(page, 'statement');
-  await captureNarrowScreen(
-    page,
-    'statement-lines',
-    page.getByText('Cash payment'),
-  );
 
   await pressButton(page, /^Collect$/);
   await page.getByRole('radio', { name: 'Bank' }).click();

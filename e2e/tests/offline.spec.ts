@@ -1,6 +1,9 @@
 import {
   checkInMember,
+  createMember,
+  createPlan,
   expect,
+  fillField,
   getLocalDate,
   listAttendance,
   listPaidAmounts,
@@ -64,6 +67,30 @@ test('a member whose stored plan has ended needs an override offline', async ({
   await expect
     .poll(() => listAttendance(gym))
     .toMatchObject([{ overrideReason: 'Will renew' }]);
+});
+
+test('money taken for a plan offline pays for the sale afterwards', async ({
+  page,
+  gym,
+}) => {
+  await createPlan(gym);
+  await createMember(gym);
+  await openDesk(page, gym.ownerEmail);
+  await setOffline(page, true);
+  await checkInMember(page, 'Ben Okafor');
+  await pressButton(page, 'Sell a plan');
+
+  await pressButton(page, 'Take the payment now');
+  await fillField(page, 'Amount', '60');
+  await pressButton(page, 'Collect $60.00');
+  await pressButton(page, 'Collect $60.00 anyway');
+  await pressButton(page, 'Done');
+  await setOffline(page, false);
+  await pressButton(page, 'Sell without payment');
+
+  await expect
+    .poll(() => gym.api.get('/members'))
+    .toMatchObject({ items: [{ planName: 'Monthly', balance: '0.00' }] });
 });
 
 test('the payment of a deleted member waits in Not saved and is recorded after a restore', async ({

@@ -78,6 +78,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
   },
   // A value that needs more than the rest of the line moves below its label.
-  label: { flexGrow: 1, flexBasis: '34%' },
+  label: { flexGrow: 1, flexShrink: 1 },
   value: { flexShrink: 1 },
 });

@@ -2,6 +2,8 @@ import type { Credit } from '../../api';
 import { useCurrentUser } from '../../store';
 import {
   formatMoneyInput,
+  isPositiveMoney,
+  joinDetails,
   optionalMoneyInputSchema,
   useFormatters,
 } from '../../utils';
@@ -36,7 +38,7 @@ export function useCreditInput(
       ? limitMoneyInput(
           optionalMoneyInputSchema,
           maxAmount,
-          `The plan cost ${formatMoney(maxAmount)}. Credit at most that.`,
+          `Credit at most ${formatMoney(maxAmount)}.`,
         )
       : limitMoneyInput(
           optionalMoneyInputSchema,
@@ -44,8 +46,12 @@ export function useCreditInput(
           `Only the owner can credit more than ${formatMoney(defaultAmount)}.`,
         ),
     defaultText: formatMoneyInput(defaultAmount),
-    hint: hasAttendance
-      ? `${unusedCount} of ${totalCount} ${unit} unused`
-      : 'No visit on this plan',
+    hint: joinDetails(
+      hasAttendance
+        ? `${unusedCount} of ${totalCount} ${unit} unused`
+        : 'No visit on this plan',
+      isPositiveMoney(credit.writtenOffAmount) &&
+        `${formatMoney(credit.writtenOffAmount)} was written off`,
+    ),
   };
 }

@@ -63,7 +63,7 @@ function DeskBanner({
   const openChanges = (): void => navigation.navigate('PendingChanges');
   const pendingText =
     pendingCount === 0
-      ? 'check-in and payments still work'
+      ? 'check-in and dues still work'
       : `${formatCount(pendingCount, 'change')} pending`;
   const rejectedText = `${formatCount(rejectedCount, 'change')} not saved`;
 

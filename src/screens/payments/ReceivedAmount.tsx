@@ -25,8 +25,8 @@ export function ReceivedAmount({
   return (
     <Stack align="center" gap="sm" style={styles.summary}>
       <IconHalo icon={icon} tone={tone} size={68} />
-      <Stack align="center" gap="xxs">
-        <Figure variant="display" fitLength={13}>
+      <Stack gap="xxs" style={styles.text}>
+        <Figure variant="display" align="center" fitLength={13}>
           {formatMoney(amount)}
         </Figure>
         <Text color="textMuted" align="center">
@@ -39,4 +39,5 @@ export function ReceivedAmount({
 
 const styles = StyleSheet.create({
   summary: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  text: { alignSelf: 'stretch' },
 });

@@ -7,11 +7,9 @@ import type { AbsentMember } from '../../api';
 import { IconButton, Row, useIsNarrow } from '../../components';
 import { useGym } from '../../store';
 import { countDaysBetween, getFirstName, useFormatters } from '../../utils';
-import {
-  ContactMemberSheet,
-  useOpenContactApp,
-} from '../members/ContactMemberSheet';
+import { ContactMemberSheet } from '../members/ContactMemberSheet';
 import { MemberRow } from '../members/MemberRow';
+import { useOpenContactApp } from '../members/useOpenContactApp';
 
 export const ABSENCE_TITLE = 'Not seen for 14 days';
 export const NO_ABSENCE_MESSAGE =

@@ -11,7 +11,6 @@ import {
   Button,
   CardsSkeleton,
   DateField,
-  ErrorState,
   FieldError,
   FieldRow,
   FormScreen,
@@ -36,6 +35,7 @@ import {
 import { useOverpaymentPrompt } from '../payments/useOverpaymentPrompt';
 import { PlanRadioGroup } from '../plans/PlanRadioGroup';
 import { QuoteCard } from './QuoteCard';
+import { SaleErrorState } from './SaleErrorState';
 import { SaleHeader } from './SaleHeader';
 import { saleSchema } from './saleSchema';
 import { useSaleQuote } from './useSaleQuote';
@@ -45,9 +45,15 @@ interface SaleFormProps {
   member: Member;
   /** The active plans; at least one. */
   plans: Plan[];
+  /** Records a payment without the sale. */
+  onCollect: () => void;
 }
 
-export function SaleForm({ member, plans }: SaleFormProps): ReactElement {
+export function SaleForm({
+  member,
+  plans,
+  onCollect,
+}: SaleFormProps): ReactElement {
   const { formatMoney } = useFormatters();
   const form = useForm({
     resolver: zodResolver(saleSchema),
@@ -98,15 +104,26 @@ export function SaleForm({ member, plans }: SaleFormProps): ReactElement {
       return <CardsSkeleton heights={[108]} />;
     }
     return query.error && !startDateError ? (
-      <ErrorState isCompact error={query.error} onRetry={query.refetch} />
+      <SaleErrorState
+        isCompact
+        error={query.error}
+        onRetry={query.refetch}
+        onCollect={onCollect}
+      />
     ) : null;
   }
 
-  const verb = member.planPhase === 'none' ? 'Sell' : 'Renew';
   const hasPayment = isPositiveMoney(paidAmount);
-  const paymentLabel = isPending
-    ? `with ${formatMoney(paidAmount)} pending`
-    : `and collect ${formatMoney(paidAmount)}`;
+
+  function getSubmitLabel(): string {
+    const verb = member.planPhase === 'none' ? 'Sell' : 'Renew';
+    if (!hasPayment) {
+      return displayedQuote ? `${verb} without payment` : verb;
+    }
+    return isPending
+      ? `${verb} with ${formatMoney(paidAmount)} pending`
+      : `${verb} and collect ${formatMoney(paidAmount)}`;
+  }
 
   return (
     <FormScreen
@@ -114,7 +131,7 @@ export function SaleForm({ member, plans }: SaleFormProps): ReactElement {
       errorMessage={formState.errors.root?.message}
       footer={
         <Button
-          label={`${verb} ${hasPayment ? paymentLabel : 'without payment'}`}
+          label={getSubmitLabel()}
           isDisabled={!quote}
           isLoading={formState.isSubmitting}
           onPress={confirmSale}

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useState } from 'react';
 import {
   omitPlaceholder,
   useGetMemberQuery,
@@ -6,9 +7,13 @@ import {
 } from '../../api';
 import { CardsSkeleton, QueryView, ScrollScreen } from '../../components';
 import type { RootScreenProps } from '../../navigation/types';
+import { CollectPaymentSheet } from '../payments/CollectPaymentSheet';
 import { NoPlansState } from '../plans/NoPlansState';
+import { SaleErrorState } from './SaleErrorState';
 import { SaleForm } from './SaleForm';
 import { SaleHeader } from './SaleHeader';
+
+const SKELETON = <CardsSkeleton heights={[60, 60, 60, 150, 108]} />;
 
 export function SellPlanScreen({
   route,
@@ -20,21 +25,43 @@ export function SellPlanScreen({
   const member = memberQuery.currentData;
   const activePlans =
     plansQuery.currentData?.items.filter(plan => plan.active) ?? [];
+  const [isCollecting, setIsCollecting] = useState(false);
+  const collectPayment = (): void => setIsCollecting(true);
 
-  if (member && activePlans.length > 0) {
-    return <SaleForm member={member} plans={activePlans} />;
+  function renderPlaceholder(): ReactElement {
+    if (plansQuery.currentData) {
+      return <NoPlansState />;
+    }
+    return plansQuery.error && !plansQuery.isFetching ? (
+      <SaleErrorState
+        error={plansQuery.error}
+        onRetry={plansQuery.refetch}
+        onCollect={collectPayment}
+      />
+    ) : (
+      SKELETON
+    );
   }
 
-  const skeleton = <CardsSkeleton heights={[60, 60, 60, 150, 108]} />;
   return (
-    <ScrollScreen header={<SaleHeader member={member} />}>
-      <QueryView query={memberQuery} skeleton={skeleton}>
-        {() => (
-          <QueryView query={plansQuery} skeleton={skeleton}>
-            {() => <NoPlansState />}
+    <>
+      {member && activePlans.length > 0 ? (
+        <SaleForm
+          member={member}
+          plans={activePlans}
+          onCollect={collectPayment}
+        />
+      ) : (
+        <ScrollScreen header={<SaleHeader member={member} />}>
+          <QueryView query={memberQuery} skeleton={SKELETON}>
+            {renderPlaceholder}
           </QueryView>
-        )}
-      </QueryView>
-    </ScrollScreen>
+        </ScrollScreen>
+      )}
+      <CollectPaymentSheet
+        member={isCollecting && member ? member : null}
+        onClose={() => setIsCollecting(false)}
+      />
+    </>
   );
 }

@@ -45,7 +45,7 @@ export function StatementScreen({
       header={<ScreenHeader title="Statement" subtitle={member?.name} />}
       footer={
         canEdit ? (
-          <Row>
+          <Row align="stretch">
             <Button
               fill
               variant="secondary"

@@ -14,9 +14,9 @@ import type { Batch, Trainer } from '../../../api';
 import {
   Button,
   ChoiceField,
+  FieldRow,
   FormScreen,
   NumberField,
-  Row,
   SelectField,
   Text,
   TextField,
@@ -158,26 +158,23 @@ export function BatchForm({
         mode="multiple"
         options={WEEKDAY_OPTIONS}
       />
-      <Row align="flex-start">
+      <FieldRow>
         <TimeField
-          fill
           control={control}
           name="startTime"
           label="Starts at"
           placeholder="Choose"
         />
         <NumberField
-          fill
           control={control}
           name="durationMin"
           label="Duration"
           unit="min"
           onNext={() => form.setFocus('capacity')}
         />
-      </Row>
-      <Row align="flex-start">
+      </FieldRow>
+      <FieldRow>
         <NumberField
-          fill
           control={control}
           name="capacity"
           label="Capacity"
@@ -185,7 +182,6 @@ export function BatchForm({
           onNext={() => form.setFocus('room')}
         />
         <TextField
-          fill
           control={control}
           name="room"
           label="Room"
@@ -194,7 +190,7 @@ export function BatchForm({
           autoComplete="off"
           maxLength={MAX_NAME_LENGTH}
         />
-      </Row>
+      </FieldRow>
       <Text variant="caption" color="textMuted">
         {batch
           ? 'Changes apply to future classes. Bookings are kept and those members are told.'

@@ -13,7 +13,7 @@ import {
   ScreenHeader,
 } from '../../../components';
 import type { RootScreenProps } from '../../../navigation/types';
-import { isPositiveMoney, joinDetails, useFormatters } from '../../../utils';
+import { isPositiveMoney, useFormatters } from '../../../utils';
 import { MemberRow } from '../MemberRow';
 import { EraseMemberSheet } from './EraseMemberSheet';
 import { RestoreButton } from './RestoreButton';
@@ -30,12 +30,14 @@ export function DeletedMembersScreen({
     (member: Member) => (
       <MemberRow
         member={member}
-        subtitle={joinDetails(
+        subtitle={[
           member.deletedAt &&
             `Deleted ${formatShortDate(getLocalDate(member.deletedAt))}`,
           isPositiveMoney(member.balance) &&
             `${formatShortMoney(member.balance)}\u00a0due`,
-        )}
+        ]
+          .filter(Boolean)
+          .join('\n')}
         action={
           <Row gap="xs">
             <RestoreButton member={member} />

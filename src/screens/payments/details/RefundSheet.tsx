@@ -21,6 +21,7 @@ import {
   ZERO_MONEY,
 } from '../../../utils';
 import type { Money } from '../../../utils';
+import { formatInlineReceiptNo } from '../formatInlineReceiptNo';
 import { limitMoneyInput } from '../limitMoneyInput';
 import { PaymentMethodTile } from '../PaymentMethodTile';
 import { ReasonField, reasonSchema } from '../ReasonField';
@@ -81,7 +82,10 @@ export function RefundSheet({
     <FormSheet
       isDestructive
       title="Refund payment"
-      subtitle={joinDetails(payment.memberName, payment.receiptNo)}
+      subtitle={joinDetails(
+        payment.memberName,
+        formatInlineReceiptNo(payment.receiptNo),
+      )}
       leading={<PaymentMethodTile method={payment.method} />}
       form={form}
       submitLabel={
