@@ -10,7 +10,11 @@ import {
   pressButton,
   test,
 } from '../support';
-import { createExtremeMember } from '../support/corrections';
+import {
+  createExtremeMember,
+  createSoldMember,
+  recordPendingPayment,
+} from '../support/corrections';
 
 async function openDues(page: Page, email: string): Promise<void> {
   await openApp(page, email);
@@ -50,6 +54,15 @@ test('long name and large amount', async ({ page, rupeeGym }) => {
   await pressButton(page, /^Collect from/);
   await page.getByRole('radio', { name: 'Bank' }).click();
   await captureNarrowScreen(page, 'collect');
+});
+
+test('a transfer is already pending', async ({ page, gym }) => {
+  const { member } = await createSoldMember(gym, { paidAmount: '20.00' });
+  await recordPendingPayment(gym, member, '40.00');
+  await openDues(page, gym.ownerEmail);
+  await pressButton(page, /^Collect from/);
+  await page.getByText('$40.00 is pending').waitFor();
+  await captureScreen(page, 'collect-with-pending');
 });
 
 test('empty', async ({ page, gym }) => {

@@ -3,6 +3,7 @@ import {
   captureNarrowScreen,
   captureScreen,
   checkInMember,
+  failRequests,
   getLocalDate,
   LONG_NAME,
   openDrawer,
@@ -60,6 +61,18 @@ test('nothing pending', async ({ page, gym }) => {
 
   await pressButton(page, /^Offline/);
   await captureScreen(page, 'pending-changes-empty');
+});
+
+test('a sale while a payment waits to sync', async ({ page, gym }) => {
+  await createDebtor(gym, 'Luca Romano', '160.00');
+  await failRequests(page, '/payments');
+  await openDesk(page, gym.ownerEmail);
+  await collectDue(page, 'Luca Romano', '100');
+  await pressButton(page, 'Done');
+  await pressButton(page, /Luca Romano.*Due today/);
+  await pressButton(page, /^Renew$/);
+  await page.getByText('Renew and collect $220.00').waitFor();
+  await captureScreen(page, 'sale-syncing');
 });
 
 test('not saved', async ({ page, gym }) => {

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
+  buildMember,
   buildPayment,
   buildReceipt,
   createFakeApi,
@@ -12,6 +13,7 @@ function renderReceipt(receipt = buildReceipt()) {
   return renderScreen(ReceiptScreen, {
     api: createFakeApi({
       getReceipt: receipt,
+      getMember: buildMember(),
       getPaymentDetails: buildPaymentDetails({ payment: receipt.payment }),
     }),
     params: { paymentId: receipt.payment.id },
