@@ -24,12 +24,12 @@ export function parseDateBounds({
   minimumDate?: Date;
   maximumDate?: Date;
 } {
+  // The picker throws for a maximum before the minimum, such as an end date that has passed.
+  const hasMaximum = maximumDate && maximumDate >= (minimumDate ?? '');
   return {
     minimumDate: minimumDate
       ? parsePickerValue('date', minimumDate)
       : undefined,
-    maximumDate: maximumDate
-      ? parsePickerValue('date', maximumDate)
-      : undefined,
+    maximumDate: hasMaximum ? parsePickerValue('date', maximumDate) : undefined,
   };
 }

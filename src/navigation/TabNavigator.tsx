@@ -25,7 +25,7 @@ function createTabOptions({
         variant="microStrong"
         color={focused ? 'accent' : 'textMuted'}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={1.1}
       >
         {label}
       </Text>

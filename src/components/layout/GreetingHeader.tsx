@@ -7,6 +7,7 @@ import { Row } from '../base/Stack';
 import { Text } from '../base/Text';
 import { Touchable } from '../base/Touchable';
 import { ScreenHeader } from './ScreenHeader';
+import { useIsNarrow } from './useIsNarrow';
 
 interface GreetingHeaderProps {
   name: string;
@@ -32,7 +33,9 @@ export function GreetingHeader({
   leading = 'drawer',
   actions,
 }: GreetingHeaderProps): ReactElement {
-  const greeting = getGreeting(useFormatters().getCurrentHour());
+  const hour = useFormatters().getCurrentHour();
+  // The full greeting would leave no room for the name.
+  const greeting = useIsNarrow() ? 'Hi' : getGreeting(hour);
   const firstName = getFirstName(name);
   const content = (
     <>

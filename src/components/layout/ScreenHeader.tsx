@@ -22,8 +22,6 @@ interface ScreenHeaderProps {
   subtitle?: string;
   /** `drawer` and `none` mark a top-level screen, which has a large title. */
   leading?: LeadingKind | 'none';
-  /** Replaces the default of opening the drawer or going back. */
-  onLeadingPress?: () => void;
   actions?: ReactNode;
   /** Replaces `title` and `subtitle`. */
   children?: ReactNode;
@@ -33,16 +31,13 @@ export function ScreenHeader({
   title,
   subtitle,
   leading = 'back',
-  onLeadingPress,
   actions,
   children,
 }: ScreenHeaderProps): ReactElement {
   const isTopLevel = leading === 'drawer' || leading === 'none';
   return (
     <Row style={styles.header}>
-      {leading !== 'none' && (
-        <LeadingButton kind={leading} onPress={onLeadingPress} />
-      )}
+      {leading !== 'none' && <LeadingButton kind={leading} />}
       <View style={styles.titles}>
         {children}
         {title ? (
@@ -66,13 +61,7 @@ export function ScreenHeader({
   );
 }
 
-function LeadingButton({
-  kind,
-  onPress,
-}: {
-  kind: LeadingKind;
-  onPress?: () => void;
-}): ReactElement {
+function LeadingButton({ kind }: { kind: LeadingKind }): ReactElement {
   const navigation = useNavigation();
 
   function navigate(): void {
@@ -83,9 +72,7 @@ function LeadingButton({
     }
   }
 
-  return (
-    <IconButton {...LEADING_BUTTONS[kind]} onPress={onPress ?? navigate} />
-  );
+  return <IconButton {...LEADING_BUTTONS[kind]} onPress={navigate} />;
 }
 
 const styles = StyleSheet.create({

@@ -47,6 +47,14 @@ describe('AndroidDateTimeDialog', () => {
     },
   );
 
+  it('passes no maximum that precedes the minimum', () => {
+    const bounds = { minimumDate: '2027-01-31', maximumDate: '2027-01-30' };
+
+    render(<AndroidDateTimeDialog {...createProps(bounds)} />);
+
+    expect(nativePicker.mock.lastCall[0].maximumDate).toBeUndefined();
+  });
+
   it('does not reset the open dialog when its parent renders', () => {
     render(<AndroidDateTimeDialog {...createProps()} />);
 

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { z } from 'zod/v3';
 import {
   applyFieldErrors,
@@ -39,6 +39,8 @@ export function SignInScreen({
   const { isSubmitting } = form.formState;
 
   const submit = form.handleSubmit(async ({ email }) => {
+    // Android reports no keyboard to a screen that opens while it is already up.
+    Keyboard.dismiss();
     const { error } = await requestCode({ codeRequest: { email } });
     if (!error) {
       navigation.navigate('CodeEntry', { email });

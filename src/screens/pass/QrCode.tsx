@@ -39,5 +39,12 @@ export function QrCode({
 }
 
 const styles = StyleSheet.create({
-  square: { width: '100%', maxWidth: 320, aspectRatio: 1, alignSelf: 'center' },
+  // Yoga derives the height before it applies `maxWidth`, so both sides have the limit.
+  square: {
+    width: '100%',
+    maxWidth: 320,
+    maxHeight: 320,
+    aspectRatio: 1,
+    alignSelf: 'center',
+  },
 });

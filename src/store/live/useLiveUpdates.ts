@@ -15,6 +15,8 @@ export function useLiveUpdates(): void {
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', setAppState);
+    // iOS launches in `background`, and may have become active since the render.
+    setAppState(AppState.currentState);
     return () => subscription.remove();
   }, []);
 
