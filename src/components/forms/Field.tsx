@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useContext, useEffect, useImperativeHandle, useRef } from 'react';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { colors, sizes, spacing } from '../../theme';
 import { Text } from '../base/Text';
 import { ScrollIntoViewContext } from './FieldScrollView';
@@ -50,11 +50,15 @@ export function Field({
   const scrollIntoView = useContext(ScrollIntoViewContext);
 
   useImperativeHandle(ref, () => ({
-    focus: () => viewRef.current && scrollIntoView(viewRef.current),
+    focus() {
+      // A text field that kept its focus would scroll itself back into view.
+      Keyboard.dismiss();
+      scrollIntoView(viewRef);
+    },
   }));
   useEffect(() => {
-    if (isFocused && viewRef.current) {
-      scrollIntoView(viewRef.current);
+    if (isFocused) {
+      scrollIntoView(viewRef);
     }
   }, [errorMessage, isFocused, scrollIntoView]);
 

@@ -1,11 +1,13 @@
 import { createContext, useCallback, useRef, useState } from 'react';
-import type { ReactElement } from 'react';
+import type { ReactElement, RefObject } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { ScrollViewProps } from 'react-native';
 import { spacing } from '../../theme';
 
-/** Scrolls `view` into the viewport. Its identity changes with the height of the viewport. */
-export const ScrollIntoViewContext = createContext<(view: View) => void>(
+type ViewRef = RefObject<View | null>;
+
+/** Scrolls a view into the viewport. Its identity changes with the height of the viewport. */
+export const ScrollIntoViewContext = createContext<(viewRef: ViewRef) => void>(
   () => undefined,
 );
 
@@ -23,8 +25,8 @@ export function FieldScrollView({
   const [viewportHeight, setViewportHeight] = useState(Infinity);
 
   const scrollIntoView = useCallback(
-    (view: View) =>
-      view.measureLayout(
+    (viewRef: ViewRef) =>
+      viewRef.current?.measureLayout(
         contentRef.current as View,
         (_x, y, _width, height) => {
           const minOffset = y + height + SCROLL_MARGIN - viewportHeight;
