@@ -5,7 +5,7 @@ import { IconTile } from '../display/IconTile';
 import { ListGroup, ListRow } from '../display/ListRow';
 import { Sheet } from './Sheet';
 import type { SheetProps } from './Sheet';
-import { NATIVE_DISMISS_DELAY_MS } from './SheetQueue';
+import { NATIVE_DISMISS_DELAY_MS } from './sheetQueue';
 
 export interface MenuAction {
   label: string;

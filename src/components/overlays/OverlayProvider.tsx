@@ -1,23 +1,28 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
-import { SheetQueueProvider, useSheetQueue } from './SheetQueue';
+import {
+  SheetQueueContext,
+  useSheetQueueState,
+  useSheetQueue,
+} from './sheetQueue';
 import { ToastProvider } from './Toast';
 import { ToastOutlet } from './ToastOutlet';
 
 /** Hosts toasts and sheets. Mount it once, inside the safe-area and services providers. */
 export function OverlayProvider({ children }: PropsWithChildren): ReactElement {
+  const queue = useSheetQueueState();
   return (
     <ToastProvider>
-      <SheetQueueProvider>
+      <SheetQueueContext value={queue}>
         {children}
         <RootToastOutlet />
-      </SheetQueueProvider>
+      </SheetQueueContext>
     </ToastProvider>
   );
 }
 
 function RootToastOutlet(): ReactElement {
-  const [{ requestedIds }] = useSheetQueue();
+  const { requestedIds } = useSheetQueue();
   return (
     <KeyboardAvoidingView
       behavior="padding"

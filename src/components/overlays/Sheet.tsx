@@ -1,14 +1,14 @@
-import { NavigationContext } from '@react-navigation/native';
-import { useContext, useEffect, useId, useRef } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useId, useLayoutEffect, useRef } from 'react';
 import type { ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { SheetModal } from './SheetModal';
 import type { SheetPanelProps } from './SheetPanel';
-import { useSheetQueue } from './SheetQueue';
+import { useSheetQueue } from './sheetQueue';
 
 export interface SheetVisibilityProps {
   isVisible: boolean;
-  /** Called for the close button, the backdrop, a downward swipe, Android's back button or a new screen. */
+  /** Called for the close button, the backdrop, a downward swipe and Android's back button. */
   onClose: () => void;
 }
 
@@ -27,8 +27,9 @@ export function Sheet({
   ...panelProps
 }: SheetProps): ReactElement | null {
   const id = useId();
-  const navigation = useContext(NavigationContext);
-  const [{ requestedIds, mountedId }, dispatch] = useSheetQueue();
+  const { requestedIds, mountedId, isSuspended, dispatch } = useSheetQueue();
+  // A native modal does not leave with its screen, as when a tapped notification opens another.
+  const isRequested = useIsFocused() && isVisible && !isSuspended;
 
   // The exit animation shows the last visible content, so the caller may clear its state on close.
   const lastPanelProps = useRef(panelProps);
@@ -39,23 +40,25 @@ export function Sheet({
   });
 
   useEffect(() => {
-    if (!isVisible) {
+    if (!isRequested) {
       return undefined;
     }
     Keyboard.dismiss();
     dispatch({ type: 'requested', id });
     return () => dispatch({ type: 'released', id });
-  }, [dispatch, id, isVisible]);
+  }, [dispatch, id, isRequested]);
 
   useEffect(() => () => dispatch({ type: 'unmounted', id }), [dispatch, id]);
 
-  // A tapped notification opens a screen. iOS would keep the sheet over it; Android would hide it.
-  const { onClose } = panelProps;
-  useEffect(
-    () =>
-      isVisible ? navigation?.addListener('blur', () => onClose()) : undefined,
-    [isVisible, navigation, onClose],
-  );
+  // A sheet can also close while it waits in the queue, without an exit animation.
+  const isPresent = isVisible || mountedId === id;
+  const wasPresent = useRef(false);
+  useLayoutEffect(() => {
+    if (wasPresent.current && !isPresent) {
+      onHidden?.();
+    }
+    wasPresent.current = isPresent;
+  });
 
   if (mountedId !== id) {
     return null;
@@ -64,12 +67,7 @@ export function Sheet({
     <SheetModal
       {...(isVisible ? panelProps : lastPanelProps.current)}
       isVisible={requestedIds.at(-1) === id}
-      onHidden={() => {
-        dispatch({ type: 'unmounted', id });
-        if (!isVisible) {
-          onHidden?.();
-        }
-      }}
+      onHidden={() => dispatch({ type: 'unmounted', id })}
     />
   );
 }

@@ -14,7 +14,7 @@ import { colors, spacing } from '../../theme';
 import { CanAutoFocusContext } from '../forms/useInputRef';
 import { SheetPanel } from './SheetPanel';
 import type { SheetPanelProps } from './SheetPanel';
-import { SheetQueueProvider } from './SheetQueue';
+import { SheetQueueContext, useSheetQueueState } from './sheetQueue';
 import { IsInSheetContext } from './useControlBackground';
 
 interface SheetModalProps extends SheetPanelProps {
@@ -35,6 +35,10 @@ export function SheetModal({
   const { width, height } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
   const [hasEntered, setHasEntered] = useState(false);
+  const childQueue = useSheetQueueState(!isVisible);
+  // Asked to dismiss a modal that presents another, iOS dismisses only the upper one.
+  const hasChildModal =
+    childQueue.mountedId !== undefined || childQueue.isDismissing;
 
   // A tap beside the keyboard must not discard what was typed.
   function handleBackdropPress(): void {
@@ -47,7 +51,7 @@ export function SheetModal({
 
   return (
     <Modal
-      isVisible={isVisible}
+      isVisible={isVisible || hasChildModal}
       aria-label={panelProps.title}
       animationIn={isMotionReduced ? 'fadeIn' : 'slideInUp'}
       animationOut={isMotionReduced ? 'fadeOut' : 'slideOutDown'}
@@ -79,13 +83,13 @@ export function SheetModal({
         behavior="padding"
         style={[styles.container, { paddingTop: top + spacing.md }]}
       >
-        <SheetQueueProvider>
+        <SheetQueueContext value={childQueue}>
           <IsInSheetContext value>
             <CanAutoFocusContext value={hasEntered}>
               <SheetPanel {...panelProps} isOpen={isVisible} />
             </CanAutoFocusContext>
           </IsInSheetContext>
-        </SheetQueueProvider>
+        </SheetQueueContext>
       </KeyboardAvoidingView>
     </Modal>
   );

@@ -9,7 +9,7 @@ import { IconButton } from '../controls/IconButton';
 import { FieldScrollView } from '../forms/FieldScrollView';
 import { SubmitError } from '../forms/SubmitError';
 import { useIsKeyboardVisible } from '../layout/useIsKeyboardVisible';
-import { useSheetQueue } from './SheetQueue';
+import { useSheetQueue } from './sheetQueue';
 import { ToastOutlet } from './ToastOutlet';
 import { useSwipeToClose } from './useSwipeToClose';
 
@@ -49,7 +49,7 @@ export function SheetPanel({
     spacing.base,
   );
   const { translateY, panHandlers } = useSwipeToClose(onClose);
-  const [{ requestedIds: childSheetIds }] = useSheetQueue();
+  const { requestedIds: childSheetIds } = useSheetQueue();
 
   return (
     <>

@@ -1,9 +1,7 @@
 import NativePicker from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { OverlayProvider } from '../../components';
-import { ServicesProvider } from '../../services';
 import type { DateTimeDialogProps } from '../../services';
-import { createFakeServices } from '../../test-utils/createFakeServices';
+import { renderWithProviders } from '../../test-utils';
 import { finishAnimations } from '../../test-utils/finishAnimations';
 import { AndroidDateTimeDialog } from '../AndroidDateTimeDialog';
 import { IosDateTimeDialog } from '../IosDateTimeDialog';
@@ -66,13 +64,7 @@ describe('AndroidDateTimeDialog', () => {
 
 describe('IosDateTimeDialog', () => {
   function renderDialog(props: DateTimeDialogProps) {
-    render(
-      <ServicesProvider services={createFakeServices()}>
-        <OverlayProvider>
-          <IosDateTimeDialog {...props} />
-        </OverlayProvider>
-      </ServicesProvider>,
-    );
+    return renderWithProviders(<IosDateTimeDialog {...props} />);
   }
 
   async function closeDialog(buttonName: string) {
@@ -82,7 +74,7 @@ describe('IosDateTimeDialog', () => {
 
   it('confirms nothing when it is closed', async () => {
     const props = createProps();
-    renderDialog(props);
+    await renderDialog(props);
 
     await closeDialog('Close');
 
@@ -92,7 +84,7 @@ describe('IosDateTimeDialog', () => {
 
   it('confirms the picked date on Done', async () => {
     const props = createProps();
-    renderDialog(props);
+    await renderDialog(props);
 
     pickDate(new Date(2027, 1, 28));
     await closeDialog('Done');
@@ -102,7 +94,7 @@ describe('IosDateTimeDialog', () => {
 
   it('confirms the bound when the initial value is out of range', async () => {
     const props = createProps({ minimumDate: '2027-03-01' });
-    renderDialog(props);
+    await renderDialog(props);
 
     await closeDialog('Done');
 

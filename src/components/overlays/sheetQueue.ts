@@ -1,5 +1,11 @@
-import { createContext, useContext, useEffect, useReducer } from 'react';
-import type { Dispatch, PropsWithChildren, ReactElement } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useMemo,
+  useReducer,
+} from 'react';
+import type { Dispatch } from 'react';
 
 // iOS drops a modal that is presented while a sibling modal is still on screen.
 // The queue mounts one sheet at a time: the most recently requested one.
@@ -55,18 +61,20 @@ function reduceSheetQueue(
   }
 }
 
-type SheetQueue = [SheetQueueState, Dispatch<SheetQueueAction>];
+interface SheetQueue extends SheetQueueState {
+  /** True while the enclosing sheet is leaving. Its sheets then withdraw their requests. */
+  isSuspended: boolean;
+  dispatch: Dispatch<SheetQueueAction>;
+}
 
-const SheetQueueContext = createContext<SheetQueue | null>(null);
+export const SheetQueueContext = createContext<SheetQueue | null>(null);
 
-export function SheetQueueProvider({
-  children,
-}: PropsWithChildren): ReactElement {
-  const queue = useReducer(reduceSheetQueue, INITIAL_STATE);
-  const [{ isDismissing }, dispatch] = queue;
+/** Returns the value for a `SheetQueueContext`. The app has one queue, and so has each open sheet. */
+export function useSheetQueueState(isSuspended = false): SheetQueue {
+  const [state, dispatch] = useReducer(reduceSheetQueue, INITIAL_STATE);
 
   useEffect(() => {
-    if (!isDismissing) {
+    if (!state.isDismissing) {
       return undefined;
     }
     const timer = setTimeout(
@@ -74,9 +82,12 @@ export function SheetQueueProvider({
       NATIVE_DISMISS_DELAY_MS,
     );
     return () => clearTimeout(timer);
-  }, [dispatch, isDismissing]);
+  }, [state.isDismissing]);
 
-  return <SheetQueueContext value={queue}>{children}</SheetQueueContext>;
+  return useMemo(
+    () => ({ ...state, isSuspended, dispatch }),
+    [state, isSuspended],
+  );
 }
 
 export function useSheetQueue(): SheetQueue {
