@@ -47,6 +47,9 @@ function describeAssignment(user: User, branches: readonly Branch[]): string {
   if (branches.length === 1) {
     return '';
   }
+  if (user.branchIds.length === branches.length) {
+    return 'All branches';
+  }
   return branches
     .filter(branch => user.branchIds.includes(branch.id))
     .map(branch => branch.name)

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 import { Text } from '../../../components';
 import {
@@ -48,6 +48,7 @@ export function ReportChart({
   minimumStep = 1,
   initialIndex,
 }: ReportChartProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const [width, setWidth] = useState(0);
   const [touchedIndex, setTouchedIndex] = useState(initialIndex);
   const values = points.map(point => point.value);
@@ -70,7 +71,9 @@ export function ReportChart({
     (_, index) => formatAxisValue((index - negativeSectionCount) * step),
   );
   const axisWidth =
-    Math.max(...axisTexts.map(text => text.length)) * AXIS_CHARACTER_WIDTH +
+    Math.max(...axisTexts.map(text => text.length)) *
+      AXIS_CHARACTER_WIDTH *
+      fontScale +
     spacing.sm;
   const plotWidth = width - axisWidth;
   const columnWidth = plotWidth / points.length;
