@@ -154,7 +154,7 @@ export function ReportChart({
                   variant="micro"
                   color="textMuted"
                   align="center"
-                  maxFontSizeMultiplier={1.2}
+                  maxFontSizeMultiplier={1.1}
                   style={[
                     styles.axisLabel,
                     {
