@@ -165,7 +165,7 @@ impl NotificationContent<'_> {
     pub fn build_text(&self, gym: &Gym, today: Date) -> NotificationText {
         let format_start = |slot: SlotDetails<'_>| {
             let start = gym.time_zone().to_datetime(slot.starts_at);
-            start.strftime("%a %-d %b at %-I:%M %p").to_string()
+            start.strftime("%a %-d %b at %-H:%M").to_string()
         };
         let (kind, title, body) = match *self {
             Self::Due { balance } => (
