@@ -13,6 +13,7 @@ use super::attendance::Attendance;
 use super::members::Member;
 use super::prelude::*;
 use super::schema::{members, punches};
+use crate::domain::attendance::DUPLICATE_CHECK_IN_WINDOW;
 use crate::domain::devices::DeviceDirection;
 use crate::domain::ids::{BranchId, DeviceId, GymId, MemberId};
 use crate::domain::punches::{MemberPunch, PunchStatus};
@@ -122,11 +123,16 @@ pub async fn mark_punches_undone(
     // A punch at `auto_close_at` may be the next check-in.
     let last_instant = attendance.auto_close_at - SignedDuration::from_micros(1);
     let end = attendance.check_out.unwrap_or(last_instant);
+    let repeat_end = (attendance.check_out).map_or(end, |time| time + DUPLICATE_CHECK_IN_WINDOW);
+    let is_repeated_check_out = punches::direction
+        .eq(DeviceDirection::Both)
+        .and(punches::punched_at.le(repeat_end));
     diesel::update(punches::table)
         .filter(punches::gym_id.eq(gym_id))
         .filter(punches::member_id.eq(attendance.member_id))
         .filter(punches::branch_id.eq(attendance.branch_id))
-        .filter(punches::punched_at.between(attendance.check_in, end))
+        .filter(punches::punched_at.ge(attendance.check_in))
+        .filter(punches::punched_at.le(end).or(is_repeated_check_out))
         .set(punches::status.eq(PunchStatus::Undone))
         .execute(&mut connection)
         .await?;

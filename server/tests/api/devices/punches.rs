@@ -124,6 +124,20 @@ async fn late_punch_does_not_restore_undone_attendance() {
 }
 
 #[tokio::test(flavor = "multi_thread")]
+async fn late_punch_does_not_turn_the_repeated_check_out_of_undone_attendance_into_a_check_in() {
+    let (gym, device) = create_gym_with_device().await;
+    let member = gym.create_enrolled_member("42").await;
+    gym.punch_at(&device, "42", &["06:00", "07:15", "07:17"])
+        .await;
+    let attendance = &gym.list_member_attendance(&member).await[0];
+    gym.undo_check_in(attendance).await;
+
+    gym.punch_at(&device, "42", &["04:00", "05:00"]).await;
+
+    assert_eq!(gym.list_attendance_times(&member).await, ["04:00-05:00"]);
+}
+
+#[tokio::test(flavor = "multi_thread")]
 async fn punch_before_registration_creates_no_attendance() {
     let (gym, device) = create_gym_with_device().await;
     let member = gym.create_enrolled_member("42").await;
