@@ -22,7 +22,6 @@ pub mod idempotency;
 pub mod live;
 pub mod mail_outbox;
 pub mod member_imports;
-pub mod member_summaries;
 pub mod member_summary;
 pub mod members;
 pub mod membership_changes;

@@ -15,7 +15,7 @@ use crate::domain::membership_changes::{CoverageChange, DayRange};
 use crate::error::AppResult;
 use crate::services::booking_release::release_uncovered_bookings;
 use crate::services::coverage::save_coverage_changes;
-use crate::services::member_summaries::refresh_member_summaries;
+use crate::services::member_summary::refresh_member_summaries;
 use crate::services::transaction::Transaction;
 
 /// The members whose histories are in memory at once. A batch takes a fixed number of statements.
