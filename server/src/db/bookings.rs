@@ -209,7 +209,7 @@ async fn find_early_check_in_membership(
         .filter(slots::gym_id.eq(gym_id))
         .filter(slots::id.eq_any(slot_ids))
         .filter(slots::branch_id.eq(attendance::branch_id))
-        .filter(slots::starts_at.lt(attendance::auto_close_at));
+        .filter(slots::starts_at.le(attendance::auto_close_at));
     let membership_id: Option<Option<MembershipId>> = attendance::table
         .filter(attendance::gym_id.eq(gym_id))
         .filter(attendance::member_id.eq(member_id))

@@ -1,3 +1,5 @@
+use diesel::dsl::sql;
+use diesel::sql_types::{self, Bool};
 use futures_util::try_join;
 use jiff::Timestamp;
 use jiff::civil::Date;
@@ -114,16 +116,31 @@ pub async fn load_history(
 }
 
 /// Adds `change` to `sessions_left`. A time-based membership stays without a count.
+///
+/// Returns whether the member has more bookings and waitlist entries from `today` on than the
+/// membership has sessions left. Only then can a used session have left one of them uncovered.
 pub async fn add_sessions(
     mut connection: &AsyncPgConnection,
     gym_id: GymId,
     membership_id: MembershipId,
     change: i32,
-) -> AppResult<()> {
-    diesel::update(memberships::table.find((gym_id, membership_id)))
-        .set(memberships::sessions_left.eq(memberships::sessions_left + change))
-        .cache_statement()
-        .execute(&mut connection)
-        .await?;
-    Ok(())
+    today: Date,
+) -> AppResult<bool> {
+    let has_more_bookings = sql::<Bool>(
+        "(memberships.sessions_left < (
+             SELECT count(*) FROM bookings
+             WHERE bookings.gym_id = memberships.gym_id
+                 AND bookings.member_id = memberships.member_id
+                 AND bookings.state IN ('booked', 'waitlisted') AND bookings.local_date >= ",
+    )
+    .bind::<sql_types::Date, _>(today)
+    .sql(")) IS TRUE");
+    Ok(
+        diesel::update(memberships::table.find((gym_id, membership_id)))
+            .set(memberships::sessions_left.eq(memberships::sessions_left + change))
+            .returning(has_more_bookings)
+            .cache_statement()
+            .get_result(&mut connection)
+            .await?,
+    )
 }

@@ -3,6 +3,7 @@
 use futures_util::{join, try_join};
 use jiff::{SignedDuration, Timestamp};
 
+use super::booking_release::release_uncovered_bookings;
 use super::member_summary::refresh_member_summary;
 use super::punches::attendance::replay_member_punches;
 use super::transaction::Transaction;
@@ -111,7 +112,8 @@ pub async fn check_in_member(
     Ok(CheckInOutcome::Recorded(attendance))
 }
 
-/// Adds `change` to the sessions left on a membership of the locked `member`.
+/// Adds `change` to the sessions left on a membership of the locked `member`. An attendance may use
+/// a session that an upcoming booking holds; the latest such booking is then released.
 pub async fn change_sessions(
     transaction: &Transaction,
     gym: &Gym,
@@ -119,11 +121,17 @@ pub async fn change_sessions(
     membership_id: MembershipId,
     change: i32,
 ) -> AppResult<()> {
-    let (update, refresh) = join!(
-        db::memberships::add_sessions(transaction, gym.id, membership_id, change),
+    let today = gym.to_local_date(transaction.now);
+    let (has_more_bookings, refresh) = join!(
+        db::memberships::add_sessions(transaction, gym.id, membership_id, change, today),
         refresh_member_summary(transaction, gym, member),
     );
-    update.and(refresh).map(drop)
+    let has_more_bookings = has_more_bookings?;
+    refresh?;
+    if has_more_bookings && change < 0 {
+        release_uncovered_bookings(transaction, gym, member).await?;
+    }
+    Ok(())
 }
 
 /// Returns how long attendance stays open with no check-out.

@@ -71,6 +71,7 @@ pub async fn resolve_covered_flags(
         return Ok(());
     }
     let mut history = db::memberships::load_history(transaction, gym.id, member_id).await?;
+    let today = gym.to_local_date(transaction.now);
     for interval in intervals {
         let date = gym.to_local_date(interval.check_in);
         let Some(membership) = history.find_usable_membership(date, interval.check_in) else {
@@ -81,7 +82,7 @@ pub async fn resolve_covered_flags(
             ..FlagResolution::default()
         };
         clear_flag(transaction, gym.id, interval.id, &resolution).await?;
-        db::memberships::add_sessions(transaction, gym.id, membership.id, -1).await?;
+        db::memberships::add_sessions(transaction, gym.id, membership.id, -1, today).await?;
         history.add_sessions(resolution.membership_id, -1);
         publish_attendance_change(transaction, gym.id, interval.branch_id, member_id);
     }

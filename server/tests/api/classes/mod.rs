@@ -4,6 +4,7 @@
 mod batches;
 mod bookings;
 mod closures;
+mod held_sessions;
 mod races;
 mod release;
 mod reopenings;

@@ -140,7 +140,10 @@ async fn marking_present_flags_a_member_whose_pack_ran_out() {
     let slot = gym.create_slot(json!({})).await;
     let member = gym.create_pack_holder(1).await;
     let booking = gym.book_slot(&slot, &member).await.expect_ok();
+    gym.set_local_time(MONDAY, "17:00");
     gym.check_in(&member, json!({})).await.expect_ok();
+    gym.set_local_time(MONDAY, "17:30");
+    gym.check_out(&member, json!({})).await.expect_ok();
     gym.set_local_time(MONDAY, "18:05");
 
     gym.mark_booking(&booking, "attended").await.expect_ok();

@@ -1,5 +1,3 @@
-use diesel_async::SimpleAsyncConnection;
-
 use super::support::*;
 
 /// Copies the gym's one member and their one membership 1,000 times.
@@ -25,11 +23,6 @@ const COUNT_WRITES_SQL: &str = "
     CREATE TRIGGER count_write AFTER UPDATE ON members EXECUTE FUNCTION count_write();
     CREATE TRIGGER count_write AFTER UPDATE ON memberships EXECUTE FUNCTION count_write();
     CREATE TRIGGER count_write AFTER INSERT ON membership_events EXECUTE FUNCTION count_write()";
-
-async fn execute_sql(fixture: &Fixture, sql: &str) {
-    let mut connection = fixture.gym.server.state.get_connection().await.unwrap();
-    connection.batch_execute(sql).await.unwrap();
-}
 
 async fn extend_for_closure(fixture: &Fixture, first_date: &str, last_date: &str) -> Value {
     let overrides = json!({"startDate": first_date, "endDate": last_date, "extendsPlans": true});
@@ -94,8 +87,8 @@ async fn closure_keeps_the_balance_and_moves_the_due_date_of_a_renewal() {
 async fn closure_extends_1001_members_with_three_writes_per_500() {
     let fixture = Fixture::create().await;
     fixture.sell(json!({})).await;
-    execute_sql(&fixture, COPY_MEMBER_SQL).await;
-    execute_sql(&fixture, COUNT_WRITES_SQL).await;
+    fixture.gym.server.execute_sql(COPY_MEMBER_SQL).await;
+    fixture.gym.server.execute_sql(COUNT_WRITES_SQL).await;
 
     extend_for_closure(&fixture, "2027-01-20", "2027-01-24").await;
 
@@ -172,7 +165,7 @@ async fn reopening_takes_back_an_extension_from_before_its_migration() {
         include_str!("../../../migrations/2027-01-10-000016_reopen_closures/down.sql"),
         include_str!("../../../migrations/2027-01-10-000016_reopen_closures/up.sql"),
     ] {
-        execute_sql(&fixture, sql).await;
+        fixture.gym.server.execute_sql(sql).await;
     }
 
     fixture.gym.reopen_closure(&closure).await.expect_ok();

@@ -119,6 +119,23 @@ async fn pack_ends_with_its_last_session() {
 }
 
 #[tokio::test(flavor = "multi_thread")]
+async fn sessions_membership_ends_with_the_punch_that_uses_its_last_session() {
+    let gym = TestGym::create().await;
+    let device = gym.create_device(json!({})).await;
+    let member = gym.create_member(json!({"biometricId": "42"})).await;
+    let plan = gym
+        .create_plan(json!({"type": "sessions", "durationValue": 1}))
+        .await;
+    gym.sell_plan(&member, &plan, json!({})).await.expect_ok();
+    gym.set_date("2027-01-11");
+    gym.punch_at(&device, "42", &["07:00"]).await;
+
+    gym.set_date("2027-01-12");
+
+    assert_eq!(get_movement(&gym).await, [0, 0, 1]);
+}
+
+#[tokio::test(flavor = "multi_thread")]
 async fn member_is_absent_14_days_after_the_last_check_in() {
     let gym = TestGym::create().await;
     let member = gym.create_member_with_plan(json!({})).await;
