@@ -16,7 +16,7 @@ import {
   sellPlan,
   test,
 } from '../support';
-import { createExtremeMember, createSoldMember } from '../support/corrections';
+import { createExtremeMember, createSoldMember } from '../support/profileSteps';
 
 async function openAttendance(page: Page, email: string) {
   await openApp(page, email);

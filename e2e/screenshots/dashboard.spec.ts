@@ -8,7 +8,7 @@ import {
   pressButton,
   test,
 } from '../support';
-import { createExtremeMember } from '../support/corrections';
+import { createExtremeMember } from '../support/profileSteps';
 
 test('dashboard', async ({ page }) => {
   await openApp(page, DEMO_OWNER);

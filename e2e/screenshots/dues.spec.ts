@@ -14,7 +14,7 @@ import {
   createExtremeMember,
   createSoldMember,
   recordPendingPayment,
-} from '../support/corrections';
+} from '../support/profileSteps';
 
 async function openDues(page: Page, email: string): Promise<void> {
   await openApp(page, email);

@@ -18,7 +18,7 @@ import {
   createExtremeMember,
   createSoldMember,
   openProfile,
-} from '../support/corrections';
+} from '../support/profileSteps';
 
 async function openMembers(page: Page, email: string): Promise<void> {
   await openApp(page, email);

@@ -18,7 +18,7 @@ import {
   createSoldMember,
   openProfile,
   pickProfileAction,
-} from '../support/corrections';
+} from '../support/profileSteps';
 
 async function openDeletedMembers(page: Page): Promise<void> {
   await openDrawerItem(page, 'Settings');

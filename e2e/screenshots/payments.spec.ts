@@ -18,7 +18,7 @@ import {
   openProfile,
   pickProfileAction,
   recordPendingPayment,
-} from '../support/corrections';
+} from '../support/profileSteps';
 
 test('list and filters', async ({ page }) => {
   await openApp(page, DEMO_OWNER);

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
   createMember,
   createPlan,
@@ -11,12 +12,9 @@ import {
   createSoldMember,
   openProfile,
   pickProfileAction,
-} from '../support/corrections';
+} from '../support/profileSteps';
 
-test('a freeze moves the end date and an unfreeze takes it back', async ({
-  page,
-  gym,
-}) => {
+test('a freeze moves the end date', async ({ page, gym }) => {
   const { member } = await createSoldMember(gym);
   await openProfile(page, gym, member);
 
@@ -28,6 +26,16 @@ test('a freeze moves the end date and an unfreeze takes it back', async ({
     status: 'frozen',
     endDate: getLocalDate(33),
   });
+});
+
+test('an unfreeze takes back the unused days', async ({ page, gym }) => {
+  const { member, sale } = await createSoldMember(gym);
+  await gym.api.post(`/memberships/${sale.id}/freezes`, {
+    id: randomUUID(),
+    startDate: getLocalDate(),
+    dayCount: 14,
+  });
+  await openProfile(page, gym, member);
 
   await pressButton(page, 'Unfreeze');
   await pressButton(page, 'Unfreeze from today');
