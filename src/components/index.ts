@@ -1,7 +1,6 @@
 export { BrandMark } from './base/BrandMark';
 export { DashedDivider, Divider } from './base/Divider';
 export { Glow } from './base/Glow';
-export { ListCell } from './base/ListCell';
 export { SplitRow } from './base/SplitRow';
 export { Row, Stack } from './base/Stack';
 export { Text } from './base/Text';
@@ -44,11 +43,9 @@ export { AmountField } from './forms/AmountField';
 export { ChoiceField } from './forms/ChoiceField';
 export { DateField, TimeField } from './forms/DateField';
 export { Field, FieldError } from './forms/Field';
-export { PickerBox } from './forms/PickerBox';
 export { FieldRow } from './forms/FieldRow';
 export { SelectField } from './forms/SelectField';
 export { SwitchField } from './forms/SwitchField';
-export { TextBox } from './forms/TextBox';
 export {
   EmailField,
   MoneyField,

@@ -5,7 +5,8 @@ import { renderWithProviders } from '../../test-utils';
 import { finishAnimations } from '../../test-utils/finishAnimations';
 import { pressButton } from '../../test-utils/pressButton';
 import { waitUntilModalIsGone } from '../../test-utils/waitUntilModalIsGone';
-import { Button, Sheet, Text, TextBox } from '..';
+import { Button, Sheet, Text } from '..';
+import { TextBox } from '../forms/TextBox';
 
 function SiblingSheets() {
   const [name, setName] = useState<string | null>(null);

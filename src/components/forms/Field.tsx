@@ -13,8 +13,6 @@ export interface FieldLayoutProps {
   isLabelHidden?: boolean;
   /** Shown under the control while there is no error. */
   hint?: string;
-  /** Shares the width of a `Row` equally with its siblings. */
-  fill?: boolean;
 }
 
 /** The props that bind a field to react-hook-form. */
@@ -40,7 +38,6 @@ export function Field({
   label,
   isLabelHidden,
   hint,
-  fill,
   errorMessage,
   isFocused,
   ref,
@@ -63,7 +60,7 @@ export function Field({
   }, [errorMessage, isFocused, scrollIntoView]);
 
   return (
-    <View ref={viewRef} style={[styles.field, fill && styles.fill]}>
+    <View ref={viewRef} style={styles.field}>
       {!isLabelHidden && (
         <Text aria-hidden variant="caption" color="textMuted">
           {label}
@@ -95,7 +92,6 @@ export function FieldError({ message }: { message: string }): ReactElement {
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
-  fill: { flex: 1, alignSelf: 'flex-start' },
   error: { flexDirection: 'row', gap: 6 },
   errorIcon: { paddingTop: spacing.xxs / 2 },
   errorText: { flexShrink: 1 },

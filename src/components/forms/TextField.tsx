@@ -24,7 +24,6 @@ export function TextField<Values extends FieldValues, Output>({
   label,
   isLabelHidden,
   hint,
-  fill,
   onNext,
   onChangeText,
   onFocus,
@@ -39,7 +38,6 @@ export function TextField<Values extends FieldValues, Output>({
       label={label}
       isLabelHidden={isLabelHidden}
       hint={hint}
-      fill={fill}
       errorMessage={errorMessage}
       isFocused={isFocused}
     >

@@ -1,12 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useContext, useEffect, useRef } from 'react';
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
-import { colors, radii, sizes, spacing } from '../../theme';
-import { Divider } from '../base/Divider';
+import { colors, sizes, spacing } from '../../theme';
 import { ListCell } from '../base/ListCell';
-import { CARD_PADDING } from '../display/Card';
 import { useBottomInset } from '../layout/useBottomInset';
 import { useRefreshControl } from '../layout/useRefreshControl';
 import {
@@ -14,6 +12,7 @@ import {
   ErrorState,
   StaleDataBanner,
 } from './ErrorState';
+import { GroupedCell } from './GroupedCell';
 import { ListItem } from './ListItem';
 import type { QueryState } from './QueryView';
 import { ListSkeleton } from './Skeleton';
@@ -196,47 +195,10 @@ export function QueryList<Item>({
   );
 }
 
-function GroupedCell({
-  isFirst,
-  isLast,
-  children,
-}: PropsWithChildren<{ isFirst: boolean; isLast: boolean }>): ReactElement {
-  return (
-    <View
-      style={[
-        styles.cell,
-        isFirst && styles.firstCell,
-        isLast && styles.lastCell,
-      ]}
-    >
-      {!isFirst && <Divider inset={CARD_PADDING} />}
-      {children}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   content: { paddingHorizontal: sizes.screenMargin },
   placeholder: { flexGrow: 1 },
   header: { gap: spacing.md, paddingBottom: spacing.md },
   footer: { gap: spacing.md, paddingTop: spacing.md },
   spaced: { paddingTop: spacing.md },
-  cell: {
-    borderLeftWidth: 1,
-    borderRightWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  firstCell: {
-    borderTopWidth: 1,
-    borderTopLeftRadius: radii.card,
-    borderTopRightRadius: radii.card,
-  },
-  lastCell: {
-    // FlashList ignores a 1-point height change in a recycled cell, which would leave a gap.
-    marginBottom: -1,
-    borderBottomWidth: 1,
-    borderBottomLeftRadius: radii.card,
-    borderBottomRightRadius: radii.card,
-  },
 });
