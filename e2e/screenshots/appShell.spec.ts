@@ -63,6 +63,7 @@ test('crash', async ({ page, gym, consoleErrors }) => {
 test('drawer', async ({ page }) => {
   await openApp(page, DEMO_OWNER);
   await openDrawer(page);
+  await page.getByRole('status').waitFor({ state: 'hidden' });
   await captureScreen(page, 'drawer');
 
   await pressButton(page, 'Sign out');

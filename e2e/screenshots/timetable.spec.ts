@@ -31,7 +31,7 @@ test('batches', async ({ page }) => {
 
   await page.getByRole('checkbox', { name: 'Tue' }).click();
   await pressButton(page, 'Save changes');
-  await page.getByText('Remove Tue?').waitFor();
+  await page.getByText('Remove 1 day?').waitFor();
   await captureScreen(page, 'remove-weekday');
   await pressButton(page, 'Go back');
 
@@ -110,6 +110,11 @@ test('closure', async ({ page, gym }) => {
   await pressButton(page, 'Close branch');
   await page.getByRole('heading', { name: 'Closures' }).waitFor();
   await captureScreen(page, 'closures');
+  await page.getByRole('status').waitFor({ state: 'hidden' });
+  await captureNarrowScreen(page, 'closures');
+
+  await pressButton(page, /^Reopen/);
+  await captureScreen(page, 'reopen');
 });
 
 test('closures states', async ({ page, gym }) => {

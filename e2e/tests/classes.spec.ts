@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { Slot } from '../../src/api/generated/endpoints';
 import {
   createMember,
@@ -184,4 +185,31 @@ test('the desk creates a batch', async ({ page, gym }) => {
       name: /^Sunrise Yoga Tue · 6:30 Priya · 14 spots/,
     }),
   ).toBeVisible();
+});
+
+test('reopening a branch lets a member book its class again', async ({
+  page,
+  gym,
+}) => {
+  const [slot] = await createSlots(gym);
+  const member = await createMemberWithPlan(gym);
+  await bookSlot(gym, slot.id, member.id);
+  await gym.api.post('/closures', {
+    id: randomUUID(),
+    branchId: gym.branchId,
+    startDate: slot.localDate,
+    endDate: slot.localDate,
+    reason: 'Entered by mistake',
+    extendsPlans: false,
+  });
+  await openApp(page, gym.ownerEmail);
+  await openDrawerItem(page, 'Closures');
+
+  await pressButton(page, /^Reopen/);
+  await pressButton(page, 'Reopen branch');
+
+  await expect(page.getByText('No closures ahead')).toBeVisible();
+  await openApp(page, member.email);
+  await openScheduleDay(page, slot);
+  await expect(page.getByRole('button', { name: 'Book: Spin' })).toBeVisible();
 });

@@ -34,11 +34,16 @@ export function SlotHeroCard({
     presentCount === undefined
       ? [bookedCount, capacity, 'booked']
       : [presentCount, bookedCount, 'present'];
-  const details = joinDetails(
-    slot.room,
-    !isCancelled && `${bookedCount} of ${capacity} booked`,
-    isNarrow && presentCount !== undefined && `${presentCount} present`,
-  );
+  const detailLines = [
+    joinDetails(
+      slot.room,
+      !isCancelled && `${bookedCount} of ${capacity} booked`,
+    ),
+    joinDetails(
+      isNarrow && presentCount !== undefined && `${presentCount} present`,
+      note,
+    ),
+  ].filter(Boolean);
   return (
     <HeroCard>
       <Row>
@@ -46,10 +51,14 @@ export function SlotHeroCard({
           <Text variant="overline" color="accent">
             {formatSlotTime(slot, useFormatters())}
           </Text>
-          <Text role="heading" variant="title" numberOfLines={3}>
+          <Text
+            role="heading"
+            variant={isNarrow ? 'subtitle' : 'title'}
+            numberOfLines={3}
+          >
             {slot.name}
           </Text>
-          {[details, note].filter(Boolean).map(line => (
+          {detailLines.map(line => (
             <Text key={line} variant="caption" color="textSoft">
               {line}
             </Text>

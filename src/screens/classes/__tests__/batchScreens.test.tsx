@@ -106,7 +106,9 @@ it('saves nothing while the removal of a weekday is unconfirmed', async () => {
 
   await pressButton('Save changes');
 
-  expect(await screen.findByText('Remove Wed?')).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/leave the schedule: Wed\./),
+  ).toBeOnTheScreen();
   expect(api.getRequests('updateBatch')).toHaveLength(0);
 });
 

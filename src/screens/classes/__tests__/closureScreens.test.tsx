@@ -1,14 +1,18 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import {
   buildId,
+  buildPage,
+  createErrorReply,
   createFakeApi,
   pressButton,
   renderScreen,
   TEST_BRANCH,
   TEST_NOW,
 } from '../../../test-utils';
+import type { FakeHandlers } from '../../../test-utils';
 import { pickDateTime } from '../../../test-utils/pickDateTime';
 import { ClosureFormScreen } from '../closures/ClosureFormScreen';
+import { ClosuresScreen } from '../closures/ClosuresScreen';
 
 const CLOSURE = {
   id: buildId(1),
@@ -74,5 +78,46 @@ describe('ClosureFormScreen', () => {
       id: expect.any(String),
       endDate: expectedEndDate,
     });
+  });
+});
+
+describe('ClosuresScreen', () => {
+  async function openReopenSheet(handlers: FakeHandlers) {
+    const result = await renderScreen(ClosuresScreen, {
+      api: createFakeApi({ listClosures: buildPage([CLOSURE]), ...handlers }),
+    });
+    await pressButton(/^Reopen 1?\d Jan/);
+    return result;
+  }
+
+  it('reopens the branch after confirmation', async () => {
+    const { api } = await openReopenSheet({ reopenClosure: CLOSURE });
+
+    await pressButton('Reopen branch');
+
+    await screen.findByText('The classes are back on the schedule');
+    expect(api.getRequests('reopenClosure')[0].url).toContain(CLOSURE.id);
+  });
+
+  it('describes only the days from today of a closure that has begun', async () => {
+    await openReopenSheet({
+      listClosures: buildPage([{ ...CLOSURE, startDate: '2027-01-09' }]),
+    });
+
+    expect(
+      await screen.findByText(/^Classes return for 11 Jan – 19 Jan 2027/),
+    ).toBeOnTheScreen();
+  });
+
+  it('names the class that prevents reopening', async () => {
+    await openReopenSheet({
+      reopenClosure: createErrorReply(409, 'trainer_clash', {
+        trainerId: 'Yoga',
+      }),
+    });
+
+    await pressButton('Reopen branch');
+
+    expect(await screen.findByText(/clashes with Yoga/)).toBeOnTheScreen();
   });
 });

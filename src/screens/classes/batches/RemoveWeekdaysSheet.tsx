@@ -3,6 +3,7 @@ import { useRef } from 'react';
 import type { ReactElement } from 'react';
 import { ConfirmSheet, IconHalo } from '../../../components';
 import type { SheetVisibilityProps } from '../../../components';
+import { formatCount } from '../../../utils';
 import { formatWeekdays } from './weekdays';
 
 interface RemoveWeekdaysSheetProps extends SheetVisibilityProps {
@@ -30,8 +31,8 @@ export function RemoveWeekdaysSheet({
       {...sheetProps}
       onHidden={handleHidden}
       illustration={<IconHalo icon={CalendarX} tone="danger" size={56} />}
-      title={`Remove ${formatWeekdays(weekdays)}?`}
-      message="Those classes leave the schedule. Their bookings are cancelled for good, and the members are told."
+      title={`Remove ${formatCount(weekdays.length, 'day')}?`}
+      message={`These classes leave the schedule: ${formatWeekdays(weekdays)}. Their bookings are cancelled for good, and the members are told.`}
       confirmLabel="Remove and save"
       cancelLabel="Go back"
       isDestructive

@@ -1,26 +1,29 @@
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useListClosuresQuery } from '../../../api';
+import type { Closure } from '../../../api';
 import {
+  Button,
   convertQueryToList,
   EmptyState,
   Fab,
   IconTile,
   ListRow,
-  Pill,
   QueryList,
   Screen,
   ScreenHeader,
+  Text,
 } from '../../../components';
 import type { RootScreenProps } from '../../../navigation/types';
 import { useBranches } from '../../../store';
 import { joinDetails, useFormatters } from '../../../utils';
+import { ReopenBranchSheet } from './ReopenBranchSheet';
 
 export function ClosuresScreen({
   navigation,
 }: RootScreenProps<'Closures'>): ReactElement {
-  const { formatDateRange, getToday } = useFormatters();
-  const branches = useBranches();
+  const [closureToReopen, setClosureToReopen] = useState<Closure>();
   const closures = convertQueryToList(
     useListClosuresQuery({}),
     page => page.items,
@@ -33,27 +36,10 @@ export function ClosuresScreen({
         list={closures}
         hasFab
         getKey={closure => closure.id}
-        renderItem={({
-          reason,
-          startDate,
-          endDate,
-          branchId,
-          extendsPlans,
-        }) => (
-          <ListRow
-            title={reason}
-            subtitle={joinDetails(
-              formatDateRange(startDate, endDate),
-              branches.length > 1 &&
-                branches.find(({ id }) => id === branchId)?.name,
-              extendsPlans && 'Plans extended',
-            )}
-            leading={<IconTile icon={CalendarOff} tone="coral" />}
-            trailing={
-              startDate <= getToday() && (
-                <Pill label="Closed now" tone="warning" />
-              )
-            }
+        renderItem={closure => (
+          <ClosureRow
+            closure={closure}
+            onReopen={() => setClosureToReopen(closure)}
           />
         )}
         empty={
@@ -68,6 +54,50 @@ export function ClosuresScreen({
       {Boolean(closures.items?.length) && (
         <Fab label="Close a branch" onPress={addClosure} />
       )}
+      <ReopenBranchSheet
+        closure={closureToReopen}
+        onClose={() => setClosureToReopen(undefined)}
+      />
     </Screen>
+  );
+}
+
+function ClosureRow({
+  closure: { reason, startDate, endDate, branchId, extendsPlans },
+  onReopen,
+}: {
+  closure: Closure;
+  onReopen: () => void;
+}): ReactElement {
+  const { formatDateRange, getToday } = useFormatters();
+  const branches = useBranches();
+  const dates = formatDateRange(startDate, endDate);
+  const details = joinDetails(
+    branches.length > 1 && branches.find(({ id }) => id === branchId)?.name,
+    extendsPlans && 'Plans extended',
+  );
+  return (
+    <ListRow
+      title={reason}
+      subtitle={
+        <>
+          {startDate <= getToday() && (
+            <Text color="warning">{'Closed now\n'}</Text>
+          )}
+          {details ? `${dates}\n${details}` : dates}
+        </>
+      }
+      subtitleLineCount={0}
+      leading={<IconTile icon={CalendarOff} tone="coral" />}
+      action={
+        <Button
+          size="small"
+          variant="secondary"
+          label="Reopen"
+          accessibilityLabel={`Reopen ${dates}`}
+          onPress={onReopen}
+        />
+      }
+    />
   );
 }
