@@ -67,6 +67,10 @@ export function createIntegerInputSchema(
   }, `Enter a whole number from ${min} to ${max}.`);
 }
 
+// The limits of the API's `Name` and `Note` values.
+export const MAX_NAME_LENGTH = 100;
+export const MAX_REASON_LENGTH = 500;
+
 /** Trimmed, non-empty text of at most `maxLength` characters. */
 export function createTextInputSchema(
   maxLength: number,

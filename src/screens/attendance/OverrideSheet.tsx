@@ -5,9 +5,8 @@ import { z } from 'zod/v3';
 import { applySaveError } from '../../api';
 import { Button, ChoiceGroup, Sheet, TextField } from '../../components';
 import type { SheetVisibilityProps } from '../../components';
-import { createTextInputSchema } from '../../utils';
+import { createTextInputSchema, MAX_REASON_LENGTH } from '../../utils';
 import { MemberAvatar } from '../members/MemberAvatar';
-import { MAX_REASON_LENGTH } from '../payments/ReasonField';
 import type { CheckInCandidate } from './checkInCandidate';
 
 const COMMON_REASONS = ['Will renew', 'Trial visit', 'Guest'];

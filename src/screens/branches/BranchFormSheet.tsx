@@ -9,10 +9,10 @@ import {
 } from '../../api';
 import type { Branch, BranchRequest } from '../../api';
 import { FormSheet, TextField, useToast } from '../../components';
-import { createTextInputSchema } from '../../utils';
+import { createTextInputSchema, MAX_NAME_LENGTH } from '../../utils';
 
 const branchSchema = z.object({
-  name: createTextInputSchema(100, 'Enter a name for the branch.'),
+  name: createTextInputSchema(MAX_NAME_LENGTH, 'Enter a name for the branch.'),
 });
 const FIELD_MESSAGES = { name: 'Another branch has this name.' };
 

@@ -2,8 +2,8 @@ import { hasErrorCode, isApiError } from '../../api';
 
 export interface Clash {
   field: 'trainerId' | 'room';
-  /** The class that already has the trainer or the room. */
-  className: string;
+  /** The slot that already has the trainer or the room. */
+  slotName: string;
   message: string;
 }
 
@@ -13,14 +13,14 @@ export function findClash(error: unknown): Clash | undefined {
   if (hasErrorCode(error, 'trainer_clash') && fields?.trainerId) {
     return {
       field: 'trainerId',
-      className: fields.trainerId,
+      slotName: fields.trainerId,
       message: `This trainer teaches ${fields.trainerId} at that time.`,
     };
   }
   if (hasErrorCode(error, 'room_clash') && fields?.room) {
     return {
       field: 'room',
-      className: fields.room,
+      slotName: fields.room,
       message: `${fields.room} is in this room at that time.`,
     };
   }

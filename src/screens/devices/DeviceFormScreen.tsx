@@ -21,13 +21,9 @@ import {
 } from '../../components';
 import type { RootScreenProps } from '../../navigation/types';
 import { useSelectedBranch } from '../../store';
-import { createUuid } from '../../utils';
+import { createUuid, MAX_NAME_LENGTH } from '../../utils';
 import { BranchField } from '../branches/BranchField';
-import {
-  deviceFormSchema,
-  MAX_NAME_LENGTH,
-  MAX_SERIAL_NUMBER_LENGTH,
-} from './deviceFormSchema';
+import { deviceFormSchema, MAX_SERIAL_NUMBER_LENGTH } from './deviceFormSchema';
 import type { DeviceFormOutput } from './deviceFormSchema';
 import { DeviceKeySheet } from './DeviceKeySheet';
 import { DIRECTIONS } from './deviceLabels';

@@ -1,8 +1,7 @@
 import { z } from 'zod/v3';
 import { zDeviceDirection } from '../../api/generated/zod.gen';
-import { createTextInputSchema } from '../../utils';
+import { createTextInputSchema, MAX_NAME_LENGTH } from '../../utils';
 
-export const MAX_NAME_LENGTH = 100;
 export const MAX_SERIAL_NUMBER_LENGTH = 64;
 const SERIAL_NUMBER_PATTERN = /^[!-~]+$/;
 

@@ -12,8 +12,12 @@ import {
   Text,
 } from '../../components';
 import { radii, toneColors } from '../../theme';
+import type { Tone } from '../../theme';
 import { useFormatters } from '../../utils';
 import { buildPlanOverview } from './planOverview';
+import type { Countdown } from './planOverview';
+
+const COUNTDOWN_SIZE = 96;
 
 export function PlanCard({ member }: { member: Member }): ReactElement {
   const navigation = useNavigation();
@@ -38,21 +42,7 @@ export function PlanCard({ member }: { member: Member }): ReactElement {
             {detail}
           </Text>
         </Stack>
-        {countdown && (
-          <ProgressRing
-            fraction={countdown.fraction}
-            tone={tone}
-            size={96}
-            label={`${countdown.count} ${countdown.unit}`}
-          >
-            <Text variant="title" maxFontSizeMultiplier={1}>
-              {countdown.count}
-            </Text>
-            <Text variant="micro" color="textSoft" maxFontSizeMultiplier={1}>
-              {countdown.unit}
-            </Text>
-          </ProgressRing>
-        )}
+        {countdown && <PlanCountdown {...countdown} tone={tone} />}
       </Row>
       <Button
         icon={QrCode}
@@ -63,6 +53,42 @@ export function PlanCard({ member }: { member: Member }): ReactElement {
   );
 }
 
+function PlanCountdown({
+  count,
+  unit,
+  fraction,
+  tone,
+}: Countdown & { tone: Tone }): ReactElement {
+  const figure = (
+    <>
+      <Text
+        variant={fraction === undefined ? 'display' : 'title'}
+        maxFontSizeMultiplier={1}
+      >
+        {count}
+      </Text>
+      <Text variant="micro" color="textSoft" maxFontSizeMultiplier={1}>
+        {unit}
+      </Text>
+    </>
+  );
+  return fraction === undefined ? (
+    <View accessible style={styles.figure}>
+      {figure}
+    </View>
+  ) : (
+    <ProgressRing
+      fraction={fraction}
+      tone={tone}
+      size={COUNTDOWN_SIZE}
+      label={`${count} ${unit}`}
+    >
+      {figure}
+    </ProgressRing>
+  );
+}
+
 const styles = StyleSheet.create({
+  figure: { width: COUNTDOWN_SIZE, alignItems: 'center' },
   dot: { width: 6, height: 6, borderRadius: radii.pill },
 });

@@ -26,7 +26,7 @@ export function RecentVisitsCard({
   const dates = Array.from({ length: DAY_COUNT }, (_, index) =>
     addDays(today, index + 1 - DAY_COUNT),
   );
-  const visitDates = currentData?.items
+  const attendanceDates = currentData?.items
     .map(attendance => getLocalDate(attendance.checkIn))
     .filter(date => dates.includes(date));
 
@@ -38,10 +38,10 @@ export function RecentVisitsCard({
     >
       <Row justify="space-between">
         <Text variant="bodyStrong" style={styles.label}>
-          {visitDates ? (
+          {attendanceDates ? (
             <>
-              <Text color="coral">{visitDates.length}</Text>
-              {visitDates.length === 1 ? ' visit' : ' visits'} in 7 days
+              <Text color="coral">{attendanceDates.length}</Text>
+              {attendanceDates.length === 1 ? ' visit' : ' visits'} in 7 days
             </>
           ) : (
             'Recent visits'
@@ -51,7 +51,10 @@ export function RecentVisitsCard({
           {dates.map(date => (
             <View
               key={date}
-              style={[styles.bar, visitDates?.includes(date) && styles.visited]}
+              style={[
+                styles.bar,
+                attendanceDates?.includes(date) && styles.attended,
+              ]}
             />
           ))}
         </Row>
@@ -75,5 +78,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: applyOpacity(colors.coral, 0.3),
   },
-  visited: { height: 18, backgroundColor: colors.coral },
+  attended: { height: 18, backgroundColor: colors.coral },
 });

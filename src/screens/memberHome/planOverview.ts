@@ -13,8 +13,8 @@ import { describeMemberStatus } from '../members/memberStatus';
 export interface Countdown {
   count: number;
   unit: string;
-  /** The share of the plan's time that is left. */
-  fraction: number;
+  /** The share of the plan's days that is left. Absent when `count` is of sessions. */
+  fraction?: number;
 }
 
 export interface PlanOverview {
@@ -70,7 +70,7 @@ export function buildPlanOverview(
     countdown: {
       count,
       unit: count === 1 ? `${noun} left` : `${noun}s left`,
-      fraction,
+      fraction: member.sessionsLeft === null ? fraction : undefined,
     },
   };
 }

@@ -14,7 +14,7 @@ import { encodeTarget } from './notificationTarget';
 
 const MAX_ALERT_COUNT = 20;
 const EXPIRY_ALERT_HOUR = 9;
-const CLASS_ALERT_LEAD_MS = 2 * 60 * 60 * 1000;
+const SLOT_ALERT_LEAD_MS = 2 * 60 * 60 * 1000;
 
 interface AlertSources {
   user: SessionUser;
@@ -44,7 +44,7 @@ function buildExpiryAlerts(
     }));
 }
 
-function buildClassAlert(
+function buildSlotAlert(
   { memberId, slot }: Booking,
   { gym }: SessionUser,
 ): ScheduledNotification {
@@ -52,7 +52,7 @@ function buildClassAlert(
   return {
     title: `${slot.name} at ${startsAt.format(TIME_FORMAT)}`,
     body: joinDetails(`With ${slot.trainerName}`, slot.room, slot.branchName),
-    timeMs: startsAt.valueOf() - CLASS_ALERT_LEAD_MS,
+    timeMs: startsAt.valueOf() - SLOT_ALERT_LEAD_MS,
     data: encodeTarget({
       ids: [],
       kind: 'class',
@@ -72,14 +72,14 @@ export function buildAlerts({
 }: AlertSources): ScheduledNotification[] {
   return user.members
     .flatMap(member => {
-      const seats = bookings.filter(
+      const memberBookings = bookings.filter(
         ({ memberId, state }) => memberId === member.id && state === 'booked',
       );
       const subject = { memberId: member.id, memberName: member.name };
       return [
         ...(preferences.expiryAlerts ? buildExpiryAlerts(member, user) : []),
         ...(preferences.classAlerts
-          ? seats.map(booking => buildClassAlert(booking, user))
+          ? memberBookings.map(booking => buildSlotAlert(booking, user))
           : []),
       ].map(alert => ({
         ...alert,

@@ -24,7 +24,7 @@ export function useOpenNotification(): (target: NotificationTarget) => void {
         markRead({ readRequest: { ids } });
       }
       const profile = members.find(({ id }) => id === memberId);
-      const isAboutClass = kind !== 'due' && kind !== 'renewal';
+      const isAboutSlot = kind !== 'due' && kind !== 'renewal';
       const target = {
         date: slotDate ?? undefined,
         slotId: slotId ?? undefined,
@@ -36,12 +36,12 @@ export function useOpenNotification(): (target: NotificationTarget) => void {
         if (profile) {
           selectMember(profile.id);
         }
-        if (isAboutClass) {
+        if (isAboutSlot) {
           navigateToTab('Classes', target);
         } else {
           navigateToTab(kind === 'due' ? 'MemberPayments' : 'MemberHome');
         }
-      } else if (profile && isAboutClass) {
+      } else if (profile && isAboutSlot) {
         // An employee who is also a member has no member tabs.
         navigation.navigate('BookClass', {
           ...target,

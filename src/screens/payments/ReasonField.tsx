@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 import type { Control, FieldValues, Path } from 'react-hook-form';
 import { TextField } from '../../components';
-import { createTextInputSchema } from '../../utils';
-
-export const MAX_REASON_LENGTH = 500;
+import { createTextInputSchema, MAX_REASON_LENGTH } from '../../utils';
 
 export const reasonSchema = createTextInputSchema(
   MAX_REASON_LENGTH,

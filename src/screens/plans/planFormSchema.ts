@@ -6,13 +6,14 @@ import {
   createTextInputSchema,
   formatCount,
   formatMoneyInput,
+  MAX_NAME_LENGTH,
   moneyInputSchema,
 } from '../../utils';
 import { PLAN_TYPES } from './planTypes';
 
 export const planFormSchema = z
   .object({
-    name: createTextInputSchema(100, 'Enter a name for the plan.'),
+    name: createTextInputSchema(MAX_NAME_LENGTH, 'Enter a name for the plan.'),
     type: z.enum(['calendar_month', 'days', 'sessions']),
     durationValue: createIntegerInputSchema(1, PLAN_TYPES.days.maxDuration),
     price: moneyInputSchema,

@@ -9,14 +9,18 @@ import {
   SectionLabel,
   TextField,
 } from '../../components';
-import { allowBlankInput, createTextInputSchema } from '../../utils';
+import {
+  allowBlankInput,
+  createTextInputSchema,
+  MAX_NAME_LENGTH,
+} from '../../utils';
 import { RegionFields, regionSchema } from '../setup/RegionFields';
 import { SettingsForm } from './SettingsForm';
 
 const TITLE = 'Gym details';
 
 const detailsSchema = regionSchema.extend({
-  name: createTextInputSchema(100, 'Enter your gym’s name.'),
+  name: createTextInputSchema(MAX_NAME_LENGTH, 'Enter your gym’s name.'),
   address: allowBlankInput(createTextInputSchema(500)),
 });
 

@@ -22,6 +22,7 @@ import {
   createParsedInputSchema,
   createTextInputSchema,
   formatMoneyInput,
+  MAX_NAME_LENGTH,
   parseMoneyInput,
 } from '../../utils';
 import { SettingsForm } from './SettingsForm';
@@ -44,7 +45,7 @@ const receiptSchema = z.object({
     .regex(/^[A-Z0-9]{1,10}$/, 'Use 1 to 10 letters or digits.'),
   nextReceiptNumber: createIntegerInputSchema(1, MAX_RECEIPT_NUMBER),
   taxRate: allowBlankInput(taxRateSchema),
-  taxId: allowBlankInput(createTextInputSchema(100)),
+  taxId: allowBlankInput(createTextInputSchema(MAX_NAME_LENGTH)),
 });
 
 export function ReceiptSettingsScreen(): ReactElement {

@@ -12,13 +12,11 @@ import {
   Text,
   TextField,
 } from '../../components';
-import { createTextInputSchema } from '../../utils';
+import { createTextInputSchema, MAX_NAME_LENGTH } from '../../utils';
 import { SignOutButton } from '../auth/SignOutButton';
 import { SwitchGymButton } from '../gyms/SwitchGymButton';
 import { RegionFields, regionSchema } from './RegionFields';
 import { inferRegion } from './regions';
-
-const MAX_NAME_LENGTH = 100;
 
 const gymSchema = regionSchema.extend({
   ownerName: createTextInputSchema(MAX_NAME_LENGTH, 'Enter your name.'),

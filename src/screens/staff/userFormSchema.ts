@@ -1,10 +1,14 @@
 import { z } from 'zod/v3';
 import type { User } from '../../api';
-import { createTextInputSchema, emailInputSchema } from '../../utils';
+import {
+  createTextInputSchema,
+  emailInputSchema,
+  MAX_NAME_LENGTH,
+} from '../../utils';
 
 export const userFormSchema = z
   .object({
-    name: createTextInputSchema(100, 'Enter their name.'),
+    name: createTextInputSchema(MAX_NAME_LENGTH, 'Enter their name.'),
     email: emailInputSchema,
     role: z.enum(['admin', 'staff', 'trainer', 'member']),
     branchIds: z.array(z.string()),

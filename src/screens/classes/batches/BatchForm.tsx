@@ -25,15 +25,11 @@ import {
   useToast,
 } from '../../../components';
 import { useSelectedBranch } from '../../../store';
-import { createUuid } from '../../../utils';
+import { createUuid, MAX_NAME_LENGTH } from '../../../utils';
 import { BranchField } from '../../branches/BranchField';
 import { findClash } from '../clashes';
 import { buildTrainerOptions } from '../trainerOptions';
-import {
-  batchFormSchema,
-  buildBatchFormInput,
-  MAX_NAME_LENGTH,
-} from './batchFormSchema';
+import { batchFormSchema, buildBatchFormInput } from './batchFormSchema';
 import type { BatchFormOutput } from './batchFormSchema';
 import { EndBatchButton } from './EndBatchButton';
 import { RemoveWeekdaysSheet } from './RemoveWeekdaysSheet';

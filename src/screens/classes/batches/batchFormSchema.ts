@@ -4,10 +4,10 @@ import {
   allowBlankInput,
   createIntegerInputSchema,
   createTextInputSchema,
+  MAX_NAME_LENGTH,
 } from '../../../utils';
 
 export const MAX_CAPACITY = 500;
-export const MAX_NAME_LENGTH = 100;
 
 export const batchFormSchema = z.object({
   name: createTextInputSchema(MAX_NAME_LENGTH, 'Enter a name for the class.'),

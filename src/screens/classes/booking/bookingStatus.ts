@@ -15,7 +15,7 @@ export interface BookingOffer {
   isWaitlist: boolean;
 }
 
-/** Prefers the member's seat or waitlist entry to a late cancellation of the same slot. */
+/** Prefers the member's booking or waitlist entry to a late cancellation of the same slot. */
 export function findSlotBooking(
   week: BookingWeek | undefined,
   slotId: string | undefined,
@@ -33,8 +33,8 @@ export function getBookingOffer(
   now: number,
 ): BookingOffer | undefined {
   const isWaitlisted = booking?.state === 'waitlisted';
-  const holdsSeat = booking?.cancelledAt === null && !isWaitlisted;
-  if (holdsSeat || getSlotPhase(slot, now) !== 'upcoming') {
+  const isBooked = booking?.cancelledAt === null && !isWaitlisted;
+  if (isBooked || getSlotPhase(slot, now) !== 'upcoming') {
     return undefined;
   }
   if (!isSlotFull(slot)) {

@@ -23,7 +23,7 @@ interface CancelBooking {
   cancelBooking: () => Promise<void>;
 }
 
-/** Gives up a seat or leaves a waitlist, never sending a late cancellation without a warning. */
+/** Cancels a booking or leaves a waitlist, never sending a late cancellation without a warning. */
 export function useCancelBooking(
   target: CancellationTarget | undefined,
   onCancelled: () => void,
@@ -36,7 +36,7 @@ export function useCancelBooking(
   const isLateAt = (time: number): boolean =>
     target?.state === 'booked' && isPastCutoff(target.slot, time);
   const isLate = isLateAt(now);
-  const seatLabel = isLate ? 'Cancel anyway' : 'Cancel booking';
+  const bookingLabel = isLate ? 'Cancel anyway' : 'Cancel booking';
   const error =
     result.originalArgs?.id === target?.id ? result.error : undefined;
 
@@ -57,7 +57,7 @@ export function useCancelBooking(
 
   return {
     isLate,
-    label: isWaitlisted ? 'Leave waitlist' : seatLabel,
+    label: isWaitlisted ? 'Leave waitlist' : bookingLabel,
     isLoading: result.isLoading,
     errorMessage: error && getErrorMessage(error),
     cancelBooking,

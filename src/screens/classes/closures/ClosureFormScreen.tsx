@@ -21,13 +21,9 @@ import {
 } from '../../../components';
 import type { RootScreenProps } from '../../../navigation/types';
 import { useBranches, useSelectedBranch } from '../../../store';
-import { createUuid, useFormatters } from '../../../utils';
+import { createUuid, MAX_REASON_LENGTH, useFormatters } from '../../../utils';
 import { BranchField } from '../../branches/BranchField';
-import {
-  closureFormSchema,
-  countClosedDays,
-  MAX_REASON_LENGTH,
-} from './closureFormSchema';
+import { closureFormSchema, countClosedDays } from './closureFormSchema';
 import type { ClosureFormOutput } from './closureFormSchema';
 import { ClosurePreviewCard } from './ClosurePreviewCard';
 

@@ -15,7 +15,7 @@ interface ReopenBranchSheetProps {
 function describeError(error: unknown): string {
   const clash = findClash(error);
   return clash
-    ? `A class that would return clashes with ${clash.className}. Move one of them first.`
+    ? `A class that would return clashes with ${clash.slotName}. Move one of them first.`
     : getErrorMessage(error);
 }
 

@@ -1,9 +1,12 @@
 import { z } from 'zod/v3';
-import { countDaysBetween, createTextInputSchema } from '../../../utils';
+import {
+  countDaysBetween,
+  createTextInputSchema,
+  MAX_REASON_LENGTH,
+} from '../../../utils';
 import type { CalendarDate } from '../../../utils';
 
 export const MAX_CLOSURE_DAYS = 90;
-export const MAX_REASON_LENGTH = 500;
 
 /** Counts both ends. Returns 0 unless the dates form a period that can be closed. */
 export function countClosedDays(

@@ -23,6 +23,7 @@ import {
   createTextInputSchema,
   formatCount,
   joinDetails,
+  MAX_REASON_LENGTH,
   useFormatters,
 } from '../../../utils';
 import { useSaveOnce } from '../../payments/useSaveOnce';
@@ -31,7 +32,6 @@ import { findClash } from '../clashes';
 import { formatSlotTime } from '../slotStatus';
 import { buildTrainerOptions } from '../trainerOptions';
 
-const MAX_REASON_LENGTH = 500;
 const cancellationSchema = z.object({
   reason: createTextInputSchema(MAX_REASON_LENGTH, 'Enter a reason.'),
 });

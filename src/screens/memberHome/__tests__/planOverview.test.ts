@@ -45,10 +45,10 @@ it('counts down the days of a time plan', () => {
   });
 });
 
-it('counts down the sessions of a sessions plan', () => {
+it('counts down the sessions of a sessions plan, without a fraction of its days', () => {
   const member = buildMember({ sessionsLeft: 1 });
 
-  expect(buildPlanOverview(member, TODAY).countdown).toMatchObject({
+  expect(buildPlanOverview(member, TODAY).countdown).toEqual({
     count: 1,
     unit: 'session left',
   });

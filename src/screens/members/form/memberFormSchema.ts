@@ -6,6 +6,7 @@ import {
   createTextInputSchema,
   emailInputSchema,
   formatPhone,
+  MAX_NAME_LENGTH,
 } from '../../../utils';
 import type { InputSchema } from '../../../utils';
 import type { MemberPrefill } from './memberPrefill';
@@ -17,12 +18,12 @@ const photoSchema = z.discriminatedUnion('kind', [
 ]);
 
 const baseSchema = z.object({
-  name: createTextInputSchema(100, 'Enter the member’s name.'),
+  name: createTextInputSchema(MAX_NAME_LENGTH, 'Enter the member’s name.'),
   phone: z.string() as InputSchema<string>,
   email: allowBlankInput(emailInputSchema),
   gender: z.enum(['female', 'male', 'other']).nullable(),
   birthDate: allowBlankInput(z.string()),
-  emergencyContact: allowBlankInput(createTextInputSchema(100)),
+  emergencyContact: allowBlankInput(createTextInputSchema(MAX_NAME_LENGTH)),
   biometricId: allowBlankInput(createTextInputSchema(32)),
   branchId: z.string(),
   photo: photoSchema,

@@ -57,7 +57,7 @@ async function renderHost(undelivered: Notification[], hasPermission = true) {
 
 beforeEach(() => jest.setSystemTime(TEST_NOW));
 
-it('displays an undelivered notification once and acknowledges it', async () => {
+it('displays an undelivered notification once across refetches', async () => {
   const notification = buildNotification();
   const host = await renderHost([notification]);
 

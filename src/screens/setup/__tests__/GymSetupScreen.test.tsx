@@ -5,6 +5,7 @@ import {
   createErrorReply,
   createFakeApi,
   NETWORK_FAILURE,
+  pressButton,
   renderScreen,
 } from '../../../test-utils';
 import type { FakeHandlers } from '../../../test-utils';
@@ -23,9 +24,6 @@ function renderSetup(createGym: FakeHandlers['createGym'] = buildGym()) {
     api: createFakeApi({ getMe: user, createGym }),
   });
 }
-
-const pressButton = (name: string | RegExp) =>
-  userEvent.press(screen.getByRole('button', { name }));
 
 async function submitNames() {
   fireEvent.changeText(screen.getByLabelText('Your name'), 'Nadia Silva');
