@@ -1,6 +1,6 @@
 //! The rows behind the totals. Each is passed to `handle` as it arrives, so memory stays constant.
 
-use futures_util::{Stream, TryStreamExt};
+use futures_util::{Stream, StreamExt};
 use jiff::Timestamp;
 use jiff::civil::Date;
 use serde::Serialize;
@@ -19,6 +19,9 @@ use crate::domain::ids::{BranchId, PaymentId, UserId};
 use crate::domain::money::{Money, TaxRate};
 use crate::domain::payments::PaymentMethod;
 use crate::domain::reports::ReportPeriod;
+
+/// Rows arrive faster than they are handled, so the worker's other requests would otherwise wait.
+const ROWS_PER_YIELD: usize = 32;
 
 /// A received payment, or a refund, whose amount is negative.
 #[derive(Debug, Queryable, Selectable, Serialize, ToSchema)]
@@ -136,9 +139,12 @@ async fn for_each_row<T>(
     rows: impl Stream<Item = QueryResult<T>>,
     mut handle: impl AsyncFnMut(T) -> AppResult<()>,
 ) -> AppResult<()> {
-    let mut rows = std::pin::pin!(rows);
-    while let Some(row) = rows.try_next().await? {
-        handle(row).await?;
+    let mut rows = std::pin::pin!(rows.enumerate());
+    while let Some((index, row)) = rows.next().await {
+        handle(row?).await?;
+        if index % ROWS_PER_YIELD == 0 {
+            tokio::task::yield_now().await;
+        }
     }
     Ok(())
 }

@@ -158,3 +158,9 @@ pub async fn begin_snapshot(mut connection: &AsyncPgConnection) -> AppResult<()>
     let statement = "SET TRANSACTION ISOLATION LEVEL REPEATABLE READ, READ ONLY";
     Ok(connection.batch_execute(statement).await?)
 }
+
+/// Keeps each query of the open transaction on one core of the database server.
+pub async fn disable_parallel_queries(mut connection: &AsyncPgConnection) -> AppResult<()> {
+    let statement = "SET LOCAL max_parallel_workers_per_gather = 0";
+    Ok(connection.batch_execute(statement).await?)
+}

@@ -16,7 +16,7 @@ use utoipa::{IntoParams, ToSchema};
 pub use self::csv_file::FinishedFile;
 use super::state::AppState;
 use crate::db::member_totals::sum_member_totals;
-use crate::db::reports::figures::{ReportScope, load_series};
+use crate::db::reports::figures::{ReportScope, disable_parallel_queries, load_series};
 use crate::db::reports::revenue::{REVENUE_METRICS, RevenueTotals};
 use crate::db::reports::staff::load_staff_report;
 use crate::domain::access::AccessScope;
@@ -158,6 +158,8 @@ impl Export {
         let permit = permit.context("EXPORT_PERMITS is closed")?;
         let (file, summary) = state
             .read_snapshot(async |connection| {
+                // A long export must leave the other cores to the desk.
+                disable_parallel_queries(connection).await?;
                 let summary = self.summarize(connection).await?;
                 expectation.require_match(&summary)?;
                 let file = rows::write_file(connection, &access_scope.gym, self).await?;
