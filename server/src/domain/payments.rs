@@ -24,7 +24,3 @@ impl PaymentStatus {
     /// The statuses of payments whose money was received.
     pub const RECEIVED: [Self; 2] = [Self::Paid, Self::Refunded];
 }
-
-pub fn format_receipt_no(prefix: &str, number: i64) -> String {
-    format!("{prefix}-{number:06}")
-}

@@ -12,13 +12,13 @@ use super::transaction::Transaction;
 use crate::db;
 use crate::db::members::Member;
 use crate::db::payments::{NewPayment, Payment};
-use crate::db::receipts::ReceiptSnapshot;
+use crate::db::receipts::NewReceipt;
 use crate::domain::access::AccessScope;
 use crate::domain::gyms::Gym;
 use crate::domain::ids::{BranchId, MemberId, MembershipId, PaymentId};
 use crate::domain::ledger::Ledger;
 use crate::domain::money::PositiveAmount;
-use crate::domain::payments::{PaymentMethod, PaymentStatus, format_receipt_no};
+use crate::domain::payments::{PaymentMethod, PaymentStatus};
 use crate::domain::text::{Note, ShortText};
 use crate::domain::time::resolve_client_time;
 use crate::error::{AppError, AppResult};
@@ -121,31 +121,29 @@ pub async fn issue_receipt(
     collector_name: &str,
     ledger: &Ledger,
 ) -> AppResult<String> {
-    let (branch, number) = join!(
-        db::branches::find_branch(transaction, gym.id, payment.branch_id),
-        db::receipts::allocate_receipt_number(transaction, gym.id),
-    );
-    let (branch, number) = (branch?, number?);
     let membership = payment
         .membership_id
         .and_then(|id| ledger.history.find_membership(id));
-    let receipt = ReceiptSnapshot {
+    let receipt = NewReceipt {
         gym_id: gym.id,
         payment_id: payment.id,
-        receipt_no: format_receipt_no(&gym.receipt_prefix, number),
-        gym_name: gym.name.clone(),
-        gym_address: gym.address.clone(),
-        gym_tax_id: gym.tax_id.clone(),
-        branch_name: branch.name,
-        member_name: payment.member_name.clone(),
-        collector_name: collector_name.to_owned(),
-        plan_name: membership.map(|membership| membership.plan_name.clone()),
+        gym_name: &gym.name,
+        gym_address: gym.address.as_deref(),
+        gym_tax_id: gym.tax_id.as_deref(),
+        member_name: &payment.member_name,
+        collector_name,
+        plan_name: membership.map(|membership| membership.plan_name.as_str()),
         start_date: membership.map(|membership| membership.start_date),
         end_date: membership.map(|membership| membership.end_date),
         balance: ledger.calculate_balance(),
     };
-    db::receipts::insert_receipt(transaction, &receipt).await?;
-    Ok(receipt.receipt_no)
+    db::receipts::insert_receipt(
+        transaction,
+        &receipt,
+        payment.branch_id,
+        &gym.receipt_prefix,
+    )
+    .await
 }
 
 fn select_initial_status(request: &PaymentRequest) -> AppResult<PaymentStatus> {

@@ -129,6 +129,17 @@ async fn next_receipt_number_can_be_raised() {
 }
 
 #[tokio::test(flavor = "multi_thread")]
+async fn receipt_number_grows_past_six_digits() {
+    let gym = TestGym::create().await;
+    gym.update_settings(json!({"nextReceiptNumber": 999_999_999}))
+        .await
+        .expect_ok();
+
+    assert_eq!(record_payment(&gym).await["receiptNo"], "IRON-999999999");
+    assert_eq!(record_payment(&gym).await["receiptNo"], "IRON-1000000000");
+}
+
+#[tokio::test(flavor = "multi_thread")]
 async fn next_receipt_number_cannot_be_lowered() {
     let gym = TestGym::create().await;
     record_payment(&gym).await;

@@ -1,11 +1,13 @@
-//! How statements are prepared and what they lock.
+//! How statements are prepared, in which order they run, and what they lock.
 
 use diesel::dsl::sql;
 use diesel::sql_types::BigInt;
+use diesel::{ExpressionMethods, QueryDsl};
 use diesel_async::{RunQueryDsl, SimpleAsyncConnection};
 use frontrack_server::db::connection::connect;
-use frontrack_server::db::receipts::allocate_receipt_number;
+use frontrack_server::db::connection::statement_cache::StatementCacheDsl;
 use frontrack_server::db::schema::gyms;
+use futures_util::join;
 
 use crate::support::*;
 
@@ -13,11 +15,14 @@ use crate::support::*;
 async fn cached_update_is_prepared_once() {
     let gym = TestGym::create().await;
     let mut connection = connect(&gym.server.database.url).await.unwrap();
-    let gym_ids = diesel::QueryDsl::select(gyms::table, gyms::id);
-    let gym_id = gym_ids.get_result(&mut connection).await.unwrap();
 
     for _ in 0..3 {
-        allocate_receipt_number(&connection, gym_id).await.unwrap();
+        let update = diesel::update(gyms::table).set(gyms::name.eq("Forge"));
+        update
+            .cache_statement()
+            .execute(&mut connection)
+            .await
+            .unwrap();
     }
 
     let execution_count = sql::<BigInt>(
@@ -26,6 +31,23 @@ async fn cached_update_is_prepared_once() {
     );
     let query = diesel::select(execution_count);
     assert_eq!(query.get_result::<i64>(&mut connection).await.unwrap(), 3);
+}
+
+#[tokio::test(flavor = "multi_thread")]
+async fn prepared_statement_runs_after_an_unprepared_one_that_is_joined_before_it() {
+    let gym = TestGym::create().await;
+    let connection = connect(&gym.server.database.url).await.unwrap();
+    let read_name = || {
+        gyms::table
+            .select(gyms::name)
+            .get_result::<String>(&mut &connection)
+    };
+    read_name().await.unwrap();
+
+    let update = diesel::update(gyms::table).set(gyms::name.eq("Forge"));
+    let (row_count, name) = join!(update.execute(&mut &connection), read_name());
+
+    assert_eq!((row_count, name), (Ok(1), Ok("Forge".to_owned())));
 }
 
 #[tokio::test(flavor = "multi_thread")]
