@@ -24,7 +24,10 @@ module.exports = {
     'react-native-gesture-handler/jestSetup',
     '@shopify/flash-list/jestSetup',
   ],
-  setupFilesAfterEnv: ['<rootDir>/src/test-utils/jestSetup.ts'],
+  setupFilesAfterEnv: [
+    '<rootDir>/src/test-utils/jestSetup.ts',
+    '<rootDir>/src/test-utils/failOnConsole.ts',
+  ],
   transform: { ...preset.transform, '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     `node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,

@@ -2,6 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import type { ComponentType } from 'react';
 import type { Attendance, Member } from '../api';
 import { AttendanceScreen } from '../screens/attendance/AttendanceScreen';
+import { RosterScreen } from '../screens/classes/roster/RosterScreen';
+import { StaffScheduleScreen } from '../screens/classes/schedule/StaffScheduleScreen';
+import { SlotCard } from '../screens/classes/SlotCard';
 import { DuesScreen } from '../screens/dues/DuesScreen';
 import { MemberAvatar } from '../screens/members/MemberAvatar';
 import { MemberPickerSheet } from '../screens/members/MemberPickerSheet';
@@ -16,14 +19,24 @@ import {
   buildPage,
   createFakeApi,
   renderScreen,
+  TEST_BRANCH,
   TEST_NOW,
 } from '../test-utils';
 import type { FakeHandlers } from '../test-utils';
+import {
+  buildImminentSlot,
+  buildRoster,
+  buildRosterEntry,
+  buildSlot,
+} from '../test-utils/classFixtures';
 import { FakeWebSocket } from '../test-utils/FakeWebSocket';
 
 // Every row draws one avatar, so the avatar's renders count the row's.
 jest.mock('../screens/members/MemberAvatar', () => ({
   MemberAvatar: jest.fn(() => null),
+}));
+jest.mock('../screens/classes/SlotCard', () => ({
+  SlotCard: jest.fn(() => null),
 }));
 const renderAvatar = jest.mocked(MemberAvatar);
 
@@ -68,16 +81,24 @@ function buildHandlers(members: Member[]): FakeHandlers {
 async function renderLive<Props extends object>(
   Screen: ComponentType<Props>,
   members: Member[],
+  handlers: FakeHandlers = {},
 ) {
   function LiveScreen(props: Props) {
     useLiveUpdates();
     return <Screen {...props} />;
   }
   const context = await renderScreen(LiveScreen, {
-    api: createFakeApi(buildHandlers(members)),
+    api: createFakeApi({ ...buildHandlers(members), ...handlers }),
   });
   await advanceTime(1000);
   return context;
+}
+
+async function emitChange(topic: string) {
+  FakeWebSocket.instances
+    .at(-1)!
+    .emitMessage({ type: 'changed', topics: [topic] });
+  await advanceTime(1000);
 }
 
 function PickerScreen() {
@@ -138,11 +159,55 @@ it.each<[string, ComponentType<any>, string]>([
     api.setHandlers(buildHandlers([inserted, ...members]));
     renderAvatar.mockClear();
 
-    FakeWebSocket.instances
-      .at(-1)!
-      .emitMessage({ type: 'changed', topics: [topic] });
-    await advanceTime(1000);
+    await emitChange(topic);
 
     expect(listRenderedNames()).toEqual([inserted.name]);
   },
 );
+
+it('renders only the row that is marked on a roster', async () => {
+  const slot = buildImminentSlot();
+  const entries = [
+    buildRosterEntry(1, { name: 'Aisha Khan' }),
+    buildRosterEntry(2, { name: 'Farid Haddad' }),
+  ];
+  await renderScreen(RosterScreen, {
+    params: { slotId: slot.id },
+    api: createFakeApi({
+      getRoster: buildRoster(slot, entries),
+      markRoster: () => new Promise<never>(() => {}),
+    }),
+  });
+  const mark = await screen.findByRole('checkbox', {
+    name: 'Aisha Khan present',
+  });
+  renderAvatar.mockClear();
+
+  fireEvent.press(mark);
+  await advanceTime(1000);
+
+  expect(listRenderedNames()).toEqual(['Aisha Khan']);
+});
+
+it('renders only the slot that a live event changes in the schedule', async () => {
+  const [changed, unchanged] = [1, 2].map(index =>
+    buildSlot({ id: buildId(index) }),
+  );
+  const { api } = await renderLive(StaffScheduleScreen, [], {
+    getScheduleOptions: { branches: [TEST_BRANCH], trainers: [] },
+    listSlots: buildPage([changed, unchanged]),
+  });
+  api.setHandlers({
+    listSlots: buildPage([
+      { ...changed, bookedCount: changed.bookedCount + 1 },
+      unchanged,
+    ]),
+  });
+  jest.mocked(SlotCard).mockClear();
+
+  await emitChange('schedule');
+
+  expect(jest.mocked(SlotCard).mock.calls.map(([{ slot }]) => slot.id)).toEqual(
+    [changed.id],
+  );
+});

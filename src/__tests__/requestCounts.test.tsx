@@ -1,6 +1,4 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import type { EndpointName } from '../api';
-import { operations } from '../api/generated/operations';
 import { enqueueMutation } from '../store/offline';
 import {
   advanceTime,
@@ -14,7 +12,6 @@ import {
   pressButton,
   TEST_NOW,
 } from '../test-utils';
-import type { FakeApi } from '../test-utils';
 import { buildDashboard } from '../test-utils/dashboardFixtures';
 import { PREFERENCES } from '../test-utils/notificationFixtures';
 import {
@@ -52,12 +49,7 @@ async function renderDesk() {
     recordCheckIn: buildAttendance(),
     recordPayment: buildPayment(),
   });
-  const { adapter } = api;
-  api.adapter = async config => {
-    const response = await adapter(config);
-    await new Promise<void>(resolve => setTimeout(resolve, LATENCY_MS));
-    return response;
-  };
+  api.setLatency(LATENCY_MS);
   const context = await renderApp({ api });
   await advanceTime(ONE_ROUND_MS);
   return context;
@@ -71,22 +63,6 @@ async function openTab(name: string) {
 async function openProfile() {
   fireEvent.press(screen.getByText(member.name));
   await advanceTime(0);
-}
-
-function listRequestNames(api: FakeApi) {
-  return (Object.keys(operations) as EndpointName[]).flatMap(name =>
-    api.getRequests(name).map(() => name),
-  );
-}
-
-/** Returns the function that lists the endpoints of the requests sent since this call. */
-function watchRequests(api: FakeApi) {
-  const earlierNames = listRequestNames(api);
-  return () => {
-    const names = listRequestNames(api);
-    earlierNames.forEach(name => names.splice(names.indexOf(name), 1));
-    return names.sort();
-  };
 }
 
 beforeEach(() => jest.setSystemTime(TEST_NOW));
@@ -162,12 +138,12 @@ it('refetches only what a check-in can change', async () => {
   const { api, store } = await renderDesk();
   await openTab('Members');
   await openTab('Check-in');
-  const listNewRequests = watchRequests(api);
+  const earlierCount = api.listRequestNames().length;
 
   store.dispatch(enqueueMutation(buildCheckInDraft(1)));
   await advanceTime(5 * LATENCY_MS);
 
-  expect(listNewRequests()).toEqual([
+  expect(api.listRequestNames().slice(earlierCount).sort()).toEqual([
     'getAttendanceCounts',
     'getDashboard',
     'getMemberTotals',

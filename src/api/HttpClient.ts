@@ -7,6 +7,8 @@ import { operations } from './generated/operations';
 
 const REQUEST_TIMEOUT_MS = 10_000;
 const PROBE_TIMEOUT_MS = 5_000;
+/** The live event of a write follows its response by a few milliseconds. */
+const LIVE_EVENT_DELAY_MS = 50;
 
 interface HttpClientOptions {
   serverUrl: string;
@@ -35,6 +37,8 @@ function createOfflineError(): AxiosError {
  */
 export class HttpClient {
   readonly connection = new ConnectionMonitor(() => this.checkHealth());
+  /** True while the app receives live events. */
+  isLive = false;
   private readonly options: HttpClientOptions;
   private readonly transport: AxiosInstance;
   private session: Session | null = null;
@@ -76,6 +80,17 @@ export class HttpClient {
       }
       return this.sendOnce(config, session.tokens);
     }
+  }
+
+  /** Like `sendRequest`, but resolves after the write's live event, so that one refetch serves both. */
+  async sendWrite(config: AxiosRequestConfig): Promise<unknown> {
+    const data = await this.sendRequest(config);
+    if (this.isLive) {
+      await new Promise<void>(resolve =>
+        setTimeout(resolve, LIVE_EVENT_DELAY_MS),
+      );
+    }
+    return data;
   }
 
   /** Rotates the tokens. Concurrent calls share one request. */

@@ -17,7 +17,7 @@ export interface QueryRequest {
   args: object;
 }
 
-/** Stands between every endpoint and the network, to answer offline and to apply queued changes. */
+/** Stands between every query and the network, to answer offline and to apply queued changes. */
 export interface QueryResolver {
   resolveQuery(
     request: QueryRequest,
@@ -27,18 +27,21 @@ export interface QueryResolver {
 
 const sendRequest: BaseQueryFn<ApiRequest, unknown, ApiError> = async (
   { body, ...config },
-  { endpoint, extra, signal },
+  { endpoint, extra, signal, type },
 ) => {
   const { httpClient, offline } = extra as {
     httpClient: HttpClient;
     offline: QueryResolver;
   };
   const args = { id: config.url?.split('/').at(-1), ...config.params };
+  const request = { ...config, data: body, signal };
   try {
     return {
-      data: await offline.resolveQuery({ endpointName: endpoint, args }, () =>
-        httpClient.sendRequest({ ...config, data: body, signal }),
-      ),
+      data: await (type === 'mutation'
+        ? httpClient.sendWrite(request)
+        : offline.resolveQuery({ endpointName: endpoint, args }, () =>
+            httpClient.sendRequest(request),
+          )),
     };
   } catch (error) {
     return { error: convertToApiError(error) };

@@ -1,4 +1,3 @@
-export { sessionEnded, sessionStarted } from './authSlice';
 export * from './authThunks';
 export { selectIsOffline, useIsOffline } from './connectionSlice';
 export * from './createStore';

@@ -34,6 +34,10 @@ export interface FakeApi {
   setHandlers(handlers: FakeHandlers): void;
   /** While false, no request gets a response. */
   setReachable(isReachable: boolean): void;
+  /** Delays every later response by `latencyMs`. */
+  setLatency(latencyMs: number): void;
+  /** The endpoint of every request, oldest first. */
+  listRequestNames(): EndpointName[];
   /** The requests that `endpointName` has received, oldest first. */
   getRequests(endpointName: EndpointName): FakeRequest[];
 }
@@ -96,6 +100,7 @@ export function createFakeApi(initialHandlers: FakeHandlers = {}): FakeApi {
   const requests: FakeRequest[] = [];
 
   let isReachable = true;
+  let latencyMs = 0;
 
   const adapter: AxiosAdapter = async config => {
     if (!isReachable) {
@@ -120,6 +125,9 @@ export function createFakeApi(initialHandlers: FakeHandlers = {}): FakeApi {
     const handler: unknown = handlers[endpointName];
     const reply =
       typeof handler === 'function' ? await handler(request) : handler;
+    if (latencyMs > 0) {
+      await new Promise<void>(resolve => setTimeout(resolve, latencyMs));
+    }
     const response = { statusText: '', headers: {}, config };
     if (!(reply instanceof FakeFailure)) {
       return { ...response, status: 200, data: reply ?? '' };
@@ -141,6 +149,10 @@ export function createFakeApi(initialHandlers: FakeHandlers = {}): FakeApi {
     setReachable: value => {
       isReachable = value;
     },
+    setLatency: value => {
+      latencyMs = value;
+    },
+    listRequestNames: () => requests.map(request => request.endpointName),
     getRequests: endpointName =>
       requests.filter(request => request.endpointName === endpointName),
   };

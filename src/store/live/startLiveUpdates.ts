@@ -47,7 +47,10 @@ export function startLiveUpdates(): AppThunk<() => void> {
           ? tokens.accessToken
           : dispatch(fetchAccessToken());
       },
-      onReady: () => dispatch(api.util.invalidateTags([...MUTABLE_TAGS])),
+      onReady() {
+        httpClient.isLive = true;
+        dispatch(api.util.invalidateTags([...MUTABLE_TAGS]));
+      },
       onChange(topics) {
         enqueueTags(topics.flatMap(topic => TAGS_BY_TOPIC[topic]));
         // GET /me includes the user's own member profiles, and their plans decide what they can book.
@@ -63,6 +66,7 @@ export function startLiveUpdates(): AppThunk<() => void> {
     connection.start();
 
     return () => {
+      httpClient.isLive = false;
       connection.stop();
       clearTimeout(timer);
     };

@@ -4,7 +4,7 @@ import type { KeyValueStorage } from '../../services/KeyValueStorage';
 import { createSerialRunner } from './createSerialRunner';
 
 /** Every stored key with this prefix is removed when the session ends. */
-export const CACHE_KEY_PREFIX = 'cache.';
+const CACHE_KEY_PREFIX = 'cache.';
 
 /** One session's stored copies of server data. They can be fetched again, unlike the queue. */
 export class CacheStorage {

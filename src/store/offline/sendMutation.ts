@@ -53,7 +53,7 @@ export async function sendMutation(
   const { method, path, responseSchema } = OPERATIONS[kind];
   try {
     const result = responseSchema.parse(
-      await httpClient.sendRequest({ method, url: path, data: request }),
+      await httpClient.sendWrite({ method, url: path, data: request }),
     ) as MutationResult;
     // An undone check-in is sent first, so that a delayed attempt cannot arrive after the undo.
     // Another id in the result is an earlier attendance, which the user did not undo.
@@ -61,7 +61,7 @@ export async function sendMutation(
       const undo = operations.undoCheckIn;
       const url = undo.path.replace('{id}', request.id);
       undo.responseSchema.parse(
-        await httpClient.sendRequest({ method: undo.method, url }),
+        await httpClient.sendWrite({ method: undo.method, url }),
       );
     }
     return { type: 'saved', result };

@@ -36,9 +36,9 @@ function emitAttendanceEvent() {
   emitMessage({ type: 'changed', topics: ['attendance'] });
 }
 
-/** The server publishes the event of a write before it responds. */
+/** On a real server, the event of a write arrives just after its response. */
 function saveAttendance() {
-  emitAttendanceEvent();
+  setTimeout(emitAttendanceEvent, 10);
   return buildAttendance();
 }
 
@@ -87,7 +87,7 @@ describe('a write of this phone', () => {
     expect(countRefetches()).toBe(1);
   });
 
-  it('refetches again for an event after the response', async () => {
+  it('refetches again for a later event', async () => {
     const { store, countRefetches } = await renderConnected();
     store.dispatch(enqueueMutation(buildCheckInDraft(1)));
     await advanceTime(100);
