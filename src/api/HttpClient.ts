@@ -37,7 +37,7 @@ function createOfflineError(): AxiosError {
  */
 export class HttpClient {
   readonly connection = new ConnectionMonitor(() => this.checkHealth());
-  /** True while the app receives live events. */
+  /** True while the session receives live events. */
   isLive = false;
   private readonly options: HttpClientOptions;
   private readonly transport: AxiosInstance;
@@ -56,6 +56,7 @@ export class HttpClient {
   /** Replaces the session. Requests of the previous session are never retried in the new one. */
   setTokens(tokens: AuthTokens | null): void {
     this.session = tokens && { tokens };
+    this.isLive = false;
   }
 
   getTokens(): AuthTokens | null {

@@ -1,6 +1,8 @@
 import History from 'lucide-react-native/icons/history';
+import { useCallback } from 'react';
 import type { ReactElement } from 'react';
 import { usePagedList } from '../../api';
+import type { CashReconciliation } from '../../api';
 import {
   EmptyState,
   ListRow,
@@ -20,6 +22,23 @@ export function ReconciliationHistoryScreen({
   const branch = useSelectedBranch();
   const formatters = useFormatters();
   const list = usePagedList('listCashReconciliations', { branchId: branch.id });
+  const renderCount = useCallback(
+    (count: CashReconciliation) => (
+      <ListRow
+        title={formatters.formatRelativeDate(count.date)}
+        subtitle={joinDetails(
+          `${formatters.formatShortMoney(count.revenue)} revenue`,
+          count.userName,
+        )}
+        trailing={<Pill {...describeDifference(count, formatters)} />}
+        onPress={() =>
+          navigation.push('CashReconciliation', { date: count.date })
+        }
+      />
+    ),
+    [formatters, navigation],
+  );
+
   return (
     <Screen
       header={<ScreenHeader title="Past counts" subtitle={branch.name} />}
@@ -27,19 +46,7 @@ export function ReconciliationHistoryScreen({
       <QueryList
         list={list}
         getKey={count => count.id}
-        renderItem={count => (
-          <ListRow
-            title={formatters.formatRelativeDate(count.date)}
-            subtitle={joinDetails(
-              `${formatters.formatShortMoney(count.revenue)} revenue`,
-              count.userName,
-            )}
-            trailing={<Pill {...describeDifference(count, formatters)} />}
-            onPress={() =>
-              navigation.push('CashReconciliation', { date: count.date })
-            }
-          />
-        )}
+        renderItem={renderCount}
         empty={
           <EmptyState
             icon={History}

@@ -2,6 +2,7 @@ import LogIn from 'lucide-react-native/icons/log-in';
 import type { ReactElement } from 'react';
 import { EmptyState, QueryList, Screen, ScreenHeader } from '../../components';
 import type { RootScreenProps } from '../../navigation/types';
+import { renderProfileRow } from '../members/profile/ProfileTab';
 import { useAttendanceTab } from '../members/profile/useAttendanceTab';
 import { useSelectedMember } from './useSelectedMember';
 
@@ -21,8 +22,8 @@ export function VisitsScreen({
     >
       <QueryList
         list={list}
-        getKey={row => row.id}
-        renderItem={row => row.element}
+        getKey={row => row.item.id}
+        renderItem={renderProfileRow}
         empty={
           <EmptyState
             icon={LogIn}

@@ -1,6 +1,7 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import type { ReactElement } from 'react';
 import { usePagedList } from '../../api';
+import type { AbsentMember } from '../../api';
 import { EmptyState, QueryList, Screen, ScreenHeader } from '../../components';
 import type { RootScreenProps } from '../../navigation/types';
 import {
@@ -9,6 +10,10 @@ import {
   NO_ABSENCE_MESSAGE,
 } from './AbsentMemberRow';
 import { useBranchLabel } from './reportFilter';
+
+function renderMember(item: AbsentMember): ReactElement {
+  return <AbsentMemberRow item={item} />;
+}
 
 export function AbsentMembersScreen({
   route,
@@ -23,7 +28,7 @@ export function AbsentMembersScreen({
       <QueryList
         list={list}
         getKey={item => item.member.id}
-        renderItem={item => <AbsentMemberRow item={item} />}
+        renderItem={renderMember}
         empty={
           <EmptyState
             icon={BadgeCheck}

@@ -1,7 +1,8 @@
 import Users from 'lucide-react-native/icons/users';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import type { ReactElement } from 'react';
 import { usePagedList } from '../../api';
+import type { MemberAttendance } from '../../api';
 import {
   DebouncedSearchField,
   EmptyState,
@@ -29,6 +30,24 @@ export function MemberAttendanceScreen({
     search: search || undefined,
   });
 
+  const renderMember = useCallback(
+    ({ member, checkInCount }: MemberAttendance) => (
+      <MemberRow
+        member={member}
+        trailing={
+          <Pill
+            label={formatCount(checkInCount, 'visit')}
+            tone={checkInCount > 0 ? 'accent' : 'neutral'}
+          />
+        }
+        onPress={() =>
+          navigation.navigate('MemberProfile', { memberId: member.id })
+        }
+      />
+    ),
+    [navigation],
+  );
+
   return (
     <Screen
       header={
@@ -48,20 +67,7 @@ export function MemberAttendanceScreen({
         list={list}
         scrollResetKey={search}
         getKey={item => item.member.id}
-        renderItem={({ member, checkInCount }) => (
-          <MemberRow
-            member={member}
-            trailing={
-              <Pill
-                label={formatCount(checkInCount, 'visit')}
-                tone={checkInCount > 0 ? 'accent' : 'neutral'}
-              />
-            }
-            onPress={() =>
-              navigation.navigate('MemberProfile', { memberId: member.id })
-            }
-          />
-        )}
+        renderItem={renderMember}
         empty={
           search ? (
             <NoResultsState search={search} />

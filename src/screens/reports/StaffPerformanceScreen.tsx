@@ -1,5 +1,5 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useGetStaffReportQuery } from '../../api';
 import type { StaffPerformance, StaffReport } from '../../api';
@@ -43,6 +43,16 @@ export function StaffPerformanceScreen({
   const report = query.currentData;
   const isEveryone = segment === 'everyone';
 
+  const renderCard = useCallback(
+    (item: StaffPerformance) =>
+      isEveryone ? (
+        <PerformanceCard item={item} />
+      ) : (
+        <TrainerCard item={item} />
+      ),
+    [isEveryone],
+  );
+
   return (
     <Screen
       header={
@@ -72,13 +82,7 @@ export function StaffPerformanceScreen({
         layout="separate"
         scrollResetKey={segment}
         getKey={item => item.userId}
-        renderItem={item =>
-          isEveryone ? (
-            <PerformanceCard item={item} />
-          ) : (
-            <TrainerCard item={item} />
-          )
-        }
+        renderItem={renderCard}
         header={
           isEveryone && report ? (
             <HeadlineCard

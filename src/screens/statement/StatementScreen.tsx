@@ -6,6 +6,7 @@ import {
   useGetMemberQuery,
   useGetStatementQuery,
 } from '../../api';
+import type { StatementLine } from '../../api';
 import {
   Button,
   CardsSkeleton,
@@ -26,6 +27,10 @@ import { CollectPaymentSheet } from '../payments/CollectPaymentSheet';
 import { AdjustmentSheet } from './AdjustmentSheet';
 import { StatementLineRow } from './StatementLineRow';
 import { StatementSummary } from './StatementSummary';
+
+function renderLine(line: StatementLine): ReactElement {
+  return <StatementLineRow line={line} />;
+}
 
 export function StatementScreen({
   route,
@@ -79,7 +84,7 @@ export function StatementScreen({
         renderSectionHeader={line => (
           <SectionLabel title={formatDate(line.date, 'MMMM YYYY')} />
         )}
-        renderItem={line => <StatementLineRow line={line} />}
+        renderItem={renderLine}
         empty={
           <EmptyState
             isCompact

@@ -18,6 +18,7 @@ import { CurrentPlanCard } from './CurrentPlanCard';
 import { MemberActionTiles } from './MemberActionTiles';
 import { MemberHeaderActions } from './MemberHeaderActions';
 import { MemberIdentity } from './MemberIdentity';
+import { renderProfileRow } from './ProfileTab';
 import { useAttendanceTab } from './useAttendanceTab';
 import { useBookingsTab } from './useBookingsTab';
 import { usePaymentsTab } from './usePaymentsTab';
@@ -68,8 +69,8 @@ export function MemberProfileScreen({
         >
           <QueryList
             list={{ ...tab.list, refetch }}
-            getKey={row => row.id}
-            renderItem={row => row.element}
+            getKey={row => row.item.id}
+            renderItem={renderProfileRow}
             empty={tab.empty}
             header={
               <>

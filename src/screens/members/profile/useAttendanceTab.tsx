@@ -15,6 +15,10 @@ import { formatAttendanceTimes } from '../../attendance/formatAttendanceTimes';
 import { mapToProfileRows } from './ProfileTab';
 import type { ProfileTab } from './ProfileTab';
 
+function renderAttendance(attendance: Attendance): ReactElement {
+  return <MemberAttendanceRow attendance={attendance} />;
+}
+
 export function useAttendanceTab(
   memberId: string,
   isActive: boolean,
@@ -25,9 +29,7 @@ export function useAttendanceTab(
   );
   return {
     label: 'Attendance',
-    list: mapToProfileRows(attendance, item => (
-      <MemberAttendanceRow attendance={item} />
-    )),
+    list: mapToProfileRows(attendance, renderAttendance),
     empty: (
       <EmptyState
         isCompact

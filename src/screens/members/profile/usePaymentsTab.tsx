@@ -1,10 +1,16 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import Receipt from 'lucide-react-native/icons/receipt-text';
+import type { ReactElement } from 'react';
 import { usePagedList } from '../../../api';
+import type { Payment } from '../../../api';
 import { EmptyState } from '../../../components';
 import { MemberPaymentRow } from './MemberPaymentRow';
 import { mapToProfileRows } from './ProfileTab';
 import type { ProfileTab } from './ProfileTab';
+
+function renderPayment(payment: Payment): ReactElement {
+  return <MemberPaymentRow payment={payment} />;
+}
 
 export function usePaymentsTab(
   memberId: string,
@@ -16,9 +22,7 @@ export function usePaymentsTab(
   );
   return {
     label: 'Payments',
-    list: mapToProfileRows(payments, payment => (
-      <MemberPaymentRow payment={payment} />
-    )),
+    list: mapToProfileRows(payments, renderPayment),
     empty: (
       <EmptyState
         isCompact

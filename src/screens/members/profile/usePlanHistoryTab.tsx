@@ -1,10 +1,16 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import Tags from 'lucide-react-native/icons/tags';
+import type { ReactElement } from 'react';
 import { useListMembershipsQuery } from '../../../api';
+import type { MembershipDetails } from '../../../api';
 import { convertQueryToList, EmptyState } from '../../../components';
 import { MembershipRow } from './MembershipRow';
 import { mapToProfileRows } from './ProfileTab';
 import type { ProfileTab } from './ProfileTab';
+
+function renderMembership(membership: MembershipDetails): ReactElement {
+  return <MembershipRow membership={membership} />;
+}
 
 export function usePlanHistoryTab(
   memberId: string,
@@ -17,7 +23,7 @@ export function usePlanHistoryTab(
     label: 'Plan history',
     list: mapToProfileRows(
       convertQueryToList(query, page => page.items),
-      membership => <MembershipRow membership={membership} />,
+      renderMembership,
     ),
     empty: (
       <EmptyState
