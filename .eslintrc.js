@@ -33,6 +33,13 @@ const RAW_TEXT = {
   message: 'A phone cannot render text outside <Text>, though the preview can.',
 };
 
+const INLINE_RENDER_ITEM = {
+  selector:
+    'JSXOpeningElement[name.name="QueryList"] > JSXAttribute[name.name="renderItem"] > * > :function',
+  message:
+    'An inline renderItem renders every row each time. Use useCallback or a top-level function.',
+};
+
 function restrictImports(...patterns) {
   return {
     '@typescript-eslint/no-restricted-imports': [
@@ -56,6 +63,7 @@ module.exports = {
     '/coverage/',
     '/playwright-report/',
     '/src/api/generated/',
+    '/src/screens/setup/regions.gen.ts',
   ],
   rules: {
     'no-empty': 'error',
@@ -82,7 +90,9 @@ module.exports = {
     { files: ['src/**'], rules: restrictImports(NATIVE_IMPORTS) },
     {
       files: ['src/**'],
-      rules: { 'no-restricted-syntax': ['error', RAW_TEXT] },
+      rules: {
+        'no-restricted-syntax': ['error', RAW_TEXT, INLINE_RENDER_ITEM],
+      },
     },
     {
       files: ['src/{api,services,store}/**'],

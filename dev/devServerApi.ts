@@ -6,7 +6,7 @@ export interface DemoAccount {
   label: string;
 }
 
-export interface Mail {
+interface Mail {
   to: string;
   subject: string;
   text: string;
@@ -25,7 +25,7 @@ export function fetchDemoAccounts(serverUrl: string): Promise<DemoAccount[]> {
 }
 
 /** Resolves to the mail sent to `email`, newest first. */
-export function fetchMail(serverUrl: string, email: string): Promise<Mail[]> {
+function fetchMail(serverUrl: string, email: string): Promise<Mail[]> {
   return fetchJson(`${serverUrl}/dev/mail?to=${encodeURIComponent(email)}`);
 }
 

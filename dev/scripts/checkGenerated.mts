@@ -5,11 +5,12 @@ import SwaggerParser from '@apidevtools/swagger-parser';
 
 const SCHEMA_FILE = 'server/openapi.json';
 const CLIENT_DIRECTORY = 'src/api/generated';
+const REGIONS_FILE = 'src/screens/setup/regions.gen.ts';
 
 function readGeneratedFiles(): Map<string, string> {
   const files = readdirSync(CLIENT_DIRECTORY)
     .map(name => `${CLIENT_DIRECTORY}/${name}`)
-    .concat(SCHEMA_FILE);
+    .concat(SCHEMA_FILE, REGIONS_FILE);
   return new Map(files.map(file => [file, readFileSync(file, 'utf8')]));
 }
 

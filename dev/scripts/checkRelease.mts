@@ -60,6 +60,8 @@ function checkBundle(platform: Platform): void {
       'bundle',
       ...['--platform', platform, '--entry-file', 'index.js'],
       ...['--dev', 'false', '--minify', 'true'],
+      // Metro's cache does not notice a change to babel.config.js.
+      '--reset-cache',
       ...['--assets-dest', `${OUTPUT_DIRECTORY}/${platform}-assets`],
       ...['--bundle-output', bundle, '--sourcemap-output', `${bundle}.map`],
     ],

@@ -1,12 +1,9 @@
-import { countries } from 'countries-list';
-import { currencies } from 'countries-list/currencies';
-import { getCountries } from 'libphonenumber-js';
-import zoneMetadata from 'moment-timezone/data/meta/latest.json';
 import type { Option } from '../../components';
 import { joinDetails, moment } from '../../utils';
+import { COUNTRIES, CURRENCY_NAMES } from './regions.gen';
 
 // Hermes has neither Intl.DisplayNames nor Intl.supportedValuesOf, so the
-// names come from countries-list and the time zones from moment-timezone.
+// names and time zones come from a generated table.
 
 type RegionOption = Option<string>;
 
@@ -36,50 +33,27 @@ const MAIN_TIME_ZONES: Record<string, string | undefined> = {
   UZ: 'Asia/Tashkent',
 };
 
-const zonesByCountry: Record<string, { zones: string[] } | undefined> =
-  zoneMetadata.countries;
-const zonesByName: Record<
-  string,
-  { countries: string[]; comments: string } | undefined
-> = zoneMetadata.zones;
-const countriesByCode: Record<string, (typeof countries)['US'] | undefined> =
-  countries;
-
 function compareLabels(first: RegionOption, second: RegionOption): number {
   return first.label < second.label ? -1 : 1;
 }
 
-/** Omits the foreign zones that a country shares, such as Europe/Berlin for Sweden. */
 function listCountryZones(countryCode: string): string[] {
-  return (zonesByCountry[countryCode]?.zones ?? []).filter(
-    zone => zonesByName[zone]?.countries[0] === countryCode,
-  );
-}
-
-/** The countries that have both a phone numbering plan and a time zone. */
-function listCountryCodes(): string[] {
-  return getCountries().filter(
-    code => countriesByCode[code] && listCountryZones(code).length > 0,
-  );
+  return Object.keys(COUNTRIES[countryCode]?.zones ?? {});
 }
 
 export function listCountryOptions(): RegionOption[] {
-  return listCountryCodes()
-    .map(code => ({ value: code, label: countriesByCode[code]!.name }))
+  return Object.entries(COUNTRIES)
+    .map(([code, { name }]) => ({ value: code, label: name }))
     .sort(compareLabels);
 }
 
 export function listCurrencyOptions(): RegionOption[] {
-  const codesInUse = new Set<string>(
-    Object.values(countries).flatMap(country => country.currency),
-  );
-  return Object.entries(currencies)
-    .filter(([code, { withdrawn }]) => codesInUse.has(code) && !withdrawn)
-    .map(([code, { name }]) => ({ value: code, label: `${name} (${code})` }))
+  return Object.entries(CURRENCY_NAMES)
+    .map(([code, name]) => ({ value: code, label: `${name} (${code})` }))
     .sort(compareLabels);
 }
 
-function createTimeZoneOption(name: string, hasComment: boolean): RegionOption {
+function createTimeZoneOption(name: string, comment?: string): RegionOption {
   const city = name.slice(name.lastIndexOf('/') + 1).replaceAll('_', ' ');
   const offset = -moment.tz.zone(name)!.utcOffset(Date.now());
   const hours = Math.trunc(Math.abs(offset) / 60);
@@ -89,7 +63,7 @@ function createTimeZoneOption(name: string, hasComment: boolean): RegionOption {
     label: city,
     description: joinDetails(
       `UTC${offset < 0 ? '−' : '+'}${hours}:${minutes}`,
-      hasComment && zonesByName[name]?.comments,
+      comment,
     ),
   };
 }
@@ -98,11 +72,11 @@ function createTimeZoneOption(name: string, hasComment: boolean): RegionOption {
 export function listTimeZoneOptions(countryCode: string): RegionOption[] {
   const names = countryCode
     ? listCountryZones(countryCode)
-    : listCountryCodes().flatMap(listCountryZones);
-  // A comment such as "Central (most areas)" tells one country's zones apart.
-  const hasComments = countryCode !== '' && names.length > 1;
+    : Object.keys(COUNTRIES).flatMap(listCountryZones);
   return names
-    .map(name => createTimeZoneOption(name, hasComments))
+    .map(name =>
+      createTimeZoneOption(name, COUNTRIES[countryCode]?.zones[name]),
+    )
     .sort(compareLabels);
 }
 
@@ -115,14 +89,15 @@ export function getRegionDefaults(
   const timezone = [preferredZone, MAIN_TIME_ZONES[countryCode], zones[0]].find(
     zone => zone !== undefined && zones.includes(zone),
   );
-  const currency = countriesByCode[countryCode]?.currency.find(
-    code => !currencies[code].withdrawn,
-  );
+  const currency = COUNTRIES[countryCode]?.currency;
   return { countryCode, currency: currency ?? '', timezone: timezone ?? '' };
 }
 
 /** Infers from the time zone, not the locale: many phones use another country's English. */
 export function inferRegion(deviceTimeZone: string): Region {
   const zone = RENAMED_TIME_ZONES[deviceTimeZone] ?? deviceTimeZone;
-  return getRegionDefaults(zonesByName[zone]?.countries[0] ?? '', zone);
+  const countryCode = Object.keys(COUNTRIES).find(
+    code => zone in COUNTRIES[code].zones,
+  );
+  return getRegionDefaults(countryCode ?? '', zone);
 }
