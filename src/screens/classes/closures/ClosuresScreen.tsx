@@ -1,5 +1,5 @@
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useListClosuresQuery } from '../../../api';
 import type { Closure } from '../../../api';
@@ -30,18 +30,23 @@ export function ClosuresScreen({
   );
   const addClosure = (): void => navigation.navigate('ClosureForm');
 
+  const renderClosure = useCallback(
+    (closure: Closure) => (
+      <ClosureRow
+        closure={closure}
+        onReopen={() => setClosureToReopen(closure)}
+      />
+    ),
+    [],
+  );
+
   return (
     <Screen header={<ScreenHeader title="Closures" />}>
       <QueryList
         list={closures}
         hasFab
         getKey={closure => closure.id}
-        renderItem={closure => (
-          <ClosureRow
-            closure={closure}
-            onReopen={() => setClosureToReopen(closure)}
-          />
-        )}
+        renderItem={renderClosure}
         empty={
           <EmptyState
             icon={CalendarOff}
