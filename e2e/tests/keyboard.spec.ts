@@ -35,7 +35,10 @@ test('keeps the focused field and the button above the keyboard', async ({
   });
 });
 
-test('scrolls back to an invalid picker field', async ({ page, gym }) => {
+test('scrolls back to an invalid field that has no text input', async ({
+  page,
+  gym,
+}) => {
   await openApp(page, gym.ownerEmail);
   await openDrawerItem(page, 'Batches');
   await page.getByRole('button', { name: 'Add batch' }).first().click();
@@ -45,5 +48,5 @@ test('scrolls back to an invalid picker field', async ({ page, gym }) => {
 
   await pressButton(page, 'Save batch');
 
-  await expect(page.getByRole('button', { name: /^Trainer/ })).toBeInViewport();
+  await expect(page.getByText('Choose at least one day.')).toBeInViewport();
 });
