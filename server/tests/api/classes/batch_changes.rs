@@ -113,27 +113,46 @@ async fn removing_a_weekday_cancels_its_booked_slots_and_deletes_the_others() {
     );
 }
 
+async fn end_batch(gym: &TestGym, batch: &Value, body: Value) {
+    let path = format!("/batches/{}/ending", get_id(batch));
+    gym.admin.post(&path, body).await.expect_ok();
+}
+
 #[tokio::test(flavor = "multi_thread")]
-async fn ending_a_batch_cancels_upcoming_bookings_and_stops_new_slots() {
+async fn ending_a_batch_notifies_the_booked_members() {
     let gym = TestGym::create().await;
     let batch = gym.create_batch(json!({})).await;
-    let (member, _) = gym
-        .add_booked_member(&gym.find_slot(&batch, MONDAY).await)
-        .await;
+    let slot = gym.find_slot(&batch, MONDAY).await;
+    let (member, _) = gym.add_booked_member(&slot).await;
 
-    let path = format!("/batches/{}/ending", get_id(&batch));
-    gym.admin.post(&path, json!({})).await.expect_ok();
-    gym.set_date(TUESDAY);
-    gym.server.run_jobs().await;
+    end_batch(&gym, &batch, json!({})).await;
 
-    assert_eq!(
-        pluck_field(&gym.list_batch_slots(&batch).await, "state"),
-        ["cancelled"]
-    );
+    assert_eq!(gym.get_slot(&slot).await["state"], "cancelled");
     assert_eq!(
         gym.list_class_notification_kinds(&member).await,
         ["class_cancelled"]
     );
+}
+
+#[tokio::test(flavor = "multi_thread")]
+async fn ended_batch_gets_no_new_slots() {
+    let gym = TestGym::create().await;
+    let batch = gym.create_batch(json!({})).await;
+    end_batch(&gym, &batch, json!({})).await;
+    gym.set_date(TUESDAY);
+
+    gym.server.run_jobs().await;
+
+    assert!(gym.list_batch_slots(&batch).await.is_empty());
+}
+
+#[tokio::test(flavor = "multi_thread")]
+async fn ended_batch_is_listed_only_as_ended() {
+    let gym = TestGym::create().await;
+    let batch = gym.create_batch(json!({})).await;
+
+    end_batch(&gym, &batch, json!({})).await;
+
     assert!(gym.admin.list("/batches").await.is_empty());
     assert_eq!(gym.admin.list("/batches?isEnded=true").await.len(), 1);
 }
@@ -143,11 +162,7 @@ async fn ending_a_batch_on_a_date_keeps_the_slots_until_then() {
     let gym = TestGym::create().await;
     let batch = gym.create_batch(json!({"weekdays": [1]})).await;
 
-    let path = format!("/batches/{}/ending", get_id(&batch));
-    gym.admin
-        .post(&path, json!({"endDate": "2027-01-18"}))
-        .await
-        .expect_ok();
+    end_batch(&gym, &batch, json!({"endDate": "2027-01-18"})).await;
 
     assert_eq!(
         pluck_field(&gym.list_batch_slots(&batch).await, "localDate"),

@@ -40,7 +40,19 @@ async fn cancellation_at_the_cutoff_returns_the_weekly_allowance() {
 }
 
 #[tokio::test(flavor = "multi_thread")]
-async fn late_cancellation_frees_the_seat_and_counts_toward_the_weekly_limit() {
+async fn late_cancellation_lowers_the_booked_count() {
+    let gym = TestGym::create().await;
+    let slot = gym.create_slot(json!({})).await;
+    let (_, booking) = gym.add_booked_member(&slot).await;
+    gym.set_local_time(MONDAY, "16:01");
+
+    let cancelled = gym.cancel_booking(&booking).await.expect_ok();
+
+    assert_eq!(cancelled["slot"]["bookedCount"], 0);
+}
+
+#[tokio::test(flavor = "multi_thread")]
+async fn late_cancellation_counts_toward_the_weekly_limit() {
     let gym = TestGym::create().await;
     let batch = gym.create_batch(json!({})).await;
     let member = gym
@@ -52,9 +64,8 @@ async fn late_cancellation_frees_the_seat_and_counts_toward_the_weekly_limit() {
         .expect_ok();
 
     gym.set_local_time(MONDAY, "16:01");
-    let cancelled = gym.cancel_booking(&booking).await.expect_ok();
+    gym.cancel_booking(&booking).await.expect_ok();
 
-    assert_eq!(cancelled["slot"]["bookedCount"], 0);
     let reply = gym
         .book_slot(&gym.find_slot(&batch, TUESDAY).await, &member)
         .await;

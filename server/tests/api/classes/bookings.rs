@@ -145,26 +145,32 @@ async fn booking_week_reports_the_limit_and_the_free_sessions() {
     assert_eq!(week["days"][0], expected);
 }
 
-#[tokio::test(flavor = "multi_thread")]
-async fn list_bookings_pages_upcoming_soonest_first_and_all_latest_first() {
+/// Books Monday to Wednesday, and returns the dates that `period` lists on Tuesday.
+async fn list_booking_dates(period: &str) -> Vec<Value> {
     let gym = TestGym::create().await;
-    let slots = gym
-        .list_batch_slots(&gym.create_batch(json!({})).await)
-        .await;
+    let batch = gym.create_batch(json!({})).await;
     let member = gym.create_class_member(json!({})).await;
-    for slot in &slots[1..4] {
+    for slot in &gym.list_batch_slots(&batch).await[1..4] {
         gym.book_slot(slot, &member).await.expect_ok();
     }
     gym.set_date(TUESDAY);
-    let path = format!("/bookings?memberId={}&limit=1", get_id(&member));
+    let path = format!(
+        "/bookings?memberId={}&limit=1&period={period}",
+        get_id(&member)
+    );
+    let bookings = gym.admin.list_all_pages(&path).await;
+    pluck_field(&pluck_field(&bookings, "slot"), "localDate")
+}
 
-    let upcoming = gym
-        .admin
-        .list_all_pages(&format!("{path}&period=upcoming"))
-        .await;
-    let all = gym.admin.list_all_pages(&path).await;
+#[tokio::test(flavor = "multi_thread")]
+async fn upcoming_bookings_are_paged_soonest_first() {
+    assert_eq!(list_booking_dates("upcoming").await, [TUESDAY, WEDNESDAY]);
+}
 
-    let list_dates = |bookings| pluck_field(&pluck_field(bookings, "slot"), "localDate");
-    assert_eq!(list_dates(&upcoming), [TUESDAY, WEDNESDAY]);
-    assert_eq!(list_dates(&all), [WEDNESDAY, TUESDAY, MONDAY]);
+#[tokio::test(flavor = "multi_thread")]
+async fn all_bookings_are_paged_latest_first() {
+    assert_eq!(
+        list_booking_dates("all").await,
+        [WEDNESDAY, TUESDAY, MONDAY]
+    );
 }
