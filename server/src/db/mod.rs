@@ -55,6 +55,7 @@ pub mod reports;
 pub mod rosters;
 #[rustfmt::skip]
 pub mod schema;
+pub mod gym_settings;
 pub mod sessions;
 pub mod slot_lists;
 pub mod slots;

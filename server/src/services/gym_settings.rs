@@ -7,7 +7,7 @@ use super::slot_generation::reapply_batches;
 use super::state::AppState;
 use super::transaction::Transaction;
 use crate::db;
-use crate::db::gyms::GymSettings;
+use crate::db::gym_settings::GymSettings;
 use crate::domain::access::AccessScope;
 use crate::domain::audit::{AuditAction, AuditChange};
 use crate::domain::contact::CountryCode;
@@ -102,7 +102,7 @@ pub async fn update_gym_settings(
             let old_gym = db::gyms::lock_gym(transaction, scope.gym.id).await?;
             let gym = request.apply_to(old_gym.clone());
             let mut changes = list_setting_changes(&old_gym, &gym);
-            db::gyms::update_gym(transaction, &gym).await?;
+            db::gym_settings::update_gym(transaction, &gym).await?;
             if gym.timezone != old_gym.timezone {
                 apply_time_zone(transaction, &gym).await?;
             }
@@ -110,7 +110,7 @@ pub async fn update_gym_settings(
                 changes.extend(raise_receipt_number(transaction, gym.id, number).await?);
             }
 
-            let settings = db::gyms::find_gym_settings(transaction, gym.id).await?;
+            let settings = db::gym_settings::find_gym_settings(transaction, gym.id).await?;
             for change in &changes {
                 if settings.is_locale_fixed && LOCALE_SETTINGS.contains(&change.name) {
                     let message = format!("{} is fixed by a payment or an attendance", change.name);

@@ -1,19 +1,16 @@
-//! Setting up a gym and its branches.
+//! Setting up a gym with its first branch.
 
 use serde::Deserialize;
 use utoipa::ToSchema;
 
 use super::state::AppState;
 use crate::db;
-use crate::db::branches::Branch;
 use crate::db::gyms::NewGym;
 use crate::db::sessions::Caller;
-use crate::domain::access::{AccessScope, Role};
-use crate::domain::audit::{AuditAction, AuditChange, AuditDetails};
+use crate::domain::access::Role;
 use crate::domain::contact::CountryCode;
 use crate::domain::gyms::{Currency, Gym, GymTimeZone, derive_receipt_prefix};
-use crate::domain::ids::{BranchId, GymId};
-use crate::domain::live_events::Change;
+use crate::domain::ids::GymId;
 use crate::domain::text::Name;
 use crate::error::{AppError, AppResult, ErrorCode};
 
@@ -27,11 +24,6 @@ pub struct GymSetupRequest {
     pub branch_name: Name,
     /// The caller's own name, which receipts print as the collector.
     pub owner_name: Option<Name>,
-}
-
-#[derive(Debug, Deserialize, ToSchema)]
-pub struct BranchRequest {
-    pub name: Name,
 }
 
 pub async fn set_up_gym(
@@ -68,53 +60,6 @@ pub async fn set_up_gym(
             let branch_name = request.branch_name.as_str();
             db::branches::insert_branch(transaction, gym.id, branch_name, transaction.now).await?;
             Ok(gym)
-        })
-        .await
-}
-
-pub async fn create_branch(
-    state: &AppState,
-    scope: &AccessScope,
-    request: &BranchRequest,
-) -> AppResult<Branch> {
-    state
-        .run_transaction(async |transaction| {
-            transaction.publish(scope.gym.id, Change::Gym);
-            let name = request.name.as_str();
-            let details = AuditDetails {
-                subject: Some(name),
-                ..AuditDetails::default()
-            };
-            transaction
-                .record_audit(scope, AuditAction::BranchAdded, details)
-                .await?;
-            db::branches::insert_branch(transaction, scope.gym.id, name, transaction.now).await
-        })
-        .await
-}
-
-pub async fn update_branch(
-    state: &AppState,
-    scope: &AccessScope,
-    branch_id: BranchId,
-    request: &BranchRequest,
-) -> AppResult<Branch> {
-    let (gym_id, name) = (scope.gym.id, request.name.as_str());
-    state
-        .run_transaction(async |transaction| {
-            let old_branch = db::branches::find_branch(transaction, gym_id, branch_id).await?;
-            if old_branch.name == name {
-                return Ok(old_branch);
-            }
-            let change = AuditChange {
-                action: AuditAction::BranchRenamed,
-                subject: name,
-                old_value: Some(&old_branch.name),
-                new_value: Some(name),
-            };
-            db::audit::insert_change(transaction, scope, &change, transaction.now).await?;
-            transaction.publish(gym_id, Change::Gym);
-            db::branches::rename_branch(transaction, gym_id, branch_id, name).await
         })
         .await
 }

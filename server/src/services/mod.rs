@@ -7,6 +7,7 @@ pub mod backups;
 pub mod batches;
 pub mod booking_release;
 pub mod bookings;
+pub mod branches;
 pub mod cash_reconciliations;
 pub mod check_in;
 pub mod check_in_tokens;

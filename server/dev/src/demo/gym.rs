@@ -9,7 +9,7 @@ use frontrack_server::domain::gyms::Gym;
 use frontrack_server::domain::ids::{BranchId, UserId};
 use frontrack_server::services::mail_outbox::send_due_mail;
 use frontrack_server::services::state::AppState;
-use frontrack_server::services::{gyms, plans, sessions, users};
+use frontrack_server::services::{branches, gyms, plans, sessions, users};
 use frontrack_test_support::clock::ManualClock;
 use jiff::civil::Date;
 use jiff::{SignedDuration, Timestamp};
@@ -102,7 +102,7 @@ pub async fn create_demo_gym(current_state: &AppState) -> anyhow::Result<DemoGym
     gyms::set_up_gym(state, &sign_in(state, owner_id).await?, &setup).await?;
     let mut owner = sign_in(state, owner_id).await?.into_scope()?;
     let branch = parse_request(json!({"name": "Hillcrest"}))?;
-    let second_branch = gyms::create_branch(state, &owner, &branch).await?;
+    let second_branch = branches::create_branch(state, &owner, &branch).await?;
     owner.branch_ids.push(second_branch.id);
     let branch_ids = [owner.branch_ids[0], second_branch.id];
 
