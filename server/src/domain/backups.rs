@@ -56,13 +56,13 @@ pub fn calculate_receipt_skip(busiest_day_count: i64, backup_age: SignedDuration
 mod tests {
     use super::*;
 
-    fn time(text: &str) -> Timestamp {
+    fn parse_time(text: &str) -> Timestamp {
         text.parse().unwrap()
     }
 
     #[test]
     fn file_name_holds_the_creation_time() {
-        let created_at = time("2027-01-10T02:00:07Z");
+        let created_at = parse_time("2027-01-10T02:00:07Z");
         let file_name = format_file_name(created_at);
         assert_eq!(file_name, "frontrack-20270110T020007Z.dump.age");
         assert_eq!(parse_file_name(&file_name), Some(created_at));
@@ -70,16 +70,16 @@ mod tests {
 
     #[test]
     fn backup_is_due_once_the_hour_has_passed() {
-        let (last_success, hour) = (Some(time("2027-01-09T02:00:30Z")), UtcHour(2));
+        let (last_success, hour) = (Some(parse_time("2027-01-09T02:00:30Z")), UtcHour(2));
         assert!(!is_backup_due(
             last_success,
             hour,
-            time("2027-01-10T01:59:00Z")
+            parse_time("2027-01-10T01:59:00Z")
         ));
         assert!(is_backup_due(
             last_success,
             hour,
-            time("2027-01-10T02:00:00Z")
+            parse_time("2027-01-10T02:00:00Z")
         ));
     }
 

@@ -96,7 +96,7 @@ mod tests {
     use proptest::prelude::*;
 
     use super::*;
-    use crate::domain::test_support::money;
+    use crate::domain::test_support::parse_money;
 
     #[test]
     fn formulas_are_escaped() {
@@ -120,7 +120,7 @@ mod tests {
 
     #[test]
     fn negative_amount_is_not_escaped() {
-        assert_eq!(Cell::from(money("-600")).as_ref(), b"-600.00");
+        assert_eq!(Cell::from(parse_money("-600")).as_ref(), b"-600.00");
     }
 
     proptest! {

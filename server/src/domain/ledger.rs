@@ -112,7 +112,7 @@ mod tests {
                 build_membership("2027-02-01", "2027-02-28"),
             ]),
             adjustments: Vec::new(),
-            net_paid: money(net_paid),
+            net_paid: parse_money(net_paid),
         }
     }
 
@@ -126,12 +126,15 @@ mod tests {
     #[test]
     fn payments_clear_the_oldest_charge_first() {
         let uncleared = list_uncleared(&build_ledger("1400"));
-        assert_eq!(uncleared, [(date("2027-02-01"), money("600"))]);
+        assert_eq!(uncleared, [(parse_date("2027-02-01"), parse_money("600"))]);
     }
 
     #[test]
     fn overpayment_is_a_negative_balance() {
-        assert_eq!(build_ledger("2100").calculate_balance(), money("-100"));
+        assert_eq!(
+            build_ledger("2100").calculate_balance(),
+            parse_money("-100")
+        );
     }
 
     #[test]
@@ -141,12 +144,12 @@ mod tests {
         ledger.adjustments.push(LedgerAdjustment {
             member_id: february.member_id,
             membership_id: Some(february.id),
-            amount: money("-1000"),
-            local_date: date("2027-01-20"),
+            amount: parse_money("-1000"),
+            local_date: parse_date("2027-01-20"),
         });
         assert_eq!(
             list_uncleared(&ledger),
-            [(date("2027-01-01"), money("1000"))]
+            [(parse_date("2027-01-01"), parse_money("1000"))]
         );
     }
 }

@@ -162,7 +162,11 @@ mod tests {
             ("2027-01-31", MemberStatus::Expiring),
             ("2027-02-01", MemberStatus::Expired),
         ] {
-            assert_eq!(summarize(&history, date(today)).status, expected, "{today}");
+            assert_eq!(
+                summarize(&history, parse_date(today)).status,
+                expected,
+                "{today}"
+            );
         }
     }
 
@@ -172,14 +176,14 @@ mod tests {
             build_membership("2027-01-01", "2027-01-31"),
             build_membership("2027-02-01", "2027-02-28"),
         ]);
-        let summary = summarize(&history, date("2027-01-30"));
+        let summary = summarize(&history, parse_date("2027-01-30"));
         assert_eq!(summary.status, MemberStatus::Active);
     }
 
     #[test]
     fn member_with_no_sessions_left_is_expired_and_used_up() {
         let history = build_history([build_sessions("2027-12-31", 0)]);
-        let summary = summarize(&history, date("2027-01-10"));
+        let summary = summarize(&history, parse_date("2027-01-10"));
         assert_eq!(summary.status, MemberStatus::Expired);
         assert_eq!(summary.plan_phase, PlanPhase::UsedUp);
     }
@@ -187,7 +191,7 @@ mod tests {
     #[test]
     fn future_membership_is_upcoming() {
         let history = build_history([build_membership("2027-02-05", "2027-03-04")]);
-        let summary = summarize(&history, date("2027-01-10"));
+        let summary = summarize(&history, parse_date("2027-01-10"));
         assert_eq!(summary.plan_phase, PlanPhase::Upcoming);
     }
 
@@ -200,8 +204,8 @@ mod tests {
         ]);
         add_freeze(&mut history, "2027-01-10", "2027-01-15");
 
-        let mut stored = summarize(&history, date("2027-01-01"));
-        for today in (1..120).map(|offset| add_days(date("2027-01-01"), offset)) {
+        let mut stored = summarize(&history, parse_date("2027-01-01"));
+        for today in (1..120).map(|offset| add_days(parse_date("2027-01-01"), offset)) {
             if stored.summary_expires_on == Some(today) {
                 stored = summarize(&history, today);
             }

@@ -230,14 +230,15 @@ mod tests {
     #[test]
     fn renewal_starts_today_after_expiry() {
         let history = build_history([build_membership("2026-12-01", "2026-12-31")]);
-        let start_date = history.calculate_default_start_date(PlanType::Days, date("2027-01-10"));
-        assert_eq!(start_date, date("2027-01-10"));
+        let start_date =
+            history.calculate_default_start_date(PlanType::Days, parse_date("2027-01-10"));
+        assert_eq!(start_date, parse_date("2027-01-10"));
     }
 
     #[test]
     fn sessions_membership_does_not_queue() {
         let history = build_history([build_membership("2027-01-01", "2027-01-31")]);
-        let today = date("2027-01-10");
+        let today = parse_date("2027-01-10");
         let start_date = history.calculate_default_start_date(PlanType::Sessions, today);
         assert_eq!(start_date, today);
     }
@@ -245,7 +246,7 @@ mod tests {
     #[test]
     fn time_based_membership_does_not_queue_behind_sessions() {
         let history = build_history([build_sessions("2027-06-01", 5)]);
-        let today = date("2027-01-10");
+        let today = parse_date("2027-01-10");
         let start_date = history.calculate_default_start_date(PlanType::Days, today);
         assert_eq!(start_date, today);
     }

@@ -217,17 +217,17 @@ impl From<TaxRate> for Money {
 #[cfg(test)]
 mod tests {
     use super::*;
-    use crate::domain::test_support::money;
+    use crate::domain::test_support::parse_money;
 
     #[test]
     fn display_always_has_two_decimals() {
-        assert_eq!(money("10").to_string(), "10.00");
-        assert_eq!(money("-0.5").to_string(), "-0.50");
+        assert_eq!(parse_money("10").to_string(), "10.00");
+        assert_eq!(parse_money("-0.5").to_string(), "-0.50");
     }
 
     #[test]
     fn display_drops_the_sign_of_zero() {
-        assert_eq!(money("-0.00").to_string(), "0.00");
+        assert_eq!(parse_money("-0.00").to_string(), "0.00");
     }
 
     #[test]
@@ -240,20 +240,23 @@ mod tests {
     #[test]
     fn sum_is_exact() {
         assert_eq!(
-            money("179.99") + money("69.99") - money("249.98"),
+            parse_money("179.99") + parse_money("69.99") - parse_money("249.98"),
             Money::ZERO
         );
     }
 
     #[test]
     fn prorate_rounds_halves_away_from_zero() {
-        assert_eq!(money("0.05").prorate(1, 2), money("0.03"));
-        assert_eq!(money("-0.05").prorate(1, 2), money("-0.03"));
+        assert_eq!(parse_money("0.05").prorate(1, 2), parse_money("0.03"));
+        assert_eq!(parse_money("-0.05").prorate(1, 2), parse_money("-0.03"));
     }
 
     #[test]
     fn tax_is_included_in_the_gross_amount() {
-        let rate = TaxRate::try_from(money("5")).unwrap();
-        assert_eq!(rate.calculate_tax(money("1500")), money("71.43"));
+        let rate = TaxRate::try_from(parse_money("5")).unwrap();
+        assert_eq!(
+            rate.calculate_tax(parse_money("1500")),
+            parse_money("71.43")
+        );
     }
 }

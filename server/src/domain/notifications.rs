@@ -319,21 +319,21 @@ fn format_money(amount: Money, currency_code: &str) -> String {
 #[cfg(test)]
 mod tests {
     use super::*;
-    use crate::domain::test_support::money;
+    use crate::domain::test_support::parse_money;
 
     #[test]
     fn money_is_grouped_in_thousands() {
-        assert_eq!(format_money(money("1234567"), "USD"), "$1,234,567.00");
-        assert_eq!(format_money(money("999.5"), "USD"), "$999.50");
+        assert_eq!(format_money(parse_money("1234567"), "USD"), "$1,234,567.00");
+        assert_eq!(format_money(parse_money("999.5"), "USD"), "$999.50");
     }
 
     #[test]
     fn rupees_use_indian_digit_groups() {
-        assert_eq!(format_money(money("1234567"), "INR"), "₹12,34,567.00");
+        assert_eq!(format_money(parse_money("1234567"), "INR"), "₹12,34,567.00");
     }
 
     #[test]
     fn currency_with_no_sign_uses_its_code() {
-        assert_eq!(format_money(money("1500"), "AED"), "AED 1,500.00");
+        assert_eq!(format_money(parse_money("1500"), "AED"), "AED 1,500.00");
     }
 }

@@ -41,7 +41,7 @@ pub fn calculate_end_date(plan_type: PlanType, duration_value: i32, start_date: 
 #[cfg(test)]
 mod tests {
     use super::*;
-    use crate::domain::test_support::date;
+    use crate::domain::test_support::parse_date;
 
     #[test]
     fn calendar_month_ends_the_day_before_the_same_day_clamped_to_the_month() {
@@ -55,20 +55,21 @@ mod tests {
             ("2027-01-31", 2, "2027-03-30"),
             ("2028-02-29", 12, "2029-02-28"),
         ] {
-            let actual = calculate_end_date(PlanType::CalendarMonth, month_count, date(start_date));
-            assert_eq!(actual, date(expected), "{start_date} + {month_count}");
+            let actual =
+                calculate_end_date(PlanType::CalendarMonth, month_count, parse_date(start_date));
+            assert_eq!(actual, parse_date(expected), "{start_date} + {month_count}");
         }
     }
 
     #[test]
     fn days_plan_counts_the_start_date() {
-        let end_date = calculate_end_date(PlanType::Days, 30, date("2027-01-01"));
-        assert_eq!(end_date, date("2027-01-30"));
+        let end_date = calculate_end_date(PlanType::Days, 30, parse_date("2027-01-01"));
+        assert_eq!(end_date, parse_date("2027-01-30"));
     }
 
     #[test]
     fn sessions_plan_ends_365_days_after_the_start() {
-        let end_date = calculate_end_date(PlanType::Sessions, 10, date("2027-01-10"));
-        assert_eq!(end_date, date("2028-01-10"));
+        let end_date = calculate_end_date(PlanType::Sessions, 10, parse_date("2027-01-10"));
+        assert_eq!(end_date, parse_date("2028-01-10"));
     }
 }

@@ -150,7 +150,7 @@ mod tests {
     use proptest::prelude::*;
 
     use super::*;
-    use crate::domain::test_support::date;
+    use crate::domain::test_support::parse_date;
 
     fn build_period(from: &str, to: &str) -> ReportPeriod {
         ReportPeriod::new(date(from), date(to))
@@ -158,19 +158,22 @@ mod tests {
 
     #[test]
     fn previous_period_of_a_month_is_the_whole_month_before() {
-        let previous = build_period("2027-02-01", "2027-02-28").find_previous(date("2027-06-01"));
+        let previous =
+            build_period("2027-02-01", "2027-02-28").find_previous(parse_date("2027-06-01"));
         assert_eq!(previous, build_period("2027-01-01", "2027-01-31"));
     }
 
     #[test]
     fn previous_period_of_a_running_year_ends_on_the_same_date() {
-        let previous = build_period("2029-01-01", "2029-12-31").find_previous(date("2029-03-10"));
+        let previous =
+            build_period("2029-01-01", "2029-12-31").find_previous(parse_date("2029-03-10"));
         assert_eq!(previous, build_period("2028-01-01", "2028-03-10"));
     }
 
     #[test]
     fn previous_period_of_a_range_has_the_same_length() {
-        let previous = build_period("2027-01-04", "2027-01-10").find_previous(date("2027-01-10"));
+        let previous =
+            build_period("2027-01-04", "2027-01-10").find_previous(parse_date("2027-01-10"));
         assert_eq!(previous, build_period("2026-12-28", "2027-01-03"));
     }
 
@@ -183,7 +186,7 @@ mod tests {
     proptest! {
         #[test]
         fn split_months_lists_each_date_once(offset in 0..800, day_count in 0..120) {
-            let period = ReportPeriod::ending_on(add_days(date("2027-01-01"), offset), day_count);
+            let period = ReportPeriod::ending_on(add_days(parse_date("2027-01-01"), offset), day_count);
             let split = period.split_months();
             let parts = [split.leading_days, split.whole_months, split.trailing_days];
             let dates: Vec<Date> = parts.into_iter().flat_map(ReportPeriod::iter_dates).collect();

@@ -9,11 +9,11 @@ use super::money::Money;
 use super::plans::PlanType;
 use super::time::add_days;
 
-pub fn date(text: &str) -> Date {
+pub fn parse_date(text: &str) -> Date {
     text.parse().unwrap()
 }
 
-pub fn money(text: &str) -> Money {
+pub fn parse_money(text: &str) -> Money {
     text.parse().unwrap()
 }
 
@@ -27,10 +27,10 @@ pub fn build_membership(start_date: &str, end_date: &str) -> Membership {
         plan_type: PlanType::CalendarMonth,
         duration_value: 1,
         max_bookings_per_week: None,
-        start_date: date(start_date),
-        end_date: date(end_date),
+        start_date: parse_date(start_date),
+        end_date: parse_date(end_date),
         sessions_left: None,
-        price: money("1000"),
+        price: parse_money("1000"),
         discount: Money::ZERO,
         created_at: Timestamp::UNIX_EPOCH,
         cancelled_at: None,
@@ -43,7 +43,7 @@ pub fn build_sessions(end_date: &str, sessions_left: i32) -> Membership {
         plan_name: "10 sessions".to_owned(),
         plan_type: PlanType::Sessions,
         duration_value: 10,
-        start_date: add_days(date(end_date), -365),
+        start_date: add_days(parse_date(end_date), -365),
         sessions_left: Some(sessions_left),
         ..build_membership(end_date, end_date)
     }
@@ -63,7 +63,7 @@ pub fn add_freeze(history: &mut MembershipHistory, start_date: &str, end_date: &
         id: FreezeId::generate(),
         member_id: membership.member_id,
         membership_id: membership.id,
-        start_date: date(start_date),
-        end_date: date(end_date),
+        start_date: parse_date(start_date),
+        end_date: parse_date(end_date),
     });
 }

@@ -119,7 +119,7 @@ fn is_currency_sign(text: &str, currency: &Currency) -> bool {
 #[cfg(test)]
 mod tests {
     use super::*;
-    use crate::domain::test_support::money;
+    use crate::domain::test_support::parse_money;
 
     fn parse_rupees(cell: &str, column_separator: Option<char>) -> Result<Money, RejectionCause> {
         parse_amount(cell, column_separator, &"INR".parse().unwrap())
@@ -143,7 +143,7 @@ mod tests {
             "1500,-",
             "1500.0000000002",
         ] {
-            assert_eq!(parse_rupees(cell, None), Ok(money("1500")), "{cell}");
+            assert_eq!(parse_rupees(cell, None), Ok(parse_money("1500")), "{cell}");
         }
     }
 
@@ -158,19 +158,22 @@ mod tests {
             "$-600",
             "600 Cr",
         ] {
-            assert_eq!(parse_rupees(cell, None), Ok(money("-600")), "{cell}");
+            assert_eq!(parse_rupees(cell, None), Ok(parse_money("-600")), "{cell}");
         }
     }
 
     #[test]
     fn indian_grouping_is_read() {
-        assert_eq!(parse_rupees("12,34,567.50", None), Ok(money("1234567.50")));
+        assert_eq!(
+            parse_rupees("12,34,567.50", None),
+            Ok(parse_money("1234567.50"))
+        );
     }
 
     #[test]
     fn point_before_three_digits_follows_the_column() {
-        assert_eq!(parse_rupees("1.500", Some(',')), Ok(money("1500")));
-        assert_eq!(parse_rupees("1.500", Some('.')), Ok(money("1.50")));
+        assert_eq!(parse_rupees("1.500", Some(',')), Ok(parse_money("1500")));
+        assert_eq!(parse_rupees("1.500", Some('.')), Ok(parse_money("1.50")));
         assert_eq!(
             parse_rupees("1.500", None),
             Err(RejectionCause::AmbiguousAmount)
