@@ -37,7 +37,6 @@ pub mod plans;
 pub mod punches;
 pub mod rate_counters;
 pub mod reminders;
-pub mod reports;
 pub mod rosters;
 pub mod sessions;
 pub mod slot_generation;

@@ -83,6 +83,18 @@ impl AppState {
         }
     }
 
+    /// Runs `read` on one snapshot of the database.
+    pub async fn read_snapshot<T>(
+        &self,
+        read: impl AsyncFn(&AsyncPgConnection) -> AppResult<T>,
+    ) -> AppResult<T> {
+        self.run_transaction(async |transaction| {
+            db::connection::begin_snapshot(transaction).await?;
+            read(transaction).await
+        })
+        .await
+    }
+
     async fn run_transaction_once<T>(
         &self,
         work: &impl AsyncFn(&Transaction) -> AppResult<T>,
