@@ -111,12 +111,12 @@ pub enum AppError {
     /// `field` is the camelCase path of the request field.
     #[error("{field}: {message}")]
     InvalidField { field: String, message: String },
-    /// The trainer or the room in `field` is taken by the class named `class_name`.
-    #[error("{field} clashes with {class_name}")]
+    /// The trainer or the room in `field` is taken by the class named `batch_name`.
+    #[error("{field} clashes with {batch_name}")]
     Clash {
         code: ErrorCode,
         field: &'static str,
-        class_name: String,
+        batch_name: String,
     },
     #[error("too many requests, retry after {retry_after_seconds} s")]
     RateLimited { retry_after_seconds: u64 },

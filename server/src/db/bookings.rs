@@ -183,12 +183,12 @@ pub async fn load_member_bookings(
     };
     let upcoming = loaded.iter_upcoming(BookingState::Booked);
     let slot_ids: Vec<SlotId> = upcoming.map(|booking| booking.slot_id).collect();
-    let has_pack = loaded
+    let has_sessions_membership = loaded
         .history
         .memberships
         .iter()
         .any(|other| !other.is_time_based());
-    if has_pack && !slot_ids.is_empty() {
+    if has_sessions_membership && !slot_ids.is_empty() {
         // The check-in for a booked class and the booking itself stand for the same session.
         let membership_id =
             find_early_check_in_membership(connection, gym_id, member_id, &slot_ids, now).await?;

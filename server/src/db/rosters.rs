@@ -68,7 +68,8 @@ pub async fn load_roster(
         return Err(AppError::not_found("slot", slot_id));
     }
     let member_ids: Vec<_> = rows.iter().map(|(booking, _)| booking.member_id).collect();
-    let class_counts = count_other_classes(connection, gym_id, &member_ids, &slot.record).await?;
+    let attended_counts =
+        count_attended_slots(connection, gym_id, &member_ids, &slot.record).await?;
     let has_ended = slot.record.ends_at <= now;
     let select_entries = |rows: &[(BookingRecord, RosterMember)],
                           is_included: fn(&BookingRecord) -> bool| {
@@ -80,7 +81,10 @@ pub async fn load_roster(
                 name: member.name.clone(),
                 photo_id: member.photo_id,
                 state: booking.state,
-                previous_class_count: class_counts.get(&booking.member_id).copied().unwrap_or(0),
+                previous_class_count: attended_counts
+                    .get(&booking.member_id)
+                    .copied()
+                    .unwrap_or(0),
                 sessions_left: member.sessions_left,
             })
             .collect::<Vec<_>>()
@@ -99,7 +103,7 @@ pub async fn load_roster(
         slot,
         marking_starts_at,
         marking_ends_at,
-        booked: select_entries(&rows, BookingRecord::holds_seat),
+        booked: select_entries(&rows, BookingRecord::uses_capacity),
         waitlist,
         late_cancellations: select_entries(&rows, |booking| booking.is_late_cancellation),
     })
@@ -124,7 +128,7 @@ async fn list_roster_rows(
         .await?)
 }
 
-async fn count_other_classes(
+async fn count_attended_slots(
     mut connection: &AsyncPgConnection,
     gym_id: GymId,
     member_ids: &[MemberId],

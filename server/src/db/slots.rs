@@ -58,7 +58,7 @@ struct ClashRow {
     #[diesel(sql_type = Bool)]
     is_same_trainer: bool,
     #[diesel(sql_type = Text)]
-    class_name: String,
+    batch_name: String,
 }
 
 /// Skips each date on which the batch already has a slot, so a cancelled slot never comes back.
@@ -155,7 +155,7 @@ pub async fn list_upcoming_branch_slot_ids(
 
 /// The conditional update that prevents overbooking. Returns `false` when the slot is full,
 /// cancelled or started; otherwise the slot stays locked until commit.
-pub async fn take_seat(
+pub async fn increment_booked_count(
     mut connection: &AsyncPgConnection,
     gym_id: GymId,
     slot_id: SlotId,
@@ -172,7 +172,7 @@ pub async fn take_seat(
     Ok(row_count == 1)
 }
 
-pub async fn release_seat(
+pub async fn decrement_booked_count(
     mut connection: &AsyncPgConnection,
     gym_id: GymId,
     slot_id: SlotId,
@@ -275,7 +275,7 @@ pub async fn find_clash(
     slot_ids: &[SlotId],
 ) -> AppResult<Option<Clash>> {
     let row: Option<ClashRow> = diesel::sql_query(
-        "SELECT other.trainer_id = slot.trainer_id AS is_same_trainer, other.name AS class_name
+        "SELECT other.trainer_id = slot.trainer_id AS is_same_trainer, other.name AS batch_name
          FROM slots AS slot
          JOIN slots AS other ON other.gym_id = slot.gym_id AND other.id <> slot.id
              AND other.local_date BETWEEN slot.local_date - 1 AND slot.local_date + 1
@@ -294,6 +294,6 @@ pub async fn find_clash(
     .optional()?;
     Ok(row.map(|row| Clash {
         is_same_trainer: row.is_same_trainer,
-        class_name: row.class_name,
+        batch_name: row.batch_name,
     }))
 }

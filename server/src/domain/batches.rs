@@ -106,7 +106,7 @@ pub struct BatchRecord {
 #[derive(Debug, Clone, PartialEq, Eq)]
 pub struct Clash {
     pub is_same_trainer: bool,
-    pub class_name: String,
+    pub batch_name: String,
 }
 
 impl From<Clash> for AppError {
@@ -119,7 +119,7 @@ impl From<Clash> for AppError {
         Self::Clash {
             code,
             field,
-            class_name: clash.class_name,
+            batch_name: clash.batch_name,
         }
     }
 }
@@ -158,7 +158,7 @@ impl BatchRecord {
         let is_shared = is_same_trainer || self.shares_room_with(other);
         (self.id != other.id && is_shared && self.overlaps(other)).then(|| Clash {
             is_same_trainer,
-            class_name: other.name.clone(),
+            batch_name: other.name.clone(),
         })
     }
 

@@ -42,12 +42,12 @@ pub struct BookingRecord {
 }
 
 impl BookingRecord {
-    pub fn holds_seat(&self) -> bool {
+    pub fn uses_capacity(&self) -> bool {
         self.cancelled_at.is_none() && self.state != BookingState::Waitlisted
     }
 
     fn counts_toward_limit(&self) -> bool {
-        self.holds_seat() || self.is_late_cancellation
+        self.uses_capacity() || self.is_late_cancellation
     }
 
     /// Returns the state once the slot has passed, whether or not the job has stored it yet.
@@ -77,7 +77,10 @@ impl MemberBookings {
     /// Checks every rule of a booking other than the slot's state and capacity.
     pub fn check_eligibility(&self, slot: &SlotRecord) -> AppResult<()> {
         let date = slot.local_date;
-        if self.iter_for_slot(slot.id).any(BookingRecord::holds_seat) {
+        if self
+            .iter_for_slot(slot.id)
+            .any(BookingRecord::uses_capacity)
+        {
             let message = format!("member already has a booking for slot {}", slot.id);
             return Err(AppError::refused(ErrorCode::AlreadyBooked, message));
         }

@@ -45,7 +45,7 @@ fn parse_entry(entry: &str) -> Option<IpAddr> {
 mod tests {
     use super::*;
 
-    fn resolve(peer: &str, header: &str) -> Option<String> {
+    fn resolve_header(peer: &str, header: &str) -> Option<String> {
         let proxies = "10.0.0.0/8, 192.0.2.1".parse().unwrap();
         let entries: Vec<_> = header.split(',').map(str::as_bytes).collect();
         resolve_address(&proxies, peer.parse().unwrap(), &entries).map(|ip| ip.to_string())
@@ -54,7 +54,7 @@ mod tests {
     #[test]
     fn header_of_an_untrusted_peer_is_ignored() {
         assert_eq!(
-            resolve("203.0.113.9", "203.0.113.1").unwrap(),
+            resolve_header("203.0.113.9", "203.0.113.1").unwrap(),
             "203.0.113.9"
         );
     }
@@ -62,19 +62,19 @@ mod tests {
     #[test]
     fn entries_before_the_first_untrusted_hop_are_ignored() {
         let header = "forged, 203.0.113.1:5000, 192.0.2.1";
-        assert_eq!(resolve("10.1.2.3", header).unwrap(), "203.0.113.1");
+        assert_eq!(resolve_header("10.1.2.3", header).unwrap(), "203.0.113.1");
     }
 
     #[test]
     fn ipv4_mapped_peer_is_read_as_ipv4() {
         assert_eq!(
-            resolve("::ffff:10.1.2.3", "203.0.113.1").unwrap(),
+            resolve_header("::ffff:10.1.2.3", "203.0.113.1").unwrap(),
             "203.0.113.1"
         );
     }
 
     #[test]
     fn invalid_entry_of_a_trusted_proxy_is_refused() {
-        assert_eq!(resolve("10.1.2.3", "unknown"), None);
+        assert_eq!(resolve_header("10.1.2.3", "unknown"), None);
     }
 }

@@ -55,8 +55,8 @@ impl ResponseError for AppError {
                 Some([(field.clone(), message.clone())].into())
             }
             Self::Clash {
-                field, class_name, ..
-            } => Some([((*field).to_owned(), class_name.clone())].into()),
+                field, batch_name, ..
+            } => Some([((*field).to_owned(), batch_name.clone())].into()),
             _ => None,
         };
         let mut response = HttpResponse::build(self.status_code());

@@ -79,7 +79,8 @@ pub async fn cancel_booking(
                 db::bookings::find_booking_record(transaction, gym.id, booking_id).await?;
             if let ([slot], None) = (&slots[..], booking.cancelled_at) {
                 require_cancellable(transaction, slot, &booking)?;
-                let is_late = booking.holds_seat() && transaction.now > slot.calculate_cutoff(gym);
+                let is_late =
+                    booking.uses_capacity() && transaction.now > slot.calculate_cutoff(gym);
                 withdraw_booking(transaction, gym, slot, &booking, is_late).await?;
             }
             find_booking(transaction, gym, booking_id, transaction.now).await
@@ -103,9 +104,9 @@ async fn save_booking(
         // Without this lock, a seat freed before the entry commits would be offered to nobody.
         db::slots::lock_slot(transaction, gym_id, slot.id).await?;
     }
-    let has_seat = db::slots::take_seat(transaction, gym_id, slot.id, now).await?;
+    let is_booked = db::slots::increment_booked_count(transaction, gym_id, slot.id, now).await?;
     let previous: Vec<_> = member_bookings.iter_for_slot(slot.id).collect();
-    if has_seat {
+    if is_booked {
         supersede_bookings(transaction, gym_id, &previous).await?;
     } else {
         let current = db::slots::find_slot_record(transaction, gym_id, slot.id).await?;
@@ -119,18 +120,18 @@ async fn save_booking(
         slot_id: slot.id,
         member_id: request.member_id,
         local_date: slot.local_date,
-        state: if has_seat {
+        state: if is_booked {
             BookingState::Booked
         } else {
             BookingState::Waitlisted
         },
         created_by: scope.user_id,
         created_at: now,
-        booked_at: has_seat.then_some(now),
+        booked_at: is_booked.then_some(now),
     };
     publish_schedule_change(transaction, gym_id, slot);
     let (insertion, stored) = join!(db::bookings::insert_booking(transaction, &booking), async {
-        if !has_seat || !previous.is_empty() {
+        if !is_booked || !previous.is_empty() {
             db::slots::recount_bookings(transaction, gym_id, &[slot.id]).await?;
         }
         find_booking(transaction, &scope.gym, request.id, now).await

@@ -79,7 +79,7 @@ pub async fn mark_roster(
 
             let new_state = request.state.into();
             for booking in list_bookings().await? {
-                if booking.holds_seat() && booking.state != new_state {
+                if booking.uses_capacity() && booking.state != new_state {
                     mark_booking(transaction, scope, &slot, &booking, new_state).await?;
                 }
             }

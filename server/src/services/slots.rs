@@ -7,7 +7,7 @@ use super::notifications::{notify_employees, notify_members};
 use super::slot_generation::begin_timetable_change;
 use super::state::AppState;
 use super::transaction::Transaction;
-use super::waitlist::{lock_slots_with_waitlists, offer_free_seats, publish_schedule_change};
+use super::waitlist::{lock_slots_with_waitlists, offer_free_capacity, publish_schedule_change};
 use crate::db;
 use crate::db::bookings::BookingChanges;
 use crate::db::slot_lists::{Slot, find_slot};
@@ -130,7 +130,7 @@ pub async fn save_slot_change(
         notify_slot_change(transaction, gym, changed).await?;
     }
     publish_schedule_change(transaction, gym.id, slot);
-    offer_free_seats(transaction, gym, slot, changed).await
+    offer_free_capacity(transaction, gym, slot, changed).await
 }
 
 /// Cancels the locked `slots` with all their bookings, none of which counts against its member.
@@ -216,8 +216,8 @@ async fn notify_slot_change(
 ) -> AppResult<()> {
     let trainer = db::users::find_user(transaction, gym.id, slot.trainer_id).await?;
     let bookings = db::bookings::list_slot_bookings(transaction, gym.id, &[slot.id]).await?;
-    let seats = bookings.iter().filter(|booking| booking.holds_seat());
-    let member_ids: Vec<_> = seats.map(|booking| booking.member_id).collect();
+    let booked = bookings.iter().filter(|booking| booking.uses_capacity());
+    let member_ids: Vec<_> = booked.map(|booking| booking.member_id).collect();
     let content = NotificationContent::ClassChanged {
         slot: slot.to_details(),
         trainer_name: &trainer.name,

@@ -37,13 +37,13 @@ pub async fn withdraw_booking(
 ) -> AppResult<()> {
     let changes = BookingChanges::build_cancellation(transaction.now, is_late);
     db::bookings::update_bookings(transaction, gym.id, &[booking.id], &changes).await?;
-    if booking.holds_seat() {
-        db::slots::release_seat(transaction, gym.id, slot.id).await?;
+    if booking.uses_capacity() {
+        db::slots::decrement_booked_count(transaction, gym.id, slot.id).await?;
         let changed = SlotRecord {
             booked_count: slot.booked_count - 1,
             ..slot.clone()
         };
-        offer_free_seats(transaction, gym, slot, &changed).await?;
+        offer_free_capacity(transaction, gym, slot, &changed).await?;
     } else {
         db::slots::recount_bookings(transaction, gym.id, &[slot.id]).await?;
     }
@@ -53,7 +53,7 @@ pub async fn withdraw_booking(
 
 /// Passes the free seats of a locked slot, which changed from `previous`, on to its waitlist.
 /// After the cut-off nobody is promoted, and the waitlist is told when the slot stops being full.
-pub async fn offer_free_seats(
+pub async fn offer_free_capacity(
     transaction: &Transaction,
     gym: &Gym,
     previous: &SlotRecord,
@@ -66,13 +66,13 @@ pub async fn offer_free_seats(
     if now <= slot.calculate_cutoff(gym) {
         promote_waitlist(transaction, gym, slot).await?;
     } else if now < slot.starts_at && previous.booked_count == previous.capacity {
-        announce_free_seat(transaction, gym, slot).await?;
+        announce_free_capacity(transaction, gym, slot).await?;
     }
     Ok(())
 }
 
 /// Notifies each waiting member who may book `slot`.
-async fn announce_free_seat(
+async fn announce_free_capacity(
     transaction: &Transaction,
     gym: &Gym,
     slot: &SlotRecord,
@@ -103,7 +103,7 @@ async fn promote_waitlist(
         if !is_eligible(transaction, gym, slot, entry.member_id).await? {
             continue;
         }
-        if !db::slots::take_seat(transaction, gym.id, slot.id, now).await? {
+        if !db::slots::increment_booked_count(transaction, gym.id, slot.id, now).await? {
             break;
         }
         let changes = BookingChanges {

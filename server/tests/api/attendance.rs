@@ -5,7 +5,7 @@ async fn create_member_with_sessions(gym: &TestGym, session_count: i32) -> Value
         .await
 }
 
-async fn list_open(gym: &TestGym) -> Vec<Value> {
+async fn list_open_attendance(gym: &TestGym) -> Vec<Value> {
     gym.admin.list("/attendance/open").await
 }
 
@@ -14,14 +14,14 @@ fn advance_minutes(gym: &TestGym, minutes: i64) {
 }
 
 #[tokio::test(flavor = "multi_thread")]
-async fn check_in_puts_the_member_inside() {
+async fn check_in_opens_an_attendance() {
     let gym = TestGym::create().await;
     let member = gym.create_member_with_plan(json!({})).await;
 
     gym.check_in(&member, json!({})).await.expect_ok();
 
     assert_eq!(
-        pluck_field(&list_open(&gym).await, "memberId"),
+        pluck_field(&list_open_attendance(&gym).await, "memberId"),
         [member["id"].clone()]
     );
 }
@@ -36,7 +36,7 @@ async fn check_in_returns_409_after_expiry_although_the_stored_status_is_stale()
         .await
         .assert_error(409, "no_active_plan");
 
-    assert!(list_open(&gym).await.is_empty());
+    assert!(list_open_attendance(&gym).await.is_empty());
 }
 
 #[tokio::test(flavor = "multi_thread")]
@@ -48,7 +48,10 @@ async fn override_admits_a_member_with_no_plan_and_stores_the_reason() {
         .await
         .expect_ok();
 
-    assert_eq!(list_open(&gym).await[0]["overrideReason"], "Pays tomorrow");
+    assert_eq!(
+        list_open_attendance(&gym).await[0]["overrideReason"],
+        "Pays tomorrow"
+    );
 }
 
 #[tokio::test(flavor = "multi_thread")]
@@ -62,7 +65,7 @@ async fn late_check_in_is_judged_at_its_own_time() {
         .expect_ok();
 
     assert_eq!(gym.admin.list("/attendance?date=2027-02-09").await.len(), 1);
-    assert!(list_open(&gym).await.is_empty());
+    assert!(list_open_attendance(&gym).await.is_empty());
 }
 
 #[tokio::test(flavor = "multi_thread")]
@@ -156,7 +159,7 @@ async fn check_out_closes_the_attendance() {
     let attendance = gym.check_out(&member, json!({})).await.expect_ok();
 
     assert_eq!(attendance["checkOut"], "2027-01-10T05:45:00Z");
-    assert!(list_open(&gym).await.is_empty());
+    assert!(list_open_attendance(&gym).await.is_empty());
 }
 
 #[tokio::test(flavor = "multi_thread")]
@@ -176,13 +179,13 @@ async fn attendance_closes_by_itself_after_4_hours() {
     gym.check_in(&member, json!({})).await.expect_ok();
 
     advance_minutes(&gym, 239);
-    assert_eq!(list_open(&gym).await.len(), 1);
+    assert_eq!(list_open_attendance(&gym).await.len(), 1);
     advance_minutes(&gym, 1);
-    assert!(list_open(&gym).await.is_empty());
+    assert!(list_open_attendance(&gym).await.is_empty());
 }
 
 #[tokio::test(flavor = "multi_thread")]
-async fn late_earlier_check_in_does_not_put_the_member_inside_twice() {
+async fn late_earlier_check_in_does_not_open_a_second_attendance() {
     let gym = TestGym::create().await;
     let member = gym.create_member_with_plan(json!({})).await;
     gym.check_in(&member, json!({})).await.expect_ok();
@@ -191,7 +194,7 @@ async fn late_earlier_check_in_does_not_put_the_member_inside_twice() {
         .await
         .expect_ok();
 
-    assert_eq!(list_open(&gym).await.len(), 1);
+    assert_eq!(list_open_attendance(&gym).await.len(), 1);
 }
 
 #[tokio::test(flavor = "multi_thread")]
@@ -206,7 +209,10 @@ async fn check_in_at_another_branch_closes_the_open_attendance() {
         .await
         .expect_ok();
 
-    assert_eq!(pluck_field(&list_open(&gym).await, "branchId"), [branch_id]);
+    assert_eq!(
+        pluck_field(&list_open_attendance(&gym).await, "branchId"),
+        [branch_id]
+    );
 }
 
 #[tokio::test(flavor = "multi_thread")]

@@ -10,7 +10,7 @@ async fn get_summary(client: &Client) -> Value {
     client.get("/notifications/summary").await.expect_ok()
 }
 
-async fn acknowledge(client: &Client, notifications: &[Value]) {
+async fn acknowledge_notifications(client: &Client, notifications: &[Value]) {
     let body = json!({"ids": pluck_field(notifications, "id")});
     let reply = client.post("/notifications/acknowledgements", body).await;
     reply.expect_ok();
@@ -68,7 +68,7 @@ async fn acknowledged_notification_stays_unread_and_is_not_emailed() {
     let client = gym.sign_in_as(&member).await;
 
     let summary = get_summary(&client).await;
-    acknowledge(&client, summary["undelivered"].as_array().unwrap()).await;
+    acknowledge_notifications(&client, summary["undelivered"].as_array().unwrap()).await;
     gym.server.send_mail_after(1).await;
 
     let expected_summary = json!({"unreadCount": 1, "undelivered": []});
@@ -94,7 +94,7 @@ async fn acknowledgement_by_another_user_is_ignored() {
     let member = create_reminded_member(&gym, json!({})).await;
     let items = gym.sign_in_as(&member).await.list("/notifications").await;
 
-    acknowledge(&gym.admin, &items).await;
+    acknowledge_notifications(&gym.admin, &items).await;
 
     assert_eq!(gym.get_due_channel().await, "pending");
 }

@@ -24,10 +24,10 @@ const UNMATCHED_ID: &str = "731";
 pub async fn seed_devices(demo: &DemoGym) -> anyhow::Result<()> {
     let [first_branch_id, second_branch_id] = demo.branch_ids;
     let state = demo.build_state_at(demo.now - SignedDuration::from_hours(30 * 24));
-    let terminal = parse_request(
+    let adms_device = parse_request(
         json!({"branchId": first_branch_id, "name": "Front door", "serialNumber": SERIAL_NUMBER}),
     )?;
-    create_device(&state, &demo.owner, &terminal).await?;
+    create_device(&state, &demo.owner, &adms_device).await?;
     let turnstile = parse_request(
         json!({"branchId": second_branch_id, "name": "Turnstile", "direction": "entry"}),
     )?;
@@ -35,7 +35,7 @@ pub async fn seed_devices(demo: &DemoGym) -> anyhow::Result<()> {
         .await?
         .device_key;
 
-    upload_terminal_log(demo, first_branch_id).await?;
+    upload_attendance_log(demo, first_branch_id).await?;
     let ids = list_absent_ids(demo, second_branch_id, MemberStatus::Active, 3).await?;
     for (index, id) in (0..).zip(ids) {
         let time = subtract_minutes(demo, 40 - index * 16);
@@ -46,7 +46,7 @@ pub async fn seed_devices(demo: &DemoGym) -> anyhow::Result<()> {
     Ok(())
 }
 
-async fn upload_terminal_log(demo: &DemoGym, branch_id: BranchId) -> anyhow::Result<()> {
+async fn upload_attendance_log(demo: &DemoGym, branch_id: BranchId) -> anyhow::Result<()> {
     let format_line = |id: &str, minutes_ago: i64| {
         let time = subtract_minutes(demo, minutes_ago);
         let local_time = demo.gym().time_zone().to_datetime(time);

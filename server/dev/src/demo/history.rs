@@ -49,7 +49,7 @@ struct DemoMember<'a> {
     branch_id: BranchId,
     joined_on: Date,
     /// The chance of a visit on any day.
-    visit_rate: f64,
+    attendance_rate: f64,
     /// When the member next buys a plan; `None` once they have left.
     renews_on: Option<Date>,
     end_date: Date,
@@ -92,7 +92,7 @@ impl<'a> DemoMember<'a> {
             desk: &demo.desks[branch_index],
             branch_id: demo.branch_ids[branch_index],
             joined_on,
-            visit_rate: rng.random_range(0.02..0.4),
+            attendance_rate: rng.random_range(0.02..0.4),
             renews_on: Some(joined_on),
             end_date: joined_on,
             sessions_left: None,
@@ -118,8 +118,9 @@ impl<'a> DemoMember<'a> {
             self.pay_balance(time).await?;
         }
         let has_plan = date <= self.end_date && self.sessions_left != Some(0);
-        let visit_rate = self.visit_rate * if date == self.demo.today() { 2.0 } else { 1.0 };
-        if has_plan && self.rng.random_bool(visit_rate) {
+        let attendance_rate =
+            self.attendance_rate * if date == self.demo.today() { 2.0 } else { 1.0 };
+        if has_plan && self.rng.random_bool(attendance_rate) {
             self.visit(date, time).await?;
         }
         Ok(())

@@ -27,12 +27,12 @@ pub async fn create_demo_family(demo: &DemoGym) -> anyhow::Result<()> {
             remind_of_renewal(demo, parent_id, 12).await?;
         }
     }
-    record_visits(demo, parent_id, &[20, 17, 15, 13, 10, 8, 6, 4, 1]).await?;
+    record_attendance(demo, parent_id, &[20, 17, 15, 13, 10, 8, 6, 4, 1]).await?;
 
     let details = json!({"name": "Oliver Kim", "email": account.email, "birthDate": "2012-09-03"});
     let child_id = create_member(demo, details, 27).await?;
     sell_monthly_plan(demo, child_id, 27, ("20", "cash")).await?;
-    record_visits(demo, child_id, &[16, 9, 2]).await
+    record_attendance(demo, child_id, &[16, 9, 2]).await
 }
 
 /// Runs the reminder job as of yesterday, and sends the resulting e-mail.
@@ -84,7 +84,7 @@ async fn remind_of_renewal(
     Ok(send_due_mail(&demo.build_state_at(time + MAIL_DELAY)).await?)
 }
 
-async fn record_visits(
+async fn record_attendance(
     demo: &DemoGym,
     member_id: MemberId,
     days_ago: &[i32],

@@ -39,7 +39,7 @@ async fn editing_a_batch_keeps_bookings_and_notifies_those_booked() {
 
     assert_eq!(gym.list_booking_states(&member).await, ["booked"]);
     assert_eq!(
-        gym.list_class_notification_kinds(&member).await,
+        gym.list_booking_notification_kinds(&member).await,
         ["class_changed"]
     );
 }
@@ -108,7 +108,7 @@ async fn removing_a_weekday_cancels_its_booked_slots_and_deletes_the_others() {
     let states = pluck_field(&gym.list_batch_slots(&batch).await, "state");
     assert_eq!(states, ["cancelled", "open", "open", "open", "open"]);
     assert_eq!(
-        gym.list_class_notification_kinds(&member).await,
+        gym.list_booking_notification_kinds(&member).await,
         ["class_cancelled"]
     );
 }
@@ -129,7 +129,7 @@ async fn ending_a_batch_notifies_the_booked_members() {
 
     assert_eq!(gym.get_slot(&slot).await["state"], "cancelled");
     assert_eq!(
-        gym.list_class_notification_kinds(&member).await,
+        gym.list_booking_notification_kinds(&member).await,
         ["class_cancelled"]
     );
 }

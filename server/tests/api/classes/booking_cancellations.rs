@@ -21,7 +21,7 @@ async fn cancellation_at_the_cutoff_returns_the_weekly_allowance() {
     let gym = TestGym::create().await;
     let batch = gym.create_batch(json!({})).await;
     let member = gym
-        .create_class_member(json!({"maxBookingsPerWeek": 1}))
+        .create_bookable_member(json!({"maxBookingsPerWeek": 1}))
         .await;
     let booking = gym
         .book_slot(&gym.find_slot(&batch, MONDAY).await, &member)
@@ -56,7 +56,7 @@ async fn late_cancellation_counts_toward_the_weekly_limit() {
     let gym = TestGym::create().await;
     let batch = gym.create_batch(json!({})).await;
     let member = gym
-        .create_class_member(json!({"maxBookingsPerWeek": 1}))
+        .create_bookable_member(json!({"maxBookingsPerWeek": 1}))
         .await;
     let booking = gym
         .book_slot(&gym.find_slot(&batch, MONDAY).await, &member)
@@ -87,7 +87,7 @@ async fn late_cancellation_becomes_a_no_show_when_the_slot_passes_even_before_th
 }
 
 #[tokio::test(flavor = "multi_thread")]
-async fn job_counts_a_late_cancellation_as_a_no_show_that_holds_no_seat() {
+async fn job_counts_a_late_cancellation_as_a_no_show_that_uses_no_capacity() {
     let gym = TestGym::create().await;
     let slot = gym.create_slot(json!({})).await;
     let (_, booking) = gym.add_booked_member(&slot).await;
@@ -106,7 +106,7 @@ async fn booking_again_replaces_a_late_cancellation() {
     let gym = TestGym::create().await;
     let slot = gym.create_slot(json!({})).await;
     let member = gym
-        .create_class_member(json!({"maxBookingsPerWeek": 1}))
+        .create_bookable_member(json!({"maxBookingsPerWeek": 1}))
         .await;
     let booking = gym.book_slot(&slot, &member).await.expect_ok();
     gym.set_local_time(MONDAY, "17:00");

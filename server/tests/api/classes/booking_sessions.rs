@@ -2,12 +2,12 @@ use crate::support::classes::*;
 use crate::support::*;
 
 #[tokio::test(flavor = "multi_thread")]
-async fn pack_holder_cannot_hold_more_future_bookings_than_sessions_left() {
+async fn sessions_member_cannot_hold_more_future_bookings_than_sessions_left() {
     let gym = TestGym::create().await;
     let slots = gym
         .list_batch_slots(&gym.create_batch(json!({})).await)
         .await;
-    let member = gym.create_pack_holder(2).await;
+    let member = gym.create_sessions_member(2).await;
     gym.book_slot(&slots[2], &member).await.expect_ok();
     gym.book_slot(&slots[3], &member).await.expect_ok();
 
@@ -22,7 +22,7 @@ async fn bookings_that_a_time_plan_covers_hold_no_session() {
     let slots = gym
         .list_batch_slots(&gym.create_batch(json!({})).await)
         .await;
-    let member = gym.create_pack_holder(1).await;
+    let member = gym.create_sessions_member(1).await;
     let plan = gym
         .create_plan(json!({"type": "days", "durationValue": 2}))
         .await;
@@ -37,12 +37,12 @@ async fn bookings_that_a_time_plan_covers_hold_no_session() {
 }
 
 #[tokio::test(flavor = "multi_thread")]
-async fn check_in_for_a_booked_class_holds_no_second_session() {
+async fn check_in_for_a_booked_slot_holds_no_second_session() {
     let gym = TestGym::create().await;
     let slots = gym
         .list_batch_slots(&gym.create_batch(json!({})).await)
         .await;
-    let member = gym.create_pack_holder(2).await;
+    let member = gym.create_sessions_member(2).await;
     gym.book_slot(&slots[1], &member).await.expect_ok();
     gym.set_local_time(MONDAY, "17:45");
     gym.check_in(&member, json!({})).await.expect_ok();
@@ -55,12 +55,12 @@ async fn check_in_for_a_booked_class_holds_no_second_session() {
 }
 
 #[tokio::test(flavor = "multi_thread")]
-async fn check_in_that_ends_before_a_booked_class_uses_its_own_session() {
+async fn check_in_that_ends_before_a_booked_slot_uses_its_own_session() {
     let gym = TestGym::create().await;
     let slots = gym
         .list_batch_slots(&gym.create_batch(json!({})).await)
         .await;
-    let member = gym.create_pack_holder(2).await;
+    let member = gym.create_sessions_member(2).await;
     gym.book_slot(&slots[1], &member).await.expect_ok();
     gym.set_local_time(MONDAY, "07:00");
     gym.check_in(&member, json!({})).await.expect_ok();

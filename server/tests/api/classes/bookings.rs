@@ -6,7 +6,7 @@ async fn member_books_for_themselves_at_any_branch() {
     let gym = TestGym::create().await;
     let branch_id = gym.create_branch("Hillcrest").await;
     let slot = gym.create_slot(json!({"branchId": branch_id})).await;
-    let member = gym.create_class_member(json!({})).await;
+    let member = gym.create_bookable_member(json!({})).await;
     let client = gym.sign_in_as(&member).await;
 
     let booking = client
@@ -22,7 +22,7 @@ async fn member_books_for_themselves_at_any_branch() {
 async fn booking_publishes_a_schedule_event() {
     let gym = TestGym::create().await;
     let slot = gym.create_slot(json!({})).await;
-    let member = gym.create_class_member(json!({})).await;
+    let member = gym.create_bookable_member(json!({})).await;
     let mut socket = gym.server.subscribe(&gym.admin).await;
 
     gym.book_slot(&slot, &member).await.expect_ok();
@@ -36,10 +36,10 @@ async fn booking_publishes_a_schedule_event() {
 }
 
 #[tokio::test(flavor = "multi_thread")]
-async fn repeating_a_booking_request_takes_one_seat() {
+async fn repeating_a_booking_request_books_once() {
     let gym = TestGym::create().await;
     let slot = gym.create_slot(json!({})).await;
-    let body = build_booking_request(&slot, &gym.create_class_member(json!({})).await);
+    let body = build_booking_request(&slot, &gym.create_bookable_member(json!({})).await);
 
     let first = gym.admin.post("/bookings", body.clone()).await.expect_ok();
     let second = gym.admin.post("/bookings", body).await.expect_ok();
@@ -53,7 +53,7 @@ async fn booking_is_refused_when_the_plan_ends_before_the_slot() {
     let gym = TestGym::create().await;
     let slot = gym.create_slot(json!({})).await;
     let member = gym
-        .create_class_member(json!({"type": "days", "durationValue": 1}))
+        .create_bookable_member(json!({"type": "days", "durationValue": 1}))
         .await;
 
     gym.book_slot(&slot, &member)
@@ -82,7 +82,7 @@ async fn plan_that_starts_by_the_date_of_the_slot_allows_booking() {
 async fn booking_is_refused_once_the_slot_has_started() {
     let gym = TestGym::create().await;
     let slot = gym.create_slot(json!({})).await;
-    let member = gym.create_class_member(json!({})).await;
+    let member = gym.create_bookable_member(json!({})).await;
     gym.set_local_time(MONDAY, "18:00");
 
     gym.book_slot(&slot, &member)
@@ -94,7 +94,7 @@ async fn booking_is_refused_once_the_slot_has_started() {
 async fn booking_is_refused_for_a_cancelled_slot() {
     let gym = TestGym::create().await;
     let slot = gym.create_slot(json!({})).await;
-    let member = gym.create_class_member(json!({})).await;
+    let member = gym.create_bookable_member(json!({})).await;
     gym.cancel_slot(&slot).await.expect_ok();
 
     gym.book_slot(&slot, &member)
@@ -107,7 +107,7 @@ async fn weekly_limit_applies_from_monday_to_sunday() {
     let gym = TestGym::create().await;
     let batch = gym.create_batch(json!({})).await;
     let member = gym
-        .create_class_member(json!({"maxBookingsPerWeek": 1}))
+        .create_bookable_member(json!({"maxBookingsPerWeek": 1}))
         .await;
 
     let mut codes = Vec::new();
@@ -129,7 +129,7 @@ async fn booking_week_reports_the_limit_and_the_free_sessions() {
     let gym = TestGym::create().await;
     let slot = gym.create_slot(json!({})).await;
     let plan = json!({"type": "sessions", "durationValue": 5, "maxBookingsPerWeek": 3});
-    let member = gym.create_class_member(plan).await;
+    let member = gym.create_bookable_member(plan).await;
     gym.book_slot(&slot, &member).await.expect_ok();
 
     let path = format!(
@@ -149,7 +149,7 @@ async fn booking_week_reports_the_limit_and_the_free_sessions() {
 async fn list_booking_dates(period: &str) -> Vec<Value> {
     let gym = TestGym::create().await;
     let batch = gym.create_batch(json!({})).await;
-    let member = gym.create_class_member(json!({})).await;
+    let member = gym.create_bookable_member(json!({})).await;
     for slot in &gym.list_batch_slots(&batch).await[1..4] {
         gym.book_slot(slot, &member).await.expect_ok();
     }

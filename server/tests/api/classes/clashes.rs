@@ -1,7 +1,7 @@
 use crate::support::*;
 
 #[tokio::test(flavor = "multi_thread")]
-async fn trainer_clash_is_refused_with_the_name_of_the_other_class() {
+async fn trainer_clash_is_refused_with_the_name_of_the_other_batch() {
     let gym = TestGym::create().await;
     gym.create_batch(json!({"name": "Yoga"})).await;
 
@@ -13,7 +13,7 @@ async fn trainer_clash_is_refused_with_the_name_of_the_other_class() {
 }
 
 #[tokio::test(flavor = "multi_thread")]
-async fn room_clash_is_refused_with_the_name_of_the_other_class() {
+async fn room_clash_is_refused_with_the_name_of_the_other_batch() {
     let gym = TestGym::create().await;
     gym.create_batch(json!({"name": "Yoga", "room": "Studio A"}))
         .await;
@@ -40,7 +40,7 @@ async fn rooms_with_one_name_in_two_branches_do_not_clash() {
 }
 
 #[tokio::test(flavor = "multi_thread")]
-async fn consecutive_classes_do_not_clash() {
+async fn consecutive_batches_do_not_clash() {
     let gym = TestGym::create().await;
     gym.create_batch(json!({})).await;
 
@@ -51,7 +51,7 @@ async fn consecutive_classes_do_not_clash() {
 }
 
 #[tokio::test(flavor = "multi_thread")]
-async fn class_that_runs_past_sunday_midnight_clashes_with_one_on_monday() {
+async fn batch_that_runs_past_sunday_midnight_clashes_with_one_on_monday() {
     let gym = TestGym::create().await;
     gym.create_batch(json!({"weekdays": [7], "startTime": "23:30"}))
         .await;

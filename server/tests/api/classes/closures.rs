@@ -5,7 +5,7 @@ use crate::support::*;
 async fn closure_cancels_its_slots_and_sends_each_booked_member_one_notification() {
     let gym = TestGym::create().await;
     let batch = gym.create_batch(json!({})).await;
-    let member = gym.create_class_member(json!({})).await;
+    let member = gym.create_bookable_member(json!({})).await;
     for slot in &gym.list_batch_slots(&batch).await[1..4] {
         gym.book_slot(slot, &member).await.expect_ok();
     }
@@ -19,7 +19,7 @@ async fn closure_cancels_its_slots_and_sends_each_booked_member_one_notification
         ["booked", "cancelled", "cancelled"]
     );
     assert_eq!(
-        gym.list_class_notification_kinds(&member).await,
+        gym.list_booking_notification_kinds(&member).await,
         ["branch_closed"]
     );
     assert_eq!(gym.get_member(&member).await["endDate"], "2027-02-09");
@@ -28,7 +28,7 @@ async fn closure_cancels_its_slots_and_sends_each_booked_member_one_notification
 #[tokio::test(flavor = "multi_thread")]
 async fn closure_extends_the_plans_of_its_members_once() {
     let gym = TestGym::create().await;
-    let member = gym.create_class_member(json!({})).await;
+    let member = gym.create_bookable_member(json!({})).await;
     let overrides = json!({"id": generate_id(), "extendsPlans": true});
 
     gym.close_branch(overrides.clone()).await.expect_ok();
@@ -41,7 +41,7 @@ async fn closure_extends_the_plans_of_its_members_once() {
 async fn closure_leaves_another_branch_and_its_members_alone() {
     let gym = TestGym::create().await;
     let slot = gym.create_slot(json!({})).await;
-    let member = gym.create_class_member(json!({})).await;
+    let member = gym.create_bookable_member(json!({})).await;
     let branch_id = gym.create_branch("Hillcrest").await;
 
     gym.close_branch(json!({"branchId": branch_id, "extendsPlans": true}))
@@ -57,7 +57,7 @@ async fn closure_preview_counts_what_is_affected_and_changes_nothing() {
     let gym = TestGym::create().await;
     let slot = gym.create_slot(json!({})).await;
     gym.add_booked_member(&slot).await;
-    gym.create_class_member(json!({})).await;
+    gym.create_bookable_member(json!({})).await;
     gym.create_member(json!({})).await;
 
     let body = gym.build_closure_request(json!({}));

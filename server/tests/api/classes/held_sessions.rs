@@ -30,12 +30,12 @@ async fn check_in_releases_the_latest_booking_and_notifies_the_member() {
         gym.list_booking_states(&member).await,
         ["cancelled", "booked"]
     );
-    let kinds = gym.list_class_notification_kinds(&member).await;
+    let kinds = gym.list_booking_notification_kinds(&member).await;
     assert_eq!(kinds, ["booking_released"]);
 }
 
 #[tokio::test(flavor = "multi_thread")]
-async fn punch_gives_the_released_seat_to_the_waitlist() {
+async fn punch_gives_the_released_capacity_to_the_waitlist() {
     let gym = TestGym::create().await;
     let (.., last_slot) = book_two_slots(&gym, 2).await;
     let (waiting, _) = gym.add_waiting_member(&last_slot).await;

@@ -54,7 +54,7 @@ async fn create_plan_holders(gym: &TestGym, count: usize, plan_overrides: Value)
 }
 
 #[tokio::test(flavor = "multi_thread")]
-async fn acceptance_check_3_two_members_race_for_one_seat() {
+async fn acceptance_check_3_two_members_race_for_a_slot_of_capacity_1() {
     let gym = TestGym::create().await;
     let slot = gym.create_slot(json!({"capacity": 1})).await;
     let members = create_plan_holders(&gym, 2, json!({})).await;
@@ -72,7 +72,7 @@ async fn acceptance_check_3_two_members_race_for_one_seat() {
 }
 
 #[tokio::test(flavor = "multi_thread")]
-async fn race_of_200_members_for_20_seats_gives_20_bookings_and_180_refusals() {
+async fn race_of_200_members_for_a_capacity_of_20_gives_20_bookings_and_180_refusals() {
     let gym = TestGym::create().await;
     let slot = gym.create_slot(json!({"capacity": 20})).await;
     let members = create_plan_holders(&gym, 200, json!({})).await;
@@ -97,7 +97,7 @@ async fn race_for_the_last_booking_of_the_week_admits_one() {
         .list_batch_slots(&gym.create_batch(json!({})).await)
         .await;
     let member = gym
-        .create_class_member(json!({"maxBookingsPerWeek": 1}))
+        .create_bookable_member(json!({"maxBookingsPerWeek": 1}))
         .await;
 
     let (first, second) = race_requests(
@@ -112,12 +112,12 @@ async fn race_for_the_last_booking_of_the_week_admits_one() {
 }
 
 #[tokio::test(flavor = "multi_thread")]
-async fn race_for_the_last_session_of_a_pack_admits_one() {
+async fn race_for_the_last_session_of_a_sessions_membership_admits_one() {
     let gym = TestGym::create().await;
     let slots = gym
         .list_batch_slots(&gym.create_batch(json!({})).await)
         .await;
-    let member = gym.create_pack_holder(1).await;
+    let member = gym.create_sessions_member(1).await;
 
     let (first, second) = race_requests(
         &gym,
@@ -131,10 +131,10 @@ async fn race_for_the_last_session_of_a_pack_admits_one() {
 }
 
 #[tokio::test(flavor = "multi_thread")]
-async fn race_of_one_member_for_one_slot_takes_one_seat() {
+async fn race_of_one_member_for_one_slot_books_once() {
     let gym = TestGym::create().await;
     let slot = gym.create_slot(json!({})).await;
-    let member = gym.create_class_member(json!({})).await;
+    let member = gym.create_bookable_member(json!({})).await;
 
     let (first, second) = race_requests(
         &gym,
@@ -152,7 +152,7 @@ async fn race_of_one_member_for_one_slot_takes_one_seat() {
 async fn race_of_a_slot_cancellation_and_a_booking_refuses_the_booking() {
     let gym = TestGym::create().await;
     let slot = gym.create_slot(json!({})).await;
-    let member = gym.create_class_member(json!({})).await;
+    let member = gym.create_bookable_member(json!({})).await;
 
     let (cancellation, booking) =
         race_requests(&gym, gym.cancel_slot(&slot), gym.book_slot(&slot, &member)).await;
@@ -166,7 +166,7 @@ async fn race_of_a_slot_cancellation_and_a_booking_refuses_the_booking() {
 async fn race_of_a_booking_and_a_slot_cancellation_cancels_the_booking() {
     let gym = TestGym::create().await;
     let slot = gym.create_slot(json!({})).await;
-    let member = gym.create_class_member(json!({})).await;
+    let member = gym.create_bookable_member(json!({})).await;
 
     let (booking, cancellation) =
         race_requests(&gym, gym.book_slot(&slot, &member), gym.cancel_slot(&slot)).await;
@@ -180,7 +180,7 @@ async fn race_of_a_booking_and_a_capacity_cut_refuses_the_cut() {
     let gym = TestGym::create().await;
     let slot = gym.create_slot(json!({"capacity": 2})).await;
     gym.add_booked_member(&slot).await;
-    let member = gym.create_class_member(json!({})).await;
+    let member = gym.create_bookable_member(json!({})).await;
 
     let cut = gym.update_slot(&slot, json!({"capacity": 1}));
     let (booking, cut) = race_requests(&gym, gym.book_slot(&slot, &member), cut).await;
@@ -190,11 +190,11 @@ async fn race_of_a_booking_and_a_capacity_cut_refuses_the_cut() {
 }
 
 #[tokio::test(flavor = "multi_thread")]
-async fn race_of_a_cancellation_and_a_waitlist_entry_gives_the_seat_to_the_entry() {
+async fn race_of_a_cancellation_and_a_waitlist_entry_books_the_entry() {
     let gym = TestGym::create().await;
     let slot = gym.create_slot(json!({"capacity": 1})).await;
     let (_, booking) = gym.add_booked_member(&slot).await;
-    let member = gym.create_class_member(json!({})).await;
+    let member = gym.create_bookable_member(json!({})).await;
 
     let (cancellation, entry) = race_requests(
         &gym,

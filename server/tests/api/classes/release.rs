@@ -25,7 +25,7 @@ async fn create_member_with_three_bookings(gym: &TestGym) -> Value {
     let slots = gym
         .list_batch_slots(&gym.create_batch(json!({})).await)
         .await;
-    let member = gym.create_class_member(json!({})).await;
+    let member = gym.create_bookable_member(json!({})).await;
     for slot in &slots[1..4] {
         gym.book_slot(slot, &member).await.expect_ok();
     }
@@ -48,7 +48,7 @@ async fn freeze_cancels_the_bookings_inside_it_with_no_no_show() {
         ["booked", "cancelled", "cancelled"]
     );
     assert_eq!(
-        gym.list_class_notification_kinds(&member).await,
+        gym.list_booking_notification_kinds(&member).await,
         ["booking_released"; 2]
     );
 }
@@ -57,7 +57,7 @@ async fn freeze_cancels_the_bookings_inside_it_with_no_no_show() {
 async fn frozen_member_cannot_book_inside_the_freeze() {
     let gym = TestGym::create().await;
     let slot = gym.create_slot(json!({})).await;
-    let member = gym.create_class_member(json!({})).await;
+    let member = gym.create_bookable_member(json!({})).await;
     let freeze = json!({"id": generate_id(), "startDate": MONDAY, "dayCount": 1});
     change_membership(&gym, &member, "calendar_month", "freezes", freeze).await;
 
@@ -67,13 +67,13 @@ async fn frozen_member_cannot_book_inside_the_freeze() {
 }
 
 #[tokio::test(flavor = "multi_thread")]
-async fn cancelling_a_membership_keeps_only_the_bookings_that_a_pack_covers() {
+async fn cancelling_a_membership_keeps_only_the_bookings_that_a_sessions_membership_covers() {
     let gym = TestGym::create().await;
     let member = create_member_with_three_bookings(&gym).await;
-    let pack = gym
+    let plan = gym
         .create_plan(json!({"type": "sessions", "durationValue": 1}))
         .await;
-    gym.sell_plan(&member, &pack, json!({})).await.expect_ok();
+    gym.sell_plan(&member, &plan, json!({})).await.expect_ok();
 
     change_membership(
         &gym,
@@ -103,7 +103,7 @@ async fn changing_plan_keeps_the_bookings_that_the_new_plan_covers() {
 }
 
 #[tokio::test(flavor = "multi_thread")]
-async fn deleting_a_member_gives_their_seat_to_the_waitlist() {
+async fn deleting_a_member_promotes_the_waitlist() {
     let gym = TestGym::create().await;
     let slot = gym.create_slot(json!({"capacity": 1})).await;
     let (member, _) = gym.add_booked_member(&slot).await;
@@ -128,12 +128,12 @@ async fn deleting_a_member_removes_them_from_waitlists() {
 }
 
 #[tokio::test(flavor = "multi_thread")]
-async fn later_freeze_keeps_the_bookings_of_a_pack_holder_who_checked_in_early() {
+async fn later_freeze_keeps_the_bookings_of_a_sessions_member_who_checked_in_early() {
     let gym = TestGym::create().await;
     let slots = gym
         .list_batch_slots(&gym.create_batch(json!({})).await)
         .await;
-    let member = gym.create_pack_holder(2).await;
+    let member = gym.create_sessions_member(2).await;
     for slot in &slots[1..3] {
         gym.book_slot(slot, &member).await.expect_ok();
     }

@@ -40,7 +40,7 @@ async fn reopening_notifies_only_the_members_whose_bookings_the_closure_cancelle
         "Riverside is open from Mon 11 Jan to Tue 12 Jan after all"
     );
     assert!(
-        gym.list_class_notification_kinds(&withdrawn)
+        gym.list_booking_notification_kinds(&withdrawn)
             .await
             .is_empty()
     );
@@ -92,7 +92,7 @@ async fn reopening_releases_a_booking_that_only_the_extension_covered() {
     let gym = TestGym::create().await;
     let batch = gym.create_batch(json!({})).await;
     let plan = json!({"type": "days", "durationValue": 3});
-    let member = gym.create_class_member(plan).await;
+    let member = gym.create_bookable_member(plan).await;
     let closure = gym.close_branch(json!({"extendsPlans": true})).await;
     let slot = gym.find_slot(&batch, WEDNESDAY).await;
     gym.book_slot(&slot, &member).await.expect_ok();

@@ -2,9 +2,9 @@ use crate::support::classes::*;
 use crate::support::*;
 
 /// Books Monday's slot for a holder of 5 sessions. Returns the member and the booking.
-async fn book_pack_holder(gym: &TestGym) -> (Value, Value) {
+async fn book_sessions_member(gym: &TestGym) -> (Value, Value) {
     let slot = gym.create_slot(json!({})).await;
-    let member = gym.create_pack_holder(5).await;
+    let member = gym.create_sessions_member(5).await;
     let booking = gym.book_slot(&slot, &member).await.expect_ok();
     (member, booking)
 }
@@ -12,7 +12,7 @@ async fn book_pack_holder(gym: &TestGym) -> (Value, Value) {
 #[tokio::test(flavor = "multi_thread")]
 async fn roster_holds_no_money_or_contact_details() {
     let gym = TestGym::create().await;
-    let (_, booking) = book_pack_holder(&gym).await;
+    let (_, booking) = book_sessions_member(&gym).await;
 
     let roster = gym.get_roster(&booking["slot"]).await;
 
@@ -33,7 +33,7 @@ async fn roster_holds_no_money_or_contact_details() {
 #[tokio::test(flavor = "multi_thread")]
 async fn marking_present_twice_records_one_check_in_and_uses_one_session() {
     let gym = TestGym::create().await;
-    let (member, booking) = book_pack_holder(&gym).await;
+    let (member, booking) = book_sessions_member(&gym).await;
     gym.set_local_time(MONDAY, "18:05");
 
     gym.mark_booking(&booking, "attended").await.expect_ok();
@@ -48,9 +48,9 @@ async fn marking_present_twice_records_one_check_in_and_uses_one_session() {
 }
 
 #[tokio::test(flavor = "multi_thread")]
-async fn marking_present_uses_no_session_when_an_attendance_overlaps_the_class() {
+async fn marking_present_uses_no_session_when_an_attendance_overlaps_the_slot() {
     let gym = TestGym::create().await;
-    let (member, booking) = book_pack_holder(&gym).await;
+    let (member, booking) = book_sessions_member(&gym).await;
     gym.set_local_time(MONDAY, "18:20");
     gym.check_in(&member, json!({})).await.expect_ok();
 
@@ -62,7 +62,7 @@ async fn marking_present_uses_no_session_when_an_attendance_overlaps_the_class()
 #[tokio::test(flavor = "multi_thread")]
 async fn marking_present_uses_a_session_when_the_earlier_attendance_has_ended() {
     let gym = TestGym::create().await;
-    let (member, booking) = book_pack_holder(&gym).await;
+    let (member, booking) = book_sessions_member(&gym).await;
     gym.set_local_time(MONDAY, "07:00");
     gym.check_in(&member, json!({})).await.expect_ok();
     gym.set_local_time(MONDAY, "18:05");
@@ -73,9 +73,9 @@ async fn marking_present_uses_a_session_when_the_earlier_attendance_has_ended() 
 }
 
 #[tokio::test(flavor = "multi_thread")]
-async fn marking_on_a_later_day_records_the_check_in_at_the_start_of_the_class() {
+async fn marking_on_a_later_day_records_the_check_in_at_the_start_of_the_slot() {
     let gym = TestGym::create().await;
-    let (member, booking) = book_pack_holder(&gym).await;
+    let (member, booking) = book_sessions_member(&gym).await;
     gym.set_date(WEDNESDAY);
 
     gym.mark_booking(&booking, "attended").await.expect_ok();
@@ -89,7 +89,7 @@ async fn marking_on_a_later_day_records_the_check_in_at_the_start_of_the_class()
 #[tokio::test(flavor = "multi_thread")]
 async fn correcting_present_to_absent_returns_the_session() {
     let gym = TestGym::create().await;
-    let (member, booking) = book_pack_holder(&gym).await;
+    let (member, booking) = book_sessions_member(&gym).await;
     gym.set_local_time(MONDAY, "18:05");
     gym.mark_booking(&booking, "attended").await.expect_ok();
 
@@ -109,7 +109,7 @@ async fn correcting_present_to_absent_returns_the_session() {
 #[tokio::test(flavor = "multi_thread")]
 async fn correcting_present_keeps_a_check_in_made_at_the_desk() {
     let gym = TestGym::create().await;
-    let (member, booking) = book_pack_holder(&gym).await;
+    let (member, booking) = book_sessions_member(&gym).await;
     gym.set_local_time(MONDAY, "17:50");
     gym.check_in(&member, json!({})).await.expect_ok();
     gym.mark_booking(&booking, "attended").await.expect_ok();
@@ -120,9 +120,9 @@ async fn correcting_present_keeps_a_check_in_made_at_the_desk() {
 }
 
 #[tokio::test(flavor = "multi_thread")]
-async fn correcting_present_keeps_the_check_in_that_the_next_class_shares() {
+async fn correcting_present_keeps_the_check_in_that_the_next_slot_shares() {
     let gym = TestGym::create().await;
-    let (member, first) = book_pack_holder(&gym).await;
+    let (member, first) = book_sessions_member(&gym).await;
     let next_slot = gym.create_slot(json!({"startTime": "19:00"})).await;
     let second = gym.book_slot(&next_slot, &member).await.expect_ok();
     gym.set_local_time(MONDAY, "19:05");
@@ -135,10 +135,10 @@ async fn correcting_present_keeps_the_check_in_that_the_next_class_shares() {
 }
 
 #[tokio::test(flavor = "multi_thread")]
-async fn marking_present_flags_a_member_whose_pack_ran_out() {
+async fn marking_present_flags_a_member_whose_sessions_membership_ran_out() {
     let gym = TestGym::create().await;
     let slot = gym.create_slot(json!({})).await;
-    let member = gym.create_pack_holder(1).await;
+    let member = gym.create_sessions_member(1).await;
     let booking = gym.book_slot(&slot, &member).await.expect_ok();
     gym.set_local_time(MONDAY, "17:00");
     gym.check_in(&member, json!({})).await.expect_ok();
@@ -157,7 +157,7 @@ async fn marking_present_flags_a_member_whose_pack_ran_out() {
 #[tokio::test(flavor = "multi_thread")]
 async fn roster_cannot_be_marked_more_than_an_hour_early() {
     let gym = TestGym::create().await;
-    let (member, booking) = book_pack_holder(&gym).await;
+    let (member, booking) = book_sessions_member(&gym).await;
     gym.set_local_time(MONDAY, "16:59");
 
     gym.mark_booking(&booking, "attended")
@@ -170,7 +170,7 @@ async fn roster_cannot_be_marked_more_than_an_hour_early() {
 #[tokio::test(flavor = "multi_thread")]
 async fn marking_skips_a_booking_that_was_cancelled_meanwhile() {
     let gym = TestGym::create().await;
-    let (member, booking) = book_pack_holder(&gym).await;
+    let (member, booking) = book_sessions_member(&gym).await;
     gym.set_local_time(MONDAY, "17:30");
     gym.cancel_booking(&booking).await.expect_ok();
 
@@ -182,7 +182,7 @@ async fn marking_skips_a_booking_that_was_cancelled_meanwhile() {
 #[tokio::test(flavor = "multi_thread")]
 async fn roster_that_nobody_marked_creates_no_no_shows() {
     let gym = TestGym::create().await;
-    let (member, booking) = book_pack_holder(&gym).await;
+    let (member, booking) = book_sessions_member(&gym).await;
 
     gym.set_date(WEDNESDAY);
     gym.server.run_jobs().await;
@@ -192,9 +192,9 @@ async fn roster_that_nobody_marked_creates_no_no_shows() {
 }
 
 #[tokio::test(flavor = "multi_thread")]
-async fn roster_counts_the_classes_that_a_member_attended_before() {
+async fn roster_counts_the_slots_that_a_member_attended_before() {
     let gym = TestGym::create().await;
-    let (member, booking) = book_pack_holder(&gym).await;
+    let (member, booking) = book_sessions_member(&gym).await;
     let next_slot = gym
         .find_slot(&json!({"id": booking["slot"]["batchId"]}), TUESDAY)
         .await;

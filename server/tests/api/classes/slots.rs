@@ -74,14 +74,14 @@ async fn cancelling_a_slot_notifies_everyone_booked_or_waiting_once() {
     );
     for member in [booked, waiting] {
         assert_eq!(
-            gym.list_class_notification_kinds(&member).await,
+            gym.list_booking_notification_kinds(&member).await,
             ["class_cancelled"]
         );
     }
 }
 
 #[tokio::test(flavor = "multi_thread")]
-async fn cancelling_a_slot_forgives_its_late_cancellations() {
+async fn cancelling_a_slot_clears_its_late_cancellations() {
     let gym = TestGym::create().await;
     let slot = gym.create_slot(json!({})).await;
     let (member, booking) = gym.add_booked_member(&slot).await;
@@ -155,7 +155,7 @@ async fn naming_a_substitute_notifies_the_members() {
         .expect_ok();
 
     assert_eq!(
-        gym.list_class_notification_kinds(&member).await,
+        gym.list_booking_notification_kinds(&member).await,
         ["class_changed"]
     );
 }
@@ -177,7 +177,7 @@ async fn naming_a_substitute_notifies_the_substitute() {
 }
 
 #[tokio::test(flavor = "multi_thread")]
-async fn substitute_with_another_class_at_that_time_is_refused() {
+async fn substitute_with_another_slot_at_that_time_is_refused() {
     let gym = TestGym::create().await;
     let slot = gym.create_slot(json!({})).await;
     let (substitute, _) = gym.create_trainer("Priya").await;

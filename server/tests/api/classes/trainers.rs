@@ -57,7 +57,7 @@ async fn substitute_sees_the_roster_and_gets_the_credit() {
 }
 
 #[tokio::test(flavor = "multi_thread")]
-async fn classes_run_leave_out_cancelled_and_upcoming_slots() {
+async fn slots_run_leave_out_cancelled_and_upcoming_slots() {
     let gym = TestGym::create().await;
     let slot = gym.create_slot(json!({})).await;
     gym.cancel_slot(&slot).await.expect_ok();

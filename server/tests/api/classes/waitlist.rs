@@ -46,7 +46,7 @@ async fn joining_a_waitlist_twice_is_refused() {
 }
 
 #[tokio::test(flavor = "multi_thread")]
-async fn freed_seat_goes_to_the_first_waiting_member_who_is_notified() {
+async fn cancellation_promotes_the_first_waiting_member() {
     let gym = TestGym::create().await;
     let (slot, booking) = create_full_slot(&gym).await;
     let (first, _) = gym.add_waiting_member(&slot).await;
@@ -58,7 +58,7 @@ async fn freed_seat_goes_to_the_first_waiting_member_who_is_notified() {
     assert_eq!(gym.list_booking_states(&first).await, ["booked"]);
     assert_eq!(gym.list_booking_states(&second).await, ["waitlisted"]);
     assert_eq!(
-        gym.list_class_notification_kinds(&first).await,
+        gym.list_booking_notification_kinds(&first).await,
         ["waitlist_promoted"]
     );
 }
@@ -68,7 +68,7 @@ async fn promotion_skips_a_member_who_has_reached_the_weekly_limit() {
     let gym = TestGym::create().await;
     let (slot, booking) = create_full_slot(&gym).await;
     let limited = gym
-        .create_class_member(json!({"maxBookingsPerWeek": 1}))
+        .create_bookable_member(json!({"maxBookingsPerWeek": 1}))
         .await;
     gym.join_waitlist(&slot, &limited).await.expect_ok();
     let (next, _) = gym.add_waiting_member(&slot).await;
@@ -85,7 +85,7 @@ async fn promotion_skips_a_member_who_has_reached_the_weekly_limit() {
 }
 
 #[tokio::test(flavor = "multi_thread")]
-async fn seat_freed_after_the_cutoff_is_open_to_anyone() {
+async fn capacity_freed_after_the_cutoff_is_open_to_anyone() {
     let gym = TestGym::create().await;
     let (slot, booking) = create_full_slot(&gym).await;
     let (waiting, _) = gym.add_waiting_member(&slot).await;
@@ -99,7 +99,7 @@ async fn seat_freed_after_the_cutoff_is_open_to_anyone() {
 }
 
 #[tokio::test(flavor = "multi_thread")]
-async fn waiting_member_who_books_an_open_seat_leaves_the_waitlist() {
+async fn waiting_member_who_books_an_open_slot_leaves_the_waitlist() {
     let gym = TestGym::create().await;
     let (slot, booking) = create_full_slot(&gym).await;
     let (waiting, _) = gym.add_waiting_member(&slot).await;
@@ -113,7 +113,7 @@ async fn waiting_member_who_books_an_open_seat_leaves_the_waitlist() {
 }
 
 #[tokio::test(flavor = "multi_thread")]
-async fn raising_the_capacity_promotes_one_member_per_new_seat() {
+async fn raising_the_capacity_promotes_members_until_the_slot_is_full() {
     let gym = TestGym::create().await;
     let (slot, _) = create_full_slot(&gym).await;
     for _ in 0..3 {
@@ -129,7 +129,7 @@ async fn raising_the_capacity_promotes_one_member_per_new_seat() {
 }
 
 #[tokio::test(flavor = "multi_thread")]
-async fn leaving_the_waitlist_is_never_late_and_frees_no_seat() {
+async fn leaving_the_waitlist_is_never_late_and_frees_no_capacity() {
     let gym = TestGym::create().await;
     let (slot, _) = create_full_slot(&gym).await;
     let (_, entry) = gym.add_waiting_member(&slot).await;
@@ -166,7 +166,7 @@ async fn list_notification_titles(gym: &TestGym, member: &Value) -> Vec<Value> {
 }
 
 #[tokio::test(flavor = "multi_thread")]
-async fn seats_freed_after_the_cutoff_notify_each_waiting_member_once() {
+async fn capacity_freed_after_the_cutoff_notifies_each_waiting_member_once() {
     let gym = TestGym::create().await;
     let slot = gym.create_slot(json!({"capacity": 2})).await;
     let (_, first_booking) = gym.add_booked_member(&slot).await;
@@ -185,7 +185,7 @@ async fn seats_freed_after_the_cutoff_notify_each_waiting_member_once() {
 }
 
 #[tokio::test(flavor = "multi_thread")]
-async fn seat_added_after_the_cutoff_notifies_the_waitlist() {
+async fn capacity_added_after_the_cutoff_notifies_the_waitlist() {
     let gym = TestGym::create().await;
     let (slot, _) = create_full_slot(&gym).await;
     let (waiting, _) = gym.add_waiting_member(&slot).await;
@@ -200,11 +200,11 @@ async fn seat_added_after_the_cutoff_notifies_the_waitlist() {
 }
 
 #[tokio::test(flavor = "multi_thread")]
-async fn seat_freed_after_the_cutoff_does_not_notify_a_member_who_may_not_book_it() {
+async fn capacity_freed_after_the_cutoff_does_not_notify_a_member_who_may_not_book_it() {
     let gym = TestGym::create().await;
     let (slot, booking) = create_full_slot(&gym).await;
     let limited = gym
-        .create_class_member(json!({"maxBookingsPerWeek": 1}))
+        .create_bookable_member(json!({"maxBookingsPerWeek": 1}))
         .await;
     gym.join_waitlist(&slot, &limited).await.expect_ok();
     let earlier_slot = gym.create_slot(json!({"startTime": "07:00"})).await;

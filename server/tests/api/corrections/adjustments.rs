@@ -21,9 +21,12 @@ async fn backdated_opening_balance_is_overdue_from_its_date() {
 #[tokio::test(flavor = "multi_thread")]
 async fn write_off_clears_the_dues() {
     let fixture = Fixture::create().await;
-    fixture.sell(json!({})).await;
+    fixture.sell_plan(json!({})).await;
 
-    fixture.adjust("write_off", "-1000").await.expect_ok();
+    fixture
+        .add_adjustment("write_off", "-1000")
+        .await
+        .expect_ok();
 
     assert!(fixture.gym.admin.list("/dues").await.is_empty());
 }
@@ -31,7 +34,7 @@ async fn write_off_clears_the_dues() {
 #[tokio::test(flavor = "multi_thread")]
 async fn amount_must_suit_the_kind() {
     let fixture = Fixture::create().await;
-    fixture.sell(json!({})).await;
+    fixture.sell_plan(json!({})).await;
 
     for (kind, amount) in [
         ("write_off", "-1000.01"),
@@ -40,7 +43,7 @@ async fn amount_must_suit_the_kind() {
         ("other", "0"),
     ] {
         fixture
-            .adjust(kind, amount)
+            .add_adjustment(kind, amount)
             .await
             .assert_invalid_field("amount");
     }
@@ -52,7 +55,7 @@ async fn amount_must_suit_the_kind() {
 async fn cancellation_credit_cannot_be_added_directly() {
     let fixture = Fixture::create().await;
     fixture
-        .adjust("cancellation_credit", "-5")
+        .add_adjustment("cancellation_credit", "-5")
         .await
         .assert_invalid_field("kind");
 }

@@ -4,12 +4,15 @@ use super::support::*;
 async fn cancelling_without_attendance_credits_everything() {
     let fixture = Fixture::create().await;
     let annual = fixture
-        .sell(json!({"durationValue": 12, "price": "12000"}))
+        .sell_plan(json!({"durationValue": 12, "price": "12000"}))
         .await;
 
-    fixture.cancel(&annual, json!({})).await.expect_ok();
-    fixture.sell(json!({"price": "1500"})).await;
-    fixture.pay("1500").await;
+    fixture
+        .cancel_membership(&annual, json!({}))
+        .await
+        .expect_ok();
+    fixture.sell_plan(json!({"price": "1500"})).await;
+    fixture.record_payment("1500").await;
 
     assert_eq!(fixture.get_member_field("status").await, "active");
     assert_eq!(fixture.get_balance().await, "0.00");
@@ -19,16 +22,19 @@ async fn cancelling_without_attendance_credits_everything() {
 async fn default_credit_is_prorated_by_days_and_ignores_frozen_days() {
     let fixture = Fixture::create().await;
     let membership = fixture
-        .sell(json!({"type": "days", "durationValue": 20}))
+        .sell_plan(json!({"type": "days", "durationValue": 20}))
         .await;
     fixture.check_in().await.expect_ok();
     fixture
-        .freeze(&membership, "2027-01-15", 10)
+        .freeze_membership(&membership, "2027-01-15", 10)
         .await
         .expect_ok();
     fixture.gym.set_date("2027-01-20");
 
-    fixture.cancel(&membership, json!({})).await.expect_ok();
+    fixture
+        .cancel_membership(&membership, json!({}))
+        .await
+        .expect_ok();
 
     assert_eq!(fixture.get_balance().await, "250.00");
 }
@@ -37,7 +43,9 @@ async fn default_credit_is_prorated_by_days_and_ignores_frozen_days() {
 async fn default_credit_is_prorated_by_sessions() {
     let fixture = Fixture::create().await;
     let plan = json!({"type": "sessions", "durationValue": 3});
-    let membership = fixture.sell_with(plan, json!({"discount": "900"})).await;
+    let membership = fixture
+        .sell_plan_with(plan, json!({"discount": "900"}))
+        .await;
     fixture.check_in().await.expect_ok();
 
     let preview = fixture
@@ -54,21 +62,21 @@ async fn default_credit_is_prorated_by_sessions() {
 async fn credit_above_the_net_price_is_refused() {
     let fixture = Fixture::create().await;
     let membership = fixture
-        .sell_with(json!({}), json!({"discount": "100"}))
+        .sell_plan_with(json!({}), json!({"discount": "100"}))
         .await;
 
     let reply = fixture
-        .cancel(&membership, json!({"creditAmount": "900.01"}))
+        .cancel_membership(&membership, json!({"creditAmount": "900.01"}))
         .await;
 
     reply.assert_invalid_field("creditAmount");
-    assert_eq!(fixture.reload(&membership).await["state"], "active");
+    assert_eq!(fixture.get_membership(&membership).await["state"], "active");
 }
 
 #[tokio::test(flavor = "multi_thread")]
 async fn only_an_admin_may_credit_more_than_the_default() {
     let fixture = Fixture::create().await;
-    let membership = fixture.sell(json!({})).await;
+    let membership = fixture.sell_plan(json!({})).await;
     fixture.check_in().await.expect_ok();
     fixture.gym.set_date("2027-01-20");
     let path = build_membership_path(&membership, "cancellation");
@@ -88,11 +96,11 @@ async fn only_an_admin_may_credit_more_than_the_default() {
 #[tokio::test(flavor = "multi_thread")]
 async fn cancelling_a_paid_membership_leaves_credit() {
     let fixture = Fixture::create().await;
-    let membership = fixture.sell(json!({})).await;
-    fixture.pay("1000").await;
+    let membership = fixture.sell_plan(json!({})).await;
+    fixture.record_payment("1000").await;
 
     fixture
-        .cancel(&membership, json!({"creditAmount": "400"}))
+        .cancel_membership(&membership, json!({"creditAmount": "400"}))
         .await
         .expect_ok();
 
@@ -103,9 +111,9 @@ async fn cancelling_a_paid_membership_leaves_credit() {
 #[tokio::test(flavor = "multi_thread")]
 async fn simultaneous_identical_cancellations_credit_once() {
     let fixture = Fixture::create().await;
-    let membership = fixture.sell(json!({})).await;
+    let membership = fixture.sell_plan(json!({})).await;
 
-    let replies = join_all((0..4).map(|_| fixture.cancel(&membership, json!({})))).await;
+    let replies = join_all((0..4).map(|_| fixture.cancel_membership(&membership, json!({})))).await;
 
     assert_eq!(count_successes(&replies), 4);
     assert_eq!(fixture.get_balance().await, "0.00");
@@ -115,14 +123,14 @@ async fn simultaneous_identical_cancellations_credit_once() {
 #[tokio::test(flavor = "multi_thread")]
 async fn second_cancellation_with_another_credit_returns_409() {
     let fixture = Fixture::create().await;
-    let membership = fixture.sell(json!({})).await;
+    let membership = fixture.sell_plan(json!({})).await;
     fixture
-        .cancel(&membership, json!({"creditAmount": "0"}))
+        .cancel_membership(&membership, json!({"creditAmount": "0"}))
         .await
         .expect_ok();
 
     let reply = fixture
-        .cancel(&membership, json!({"creditAmount": "500"}))
+        .cancel_membership(&membership, json!({"creditAmount": "500"}))
         .await;
 
     reply.assert_error(409, "membership_cancelled");
@@ -132,11 +140,14 @@ async fn second_cancellation_with_another_credit_returns_409() {
 #[tokio::test(flavor = "multi_thread")]
 async fn cancelling_the_current_membership_starts_the_renewal_today() {
     let fixture = Fixture::create().await;
-    let current = fixture.sell(json!({})).await;
-    let renewal = fixture.sell(json!({})).await;
+    let current = fixture.sell_plan(json!({})).await;
+    let renewal = fixture.sell_plan(json!({})).await;
     fixture.gym.set_date("2027-01-20");
 
-    fixture.cancel(&current, json!({})).await.expect_ok();
+    fixture
+        .cancel_membership(&current, json!({}))
+        .await
+        .expect_ok();
 
     assert_eq!(
         fixture.get_dates(&renewal).await,
@@ -147,11 +158,14 @@ async fn cancelling_the_current_membership_starts_the_renewal_today() {
 #[tokio::test(flavor = "multi_thread")]
 async fn cancelling_an_ended_membership_leaves_its_renewal_alone() {
     let fixture = Fixture::create().await;
-    let ended = fixture.sell(json!({})).await;
-    let renewal = fixture.sell(json!({})).await;
+    let ended = fixture.sell_plan(json!({})).await;
+    let renewal = fixture.sell_plan(json!({})).await;
     fixture.gym.set_date("2027-02-20");
 
-    fixture.cancel(&ended, json!({})).await.expect_ok();
+    fixture
+        .cancel_membership(&ended, json!({}))
+        .await
+        .expect_ok();
 
     assert_eq!(
         fixture.get_dates(&renewal).await,
@@ -162,11 +176,14 @@ async fn cancelling_an_ended_membership_leaves_its_renewal_alone() {
 #[tokio::test(flavor = "multi_thread")]
 async fn renewal_follows_the_last_membership_that_is_not_cancelled() {
     let fixture = Fixture::create().await;
-    fixture.sell(json!({})).await;
-    let mistake = fixture.sell(json!({"durationValue": 12})).await;
-    fixture.cancel(&mistake, json!({})).await.expect_ok();
+    fixture.sell_plan(json!({})).await;
+    let mistake = fixture.sell_plan(json!({"durationValue": 12})).await;
+    fixture
+        .cancel_membership(&mistake, json!({}))
+        .await
+        .expect_ok();
 
-    let renewal = fixture.sell(json!({})).await;
+    let renewal = fixture.sell_plan(json!({})).await;
 
     assert_eq!(renewal["startDate"], "2027-02-10");
 }

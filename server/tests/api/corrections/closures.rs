@@ -32,12 +32,15 @@ async fn extend_for_closure(fixture: &Fixture, first_date: &str, last_date: &str
 #[tokio::test(flavor = "multi_thread")]
 async fn closure_across_a_renewal_is_given_back_once() {
     let fixture = Fixture::create().await;
-    let current = fixture.sell(json!({})).await;
-    let renewal = fixture.sell(json!({})).await;
+    let current = fixture.sell_plan(json!({})).await;
+    let renewal = fixture.sell_plan(json!({})).await;
 
     extend_for_closure(&fixture, "2027-02-08", "2027-02-12").await;
 
-    assert_eq!(fixture.reload(&current).await["endDate"], "2027-02-14");
+    assert_eq!(
+        fixture.get_membership(&current).await["endDate"],
+        "2027-02-14"
+    );
     assert_eq!(
         fixture.get_dates(&renewal).await,
         json!(["2027-02-15", "2027-03-14"])
@@ -47,9 +50,9 @@ async fn closure_across_a_renewal_is_given_back_once() {
 #[tokio::test(flavor = "multi_thread")]
 async fn closure_does_not_give_back_frozen_days() {
     let fixture = Fixture::create().await;
-    let membership = fixture.sell(json!({})).await;
+    let membership = fixture.sell_plan(json!({})).await;
     fixture
-        .freeze(&membership, "2027-01-15", 7)
+        .freeze_membership(&membership, "2027-01-15", 7)
         .await
         .expect_ok();
 
@@ -61,7 +64,7 @@ async fn closure_does_not_give_back_frozen_days() {
 #[tokio::test(flavor = "multi_thread")]
 async fn closure_after_the_end_date_extends_nothing() {
     let fixture = Fixture::create().await;
-    fixture.sell(json!({})).await;
+    fixture.sell_plan(json!({})).await;
 
     extend_for_closure(&fixture, "2027-02-10", "2027-02-12").await;
 
@@ -71,11 +74,14 @@ async fn closure_after_the_end_date_extends_nothing() {
 #[tokio::test(flavor = "multi_thread")]
 async fn closure_keeps_the_balance_and_moves_the_due_date_of_a_renewal() {
     let fixture = Fixture::create().await;
-    fixture.sell(json!({})).await;
-    fixture.sell(json!({})).await;
-    fixture.adjust("joining_fee", "50").await.expect_ok();
-    let payment = fixture.pay("1300").await;
-    fixture.refund(&payment, "100").await.expect_ok();
+    fixture.sell_plan(json!({})).await;
+    fixture.sell_plan(json!({})).await;
+    fixture
+        .add_adjustment("joining_fee", "50")
+        .await
+        .expect_ok();
+    let payment = fixture.record_payment("1300").await;
+    fixture.refund_payment(&payment, "100").await.expect_ok();
 
     extend_for_closure(&fixture, "2027-01-20", "2027-01-24").await;
 
@@ -86,7 +92,7 @@ async fn closure_keeps_the_balance_and_moves_the_due_date_of_a_renewal() {
 #[tokio::test(flavor = "multi_thread")]
 async fn closure_extends_1001_members_with_three_writes_per_500() {
     let fixture = Fixture::create().await;
-    fixture.sell(json!({})).await;
+    fixture.sell_plan(json!({})).await;
     fixture.gym.server.execute_sql(COPY_MEMBER_SQL).await;
     fixture.gym.server.execute_sql(COUNT_WRITES_SQL).await;
 
@@ -102,13 +108,16 @@ async fn closure_extends_1001_members_with_three_writes_per_500() {
 #[tokio::test(flavor = "multi_thread")]
 async fn reopening_before_the_closure_restores_a_membership_and_its_renewal() {
     let fixture = Fixture::create().await;
-    let current = fixture.sell(json!({})).await;
-    let renewal = fixture.sell(json!({})).await;
+    let current = fixture.sell_plan(json!({})).await;
+    let renewal = fixture.sell_plan(json!({})).await;
     let closure = extend_for_closure(&fixture, "2027-02-08", "2027-02-12").await;
 
     fixture.gym.reopen_closure(&closure).await.expect_ok();
 
-    assert_eq!(fixture.reload(&current).await["endDate"], "2027-02-09");
+    assert_eq!(
+        fixture.get_membership(&current).await["endDate"],
+        "2027-02-09"
+    );
     assert_eq!(
         fixture.get_dates(&renewal).await,
         json!(["2027-02-10", "2027-03-09"])
@@ -118,7 +127,7 @@ async fn reopening_before_the_closure_restores_a_membership_and_its_renewal() {
 #[tokio::test(flavor = "multi_thread")]
 async fn reopening_twice_during_the_closure_keeps_the_days_that_were_closed() {
     let fixture = Fixture::create().await;
-    fixture.sell(json!({})).await;
+    fixture.sell_plan(json!({})).await;
     let closure = extend_for_closure(&fixture, "2027-01-20", "2027-01-24").await;
     fixture.gym.set_date("2027-01-22");
 
@@ -132,13 +141,13 @@ async fn reopening_twice_during_the_closure_keeps_the_days_that_were_closed() {
 #[tokio::test(flavor = "multi_thread")]
 async fn reopening_takes_back_no_day_that_was_frozen_when_the_closure_was_saved() {
     let fixture = Fixture::create().await;
-    let membership = fixture.sell(json!({})).await;
+    let membership = fixture.sell_plan(json!({})).await;
     fixture
-        .freeze(&membership, "2027-01-21", 2)
+        .freeze_membership(&membership, "2027-01-21", 2)
         .await
         .expect_ok();
     let closure = extend_for_closure(&fixture, "2027-01-20", "2027-01-24").await;
-    fixture.unfreeze(&membership).await.expect_ok();
+    fixture.unfreeze_membership(&membership).await.expect_ok();
 
     fixture.gym.reopen_closure(&closure).await.expect_ok();
 
@@ -149,7 +158,7 @@ async fn reopening_takes_back_no_day_that_was_frozen_when_the_closure_was_saved(
 async fn reopening_leaves_a_membership_sold_after_the_closure() {
     let fixture = Fixture::create().await;
     let closure = extend_for_closure(&fixture, "2027-01-20", "2027-01-24").await;
-    fixture.sell(json!({})).await;
+    fixture.sell_plan(json!({})).await;
 
     fixture.gym.reopen_closure(&closure).await.expect_ok();
 
@@ -159,7 +168,7 @@ async fn reopening_leaves_a_membership_sold_after_the_closure() {
 #[tokio::test(flavor = "multi_thread")]
 async fn reopening_takes_back_an_extension_from_before_its_migration() {
     let fixture = Fixture::create().await;
-    fixture.sell(json!({})).await;
+    fixture.sell_plan(json!({})).await;
     let closure = extend_for_closure(&fixture, "2027-01-20", "2027-01-24").await;
     for sql in [
         include_str!("../../../migrations/2027-01-10-000016_reopen_closures/down.sql"),

@@ -3,8 +3,8 @@ use super::support::*;
 #[tokio::test(flavor = "multi_thread")]
 async fn deleted_member_leaves_the_lists_but_their_payments_stay() {
     let fixture = Fixture::create().await;
-    fixture.sell(json!({})).await;
-    fixture.pay("400").await;
+    fixture.sell_plan(json!({})).await;
+    fixture.record_payment("400").await;
 
     fixture.gym.delete_member(&fixture.member).await;
 
@@ -16,7 +16,7 @@ async fn deleted_member_leaves_the_lists_but_their_payments_stay() {
 #[tokio::test(flavor = "multi_thread")]
 async fn restored_member_has_their_dues_again() {
     let fixture = Fixture::create().await;
-    fixture.sell(json!({})).await;
+    fixture.sell_plan(json!({})).await;
     fixture.gym.delete_member(&fixture.member).await;
 
     fixture
@@ -97,11 +97,11 @@ async fn deleted_members_are_paged_latest_first() {
 #[tokio::test(flavor = "multi_thread")]
 async fn membership_of_a_deleted_member_cannot_be_frozen() {
     let fixture = Fixture::create().await;
-    let membership = fixture.sell(json!({})).await;
+    let membership = fixture.sell_plan(json!({})).await;
     fixture.gym.delete_member(&fixture.member).await;
 
     fixture
-        .freeze(&membership, "2027-01-10", 5)
+        .freeze_membership(&membership, "2027-01-10", 5)
         .await
         .assert_error(404, "not_found");
 }

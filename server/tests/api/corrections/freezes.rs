@@ -3,7 +3,9 @@ use super::support::*;
 /// Sells 1 January to 30 June 2027.
 async fn sell_half_year(fixture: &Fixture) -> Value {
     let sale = json!({"startDate": "2027-01-01"});
-    fixture.sell_with(json!({"durationValue": 6}), sale).await
+    fixture
+        .sell_plan_with(json!({"durationValue": 6}), sale)
+        .await
 }
 
 #[tokio::test(flavor = "multi_thread")]
@@ -12,7 +14,7 @@ async fn freeze_adds_its_days_to_the_end_date() {
     let membership = sell_half_year(&fixture).await;
 
     let frozen = fixture
-        .freeze(&membership, "2027-03-01", 30)
+        .freeze_membership(&membership, "2027-03-01", 30)
         .await
         .expect_ok();
 
@@ -24,10 +26,10 @@ async fn freeze_adds_its_days_to_the_end_date() {
 #[tokio::test(flavor = "multi_thread")]
 async fn current_freeze_sets_the_status_and_blocks_check_in() {
     let fixture = Fixture::create().await;
-    let membership = fixture.sell(json!({})).await;
+    let membership = fixture.sell_plan(json!({})).await;
 
     fixture
-        .freeze(&membership, "2027-01-10", 7)
+        .freeze_membership(&membership, "2027-01-10", 7)
         .await
         .expect_ok();
 
@@ -40,12 +42,12 @@ async fn unfreeze_takes_back_the_unused_days_and_admits_that_day() {
     let fixture = Fixture::create().await;
     let membership = sell_half_year(&fixture).await;
     fixture
-        .freeze(&membership, "2027-03-01", 30)
+        .freeze_membership(&membership, "2027-03-01", 30)
         .await
         .expect_ok();
     fixture.gym.set_date("2027-03-11");
 
-    let unfrozen = fixture.unfreeze(&membership).await.expect_ok();
+    let unfrozen = fixture.unfreeze_membership(&membership).await.expect_ok();
 
     assert_eq!(unfrozen["endDate"], "2027-07-10");
     fixture.check_in().await.expect_ok();
@@ -56,14 +58,17 @@ async fn unfreeze_removes_a_freeze_that_has_not_started() {
     let fixture = Fixture::create().await;
     let membership = sell_half_year(&fixture).await;
     fixture
-        .freeze(&membership, "2027-03-01", 30)
+        .freeze_membership(&membership, "2027-03-01", 30)
         .await
         .expect_ok();
 
-    let unfrozen = fixture.unfreeze(&membership).await.expect_ok();
+    let unfrozen = fixture.unfreeze_membership(&membership).await.expect_ok();
 
     assert_eq!(unfrozen["endDate"], "2027-06-30");
-    assert_eq!(fixture.reload(&membership).await["freezes"], json!([]));
+    assert_eq!(
+        fixture.get_membership(&membership).await["freezes"],
+        json!([])
+    );
 }
 
 #[tokio::test(flavor = "multi_thread")]
@@ -71,13 +76,13 @@ async fn unfreeze_returns_409_after_the_freeze_is_over() {
     let fixture = Fixture::create().await;
     let membership = sell_half_year(&fixture).await;
     fixture
-        .freeze(&membership, "2027-01-10", 5)
+        .freeze_membership(&membership, "2027-01-10", 5)
         .await
         .expect_ok();
     fixture.gym.set_date("2027-01-15");
 
     fixture
-        .unfreeze(&membership)
+        .unfreeze_membership(&membership)
         .await
         .assert_error(409, "freeze_ended");
 
@@ -89,18 +94,21 @@ async fn unfreeze_removes_a_later_freeze_that_the_membership_no_longer_reaches()
     let fixture = Fixture::create().await;
     let membership = sell_half_year(&fixture).await;
     fixture
-        .freeze(&membership, "2027-03-01", 30)
+        .freeze_membership(&membership, "2027-03-01", 30)
         .await
         .expect_ok();
     fixture
-        .freeze(&membership, "2027-07-20", 10)
+        .freeze_membership(&membership, "2027-07-20", 10)
         .await
         .expect_ok();
 
-    let unfrozen = fixture.unfreeze(&membership).await.expect_ok();
+    let unfrozen = fixture.unfreeze_membership(&membership).await.expect_ok();
 
     assert_eq!(unfrozen["endDate"], "2027-06-30");
-    assert_eq!(fixture.reload(&membership).await["freezes"], json!([]));
+    assert_eq!(
+        fixture.get_membership(&membership).await["freezes"],
+        json!([])
+    );
 }
 
 #[tokio::test(flavor = "multi_thread")]
@@ -108,12 +116,12 @@ async fn membership_can_be_frozen_several_times() {
     let fixture = Fixture::create().await;
     let membership = sell_half_year(&fixture).await;
     fixture
-        .freeze(&membership, "2027-02-01", 10)
+        .freeze_membership(&membership, "2027-02-01", 10)
         .await
         .expect_ok();
 
     let frozen = fixture
-        .freeze(&membership, "2027-02-11", 5)
+        .freeze_membership(&membership, "2027-02-11", 5)
         .await
         .expect_ok();
 
@@ -125,7 +133,8 @@ async fn simultaneous_overlapping_freezes_save_one() {
     let fixture = Fixture::create().await;
     let membership = sell_half_year(&fixture).await;
 
-    let replies = join_all((0..4).map(|_| fixture.freeze(&membership, "2027-02-01", 10))).await;
+    let replies =
+        join_all((0..4).map(|_| fixture.freeze_membership(&membership, "2027-02-01", 10))).await;
 
     assert_eq!(count_successes(&replies), 1);
     assert_eq!(fixture.get_member_field("endDate").await, "2027-07-10");
@@ -134,16 +143,22 @@ async fn simultaneous_overlapping_freezes_save_one() {
 #[tokio::test(flavor = "multi_thread")]
 async fn freeze_of_a_renewal_may_not_overlap_a_freeze_of_the_previous_membership() {
     let fixture = Fixture::create().await;
-    let current = fixture.sell(json!({})).await;
-    let renewal = fixture.sell(json!({})).await;
-    fixture.freeze(&renewal, "2027-02-10", 5).await.expect_ok();
+    let current = fixture.sell_plan(json!({})).await;
+    let renewal = fixture.sell_plan(json!({})).await;
+    fixture
+        .freeze_membership(&renewal, "2027-02-10", 5)
+        .await
+        .expect_ok();
 
     fixture
-        .freeze(&current, "2027-02-08", 5)
+        .freeze_membership(&current, "2027-02-08", 5)
         .await
         .assert_error(409, "freeze_overlap");
 
-    assert_eq!(fixture.reload(&current).await["endDate"], "2027-02-09");
+    assert_eq!(
+        fixture.get_membership(&current).await["endDate"],
+        "2027-02-09"
+    );
 }
 
 #[tokio::test(flavor = "multi_thread")]
@@ -168,10 +183,10 @@ async fn retried_freeze_is_applied_and_audited_once() {
 #[tokio::test(flavor = "multi_thread")]
 async fn freeze_must_start_inside_the_membership() {
     let fixture = Fixture::create().await;
-    let membership = fixture.sell(json!({})).await;
+    let membership = fixture.sell_plan(json!({})).await;
 
     fixture
-        .freeze(&membership, "2027-02-10", 5)
+        .freeze_membership(&membership, "2027-02-10", 5)
         .await
         .assert_invalid_field("startDate");
 
@@ -181,11 +196,11 @@ async fn freeze_must_start_inside_the_membership() {
 #[tokio::test(flavor = "multi_thread")]
 async fn freeze_returns_409_for_an_ended_membership() {
     let fixture = Fixture::create().await;
-    let membership = fixture.sell(json!({})).await;
+    let membership = fixture.sell_plan(json!({})).await;
     fixture.gym.set_date("2027-02-10");
 
     fixture
-        .freeze(&membership, "2027-02-01", 20)
+        .freeze_membership(&membership, "2027-02-01", 20)
         .await
         .assert_error(409, "membership_ended");
 }
@@ -193,17 +208,17 @@ async fn freeze_returns_409_for_an_ended_membership() {
 #[tokio::test(flavor = "multi_thread")]
 async fn backdated_freeze_may_not_include_an_attendance() {
     let fixture = Fixture::create().await;
-    let membership = fixture.sell(json!({})).await;
+    let membership = fixture.sell_plan(json!({})).await;
     fixture.check_in().await.expect_ok();
     fixture.gym.set_date("2027-01-20");
 
     fixture
-        .freeze(&membership, "2027-01-10", 5)
+        .freeze_membership(&membership, "2027-01-10", 5)
         .await
         .assert_error(409, "freeze_has_attendance");
 
     fixture
-        .freeze(&membership, "2027-01-11", 5)
+        .freeze_membership(&membership, "2027-01-11", 5)
         .await
         .expect_ok();
 }
@@ -212,11 +227,14 @@ async fn backdated_freeze_may_not_include_an_attendance() {
 async fn freeze_moves_every_queued_renewal() {
     let fixture = Fixture::create().await;
     fixture.gym.set_date("2027-10-01");
-    let current = fixture.sell(json!({})).await;
-    let november = fixture.sell(json!({})).await;
-    let december = fixture.sell(json!({})).await;
+    let current = fixture.sell_plan(json!({})).await;
+    let november = fixture.sell_plan(json!({})).await;
+    let december = fixture.sell_plan(json!({})).await;
 
-    fixture.freeze(&current, "2027-10-20", 10).await.expect_ok();
+    fixture
+        .freeze_membership(&current, "2027-10-20", 10)
+        .await
+        .expect_ok();
 
     assert_eq!(
         fixture.get_dates(&november).await,
@@ -231,11 +249,14 @@ async fn freeze_moves_every_queued_renewal() {
 #[tokio::test(flavor = "multi_thread")]
 async fn unfreeze_moves_a_queued_renewal_back() {
     let fixture = Fixture::create().await;
-    let current = fixture.sell(json!({})).await;
-    let renewal = fixture.sell(json!({})).await;
-    fixture.freeze(&current, "2027-01-20", 25).await.expect_ok();
+    let current = fixture.sell_plan(json!({})).await;
+    let renewal = fixture.sell_plan(json!({})).await;
+    fixture
+        .freeze_membership(&current, "2027-01-20", 25)
+        .await
+        .expect_ok();
 
-    fixture.unfreeze(&current).await.expect_ok();
+    fixture.unfreeze_membership(&current).await.expect_ok();
 
     assert_eq!(
         fixture.get_dates(&renewal).await,
@@ -246,23 +267,35 @@ async fn unfreeze_moves_a_queued_renewal_back() {
 #[tokio::test(flavor = "multi_thread")]
 async fn renewal_sold_with_a_gap_stays_until_it_would_overlap() {
     let fixture = Fixture::create().await;
-    let current = fixture.sell(json!({})).await;
+    let current = fixture.sell_plan(json!({})).await;
     let renewal = fixture
-        .sell_with(json!({}), json!({"startDate": "2027-02-20"}))
+        .sell_plan_with(json!({}), json!({"startDate": "2027-02-20"}))
         .await;
 
-    fixture.freeze(&current, "2027-01-10", 5).await.expect_ok();
-    assert_eq!(fixture.reload(&renewal).await["startDate"], "2027-02-20");
+    fixture
+        .freeze_membership(&current, "2027-01-10", 5)
+        .await
+        .expect_ok();
+    assert_eq!(
+        fixture.get_membership(&renewal).await["startDate"],
+        "2027-02-20"
+    );
 
-    fixture.freeze(&current, "2027-01-20", 7).await.expect_ok();
-    assert_eq!(fixture.reload(&renewal).await["startDate"], "2027-02-22");
+    fixture
+        .freeze_membership(&current, "2027-01-20", 7)
+        .await
+        .expect_ok();
+    assert_eq!(
+        fixture.get_membership(&renewal).await["startDate"],
+        "2027-02-22"
+    );
 }
 
 #[tokio::test(flavor = "multi_thread")]
 async fn preview_shows_the_new_dates_and_saves_nothing() {
     let fixture = Fixture::create().await;
-    let current = fixture.sell(json!({})).await;
-    fixture.sell(json!({})).await;
+    let current = fixture.sell_plan(json!({})).await;
+    fixture.sell_plan(json!({})).await;
 
     let body = json!({"startDate": "2027-01-15", "dayCount": 10});
     let preview = fixture
@@ -272,7 +305,10 @@ async fn preview_shows_the_new_dates_and_saves_nothing() {
 
     assert_eq!(preview["endDate"], "2027-02-19");
     assert_eq!(preview["movedRenewals"][0]["startDate"], "2027-02-20");
-    assert_eq!(fixture.reload(&current).await["endDate"], "2027-02-09");
+    assert_eq!(
+        fixture.get_membership(&current).await["endDate"],
+        "2027-02-09"
+    );
 }
 
 #[tokio::test(flavor = "multi_thread")]
@@ -280,13 +316,13 @@ async fn plan_history_lists_the_freeze_and_its_early_end() {
     let fixture = Fixture::create().await;
     let membership = sell_half_year(&fixture).await;
     fixture
-        .freeze(&membership, "2027-03-01", 30)
+        .freeze_membership(&membership, "2027-03-01", 30)
         .await
         .expect_ok();
     fixture.gym.set_date("2027-03-11");
-    fixture.unfreeze(&membership).await.expect_ok();
+    fixture.unfreeze_membership(&membership).await.expect_ok();
 
-    let history = fixture.reload(&membership).await;
+    let history = fixture.get_membership(&membership).await;
 
     let events = history["events"].as_array().unwrap();
     assert_eq!(pluck_field(events, "kind"), ["frozen", "unfrozen"]);
@@ -300,10 +336,13 @@ async fn plan_history_lists_the_freeze_and_its_early_end() {
 #[tokio::test(flavor = "multi_thread")]
 async fn unfreeze_returns_404_for_a_freeze_of_another_membership() {
     let fixture = Fixture::create().await;
-    let current = fixture.sell(json!({})).await;
-    let renewal = fixture.sell(json!({})).await;
-    fixture.freeze(&current, "2027-01-20", 5).await.expect_ok();
-    let freeze_id = fixture.reload(&current).await["freezes"][0]["id"].clone();
+    let current = fixture.sell_plan(json!({})).await;
+    let renewal = fixture.sell_plan(json!({})).await;
+    fixture
+        .freeze_membership(&current, "2027-01-20", 5)
+        .await
+        .expect_ok();
+    let freeze_id = fixture.get_membership(&current).await["freezes"][0]["id"].clone();
 
     let body = json!({"id": generate_id(), "freezeId": freeze_id});
     let reply = fixture.post_membership(&renewal, "unfreeze", body).await;

@@ -22,18 +22,18 @@ async fn run_simulation(seed: u64) {
     for step in 0..STEP_COUNT {
         let index = simulation.rng.random_range(0..MEMBER_COUNT);
         match simulation.rng.random_range(0..17) {
-            0..3 => simulation.sell(index).await,
-            3..5 => simulation.pay(index).await,
-            5..7 => simulation.refund(index).await,
-            7 => simulation.freeze(index).await,
-            8 => simulation.unfreeze(index).await,
-            9..11 => simulation.cancel(index).await,
+            0..3 => simulation.sell_plan(index).await,
+            3..5 => simulation.record_payment(index).await,
+            5..7 => simulation.refund_payment(index).await,
+            7 => simulation.freeze_membership(index).await,
+            8 => simulation.unfreeze_membership(index).await,
+            9..11 => simulation.cancel_membership(index).await,
             11..13 => simulation.check_in(index).await,
-            13..15 => simulation.retry().await,
+            13..15 => simulation.retry_request().await,
             _ => simulation.pass_days(),
         }
         simulation
-            .verify(&format!("seed {seed}, step {step}"))
+            .assert_matches_model(&format!("seed {seed}, step {step}"))
             .await;
     }
 }
@@ -85,7 +85,7 @@ impl Simulation {
         }
     }
 
-    async fn send(&mut self, path: String, body: Value, is_allowed: bool) {
+    async fn send_request(&mut self, path: String, body: Value, is_allowed: bool) {
         let reply = self.gym.admin.post(&path, body.clone()).await;
         let expected_status = if is_allowed { 200 } else { 409 };
         assert_eq!(
@@ -98,7 +98,7 @@ impl Simulation {
         }
     }
 
-    async fn sell(&mut self, index: usize) {
+    async fn sell_plan(&mut self, index: usize) {
         let plan_index = self.rng.random_range(0..PLANS.len());
         let (day_count, price) = PLANS[plan_index];
         let (id, discount) = (generate_id(), self.rng.random_range(0..=price / 2));
@@ -114,10 +114,11 @@ impl Simulation {
             start_day: self.today,
             ..ModelMembership::default()
         });
-        self.send("/memberships".to_owned(), body, true).await;
+        self.send_request("/memberships".to_owned(), body, true)
+            .await;
     }
 
-    async fn pay(&mut self, index: usize) {
+    async fn record_payment(&mut self, index: usize) {
         let (id, kept_cents) = (generate_id(), self.rng.random_range(1..30_000));
         let payer = json!({"id": self.members[index].id});
         let body =
@@ -127,10 +128,10 @@ impl Simulation {
         self.members[index]
             .payments
             .push(ModelPayment { id, kept_cents });
-        self.send("/payments".to_owned(), body, true).await;
+        self.send_request("/payments".to_owned(), body, true).await;
     }
 
-    async fn refund(&mut self, index: usize) {
+    async fn refund_payment(&mut self, index: usize) {
         let Some(payment) = self.members[index].payments.choose_mut(&mut self.rng) else {
             return;
         };
@@ -142,11 +143,11 @@ impl Simulation {
             payment.kept_cents -= cents;
         }
         let path = format!("/payments/{}/refunds", payment.id);
-        self.send(path, build_refund_request(&format_cents(cents)), is_allowed)
+        self.send_request(path, build_refund_request(&format_cents(cents)), is_allowed)
             .await;
     }
 
-    async fn freeze(&mut self, index: usize) {
+    async fn freeze_membership(&mut self, index: usize) {
         let Some(current) = self.members[index].find_current() else {
             return;
         };
@@ -158,10 +159,10 @@ impl Simulation {
             current.freeze_id = get_id(&body).to_owned();
         }
         let path = format!("/memberships/{}/freezes", current.id);
-        self.send(path, body, is_allowed).await;
+        self.send_request(path, body, is_allowed).await;
     }
 
-    async fn unfreeze(&mut self, index: usize) {
+    async fn unfreeze_membership(&mut self, index: usize) {
         let current = self.members[index].find_current();
         let Some(current) = current.filter(|current| current.frozen_days_left > 0) else {
             return;
@@ -169,17 +170,17 @@ impl Simulation {
         current.frozen_days_left = 0;
         let path = format!("/memberships/{}/unfreeze", current.id);
         let body = json!({"id": generate_id(), "freezeId": current.freeze_id});
-        self.send(path, body, true).await;
+        self.send_request(path, body, true).await;
     }
 
-    async fn cancel(&mut self, index: usize) {
+    async fn cancel_membership(&mut self, index: usize) {
         let Some(membership) = self.members[index].memberships.choose_mut(&mut self.rng) else {
             return;
         };
         let is_allowed = !membership.is_cancelled;
         membership.cancel();
         let path = format!("/memberships/{}/cancellation", membership.id);
-        self.send(path, json!({"reason": generate_id()}), is_allowed)
+        self.send_request(path, json!({"reason": generate_id()}), is_allowed)
             .await;
     }
 
@@ -199,12 +200,13 @@ impl Simulation {
             current.has_attendance = true;
             member.last_attendance_day = Some(self.today);
         }
-        self.send("/attendance".to_owned(), body, is_allowed).await;
+        self.send_request("/attendance".to_owned(), body, is_allowed)
+            .await;
     }
 
-    async fn retry(&mut self) {
+    async fn retry_request(&mut self) {
         if let Some((path, body)) = self.requests.choose(&mut self.rng).cloned() {
-            self.send(path, body, true).await;
+            self.send_request(path, body, true).await;
         }
     }
 
@@ -216,7 +218,7 @@ impl Simulation {
         self.gym.set_date(&format_day(self.today));
     }
 
-    async fn verify(&mut self, context: &str) {
+    async fn assert_matches_model(&mut self, context: &str) {
         let dues = self.gym.admin.list("/dues").await;
         for member in &mut self.members {
             let last_day = member.assign_start_days(self.today);

@@ -10,8 +10,8 @@ async fn correct_payment(client: &Client, payment: &Value, overrides: Value) -> 
 #[tokio::test(flavor = "multi_thread")]
 async fn correction_refunds_the_payment_and_issues_the_next_receipt() {
     let fixture = Fixture::create().await;
-    let membership = fixture.sell(json!({})).await;
-    let wrong = fixture.pay("1000").await;
+    let membership = fixture.sell_plan(json!({})).await;
+    let wrong = fixture.record_payment("1000").await;
 
     let right = correct_payment(&fixture.gym.admin, &wrong, json!({}))
         .await
@@ -29,7 +29,7 @@ async fn correction_refunds_the_payment_and_issues_the_next_receipt() {
 #[tokio::test(flavor = "multi_thread")]
 async fn details_link_a_payment_and_its_correction() {
     let fixture = Fixture::create().await;
-    let wrong = fixture.pay("1000").await;
+    let wrong = fixture.record_payment("1000").await;
 
     let right = correct_payment(&fixture.gym.admin, &wrong, json!({}))
         .await
@@ -51,7 +51,7 @@ async fn details_link_a_payment_and_its_correction() {
 async fn correction_can_move_the_payment_to_another_member() {
     let fixture = Fixture::create().await;
     let other = fixture.gym.create_member_with_plan(json!({})).await;
-    let wrong = fixture.pay("100").await;
+    let wrong = fixture.record_payment("100").await;
 
     correct_payment(&fixture.gym.admin, &wrong, json!({"memberId": other["id"]}))
         .await
@@ -66,7 +66,7 @@ async fn correction_to_a_member_of_another_gym_changes_nothing() {
     let fixture = Fixture::create().await;
     let other_gym = fixture.gym.create_other_gym().await;
     let stranger = other_gym.create_member(json!({})).await;
-    let payment = fixture.pay("500").await;
+    let payment = fixture.record_payment("500").await;
 
     let reply = correct_payment(
         &fixture.gym.admin,
@@ -83,7 +83,7 @@ async fn correction_to_a_member_of_another_gym_changes_nothing() {
 async fn staff_may_correct_their_own_payment_on_the_same_day() {
     let fixture = Fixture::create().await;
     let staff = fixture.create_staff().await;
-    let payment = fixture.pay_as(&staff, "1000", json!({})).await;
+    let payment = fixture.record_payment_as(&staff, "1000", json!({})).await;
     fixture.gym.server.set_time("2027-01-10T23:59:00+05:30");
 
     correct_payment(&staff, &payment, json!({}))
@@ -97,7 +97,7 @@ async fn staff_may_correct_their_own_payment_on_the_same_day() {
 async fn staff_may_not_correct_their_payment_the_next_day() {
     let fixture = Fixture::create().await;
     let staff = fixture.create_staff().await;
-    let payment = fixture.pay_as(&staff, "1000", json!({})).await;
+    let payment = fixture.record_payment_as(&staff, "1000", json!({})).await;
     fixture.gym.server.set_time("2027-01-11T00:01:00+05:30");
 
     correct_payment(&staff, &payment, json!({}))
@@ -111,7 +111,7 @@ async fn staff_may_not_correct_their_payment_the_next_day() {
 async fn staff_may_not_correct_the_payment_of_another_user() {
     let fixture = Fixture::create().await;
     let staff = fixture.create_staff().await;
-    let payment = fixture.pay("1000").await;
+    let payment = fixture.record_payment("1000").await;
 
     correct_payment(&staff, &payment, json!({}))
         .await
@@ -123,7 +123,7 @@ async fn staff_may_not_correct_the_payment_of_another_user() {
 #[tokio::test(flavor = "multi_thread")]
 async fn simultaneous_corrections_replace_the_payment_once() {
     let fixture = Fixture::create().await;
-    let payment = fixture.pay("1000").await;
+    let payment = fixture.record_payment("1000").await;
 
     let replies =
         join_all((0..4).map(|_| correct_payment(&fixture.gym.admin, &payment, json!({})))).await;
@@ -135,7 +135,7 @@ async fn simultaneous_corrections_replace_the_payment_once() {
 #[tokio::test(flavor = "multi_thread")]
 async fn retried_correction_returns_the_same_payment() {
     let fixture = Fixture::create().await;
-    let payment = fixture.pay("1000").await;
+    let payment = fixture.record_payment("1000").await;
     let overrides = json!({"id": generate_id()});
     let first = correct_payment(&fixture.gym.admin, &payment, overrides.clone())
         .await
@@ -152,7 +152,7 @@ async fn retried_correction_returns_the_same_payment() {
 #[tokio::test(flavor = "multi_thread")]
 async fn payment_of_a_deleted_member_can_be_corrected() {
     let fixture = Fixture::create().await;
-    let payment = fixture.pay("1000").await;
+    let payment = fixture.record_payment("1000").await;
     fixture.gym.delete_member(&fixture.member).await;
 
     let reply = correct_payment(&fixture.gym.admin, &payment, json!({})).await;

@@ -2,15 +2,15 @@ use super::support::*;
 
 async fn record_pending_payment(fixture: &Fixture, client: &Client) -> Value {
     let overrides = json!({"method": "bank", "isPending": true});
-    fixture.pay_as(client, "1000", overrides).await
+    fixture.record_payment_as(client, "1000", overrides).await
 }
 
 #[tokio::test(flavor = "multi_thread")]
 async fn confirmation_clears_the_balance_and_takes_the_next_receipt_number() {
     let fixture = Fixture::create().await;
-    fixture.sell(json!({"price": "1200"})).await;
+    fixture.sell_plan(json!({"price": "1200"})).await;
     let pending = record_pending_payment(&fixture, &fixture.gym.admin).await;
-    fixture.pay("200").await;
+    fixture.record_payment("200").await;
 
     let paid = fixture
         .post_payment(&pending, "confirmation", json!({}))
@@ -63,14 +63,17 @@ async fn simultaneous_confirmations_issue_one_receipt() {
         join_all((0..4).map(|_| fixture.post_payment(&pending, "confirmation", json!({})))).await;
 
     assert_eq!(count_successes(&replies), 4);
-    assert_eq!(fixture.pay("1").await["receiptNo"], "IRON-000002");
+    assert_eq!(
+        fixture.record_payment("1").await["receiptNo"],
+        "IRON-000002"
+    );
     assert_eq!(fixture.count_audit_entries("payment_confirmed").await, 1);
 }
 
 #[tokio::test(flavor = "multi_thread")]
 async fn failed_payment_leaves_the_balance_and_has_no_receipt() {
     let fixture = Fixture::create().await;
-    fixture.sell(json!({})).await;
+    fixture.sell_plan(json!({})).await;
     let pending = record_pending_payment(&fixture, &fixture.gym.admin).await;
 
     let failed = fixture
@@ -102,7 +105,7 @@ async fn failed_payment_cannot_be_confirmed() {
 #[tokio::test(flavor = "multi_thread")]
 async fn paid_payment_cannot_fail() {
     let fixture = Fixture::create().await;
-    let payment = fixture.pay("1000").await;
+    let payment = fixture.record_payment("1000").await;
 
     let reply = fixture.post_payment(&payment, "failure", json!({})).await;
 
@@ -115,7 +118,7 @@ async fn pending_payment_cannot_be_refunded() {
     let pending = record_pending_payment(&fixture, &fixture.gym.admin).await;
 
     fixture
-        .refund(&pending, "1")
+        .refund_payment(&pending, "1")
         .await
         .assert_error(409, "payment_not_refundable");
 }

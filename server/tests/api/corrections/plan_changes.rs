@@ -9,7 +9,7 @@ async fn build_change_request(fixture: &Fixture, plan_overrides: Value) -> Value
 async fn sell_attended_quarter(fixture: &Fixture) -> Value {
     fixture.gym.set_date("2027-10-01");
     let membership = fixture
-        .sell(json!({"durationValue": 3, "price": "4600"}))
+        .sell_plan(json!({"durationValue": 3, "price": "4600"}))
         .await;
     fixture.check_in().await.expect_ok();
     fixture.gym.set_date("2027-10-27");
@@ -32,7 +32,7 @@ async fn plan_change_credits_the_unused_days_and_starts_today() {
         json!(["2027-10-27", "2027-11-26"])
     );
     assert_eq!(
-        fixture.reload(&old).await["events"][0]["creditAmount"],
+        fixture.get_membership(&old).await["events"][0]["creditAmount"],
         "3300.00"
     );
     assert_eq!(fixture.get_balance().await, "2300.00");
@@ -59,8 +59,8 @@ async fn preview_shows_the_credit_and_the_quote_and_saves_nothing() {
 #[tokio::test(flavor = "multi_thread")]
 async fn queued_renewal_follows_the_new_membership() {
     let fixture = Fixture::create().await;
-    let old = fixture.sell(json!({})).await;
-    let renewal = fixture.sell(json!({})).await;
+    let old = fixture.sell_plan(json!({})).await;
+    let renewal = fixture.sell_plan(json!({})).await;
     let body = build_change_request(&fixture, json!({"durationValue": 3})).await;
 
     fixture
@@ -77,8 +77,8 @@ async fn queued_renewal_follows_the_new_membership() {
 #[tokio::test(flavor = "multi_thread")]
 async fn changing_a_queued_renewal_keeps_its_start_date() {
     let fixture = Fixture::create().await;
-    fixture.sell(json!({})).await;
-    let renewal = fixture.sell(json!({})).await;
+    fixture.sell_plan(json!({})).await;
+    let renewal = fixture.sell_plan(json!({})).await;
     let body = build_change_request(&fixture, json!({"durationValue": 3})).await;
 
     let new = fixture
@@ -92,7 +92,7 @@ async fn changing_a_queued_renewal_keeps_its_start_date() {
 #[tokio::test(flavor = "multi_thread")]
 async fn refused_sale_leaves_the_old_membership_in_force() {
     let fixture = Fixture::create().await;
-    let old = fixture.sell(json!({})).await;
+    let old = fixture.sell_plan(json!({})).await;
     let body = build_change_request(&fixture, json!({})).await;
 
     let body = merge_json(body, json!({"discount": "1000.01"}));
@@ -101,14 +101,14 @@ async fn refused_sale_leaves_the_old_membership_in_force() {
         .await
         .assert_invalid_field("discount");
 
-    assert_eq!(fixture.reload(&old).await["state"], "active");
+    assert_eq!(fixture.get_membership(&old).await["state"], "active");
     assert_eq!(fixture.count_audit_entries("plan_changed").await, 0);
 }
 
 #[tokio::test(flavor = "multi_thread")]
 async fn retried_plan_change_saves_one_sale_and_one_payment() {
     let fixture = Fixture::create().await;
-    let old = fixture.sell(json!({})).await;
+    let old = fixture.sell_plan(json!({})).await;
     let body = build_change_request(&fixture, json!({"price": "1500"})).await;
     let payment = json!({"id": generate_id(), "amount": "1500", "method": "card"});
     let body = merge_json(body, json!({"payment": payment}));

@@ -24,7 +24,7 @@ async fn get_both_values(fixture: &Fixture, member: &Client, path: &str, pointer
 #[tokio::test(flavor = "multi_thread")]
 async fn statement_omits_the_reason_of_an_adjustment_for_the_member() {
     let (fixture, member) = create_fixture_with_sign_in().await;
-    fixture.adjust("other", "50").await.expect_ok();
+    fixture.add_adjustment("other", "50").await.expect_ok();
 
     let path = format!("/members/{}/statement", get_id(&fixture.member));
     let reasons = get_both_values(&fixture, &member, &path, "/lines/0/reason").await;
@@ -35,8 +35,8 @@ async fn statement_omits_the_reason_of_an_adjustment_for_the_member() {
 #[tokio::test(flavor = "multi_thread")]
 async fn payment_details_omit_the_reason_of_a_refund_for_the_member() {
     let (fixture, member) = create_fixture_with_sign_in().await;
-    let payment = fixture.pay("500").await;
-    fixture.refund(&payment, "100").await.expect_ok();
+    let payment = fixture.record_payment("500").await;
+    fixture.refund_payment(&payment, "100").await.expect_ok();
 
     let path = build_payment_path(&payment, "details");
     let reasons = get_both_values(&fixture, &member, &path, "/refunds/0/reason").await;
@@ -47,8 +47,11 @@ async fn payment_details_omit_the_reason_of_a_refund_for_the_member() {
 #[tokio::test(flavor = "multi_thread")]
 async fn plan_history_omits_the_reason_of_a_cancellation_for_the_member() {
     let (fixture, member) = create_fixture_with_sign_in().await;
-    let membership = fixture.sell(json!({})).await;
-    fixture.cancel(&membership, json!({})).await.expect_ok();
+    let membership = fixture.sell_plan(json!({})).await;
+    fixture
+        .cancel_membership(&membership, json!({}))
+        .await
+        .expect_ok();
 
     let path = format!("/members/{}/memberships", get_id(&fixture.member));
     let reasons = get_both_values(&fixture, &member, &path, "/items/0/events/0/reason").await;
@@ -59,7 +62,7 @@ async fn plan_history_omits_the_reason_of_a_cancellation_for_the_member() {
 #[tokio::test(flavor = "multi_thread")]
 async fn plan_history_keeps_the_reason_of_a_closure_for_the_member() {
     let (fixture, member) = create_fixture_with_sign_in().await;
-    fixture.sell(json!({})).await;
+    fixture.sell_plan(json!({})).await;
     let closure = fixture.gym.close_branch(json!({"extendsPlans": true}));
     closure.await.expect_ok();
 

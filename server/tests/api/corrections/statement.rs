@@ -9,12 +9,15 @@ async fn get_statement(fixture: &Fixture) -> Value {
 async fn statement_lists_each_line_with_its_running_balance() {
     let fixture = Fixture::create().await;
     fixture
-        .sell_with(json!({}), json!({"discount": "100"}))
+        .sell_plan_with(json!({}), json!({"discount": "100"}))
         .await;
-    let payment = fixture.pay("600").await;
+    let payment = fixture.record_payment("600").await;
     fixture.gym.set_date("2027-01-11");
-    fixture.adjust("joining_fee", "50").await.expect_ok();
-    fixture.refund(&payment, "200").await.expect_ok();
+    fixture
+        .add_adjustment("joining_fee", "50")
+        .await
+        .expect_ok();
+    fixture.refund_payment(&payment, "200").await.expect_ok();
 
     let statement = get_statement(&fixture).await;
 
@@ -33,12 +36,15 @@ async fn statement_lists_each_line_with_its_running_balance() {
 async fn statement_totals_the_charges_and_the_net_payments() {
     let fixture = Fixture::create().await;
     fixture
-        .sell_with(json!({}), json!({"discount": "100"}))
+        .sell_plan_with(json!({}), json!({"discount": "100"}))
         .await;
-    let payment = fixture.pay("600").await;
+    let payment = fixture.record_payment("600").await;
     fixture.gym.set_date("2027-01-11");
-    fixture.adjust("joining_fee", "50").await.expect_ok();
-    fixture.refund(&payment, "200").await.expect_ok();
+    fixture
+        .add_adjustment("joining_fee", "50")
+        .await
+        .expect_ok();
+    fixture.refund_payment(&payment, "200").await.expect_ok();
 
     let statement = get_statement(&fixture).await;
 
@@ -52,7 +58,9 @@ async fn statement_totals_the_charges_and_the_net_payments() {
 async fn pending_payment_is_listed_apart_from_the_balance() {
     let fixture = Fixture::create().await;
     let overrides = json!({"method": "online", "isPending": true});
-    let pending = fixture.pay_as(&fixture.gym.admin, "300", overrides).await;
+    let pending = fixture
+        .record_payment_as(&fixture.gym.admin, "300", overrides)
+        .await;
 
     let statement = get_statement(&fixture).await;
 

@@ -22,22 +22,27 @@ impl Fixture {
     }
 
     /// Sells a new plan, by default one calendar month for 1,000, with no payment.
-    pub async fn sell(&self, plan_overrides: Value) -> Value {
-        self.sell_with(plan_overrides, json!({})).await
+    pub async fn sell_plan(&self, plan_overrides: Value) -> Value {
+        self.sell_plan_with(plan_overrides, json!({})).await
     }
 
-    pub async fn sell_with(&self, plan_overrides: Value, sale_overrides: Value) -> Value {
+    pub async fn sell_plan_with(&self, plan_overrides: Value, sale_overrides: Value) -> Value {
         let plan = self.gym.create_plan(plan_overrides).await;
         let sale = self.gym.sell_plan(&self.member, &plan, sale_overrides);
         sale.await.expect_ok()
     }
 
-    pub async fn pay(&self, amount: &str) -> Value {
+    pub async fn record_payment(&self, amount: &str) -> Value {
         let reply = self.gym.record_payment(&self.member, amount, json!({}));
         reply.await.expect_ok()
     }
 
-    pub async fn pay_as(&self, client: &Client, amount: &str, overrides: Value) -> Value {
+    pub async fn record_payment_as(
+        &self,
+        client: &Client,
+        amount: &str,
+        overrides: Value,
+    ) -> Value {
         let body = self
             .gym
             .build_payment_request(&self.member, amount, overrides);
@@ -58,24 +63,29 @@ impl Fixture {
         self.gym.admin.post(&path, body).await
     }
 
-    pub async fn freeze(&self, membership: &Value, start_date: &str, day_count: i32) -> Reply {
+    pub async fn freeze_membership(
+        &self,
+        membership: &Value,
+        start_date: &str,
+        day_count: i32,
+    ) -> Reply {
         let body = build_freeze_request(start_date, day_count);
         self.post_membership(membership, "freezes", body).await
     }
 
     /// Ends the membership's earliest freeze.
-    pub async fn unfreeze(&self, membership: &Value) -> Reply {
-        let freeze_id = self.reload(membership).await["freezes"][0]["id"].clone();
+    pub async fn unfreeze_membership(&self, membership: &Value) -> Reply {
+        let freeze_id = self.get_membership(membership).await["freezes"][0]["id"].clone();
         let body = json!({"id": generate_id(), "freezeId": freeze_id});
         self.post_membership(membership, "unfreeze", body).await
     }
 
-    pub async fn cancel(&self, membership: &Value, overrides: Value) -> Reply {
+    pub async fn cancel_membership(&self, membership: &Value, overrides: Value) -> Reply {
         let body = merge_json(json!({"reason": "Moved away"}), overrides);
         self.post_membership(membership, "cancellation", body).await
     }
 
-    pub async fn refund(&self, payment: &Value, amount: &str) -> Reply {
+    pub async fn refund_payment(&self, payment: &Value, amount: &str) -> Reply {
         let body = build_refund_request(amount);
         self.post_payment(payment, "refunds", body).await
     }
@@ -87,20 +97,20 @@ impl Fixture {
         })
     }
 
-    pub async fn adjust(&self, kind: &str, amount: &str) -> Reply {
+    pub async fn add_adjustment(&self, kind: &str, amount: &str) -> Reply {
         let body = self.build_adjustment_request(kind, amount);
         self.gym.admin.post("/adjustments", body).await
     }
 
     /// Returns the membership as the plan history shows it now.
-    pub async fn reload(&self, membership: &Value) -> Value {
+    pub async fn get_membership(&self, membership: &Value) -> Value {
         let path = format!("/members/{}/memberships", get_id(&self.member));
         let mut history = self.gym.admin.list(&path).await.into_iter();
         history.find(|item| item["id"] == membership["id"]).unwrap()
     }
 
     pub async fn get_dates(&self, membership: &Value) -> Value {
-        let current = self.reload(membership).await;
+        let current = self.get_membership(membership).await;
         json!([current["startDate"], current["endDate"]])
     }
 

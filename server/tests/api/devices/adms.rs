@@ -22,23 +22,23 @@ async fn poll_with_header(server: &TestServer, forwarded_for: &str) -> u16 {
 }
 
 /// Returns a terminal pinned to 203.0.113.1, and an instance that trusts its loopback peer.
-async fn create_proxied_terminal() -> (TestGym, Value, TestServer) {
+async fn create_proxied_device() -> (TestGym, Value, TestServer) {
     let gym = TestGym::create().await;
-    let terminal = gym.create_terminal().await;
+    let device = gym.create_adms_device().await;
     let server = gym.server.start_proxied_instance();
     assert_eq!(poll_with_header(&server, "203.0.113.1").await, 200);
-    (gym, terminal, server)
+    (gym, device, server)
 }
 
-async fn approve_address(client: &Client, terminal: &Value, address: &str) -> Reply {
-    let path = format!("/devices/{}/address-approval", get_id(terminal));
+async fn approve_address(client: &Client, device: &Value, address: &str) -> Reply {
+    let path = format!("/devices/{}/address-approval", get_id(device));
     client.post(&path, json!({"address": address})).await
 }
 
 /// Returns a gym in Chicago whose terminal got UTC-6, with the clock after the change to UTC-5.
 async fn create_gym_after_offset_change() -> TestGym {
     let gym = TestGym::create_with(json!({"timezone": "America/Chicago"})).await;
-    gym.create_terminal().await;
+    gym.create_adms_device().await;
     gym.create_enrolled_member("42").await;
     assert!(get_text(&gym, "cdata").await.contains("\nTimeZone=-6\n"));
     gym.server.set_time("2027-03-14T18:00:00Z");
@@ -48,7 +48,7 @@ async fn create_gym_after_offset_change() -> TestGym {
 #[tokio::test(flavor = "multi_thread")]
 async fn handshake_returns_the_options_with_the_gym_offset() {
     let gym = TestGym::create().await;
-    gym.create_terminal().await;
+    gym.create_adms_device().await;
 
     let expected = "GET OPTION FROM: CQZ7232460001\nATTLOGStamp=None\nOPERLOGStamp=9999\n\
         ATTPHOTOStamp=None\nErrorDelay=30\nDelay=10\nTransTimes=00:00;14:05\nTransInterval=1\n\
@@ -59,7 +59,7 @@ async fn handshake_returns_the_options_with_the_gym_offset() {
 #[tokio::test(flavor = "multi_thread")]
 async fn every_poll_route_answers_ok_as_dated_plain_text() {
     let gym = TestGym::create().await;
-    gym.create_terminal().await;
+    gym.create_adms_device().await;
     get_text(&gym, "cdata.aspx").await;
 
     let routes = [
@@ -82,7 +82,7 @@ async fn every_poll_route_answers_ok_as_dated_plain_text() {
 #[tokio::test(flavor = "multi_thread")]
 async fn sample_backlog_is_acknowledged_twice_and_stored_once() {
     let gym = TestGym::create().await;
-    let terminal = gym.create_terminal().await;
+    let device = gym.create_adms_device().await;
     let member = gym.create_enrolled_member("42").await;
     gym.set_date("2027-03-01");
 
@@ -94,7 +94,7 @@ async fn sample_backlog_is_acknowledged_twice_and_stored_once() {
     assert_eq!(gym.list_attendance_times(&member).await, ["06:02-"]);
     let unmatched = gym.admin.list("/unmatched-punches").await;
     assert_eq!(pluck_field(&unmatched, "biometricId"), ["0042", "99"]);
-    let path = format!("/devices/{}", get_id(&terminal));
+    let path = format!("/devices/{}", get_id(&device));
     let flagged = gym.admin.list(&format!("{path}/flagged-punches")).await;
     assert_eq!(pluck_field(&flagged, "biometricId"), ["17"]);
     let unreadable = gym.admin.list(&format!("{path}/unreadable-punches")).await;
@@ -104,12 +104,12 @@ async fn sample_backlog_is_acknowledged_twice_and_stored_once() {
 #[tokio::test(flavor = "multi_thread")]
 async fn rejected_lines_are_paged() {
     let gym = TestGym::create().await;
-    let terminal = gym.create_terminal().await;
+    let device = gym.create_adms_device().await;
     let body = "1\t2000-01-01 00:00:00\n2\t2000-01-01 00:00:00\n\na\0\nb\n";
     assert_eq!(gym.upload_table("ATTLOG", body).await.expect_ok(), "OK: 4");
 
     for list in ["flagged-punches", "unreadable-punches"] {
-        let path = format!("/devices/{}/{list}?limit=1", get_id(&terminal));
+        let path = format!("/devices/{}/{list}?limit=1", get_id(&device));
         assert_eq!(gym.admin.list_all_pages(&path).await.len(), 2, "{list}");
     }
 }
@@ -117,7 +117,7 @@ async fn rejected_lines_are_paged() {
 #[tokio::test(flavor = "multi_thread")]
 async fn other_tables_are_acknowledged_and_discarded() {
     let gym = TestGym::create().await;
-    let terminal = gym.create_terminal().await;
+    let device = gym.create_adms_device().await;
     let body = "USER PIN=42\tPasswd=1234\nFP PIN=42\tTMP=abc\n";
 
     assert_eq!(gym.upload_table("OPERLOG", body).await.expect_ok(), "OK: 2");
@@ -125,44 +125,44 @@ async fn other_tables_are_acknowledged_and_discarded() {
         assert_eq!(gym.upload_table(table, body).await.expect_ok(), "OK");
     }
 
-    let path = format!("/devices/{}/unreadable-punches", get_id(&terminal));
+    let path = format!("/devices/{}/unreadable-punches", get_id(&device));
     assert!(gym.admin.list(&path).await.is_empty());
 }
 
 #[tokio::test(flavor = "multi_thread")]
 async fn access_control_mode_is_refused_and_shown() {
     let gym = TestGym::create().await;
-    let terminal = gym.create_terminal().await;
+    let device = gym.create_adms_device().await;
 
     let reply = gym
         .upload_table("rtlog", "time=2027-01-10 10:00:00\tpin=42")
         .await;
 
     assert_eq!(reply.status, 422);
-    assert_eq!(gym.get_device(&terminal).await["syncState"], "wrong_mode");
+    assert_eq!(gym.get_device(&device).await["syncState"], "wrong_mode");
 }
 
 #[tokio::test(flavor = "multi_thread")]
 async fn wrong_clock_is_shown_until_a_valid_punch() {
     let gym = TestGym::create().await;
-    let terminal = gym.create_terminal().await;
+    let device = gym.create_adms_device().await;
 
     gym.upload_table("ATTLOG", "1\t2000-01-01 00:03:09").await;
-    assert_eq!(gym.get_device(&terminal).await["syncState"], "wrong_clock");
+    assert_eq!(gym.get_device(&device).await["syncState"], "wrong_clock");
     gym.upload_table("ATTLOG", "1\t2027-01-10 10:00:00").await;
-    assert_eq!(gym.get_device(&terminal).await["syncState"], "synced");
+    assert_eq!(gym.get_device(&device).await["syncState"], "synced");
 }
 
 #[tokio::test(flavor = "multi_thread")]
 async fn polls_drive_the_sync_state() {
     let gym = TestGym::create().await;
-    let terminal = gym.create_terminal().await;
-    assert_eq!(terminal["syncState"], "never_connected");
+    let device = gym.create_adms_device().await;
+    assert_eq!(device["syncState"], "never_connected");
 
     get_text(&gym, "getrequest").await;
-    assert_eq!(gym.get_device(&terminal).await["syncState"], "synced");
+    assert_eq!(gym.get_device(&device).await["syncState"], "synced");
     gym.server.set_time("2027-01-10T04:33:00Z");
-    assert_eq!(gym.get_device(&terminal).await["syncState"], "offline");
+    assert_eq!(gym.get_device(&device).await["syncState"], "offline");
 }
 
 #[tokio::test(flavor = "multi_thread")]
@@ -176,15 +176,15 @@ async fn unknown_serial_number_gets_401_and_no_ok() {
 
 #[tokio::test(flavor = "multi_thread")]
 async fn new_address_is_refused_until_staff_approve_it() {
-    let (gym, terminal, server) = create_proxied_terminal().await;
+    let (gym, device, server) = create_proxied_device().await;
     let staff = gym.create_user("staff", &gym.branch_id).await;
 
     assert_eq!(poll_with_header(&server, "203.0.113.2").await, 401);
     assert_eq!(
-        gym.get_device(&terminal).await["syncState"],
+        gym.get_device(&device).await["syncState"],
         "address_changed"
     );
-    approve_address(&staff, &terminal, "203.0.113.2")
+    approve_address(&staff, &device, "203.0.113.2")
         .await
         .expect_ok();
 
@@ -194,33 +194,33 @@ async fn new_address_is_refused_until_staff_approve_it() {
 
 #[tokio::test(flavor = "multi_thread")]
 async fn approval_of_a_replaced_pending_address_returns_422() {
-    let (gym, terminal, server) = create_proxied_terminal().await;
+    let (gym, device, server) = create_proxied_device().await;
     poll_with_header(&server, "203.0.113.2").await;
     poll_with_header(&server, "203.0.113.3").await;
 
-    let reply = approve_address(&gym.admin, &terminal, "203.0.113.2").await;
+    let reply = approve_address(&gym.admin, &device, "203.0.113.2").await;
 
     reply.assert_invalid_field("address");
     assert_eq!(
-        gym.get_device(&terminal).await["pinnedAddress"],
+        gym.get_device(&device).await["pinnedAddress"],
         "203.0.113.1"
     );
 }
 
 #[tokio::test(flavor = "multi_thread")]
 async fn poll_from_the_pinned_address_withdraws_the_pending_one() {
-    let (gym, terminal, server) = create_proxied_terminal().await;
+    let (gym, device, server) = create_proxied_device().await;
     poll_with_header(&server, "203.0.113.2").await;
     gym.server.set_time("2027-01-10T04:31:00Z");
 
     poll_with_header(&server, "203.0.113.1").await;
 
-    assert_eq!(gym.get_device(&terminal).await["syncState"], "synced");
+    assert_eq!(gym.get_device(&device).await["syncState"], "synced");
 }
 
 #[tokio::test(flavor = "multi_thread")]
 async fn forwarding_header_is_ignored_without_a_trusted_proxy() {
-    let (gym, _, _) = create_proxied_terminal().await;
+    let (gym, _, _) = create_proxied_device().await;
 
     assert_eq!(poll_with_header(&gym.server, "203.0.113.1").await, 401);
 }

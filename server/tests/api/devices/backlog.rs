@@ -49,7 +49,7 @@ async fn load_attendance(gym: &TestGym) -> Vec<(AttendanceId, Timestamp, Option<
 #[tokio::test(flavor = "multi_thread")]
 async fn backlog_of_45000_punches_sent_twice_gives_the_same_attendance() {
     let gym = TestGym::create().await;
-    gym.create_terminal().await;
+    gym.create_adms_device().await;
     let plan = gym.create_plan(json!({"durationValue": 12})).await;
     for id in 0..MEMBER_COUNT {
         let member = gym

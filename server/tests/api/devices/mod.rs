@@ -61,7 +61,7 @@ async fn removed_device_is_refused() {
 async fn serial_number_belongs_to_one_gym() {
     let gym = TestGym::create().await;
     let other_gym = gym.create_other_gym().await;
-    gym.create_terminal().await;
+    gym.create_adms_device().await;
 
     let body = json!({
         "branchId": other_gym.branch_id, "name": "Door",
@@ -75,11 +75,11 @@ async fn serial_number_belongs_to_one_gym() {
 #[tokio::test(flavor = "multi_thread")]
 async fn removal_frees_the_serial_number() {
     let gym = TestGym::create().await;
-    let terminal = gym.create_terminal().await;
-    let path = format!("/devices/{}", get_id(&terminal));
+    let device = gym.create_adms_device().await;
+    let path = format!("/devices/{}", get_id(&device));
     gym.admin.delete(&path).await.expect_ok();
 
-    let replacement = gym.create_terminal().await;
+    let replacement = gym.create_adms_device().await;
 
     assert_eq!(replacement["serialNumber"], SERIAL_NUMBER);
 }

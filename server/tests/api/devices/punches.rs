@@ -1,7 +1,7 @@
 use super::*;
 
 #[tokio::test(flavor = "multi_thread")]
-async fn punch_puts_the_member_inside() {
+async fn punch_opens_an_attendance() {
     let (gym, device) = create_gym_with_device().await;
     let member = gym.create_enrolled_member("42").await;
 

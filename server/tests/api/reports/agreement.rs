@@ -30,15 +30,15 @@ async fn create_day_of_payments(gym: &TestGym) {
 }
 
 #[tokio::test(flavor = "multi_thread")]
-async fn dashboard_report_day_close_staff_performance_and_files_agree() {
+async fn dashboard_report_daily_revenue_staff_performance_and_files_agree() {
     let gym = TestGym::create_with(json!({"timezone": "America/Chicago"})).await;
     create_day_of_payments(&gym).await;
     let day = format!("from={DATE}&to={DATE}");
-    let day_close_path = format!("/daily-revenue?branchId={}&date={DATE}", gym.branch_id);
+    let daily_revenue_path = format!("/daily-revenue?branchId={}&date={DATE}", gym.branch_id);
 
     let dashboard = gym.admin.get("/dashboard").await.expect_ok();
     let report = get_report(&gym, "revenue", &day).await;
-    let day_close = gym.admin.get(&day_close_path).await.expect_ok();
+    let daily_revenue = gym.admin.get(&daily_revenue_path).await.expect_ok();
     let staff = get_report(&gym, "staff", &day).await;
     let summary = get_report(&gym, "revenue/export-summary", &day).await;
     let revenue_rows = download_rows(&gym, "revenue", &day).await;
@@ -48,7 +48,7 @@ async fn dashboard_report_day_close_staff_performance_and_files_agree() {
     let totals = json!({
         "dashboard": dashboard["revenueByDay"][12],
         "report": report["total"],
-        "dayClose": day_close["total"],
+        "dayClose": daily_revenue["total"],
         "staff": staff["total"],
         "exportSummary": summary["total"],
         "revenueFile": sum_column(&revenue_rows, "Amount"),
@@ -58,10 +58,10 @@ async fn dashboard_report_day_close_staff_performance_and_files_agree() {
     for (source, total) in totals.as_object().unwrap() {
         assert_eq!(total, "1425.00", "{source}");
     }
-    assert_eq!(report["byMethod"], day_close["byMethod"]);
+    assert_eq!(report["byMethod"], daily_revenue["byMethod"]);
     assert_eq!(
         pluck_field(staff["items"].as_array().unwrap(), "revenue"),
-        pluck_field(day_close["byCollector"].as_array().unwrap(), "total"),
+        pluck_field(daily_revenue["byCollector"].as_array().unwrap(), "total"),
     );
     assert_eq!((&summary["rowCount"], revenue_rows.len()), (&json!(6), 6));
 }

@@ -108,9 +108,9 @@ async fn plan_change_is_neither_a_renewal_nor_a_lapse() {
 }
 
 #[tokio::test(flavor = "multi_thread")]
-async fn pack_ends_with_its_last_session() {
+async fn sessions_membership_ends_with_its_last_session() {
     let gym = TestGym::create().await;
-    let member = gym.create_pack_holder(1).await;
+    let member = gym.create_sessions_member(1).await;
     gym.check_in(&member, json!({})).await.expect_ok();
 
     gym.set_date("2027-01-11");

@@ -77,7 +77,7 @@ impl TestGym {
     }
 
     /// Creates a member who can sign in and holds a new plan, by default until 9 February.
-    pub async fn create_class_member(&self, plan_overrides: Value) -> Value {
+    pub async fn create_bookable_member(&self, plan_overrides: Value) -> Value {
         let plan = self.create_plan(plan_overrides).await;
         self.create_plan_holder(&plan).await
     }
@@ -88,9 +88,9 @@ impl TestGym {
         member
     }
 
-    pub async fn create_pack_holder(&self, session_count: i32) -> Value {
+    pub async fn create_sessions_member(&self, session_count: i32) -> Value {
         let plan = json!({"type": "sessions", "durationValue": session_count});
-        self.create_class_member(plan).await
+        self.create_bookable_member(plan).await
     }
 
     pub async fn book_slot(&self, slot: &Value, member: &Value) -> Reply {
@@ -105,14 +105,14 @@ impl TestGym {
 
     /// Books `slot` for a new member. Returns the member and the booking.
     pub async fn add_booked_member(&self, slot: &Value) -> (Value, Value) {
-        let member = self.create_class_member(json!({})).await;
+        let member = self.create_bookable_member(json!({})).await;
         let booking = self.book_slot(slot, &member).await.expect_ok();
         (member, booking)
     }
 
     /// Puts a new member on the waitlist of `slot`. Returns the member and the entry.
     pub async fn add_waiting_member(&self, slot: &Value) -> (Value, Value) {
-        let member = self.create_class_member(json!({})).await;
+        let member = self.create_bookable_member(json!({})).await;
         let entry = self.join_waitlist(slot, &member).await.expect_ok();
         (member, entry)
     }
@@ -159,7 +159,7 @@ impl TestGym {
     }
 
     /// Returns the kinds of the member's notifications, other than reminders.
-    pub async fn list_class_notification_kinds(&self, member: &Value) -> Vec<Value> {
+    pub async fn list_booking_notification_kinds(&self, member: &Value) -> Vec<Value> {
         let client = self.sign_in_as(member).await;
         let mut kinds = pluck_field(&client.list("/notifications").await, "kind");
         kinds.retain(|kind| kind != "due" && kind != "renewal");

@@ -18,7 +18,7 @@ impl TestGym {
         reply.await.expect_ok()
     }
 
-    pub async fn create_terminal(&self) -> Value {
+    pub async fn create_adms_device(&self) -> Value {
         self.create_device(json!({"serialNumber": SERIAL_NUMBER}))
             .await
     }

@@ -9,7 +9,7 @@ pub async fn create_records(site: &mut Site) {
     let gym = &site.gym;
     let device = gym.create_device(json!({})).await;
     let serial_number = generate_id();
-    let terminal = gym
+    let adms_device = gym
         .create_device(json!({"serialNumber": serial_number}))
         .await;
     let path = format!("/iclock/ping?SN={serial_number}");
@@ -26,7 +26,7 @@ pub async fn create_records(site: &mut Site) {
     let attendance = gym.admin.list(&path).await;
 
     site.add_branch_record("$device", &device["id"]);
-    site.add_branch_record("$terminal", &terminal["id"]);
+    site.add_branch_record("$adms_device", &adms_device["id"]);
     site.add_branch_record("$flaggedAttendance", &attendance[0]["id"]);
 }
 
@@ -44,7 +44,7 @@ pub fn list_rules() -> Vec<Rule> {
         allow_roles("remove_device", ADMIN).with_id("$device"),
         allow_roles("rotate_device_key", ADMIN).with_id("$device"),
         allow_roles("approve_device_address", DESK)
-            .with_id("$terminal")
+            .with_id("$adms_device")
             .with_body(json!({"address": PINNED_ADDRESS})),
         allow_roles("list_flagged_punches", ADMIN).with_id("$device"),
         allow_roles("list_unreadable_punches", ADMIN).with_id("$device"),
