@@ -26,6 +26,7 @@ pub mod dues;
 pub mod dump;
 pub mod erasure;
 pub mod expiring_members;
+pub mod gym_settings;
 pub mod gyms;
 pub mod idempotency;
 pub mod jobs;
@@ -55,7 +56,6 @@ pub mod reports;
 pub mod rosters;
 #[rustfmt::skip]
 pub mod schema;
-pub mod gym_settings;
 pub mod sessions;
 pub mod slot_lists;
 pub mod slots;

@@ -187,7 +187,7 @@ mod tests {
 
     fn find_usable_id(history: &MembershipHistory, day: &str) -> Option<MembershipId> {
         let noon = format!("{day}T12:00:00Z").parse().unwrap();
-        let membership = history.find_usable_membership(date(day), noon);
+        let membership = history.find_usable_membership(parse_date(day), noon);
         membership.map(|membership| membership.id)
     }
 

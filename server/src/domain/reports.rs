@@ -153,7 +153,7 @@ mod tests {
     use crate::domain::test_support::parse_date;
 
     fn build_period(from: &str, to: &str) -> ReportPeriod {
-        ReportPeriod::new(date(from), date(to))
+        ReportPeriod::new(parse_date(from), parse_date(to))
     }
 
     #[test]

@@ -89,7 +89,7 @@ impl AppState {
         read: impl AsyncFn(&AsyncPgConnection) -> AppResult<T>,
     ) -> AppResult<T> {
         self.run_transaction(async |transaction| {
-            db::connection::begin_snapshot(transaction).await?;
+            db::reports::figures::begin_snapshot(transaction).await?;
             read(transaction).await
         })
         .await

@@ -4,6 +4,7 @@ use std::collections::BTreeMap;
 
 use anyhow::Context;
 use diesel::dsl::sum;
+use diesel_async::SimpleAsyncConnection;
 use futures_util::future::try_join_all;
 use jiff::Timestamp;
 use jiff::civil::Date;
@@ -150,6 +151,12 @@ pub async fn merge_changes(mut connection: &AsyncPgConnection, target_id: GymId)
         .execute(&mut connection)
         .await?;
     Ok(())
+}
+
+/// Makes every query of the open transaction see the same data. It must be the first statement.
+pub async fn begin_snapshot(mut connection: &AsyncPgConnection) -> AppResult<()> {
+    let statement = "SET TRANSACTION ISOLATION LEVEL REPEATABLE READ, READ ONLY";
+    Ok(connection.batch_execute(statement).await?)
 }
 
 /// Keeps each query of the open transaction on one core of the database server.

@@ -8,17 +8,14 @@ use std::time::Duration;
 
 use anyhow::{Context, anyhow, bail, ensure};
 use diesel::ConnectionError;
+use diesel_async::AsyncPgConnection;
 use diesel_async::pooled_connection::{
     AsyncDieselConnectionManager, ManagerConfig, RecyclingMethod, deadpool,
 };
-use diesel_async::{AsyncPgConnection, SimpleAsyncConnection};
 use futures_util::FutureExt;
 use tokio_postgres::NoTls;
 use tokio_postgres::config::{Host, SslMode};
 use tokio_postgres_rustls::MakeRustlsConnect;
-
-use super::reports::views::report_figures::dsl::*;
-use crate::error::AppResult;
 
 const CONNECT_TIMEOUT: Duration = Duration::from_secs(5);
 /// The URL parameters passed on to the driver. Hosting providers add others that it would refuse.
@@ -136,12 +133,6 @@ pub fn build_pool(url: &DatabaseUrl, max_size: usize) -> anyhow::Result<Pool> {
     });
     let manager = AsyncDieselConnectionManager::new_with_config("", config);
     Ok(Pool::builder(manager).max_size(max_size).build()?)
-}
-
-/// Makes every query of the open transaction see the same data. It must be the first statement.
-pub async fn begin_snapshot(mut connection: &AsyncPgConnection) -> AppResult<()> {
-    let statement = "SET TRANSACTION ISOLATION LEVEL REPEATABLE READ, READ ONLY";
-    Ok(connection.batch_execute(statement).await?)
 }
 
 #[cfg(test)]
