@@ -5,12 +5,12 @@ import type { CheckInCandidate } from './checkInCandidate';
 export interface Refusal {
   message: string;
   /** Absent for a visitor, whose records the user cannot open. */
-  nextStep?: { label: string; route: 'SellPlan' | 'MemberProfile' };
+  nextStep?: { label: string; route: 'SellPlan' | 'Membership' };
 }
 
 const RENEW_STEP = { label: 'Renew plan', route: 'SellPlan' } as const;
 const SELL_STEP = { label: 'Sell a plan', route: 'SellPlan' } as const;
-const PROFILE_STEP = { label: 'Open profile', route: 'MemberProfile' } as const;
+const VIEW_STEP = { label: 'View plan', route: 'Membership' } as const;
 
 /** Explains why `candidate` has no active plan. */
 export function describeRefusal(
@@ -28,13 +28,13 @@ export function describeRefusal(
   if (frozenUntil) {
     return {
       message: `${subject} is frozen until ${formatShortDate(frozenUntil)}.`,
-      nextStep: PROFILE_STEP,
+      nextStep: VIEW_STEP,
     };
   }
   if (planPhase === 'upcoming' && startDate) {
     return {
       message: `${subject} starts on ${formatShortDate(startDate)}.`,
-      nextStep: PROFILE_STEP,
+      nextStep: VIEW_STEP,
     };
   }
   if (planPhase === 'used_up') {

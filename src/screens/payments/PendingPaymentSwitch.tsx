@@ -27,7 +27,7 @@ export function PendingPaymentSwitch(): ReactElement | null {
         control={control}
         name="isPending"
         label="Not arrived yet"
-        hint="It counts once you confirm it"
+        hint="Counts once confirmed"
       />
     </ListGroup>
   ) : null;

@@ -20,12 +20,12 @@ it.each([
   [
     { planPhase: 'upcoming', startDate: '2027-02-05' },
     'Monthly plan starts on 5 Feb.',
-    'Open profile',
+    'View plan',
   ],
   [
     { status: 'frozen', frozenUntil: '2027-01-31' },
     'Monthly plan is frozen until 31 Jan.',
-    'Open profile',
+    'View plan',
   ],
   [
     { planPhase: 'none', planName: null },
