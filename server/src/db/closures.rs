@@ -1,6 +1,6 @@
 use std::collections::HashMap;
 
-use diesel::dsl::exists;
+use diesel::dsl::{exists, not};
 use jiff::Timestamp;
 use jiff::civil::Date;
 use serde::Serialize;
@@ -9,7 +9,7 @@ use utoipa::ToSchema;
 use super::prelude::*;
 use super::schema::{bookings, branch_closures, members, membership_events, memberships, slots};
 use crate::domain::access::AccessScope;
-use crate::domain::ids::{BranchId, ClosureId, GymId, MemberId, MembershipId, SlotId};
+use crate::domain::ids::{BranchId, ClosureId, GymId, MemberId, MembershipId, SlotId, UserId};
 use crate::domain::membership_changes::MembershipEventKind;
 
 #[derive(Debug, Clone, Queryable, Selectable, Insertable, Serialize, ToSchema)]
@@ -23,6 +23,8 @@ pub struct Closure {
     pub end_date: Date,
     pub reason: String,
     pub extends_plans: bool,
+    #[serde(skip)]
+    pub created_by: UserId,
     #[serde(skip)]
     pub created_at: Timestamp,
     #[serde(skip)]
@@ -40,15 +42,11 @@ pub struct Extension {
 
 pub async fn insert_closure(
     mut connection: &AsyncPgConnection,
-    scope: &AccessScope,
+    gym_id: GymId,
     closure: &Closure,
 ) -> AppResult<()> {
     diesel::insert_into(branch_closures::table)
-        .values((
-            branch_closures::gym_id.eq(scope.gym.id),
-            branch_closures::created_by.eq(scope.user_id),
-            closure,
-        ))
+        .values((branch_closures::gym_id.eq(gym_id), closure))
         .execute(&mut connection)
         .await?;
     Ok(())
@@ -102,20 +100,47 @@ pub async fn list_closures(
         .await?)
 }
 
-/// Lists the members of `branch_id` who hold a membership on any day within `dates`.
+/// Locks the closures that include `date`, extend plans and were not reopened.
+pub async fn lock_extending_closures(
+    mut connection: &AsyncPgConnection,
+    gym_id: GymId,
+    date: Date,
+) -> AppResult<Vec<Closure>> {
+    Ok(branch_closures::table
+        .filter(branch_closures::gym_id.eq(gym_id))
+        .filter(branch_closures::start_date.le(date))
+        .filter(branch_closures::end_date.ge(date))
+        .filter(branch_closures::extends_plans)
+        .filter(branch_closures::reopened_at.is_null())
+        .select(Closure::as_select())
+        .for_no_key_update()
+        .load(&mut connection)
+        .await?)
+}
+
+/// Lists the members of `branch_id` who hold a membership on any day within `dates`, other than one
+/// that `closure_id` has extended.
 pub async fn list_covered_member_ids(
     mut connection: &AsyncPgConnection,
     gym_id: GymId,
     branch_id: BranchId,
     dates: (Date, Date),
+    closure_id: Option<ClosureId>,
 ) -> AppResult<Vec<MemberId>> {
+    let extensions = membership_events::table
+        .filter(membership_events::gym_id.eq(gym_id))
+        .filter(membership_events::member_id.eq(memberships::member_id))
+        .filter(membership_events::membership_id.eq(memberships::id))
+        .filter(membership_events::closure_id.eq(closure_id))
+        .filter(membership_events::kind.eq(MembershipEventKind::Extended));
     let covering_memberships = memberships::table
         .filter(memberships::gym_id.eq(gym_id))
         .filter(memberships::member_id.eq(members::id))
         .filter(memberships::cancelled_at.is_null())
         .filter(memberships::sessions_left.is_distinct_from(0))
         .filter(memberships::start_date.le(dates.1))
-        .filter(memberships::end_date.ge(dates.0));
+        .filter(memberships::end_date.ge(dates.0))
+        .filter(not(exists(extensions)));
     Ok(members::table
         .filter(members::gym_id.eq(gym_id))
         .filter(members::branch_id.eq(branch_id))

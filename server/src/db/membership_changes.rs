@@ -8,9 +8,10 @@ use utoipa::ToSchema;
 
 use super::prelude::*;
 use super::schema::{attendance, freezes, membership_events, users};
-use crate::domain::access::AccessScope;
 use crate::domain::gyms::Gym;
-use crate::domain::ids::{ClosureId, FreezeId, GymId, MemberId, MembershipEventId, MembershipId};
+use crate::domain::ids::{
+    ClosureId, FreezeId, GymId, MemberId, MembershipEventId, MembershipId, UserId,
+};
 use crate::domain::membership_changes::{MembershipEventKind, NewMembershipEvent};
 use crate::domain::memberships::{Freeze, Membership};
 use crate::domain::money::Money;
@@ -42,9 +43,10 @@ pub struct MembershipEvent {
     pub created_at: Timestamp,
 }
 
-/// Why a change was made, as its events record it.
+/// Who made a change and why, as its events record it.
 #[derive(Debug, Clone, Copy)]
 pub struct EventCause<'a> {
+    pub user_id: UserId,
     pub reason: Option<&'a str>,
     pub closure_id: Option<ClosureId>,
 }
@@ -84,19 +86,20 @@ pub async fn update_memberships(
 /// Inserts `freeze`, or stores its new end date.
 pub async fn upsert_freeze(
     mut connection: &AsyncPgConnection,
-    scope: &AccessScope,
+    gym_id: GymId,
     freeze: &Freeze,
+    user_id: UserId,
     now: Timestamp,
 ) -> AppResult<()> {
     diesel::insert_into(freezes::table)
         .values((
-            freezes::gym_id.eq(scope.gym.id),
+            freezes::gym_id.eq(gym_id),
             freezes::id.eq(freeze.id),
             freezes::member_id.eq(freeze.member_id),
             freezes::membership_id.eq(freeze.membership_id),
             freezes::start_date.eq(freeze.start_date),
             freezes::end_date.eq(freeze.end_date),
-            freezes::created_by.eq(scope.user_id),
+            freezes::created_by.eq(user_id),
             freezes::created_at.eq(now),
         ))
         .on_conflict((freezes::gym_id, freezes::id))
@@ -121,7 +124,7 @@ pub async fn delete_freeze(
 /// An event that is a side effect of the change gets no reason.
 pub async fn insert_events(
     mut connection: &AsyncPgConnection,
-    scope: &AccessScope,
+    gym_id: GymId,
     events: &[(MemberId, &NewMembershipEvent)],
     cause: EventCause<'_>,
     now: Timestamp,
@@ -131,7 +134,7 @@ pub async fn insert_events(
         let rows = batch.iter().map(|(member_id, event)| {
             let is_side_effect = matches!(event.kind, Rescheduled | FreezeRemoved);
             (
-                membership_events::gym_id.eq(scope.gym.id),
+                membership_events::gym_id.eq(gym_id),
                 membership_events::id.eq(MembershipEventId::generate()),
                 membership_events::member_id.eq(*member_id),
                 membership_events::membership_id.eq(event.membership_id),
@@ -141,7 +144,7 @@ pub async fn insert_events(
                 membership_events::credit_amount.eq(event.credit_amount),
                 membership_events::reason.eq(cause.reason.filter(|_| !is_side_effect)),
                 membership_events::closure_id.eq(cause.closure_id),
-                membership_events::created_by.eq(scope.user_id),
+                membership_events::created_by.eq(cause.user_id),
                 membership_events::created_at.eq(now),
             )
         });

@@ -15,6 +15,7 @@ use crate::{db, services};
 /// Lists the jobs in the order in which they run for each gym.
 pub fn list_jobs() -> Vec<Job> {
     vec![
+        Job::daily("extend_for_closures", extend_for_closures),
         Job::on_every_tick("refresh_member_statuses", refresh_member_statuses),
         Job::on_every_tick("send_reminders", send_reminders),
         Job::daily("top_up_slots", top_up_slots),
@@ -22,6 +23,10 @@ pub fn list_jobs() -> Vec<Job> {
         Job::on_every_tick("merge_report_changes", merge_report_changes),
         Job::daily("purge_expired_sessions", purge_expired_sessions),
     ]
+}
+
+async fn extend_for_closures(context: &JobContext) -> AppResult<()> {
+    services::closures::extension::extend_for_running_closures(&context.state, &context.gym).await
 }
 
 /// Finds work on the first tick after local midnight. Running on every tick also covers a change

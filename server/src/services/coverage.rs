@@ -7,7 +7,6 @@ use super::transaction::Transaction;
 use crate::db;
 use crate::db::members::Member;
 use crate::db::membership_changes::EventCause;
-use crate::domain::access::AccessScope;
 use crate::domain::gyms::Gym;
 use crate::domain::membership_changes::CoverageChange;
 use crate::error::AppResult;
@@ -27,11 +26,11 @@ pub async fn refresh_coverage(
 /// Stores `changes`, each of one locked member, with their events.
 pub async fn save_coverage_changes(
     transaction: &Transaction,
-    scope: &AccessScope,
+    gym: &Gym,
     changes: &[CoverageChange],
     cause: EventCause<'_>,
 ) -> AppResult<()> {
-    let (gym, now) = (&scope.gym, transaction.now);
+    let now = transaction.now;
     let (mut memberships, mut events) = (Vec::new(), Vec::new());
     for change in changes {
         memberships.extend(change.iter_changed_memberships());
@@ -42,9 +41,10 @@ pub async fn save_coverage_changes(
             db::membership_changes::delete_freeze(transaction, gym.id, freeze.id).await?;
         }
         for freeze in change.iter_changed_freezes() {
-            db::membership_changes::upsert_freeze(transaction, scope, freeze, now).await?;
+            db::membership_changes::upsert_freeze(transaction, gym.id, freeze, cause.user_id, now)
+                .await?;
         }
     }
     db::membership_changes::update_memberships(transaction, gym, &memberships).await?;
-    db::membership_changes::insert_events(transaction, scope, &events, cause, now).await
+    db::membership_changes::insert_events(transaction, gym.id, &events, cause, now).await
 }

@@ -1,5 +1,7 @@
 //! Extending memberships for a branch closure, and taking the extension back.
 
+use std::collections::HashSet;
+
 use super::{CoverageChange, DayRange, MembershipEventKind};
 use crate::domain::ids::MembershipId;
 use crate::domain::memberships::Membership;
@@ -7,10 +9,15 @@ use crate::domain::time::add_days;
 use crate::error::AppResult;
 
 impl CoverageChange {
-    /// Gives each membership back the days that it loses to `closed_days`, frozen days excepted.
-    /// Its `Extended` events name exactly the days that it gets back.
-    pub fn extend_for_closure(&mut self, closed_days: DayRange) -> AppResult<()> {
-        let ids: Vec<MembershipId> = self.history.iter_live().map(|other| other.id).collect();
+    /// Gives each membership that is not in `extended_ids` back the days that it loses to
+    /// `closed_days`, frozen days excepted. Its `Extended` events name exactly those days.
+    pub fn extend_for_closure(
+        &mut self,
+        closed_days: DayRange,
+        extended_ids: &HashSet<MembershipId>,
+    ) -> AppResult<()> {
+        let mut ids: Vec<MembershipId> = self.history.iter_live().map(|other| other.id).collect();
+        ids.retain(|id| !extended_ids.contains(id));
         for id in ids {
             // Read again: extending the previous membership may have moved this one.
             let membership = self.get_membership(id)?;

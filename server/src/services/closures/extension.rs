@@ -1,6 +1,6 @@
 //! Extending the memberships of a closed branch, and taking that back, a batch of members at a time.
 
-use std::collections::{BTreeMap, HashMap};
+use std::collections::{BTreeMap, HashMap, HashSet};
 
 use jiff::civil::Date;
 
@@ -16,30 +16,53 @@ use crate::error::AppResult;
 use crate::services::booking_release::release_uncovered_bookings;
 use crate::services::coverage::save_coverage_changes;
 use crate::services::member_summary::refresh_member_summaries;
+use crate::services::state::AppState;
 use crate::services::transaction::Transaction;
 
 /// The members whose histories are in memory at once. A batch takes a fixed number of statements.
 const BATCH_SIZE: usize = 500;
 
-/// An extension only adds future days, so it resolves no flag and releases no booking.
+/// Extends the memberships that came to cover a running closure after it was saved, by a sale or a
+/// moved date.
+pub async fn extend_for_running_closures(state: &AppState, gym: &Gym) -> AppResult<()> {
+    state
+        .run_transaction(async |transaction| {
+            let today = gym.to_local_date(transaction.now);
+            for closure in db::closures::lock_extending_closures(transaction, gym.id, today).await?
+            {
+                extend_memberships(transaction, gym, &closure).await?;
+            }
+            Ok(())
+        })
+        .await
+}
+
+/// Extends each membership that `closure` has not extended yet. That only adds covered days, so it
+/// releases no booking.
 pub async fn extend_memberships(
     transaction: &Transaction,
-    scope: &AccessScope,
+    gym: &Gym,
     closure: &Closure,
 ) -> AppResult<()> {
-    let (gym_id, branch_id) = (scope.gym.id, closure.branch_id);
+    let (branch_id, closure_id) = (closure.branch_id, Some(closure.id));
     let dates = (closure.start_date, closure.end_date);
     let member_ids =
-        db::closures::list_covered_member_ids(transaction, gym_id, branch_id, dates).await?;
-    db::bookings::lock_members(transaction, gym_id, &member_ids).await?;
+        db::closures::list_covered_member_ids(transaction, gym.id, branch_id, dates, closure_id)
+            .await?;
+    db::bookings::lock_members(transaction, gym.id, &member_ids).await?;
+    let extensions = db::closures::list_extensions(transaction, gym.id, closure.id).await?;
+    let extended_ids: HashSet<_> = extensions.iter().map(|row| row.membership_id).collect();
     let cause = EventCause {
+        user_id: closure.created_by,
         reason: Some(&closure.reason),
-        closure_id: Some(closure.id),
+        closure_id,
     };
     let closed_days = DayRange::new(closure.start_date, closure.end_date);
-    let extend = |_: MemberId, change: &mut CoverageChange| change.extend_for_closure(closed_days);
+    let extend = |_: MemberId, change: &mut CoverageChange| {
+        change.extend_for_closure(closed_days, &extended_ids)
+    };
     for batch in member_ids.chunks(BATCH_SIZE) {
-        change_coverage(transaction, scope, batch, cause, extend).await?;
+        change_coverage(transaction, gym, batch, cause, extend).await?;
     }
     Ok(())
 }
@@ -59,6 +82,7 @@ pub async fn remove_extensions(
     let member_ids: Vec<MemberId> = extensions_by_member.keys().copied().collect();
     db::bookings::lock_members(transaction, gym.id, &member_ids).await?;
     let cause = EventCause {
+        user_id: scope.user_id,
         reason: None,
         closure_id: Some(closure.id),
     };
@@ -70,7 +94,7 @@ pub async fn remove_extensions(
         })
     };
     for batch in member_ids.chunks(BATCH_SIZE) {
-        let changes = change_coverage(transaction, scope, batch, cause, shorten).await?;
+        let changes = change_coverage(transaction, gym, batch, cause, shorten).await?;
         release_bookings_after_end_dates(transaction, gym, &changes).await?;
     }
     Ok(())
@@ -79,12 +103,11 @@ pub async fn remove_extensions(
 /// Applies `apply` to the history of each of the locked `member_ids`, and saves the results.
 async fn change_coverage(
     transaction: &Transaction,
-    scope: &AccessScope,
+    gym: &Gym,
     member_ids: &[MemberId],
     cause: EventCause<'_>,
     apply: impl Fn(MemberId, &mut CoverageChange) -> AppResult<()>,
 ) -> AppResult<Vec<CoverageChange>> {
-    let gym = &scope.gym;
     let today = gym.to_local_date(transaction.now);
     let mut changes = Vec::new();
     for (member_id, history) in load_histories(transaction, gym.id, member_ids).await? {
@@ -92,7 +115,7 @@ async fn change_coverage(
         apply(member_id, &mut change)?;
         changes.push(change);
     }
-    save_coverage_changes(transaction, scope, &changes, cause).await?;
+    save_coverage_changes(transaction, gym, &changes, cause).await?;
     refresh_member_summaries(transaction, gym, member_ids).await?;
     Ok(changes)
 }

@@ -1,6 +1,6 @@
 //! Closing a branch for some days.
 
-mod extension;
+pub mod extension;
 pub mod reopening;
 
 use jiff::civil::Date;
@@ -76,7 +76,8 @@ pub async fn preview_closure(
             let slot_ids =
                 list_upcoming_branch_slot_ids(transaction, gym_id, branch_id, dates, now).await?;
             let bookings = db::bookings::list_slot_bookings(transaction, gym_id, &slot_ids).await?;
-            let covered = list_covered_member_ids(transaction, gym_id, branch_id, dates).await?;
+            let covered =
+                list_covered_member_ids(transaction, gym_id, branch_id, dates, None).await?;
             Ok(ClosurePreview {
                 slot_count: slot_ids.len(),
                 booked_member_count: collect_booked_member_ids(&bookings).len(),
@@ -125,13 +126,14 @@ async fn save_closure(
         end_date,
         reason: request.reason.to_string(),
         extends_plans: request.extends_plans,
+        created_by: scope.user_id,
         created_at: now,
         reopened_at: None,
     };
-    db::closures::insert_closure(transaction, scope, &closure).await?;
+    db::closures::insert_closure(transaction, gym.id, &closure).await?;
     // Members are locked before slots.
     if closure.extends_plans {
-        extend_memberships(transaction, scope, &closure).await?;
+        extend_memberships(transaction, gym, &closure).await?;
     }
 
     let slot_ids =

@@ -127,10 +127,11 @@ impl<'a> ChangeTarget<'a> {
     ) -> AppResult<()> {
         let (scope, member) = (self.scope, &self.member);
         let cause = EventCause {
+            user_id: scope.user_id,
             reason,
             closure_id: None,
         };
-        save_coverage_changes(transaction, scope, slice::from_ref(change), cause).await?;
+        save_coverage_changes(transaction, &scope.gym, slice::from_ref(change), cause).await?;
         let details = AuditDetails {
             member_id: Some(member.id),
             subject: Some(&self.membership.plan_name),

@@ -2,6 +2,7 @@
 
 mod adjustments;
 mod cancellations;
+mod closure_job;
 mod closures;
 mod deleted_members;
 mod freezes;
