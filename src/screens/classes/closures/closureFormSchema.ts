@@ -6,7 +6,7 @@ import {
 } from '../../../utils';
 import type { CalendarDate } from '../../../utils';
 
-export const MAX_CLOSURE_DAYS = 90;
+const MAX_CLOSURE_DAYS = 90;
 
 /** Counts both ends. Returns 0 unless the dates form a period that can be closed. */
 export function countClosedDays(
