@@ -6,8 +6,8 @@ use diesel::dsl::sum;
 use diesel::sql_types::{Array, Date, Integer, Nullable, Numeric, Text, Uuid};
 use futures_util::try_join;
 
+use super::memberships::load_histories;
 use super::prelude::*;
-use super::punches::attendance::load_histories;
 use super::schema::{adjustments, payments};
 use crate::domain::ids::{GymId, MemberId};
 use crate::domain::ledger::{Ledger, LedgerAdjustment};

@@ -1,3 +1,5 @@
+use std::collections::HashMap;
+
 use diesel::dsl::sql;
 use diesel::sql_types::{self, Bool};
 use futures_util::try_join;
@@ -113,6 +115,38 @@ pub async fn load_history(
         memberships,
         freezes,
     })
+}
+
+/// A member with no membership has no entry.
+pub async fn load_histories(
+    connection: &AsyncPgConnection,
+    gym_id: GymId,
+    member_ids: &[MemberId],
+) -> AppResult<HashMap<MemberId, MembershipHistory>> {
+    let (memberships, freezes) = try_join!(
+        memberships::table
+            .filter(memberships::gym_id.eq(gym_id))
+            .filter(memberships::member_id.eq_any(member_ids))
+            .order((memberships::start_date, memberships::created_at))
+            .select(Membership::as_select())
+            .load::<Membership>(&mut &*connection),
+        freezes::table
+            .filter(freezes::gym_id.eq(gym_id))
+            .filter(freezes::member_id.eq_any(member_ids))
+            .order(freezes::start_date)
+            .select(Freeze::as_select())
+            .load::<Freeze>(&mut &*connection),
+    )?;
+    let mut histories: HashMap<_, MembershipHistory> = HashMap::new();
+    for membership in memberships {
+        let history = histories.entry(membership.member_id).or_default();
+        history.memberships.push(membership);
+    }
+    for freeze in freezes {
+        let history = histories.entry(freeze.member_id).or_default();
+        history.freezes.push(freeze);
+    }
+    Ok(histories)
 }
 
 /// Adds `change` to `sessions_left`. A time-based membership stays without a count.

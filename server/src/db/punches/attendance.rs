@@ -1,17 +1,13 @@
 //! The attendance of many members at once, as a batch of punches reads and changes it.
 
-use std::collections::HashMap;
-
 use diesel::sql_types::{Array, Nullable, Timestamptz, Uuid};
-use futures_util::try_join;
 use jiff::Timestamp;
 
 use crate::db::attendance::NewAttendance;
 use crate::db::prelude::*;
-use crate::db::schema::{attendance, freezes, memberships};
+use crate::db::schema::attendance;
 use crate::domain::attendance::{AttendanceInterval, AttendanceSource};
 use crate::domain::ids::{AttendanceId, GymId, MemberId, MembershipId, UserId};
-use crate::domain::memberships::{Freeze, Membership, MembershipHistory};
 
 /// Keeps one INSERT below PostgreSQL's limit of bind parameters.
 const INSERT_BATCH_SIZE: usize = 1000;
@@ -52,38 +48,6 @@ pub async fn list_attendance_since(
         .select(AttendanceRow::as_select())
         .load(&mut connection)
         .await?)
-}
-
-/// A member with no membership has no entry.
-pub async fn load_histories(
-    connection: &AsyncPgConnection,
-    gym_id: GymId,
-    member_ids: &[MemberId],
-) -> AppResult<HashMap<MemberId, MembershipHistory>> {
-    let (memberships, freezes) = try_join!(
-        memberships::table
-            .filter(memberships::gym_id.eq(gym_id))
-            .filter(memberships::member_id.eq_any(member_ids))
-            .order((memberships::start_date, memberships::created_at))
-            .select(Membership::as_select())
-            .load::<Membership>(&mut &*connection),
-        freezes::table
-            .filter(freezes::gym_id.eq(gym_id))
-            .filter(freezes::member_id.eq_any(member_ids))
-            .order(freezes::start_date)
-            .select(Freeze::as_select())
-            .load::<Freeze>(&mut &*connection),
-    )?;
-    let mut histories: HashMap<_, MembershipHistory> = HashMap::new();
-    for membership in memberships {
-        let history = histories.entry(membership.member_id).or_default();
-        history.memberships.push(membership);
-    }
-    for freeze in freezes {
-        let history = histories.entry(freeze.member_id).or_default();
-        history.freezes.push(freeze);
-    }
-    Ok(histories)
 }
 
 pub async fn insert_attendance_rows(

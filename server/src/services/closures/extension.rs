@@ -7,7 +7,7 @@ use jiff::civil::Date;
 use crate::db;
 use crate::db::closures::Closure;
 use crate::db::membership_changes::EventCause;
-use crate::db::punches::attendance::load_histories;
+use crate::db::memberships::load_histories;
 use crate::domain::access::AccessScope;
 use crate::domain::gyms::Gym;
 use crate::domain::ids::MemberId;

@@ -53,7 +53,7 @@ pub async fn load_replay_context(
     let (punches, rows, histories) = try_join!(
         db::punches::list_matched_punches(transaction, gym_id, &member_ids, earliest_time),
         queries::list_attendance_since(transaction, gym_id, &member_ids, earliest_check_in),
-        queries::load_histories(transaction, gym_id, &member_ids),
+        db::memberships::load_histories(transaction, gym_id, &member_ids),
     )?;
     Ok(ReplayContext {
         punches: group_by_member(punches),
