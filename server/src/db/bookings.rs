@@ -8,7 +8,7 @@ use jiff::civil::Date;
 
 use super::memberships::load_history;
 use super::prelude::*;
-use super::schema::{attendance, bookings, members, slots};
+use super::schema::{attendance, bookings, slots};
 use crate::domain::attendance::MAX_ATTENDANCE_DURATION;
 use crate::domain::bookings::{BookingRecord, BookingState, MemberBookings, calculate_week_start};
 use crate::domain::ids::{AttendanceId, BookingId, GymId, MemberId, MembershipId, SlotId, UserId};
@@ -222,23 +222,6 @@ async fn find_early_check_in_membership(
         .await
         .optional()?;
     Ok(membership_id.flatten())
-}
-
-/// Locks `member_ids` in the order of their ids.
-pub async fn lock_members(
-    mut connection: &AsyncPgConnection,
-    gym_id: GymId,
-    member_ids: &[MemberId],
-) -> AppResult<()> {
-    members::table
-        .filter(members::gym_id.eq(gym_id))
-        .filter(members::id.eq_any(member_ids))
-        .order(members::id)
-        .select(members::id)
-        .for_no_key_update()
-        .execute(&mut connection)
-        .await?;
-    Ok(())
 }
 
 /// Whether a booking of `member_id` is marked attended on the strength of `attendance_id`.

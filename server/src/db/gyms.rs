@@ -1,8 +1,7 @@
 use jiff::Timestamp;
-use jiff::civil::Date;
 
 use super::prelude::*;
-use super::schema::{gyms, members, receipt_counters};
+use super::schema::{gyms, receipt_counters};
 use crate::domain::contact::CountryCode;
 use crate::domain::gyms::{Currency, Gym, GymTimeZone};
 use crate::domain::ids::GymId;
@@ -54,19 +53,4 @@ pub async fn lock_gym(mut connection: &AsyncPgConnection, gym_id: GymId) -> AppR
         .for_no_key_update()
         .get_result(&mut connection)
         .await?)
-}
-
-/// Makes the status job recompute the summary of every member who has a membership.
-pub async fn expire_member_summaries(
-    mut connection: &AsyncPgConnection,
-    gym_id: GymId,
-    today: Date,
-) -> AppResult<()> {
-    diesel::update(members::table)
-        .filter(members::gym_id.eq(gym_id))
-        .filter(members::end_date.is_not_null())
-        .set(members::summary_expires_on.eq(today))
-        .execute(&mut connection)
-        .await?;
-    Ok(())
 }

@@ -221,6 +221,23 @@ pub async fn lock_member(
     Ok(member)
 }
 
+/// Locks `member_ids` in the order of their ids.
+pub async fn lock_members(
+    mut connection: &AsyncPgConnection,
+    gym_id: GymId,
+    member_ids: &[MemberId],
+) -> AppResult<()> {
+    members::table
+        .filter(members::gym_id.eq(gym_id))
+        .filter(members::id.eq_any(member_ids))
+        .order(members::id)
+        .select(members::id)
+        .for_no_key_update()
+        .execute(&mut connection)
+        .await?;
+    Ok(())
+}
+
 pub async fn list_members_by_ids(
     mut connection: &AsyncPgConnection,
     gym_id: GymId,
@@ -233,6 +250,21 @@ pub async fn list_members_by_ids(
         .select(Member::as_select())
         .load(&mut connection)
         .await?)
+}
+
+/// Makes the status job recompute the summary of every member who has a membership.
+pub async fn expire_member_summaries(
+    mut connection: &AsyncPgConnection,
+    gym_id: GymId,
+    today: Date,
+) -> AppResult<()> {
+    diesel::update(members::table)
+        .filter(members::gym_id.eq(gym_id))
+        .filter(members::end_date.is_not_null())
+        .set(members::summary_expires_on.eq(today))
+        .execute(&mut connection)
+        .await?;
+    Ok(())
 }
 
 pub async fn list_expired_summaries(

@@ -134,7 +134,7 @@ pub async fn update_gym_settings(
 /// Brings what was derived in the old time zone in line with that of `gym`.
 async fn apply_time_zone(transaction: &Transaction, gym: &Gym) -> AppResult<()> {
     let today = gym.to_local_date(transaction.now);
-    db::gyms::expire_member_summaries(transaction, gym.id, today).await?;
+    db::members::expire_member_summaries(transaction, gym.id, today).await?;
     reapply_batches(transaction, gym).await
 }
 

@@ -73,7 +73,7 @@ pub async fn mark_roster(
                 return Err(AppError::not_found("booking", unknown_id));
             }
             let member_ids: Vec<_> = unlocked.iter().map(|booking| booking.member_id).collect();
-            db::bookings::lock_members(transaction, gym_id, &member_ids).await?;
+            db::members::lock_members(transaction, gym_id, &member_ids).await?;
             let slot = db::slots::lock_slot(transaction, gym_id, slot_id).await?;
             slot.require_markable(transaction.now)?;
 

@@ -23,7 +23,7 @@ pub async fn lock_slots_with_waitlists(
     let entries = db::bookings::list_waitlist_entries(transaction, gym_id, slot_ids).await?;
     let mut all_member_ids: Vec<_> = entries.iter().map(|entry| entry.member_id).collect();
     all_member_ids.extend(member_ids);
-    db::bookings::lock_members(transaction, gym_id, &all_member_ids).await?;
+    db::members::lock_members(transaction, gym_id, &all_member_ids).await?;
     db::slots::lock_slots(transaction, gym_id, slot_ids).await
 }
 

@@ -49,7 +49,7 @@ pub async fn extend_memberships(
     let member_ids =
         db::closures::list_covered_member_ids(transaction, gym.id, branch_id, dates, closure_id)
             .await?;
-    db::bookings::lock_members(transaction, gym.id, &member_ids).await?;
+    db::members::lock_members(transaction, gym.id, &member_ids).await?;
     let extensions = db::closures::list_extensions(transaction, gym.id, closure.id).await?;
     let extended_ids: HashSet<_> = extensions.iter().map(|row| row.membership_id).collect();
     let cause = EventCause {
@@ -80,7 +80,7 @@ pub async fn remove_extensions(
         extensions.push(extension);
     }
     let member_ids: Vec<MemberId> = extensions_by_member.keys().copied().collect();
-    db::bookings::lock_members(transaction, gym.id, &member_ids).await?;
+    db::members::lock_members(transaction, gym.id, &member_ids).await?;
     let cause = EventCause {
         user_id: scope.user_id,
         reason: None,
