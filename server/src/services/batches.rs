@@ -4,7 +4,7 @@ use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
 use super::idempotency::claim_request;
-use super::slot_generation::{apply_batch_to_slots, begin_timetable_change};
+use super::slot_generation::{apply_batch_to_slots, begin_schedule_change};
 use super::slots::{require_no_clash, require_trainer};
 use super::state::AppState;
 use super::transaction::Transaction;
@@ -56,7 +56,7 @@ pub async fn create_batch(
             if claim.is_none() {
                 scope.require_branch(request.branch_id)?;
                 require_trainer(transaction, gym.id, request.trainer_id).await?;
-                let others = begin_timetable_change(transaction, gym).await?;
+                let others = begin_schedule_change(transaction, gym).await?;
                 let batch = build_record(transaction, gym, batch_id, request);
                 save_batch(transaction, gym, &batch, &others).await?;
             }
@@ -75,7 +75,7 @@ pub async fn update_batch(
     let gym = &scope.gym;
     state
         .run_transaction(async |transaction| {
-            let others = begin_timetable_change(transaction, gym).await?;
+            let others = begin_schedule_change(transaction, gym).await?;
             let stored = find_managed_batch(transaction, scope, batch_id).await?;
             if !others.iter().any(|other| other.id == batch_id) {
                 let message = format!("batch {batch_id} has ended");
@@ -109,7 +109,7 @@ pub async fn end_batch(
     let gym = &scope.gym;
     state
         .run_transaction(async |transaction| {
-            begin_timetable_change(transaction, gym).await?;
+            begin_schedule_change(transaction, gym).await?;
             let mut batch = find_managed_batch(transaction, scope, batch_id).await?;
             let today = gym.to_local_date(transaction.now);
             let latest_date = batch.end_date.unwrap_or(jiff::civil::Date::MAX);

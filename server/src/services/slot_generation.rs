@@ -19,18 +19,18 @@ use crate::error::AppResult;
 
 pub async fn top_up_slots(state: &AppState, gym: &Gym) -> AppResult<()> {
     state
-        .run_transaction(async |transaction| begin_timetable_change(transaction, gym).await)
+        .run_transaction(async |transaction| begin_schedule_change(transaction, gym).await)
         .await?;
     Ok(())
 }
 
-/// Locks the timetable and generates any slots that are due, so that a clash check sees all of
+/// Locks the schedule and generates any slots that are due, so that a clash check sees all of
 /// them even when the nightly job is late. Returns the batches that have not ended.
-pub async fn begin_timetable_change(
+pub async fn begin_schedule_change(
     transaction: &Transaction,
     gym: &Gym,
 ) -> AppResult<Vec<BatchRecord>> {
-    // The gym's row is the timetable lock: two changes cannot each pass the clash check.
+    // The gym's row is the schedule lock: two changes cannot each pass the clash check.
     db::gyms::lock_gym(transaction, gym.id).await?;
     let today = gym.to_local_date(transaction.now);
     let horizon = calculate_horizon(today);
@@ -47,7 +47,7 @@ pub async fn begin_timetable_change(
     Ok(batches)
 }
 
-/// Changes, removes and adds the batch's upcoming slots to match it. The timetable must be locked.
+/// Changes, removes and adds the batch's upcoming slots to match it. The schedule must be locked.
 pub async fn apply_batch_to_slots(
     transaction: &Transaction,
     gym: &Gym,
@@ -71,7 +71,7 @@ pub async fn apply_batch_to_slots(
 
 /// Moves every upcoming slot to its wall-clock time in the new time zone of `gym`.
 pub async fn reapply_batches(transaction: &Transaction, gym: &Gym) -> AppResult<()> {
-    for batch in begin_timetable_change(transaction, gym).await? {
+    for batch in begin_schedule_change(transaction, gym).await? {
         apply_batch_to_slots(transaction, gym, &batch).await?;
     }
     Ok(())

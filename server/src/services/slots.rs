@@ -4,7 +4,7 @@ use serde::Deserialize;
 use utoipa::ToSchema;
 
 use super::notifications::{notify_employees, notify_members};
-use super::slot_generation::begin_timetable_change;
+use super::slot_generation::begin_schedule_change;
 use super::state::AppState;
 use super::transaction::Transaction;
 use super::waitlist::{lock_slots_with_waitlists, offer_free_capacity, publish_schedule_change};
@@ -43,7 +43,7 @@ pub async fn update_slot(
     let gym = &scope.gym;
     state
         .run_transaction(async |transaction| {
-            begin_timetable_change(transaction, gym).await?;
+            begin_schedule_change(transaction, gym).await?;
             let slot = lock_managed_slot(transaction, scope, slot_id).await?;
             slot.require_not_ended(transaction.now)?;
             let batch = db::batches::find_batch(transaction, scope, slot.batch_id).await?;
@@ -187,7 +187,7 @@ pub async fn require_trainer(
     Err(AppError::invalid_field("trainerId", message))
 }
 
-/// Call this after writing `slot_ids`, while holding the timetable lock.
+/// Call this after writing `slot_ids`, while holding the schedule lock.
 pub async fn require_no_clash(
     transaction: &Transaction,
     gym_id: GymId,

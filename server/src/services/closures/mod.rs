@@ -10,7 +10,7 @@ use utoipa::ToSchema;
 use self::extension::extend_memberships;
 use super::idempotency::claim_request;
 use super::notifications::notify_members;
-use super::slot_generation::begin_timetable_change;
+use super::slot_generation::begin_schedule_change;
 use super::slots::cancel_slots;
 use super::state::AppState;
 use super::transaction::Transaction;
@@ -112,7 +112,7 @@ async fn save_closure(
     request: &ClosureRequest,
 ) -> AppResult<()> {
     let (gym, branch_id, now) = (&scope.gym, request.branch_id, transaction.now);
-    begin_timetable_change(transaction, gym).await?;
+    begin_schedule_change(transaction, gym).await?;
     let period = ClosurePeriod {
         branch_id,
         start_date: request.start_date,

@@ -12,7 +12,7 @@ use crate::domain::live_events::Change;
 use crate::domain::notifications::NotificationContent;
 use crate::error::{AppError, AppResult, ErrorCode};
 use crate::services::notifications::notify_members;
-use crate::services::slot_generation::{begin_timetable_change, generate_slots};
+use crate::services::slot_generation::{begin_schedule_change, generate_slots};
 use crate::services::slots::require_no_clash;
 use crate::services::state::AppState;
 use crate::services::transaction::Transaction;
@@ -26,7 +26,7 @@ pub async fn reopen_closure(
     let gym = &scope.gym;
     state
         .run_transaction(async |transaction| {
-            let batches = begin_timetable_change(transaction, gym).await?;
+            let batches = begin_schedule_change(transaction, gym).await?;
             let closure = db::closures::find_closure(transaction, scope, closure_id).await?;
             if closure.reopened_at.is_none() {
                 save_reopening(transaction, scope, &closure, &batches).await?;
