@@ -3,6 +3,7 @@
 use diesel::sql_types::BigInt;
 use jiff::civil::Date;
 
+use super::derive_lock_key;
 use super::prelude::*;
 use super::schema::job_runs;
 use crate::domain::ids::GymId;
@@ -13,11 +14,6 @@ extern "SQL" {
     fn pg_advisory_unlock(key: BigInt) -> Bool;
 }
 
-/// The low half of a UUID is random.
-fn derive_lock_key(gym_id: GymId) -> i64 {
-    gym_id.0.as_u64_pair().1.cast_signed()
-}
-
 /// Returns `false` when another connection holds the lock. The lock lasts until `unlock_gym_jobs`
 /// or until `connection` closes.
 pub async fn try_lock_gym_jobs(
@@ -25,7 +21,7 @@ pub async fn try_lock_gym_jobs(
     gym_id: GymId,
 ) -> AppResult<bool> {
     Ok(
-        diesel::select(pg_try_advisory_lock(derive_lock_key(gym_id)))
+        diesel::select(pg_try_advisory_lock(derive_lock_key(gym_id.0)))
             .get_result(&mut connection)
             .await?,
     )
@@ -34,14 +30,14 @@ pub async fn try_lock_gym_jobs(
 /// Waits until the lock is free, then takes it.
 pub async fn lock_gym_jobs(mut connection: &AsyncPgConnection, gym_id: GymId) -> AppResult<()> {
     diesel::sql_query("SELECT pg_advisory_lock($1)")
-        .bind::<BigInt, _>(derive_lock_key(gym_id))
+        .bind::<BigInt, _>(derive_lock_key(gym_id.0))
         .execute(&mut connection)
         .await?;
     Ok(())
 }
 
 pub async fn unlock_gym_jobs(mut connection: &AsyncPgConnection, gym_id: GymId) -> AppResult<()> {
-    diesel::select(pg_advisory_unlock(derive_lock_key(gym_id)))
+    diesel::select(pg_advisory_unlock(derive_lock_key(gym_id.0)))
         .execute(&mut connection)
         .await?;
     Ok(())

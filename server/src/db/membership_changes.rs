@@ -6,6 +6,7 @@ use jiff::civil::Date;
 use serde::Serialize;
 use utoipa::ToSchema;
 
+use super::MAX_ROWS_PER_INSERT;
 use super::prelude::*;
 use super::schema::{attendance, freezes, membership_events, users};
 use crate::domain::gyms::Gym;
@@ -15,9 +16,6 @@ use crate::domain::ids::{
 use crate::domain::membership_changes::{MembershipEventKind, NewMembershipEvent};
 use crate::domain::memberships::{Freeze, Membership};
 use crate::domain::money::Money;
-
-/// Keeps one INSERT below PostgreSQL's limit of bind parameters.
-const INSERT_BATCH_SIZE: usize = 1000;
 
 #[derive(Debug, Clone, Queryable, Selectable, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -130,7 +128,7 @@ pub async fn insert_events(
     now: Timestamp,
 ) -> AppResult<()> {
     use MembershipEventKind::{FreezeRemoved, Rescheduled};
-    for batch in events.chunks(INSERT_BATCH_SIZE) {
+    for batch in events.chunks(MAX_ROWS_PER_INSERT) {
         let rows = batch.iter().map(|(member_id, event)| {
             let is_side_effect = matches!(event.kind, Rescheduled | FreezeRemoved);
             (

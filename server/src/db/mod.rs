@@ -64,3 +64,11 @@ pub mod trainers;
 pub mod users;
 pub mod visitor_lookups;
 pub mod write_offs;
+
+/// Keeps one INSERT below PostgreSQL's limit of 65,535 bind parameters.
+pub const MAX_ROWS_PER_INSERT: usize = 1000;
+
+/// Returns the advisory lock key of a record: the low half of its `id`, which is random.
+fn derive_lock_key(id: uuid::Uuid) -> i64 {
+    id.as_u64_pair().1.cast_signed()
+}

@@ -5,6 +5,7 @@ use jiff::SignedDuration;
 
 use super::transaction::Transaction;
 use crate::db;
+use crate::db::MAX_ROWS_PER_INSERT;
 use crate::db::mail_outbox::OutboxEntry;
 use crate::db::notifications::NewNotification;
 use crate::domain::gyms::Gym;
@@ -14,8 +15,6 @@ use crate::error::AppResult;
 use crate::gateways::push::PushMessage;
 
 const ACKNOWLEDGEMENT_TIMEOUT: SignedDuration = SignedDuration::from_mins(1);
-/// Keeps one INSERT below PostgreSQL's limit of bind parameters.
-const INSERT_BATCH_SIZE: usize = 1000;
 
 #[derive(Debug, Clone, Copy)]
 pub enum Recipient {
@@ -94,7 +93,7 @@ pub async fn send_notifications(
     gym: &Gym,
     drafts: &[NotificationDraft<'_>],
 ) -> AppResult<()> {
-    for batch in drafts.chunks(INSERT_BATCH_SIZE) {
+    for batch in drafts.chunks(MAX_ROWS_PER_INSERT) {
         let (mut rows, mut outbox_entries) = (Vec::new(), Vec::new());
         for draft in batch {
             let mut row = build_row(transaction, gym, draft);

@@ -3,14 +3,12 @@
 use diesel::sql_types::{Array, Nullable, Timestamptz, Uuid};
 use jiff::Timestamp;
 
+use crate::db::MAX_ROWS_PER_INSERT;
 use crate::db::attendance::NewAttendance;
 use crate::db::prelude::*;
 use crate::db::schema::attendance;
 use crate::domain::attendance::{AttendanceInterval, AttendanceSource};
 use crate::domain::ids::{AttendanceId, GymId, MemberId, MembershipId, UserId};
-
-/// Keeps one INSERT below PostgreSQL's limit of bind parameters.
-const INSERT_BATCH_SIZE: usize = 1000;
 
 #[derive(Queryable, Selectable)]
 #[diesel(table_name = attendance)]
@@ -54,7 +52,7 @@ pub async fn insert_attendance_rows(
     mut connection: &AsyncPgConnection,
     rows: &[NewAttendance<'_>],
 ) -> AppResult<()> {
-    for batch in rows.chunks(INSERT_BATCH_SIZE) {
+    for batch in rows.chunks(MAX_ROWS_PER_INSERT) {
         diesel::insert_into(attendance::table)
             .values(batch)
             .cache_statement_if(batch.len() == 1)

@@ -10,6 +10,7 @@ use jiff::civil::DateTime;
 use jiff::{SignedDuration, Timestamp};
 
 use super::attendance::Attendance;
+use super::derive_lock_key;
 use super::members::Member;
 use super::prelude::*;
 use super::schema::{members, punches};
@@ -41,18 +42,13 @@ pub struct Punch {
     pub received_at: Timestamp,
 }
 
-/// The low half of a UUID is random.
-fn derive_lock_key(branch_id: BranchId) -> i64 {
-    branch_id.0.as_u64_pair().1.cast_signed()
-}
-
 /// Waits for the branch's punches in progress and holds back new ones until the transaction ends.
 /// Without it, a punch could be stored as unmatched just after its ID was linked.
 pub async fn lock_branch_punches(
     mut connection: &AsyncPgConnection,
     branch_id: BranchId,
 ) -> AppResult<()> {
-    diesel::select(pg_advisory_xact_lock(derive_lock_key(branch_id)))
+    diesel::select(pg_advisory_xact_lock(derive_lock_key(branch_id.0)))
         .execute(&mut connection)
         .await?;
     Ok(())
@@ -65,7 +61,7 @@ pub async fn lock_members_by_biometric_ids(
     branch_id: BranchId,
     biometric_ids: &[&str],
 ) -> AppResult<Vec<Member>> {
-    let branch_lock = diesel::select(pg_advisory_xact_lock_shared(derive_lock_key(branch_id)))
+    let branch_lock = diesel::select(pg_advisory_xact_lock_shared(derive_lock_key(branch_id.0)))
         .execute(&mut &*connection);
     let members = members::table
         .filter(members::gym_id.eq(gym_id))
