@@ -230,9 +230,9 @@ async fn save_check_in(
             transaction
                 .record_audit(scope, AuditAction::CheckInOverridden, details)
                 .await?;
-            Ok(attendance)
+            Ok(*attendance)
         }
-        CheckInOutcome::Recorded(attendance) => Ok(attendance),
+        CheckInOutcome::Recorded(attendance) => Ok(*attendance),
         CheckInOutcome::Duplicate(existing_id) => {
             db::idempotency::update_result_id(transaction, gym.id, request.id.0, existing_id.0)
                 .await?;

@@ -46,7 +46,7 @@ pub struct CheckInContext {
 }
 
 pub enum CheckInOutcome {
-    Recorded(Attendance),
+    Recorded(Box<Attendance>),
     Duplicate(AttendanceId),
 }
 
@@ -109,7 +109,7 @@ pub async fn check_in_member(
         replay_member_punches(transaction, gym, members, &[(member.id, time)]).await?;
         attendance = db::attendance::find_attendance(transaction, gym.id, row.id).await?;
     }
-    Ok(CheckInOutcome::Recorded(attendance))
+    Ok(CheckInOutcome::Recorded(Box::new(attendance)))
 }
 
 /// Adds `change` to the sessions left on a membership of the locked `member`. An attendance may use
