@@ -5,8 +5,7 @@ async fn get_statement(fixture: &Fixture) -> Value {
     fixture.gym.admin.get(&path).await.expect_ok()
 }
 
-#[tokio::test(flavor = "multi_thread")]
-async fn statement_lists_each_line_with_its_running_balance() {
+async fn create_member_with_each_kind_of_line() -> Fixture {
     let fixture = Fixture::create().await;
     fixture
         .sell_plan_with(json!({}), json!({"discount": "100"}))
@@ -18,6 +17,12 @@ async fn statement_lists_each_line_with_its_running_balance() {
         .await
         .expect_ok();
     fixture.refund_payment(&payment, "200").await.expect_ok();
+    fixture
+}
+
+#[tokio::test(flavor = "multi_thread")]
+async fn statement_lists_each_line_with_its_running_balance() {
+    let fixture = create_member_with_each_kind_of_line().await;
 
     let statement = get_statement(&fixture).await;
 
@@ -34,17 +39,7 @@ async fn statement_lists_each_line_with_its_running_balance() {
 
 #[tokio::test(flavor = "multi_thread")]
 async fn statement_totals_the_charges_and_the_net_payments() {
-    let fixture = Fixture::create().await;
-    fixture
-        .sell_plan_with(json!({}), json!({"discount": "100"}))
-        .await;
-    let payment = fixture.record_payment("600").await;
-    fixture.gym.set_date("2027-01-11");
-    fixture
-        .add_adjustment("joining_fee", "50")
-        .await
-        .expect_ok();
-    fixture.refund_payment(&payment, "200").await.expect_ok();
+    let fixture = create_member_with_each_kind_of_line().await;
 
     let statement = get_statement(&fixture).await;
 
