@@ -8,7 +8,6 @@ import {
 import type { Plan, Quote } from '../../api';
 import type { QueryState } from '../../components';
 import {
-  addMoney,
   compareMoney,
   optionalMoneyInputSchema,
   subtractMoney,
@@ -16,9 +15,9 @@ import {
   useFormatters,
 } from '../../utils';
 import type { Money } from '../../utils';
-import { usePendingAmount, useRejectedAmount } from '../offline/unsentAmounts';
 import type { SaleFormHandle } from './saleSchema';
 import { useQuoteDefaults } from './useQuoteDefaults';
+import { useUncountedAmount } from './useUncountedAmount';
 
 interface SaleQuote {
   /** The quote for exactly the current inputs, less the payments that are only on this phone. */
@@ -82,17 +81,17 @@ export function useSaleQuote(
     quoteRequest ? { quoteRequest } : skipToken,
   );
   const { error, isFetching } = query;
-  const unsentAmount = addMoney(
-    usePendingAmount(memberId),
-    useRejectedAmount(memberId),
+  const uncountedAmount = useUncountedAmount(
+    memberId,
+    query.fulfilledTimeStamp,
   );
-  const currentQuote = deductFromBalances(query.currentData, unsentAmount);
+  const currentQuote = deductFromBalances(query.currentData, uncountedAmount);
   useQuoteDefaults(form, currentQuote, JSON.stringify(quoteRequest));
 
   return {
     quote: discountText === debouncedDiscountText ? currentQuote : undefined,
     displayedQuote: isFetching
-      ? deductFromBalances(query.data, unsentAmount)
+      ? deductFromBalances(query.data, uncountedAmount)
       : currentQuote,
     query,
     discountError,

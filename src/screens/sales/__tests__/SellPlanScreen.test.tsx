@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { Quote, QuoteRequest, Sale, SaleRequest } from '../../../api';
 import {
+  advanceTime,
   buildId,
   buildMember,
   buildPage,
@@ -225,6 +226,45 @@ it.each([
   expect(
     await screen.findByRole('button', { name: 'Renew and collect $60.00' }),
   ).toBeEnabled();
+});
+
+async function renderSaleWithQueuedPayment() {
+  const context = await renderSale({
+    recordPayment: createErrorReply(500, 'internal'),
+  });
+  await screen.findByText('Ends');
+  await queueAndReconnect(context, buildPaymentDraft(1, '40.00', member));
+  await advanceTime(100);
+  return context;
+}
+
+it('deducts a synced payment until the quote has reloaded', async () => {
+  const context = await renderSaleWithQueuedPayment();
+
+  context.api.setHandlers({
+    recordPayment: buildPayment(),
+    quoteMembership: () => new Promise<never>(() => {}),
+  });
+  await advanceTime(3000);
+
+  expect(screen.queryByText(/waiting to sync/)).toBeNull();
+  expect(screen.getByLabelText('Paid now')).toHaveDisplayValue('60');
+});
+
+it('deducts a synced payment once after the quote has reloaded', async () => {
+  const context = await renderSaleWithQueuedPayment();
+
+  context.api.setHandlers({
+    recordPayment: buildPayment(),
+    quoteMembership: request => ({
+      ...buildQuote(request),
+      previousBalance: '0.00',
+      balance: '60.00',
+    }),
+  });
+  await advanceTime(3000);
+
+  expect(screen.getByLabelText('Paid now')).toHaveDisplayValue('60');
 });
 
 it('saves a transfer that has not arrived as pending', async () => {
