@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import type { PaymentDetails, Role } from '../../../api';
+import type { Member, PaymentDetails, Role } from '../../../api';
 import {
   buildMember,
   buildPayment,
@@ -61,6 +61,35 @@ it('suggests refunding the credit of a member whose plan was cancelled', async (
   await pressButton(/Refund payment/);
 
   expect(await screen.findByLabelText('Amount')).toHaveDisplayValue('40');
+});
+
+it('waits for the balance before it suggests a refund', async () => {
+  const getMember = () =>
+    new Promise<Member>(resolve =>
+      setTimeout(() => resolve(buildMember({ balance: '-40.00' })), 500),
+    );
+  await renderDetails({}, { getMember });
+
+  await pressButton(/Refund payment/);
+
+  expect(await screen.findByLabelText('Amount')).toHaveDisplayValue('40');
+});
+
+it('offers a refund when the balance cannot be loaded', async () => {
+  await renderDetails({}, { getMember: createErrorReply(500, 'internal') });
+
+  await pressButton(/Refund payment/);
+
+  expect(await screen.findByLabelText('Amount')).toHaveDisplayValue('60');
+});
+
+it('names what is owed after a refund above the credit', async () => {
+  await renderDetails({}, { getMember: buildMember({ balance: '-40.00' }) });
+  await pressButton(/Refund payment/);
+
+  fireEvent.changeText(await screen.findByLabelText('Amount'), '55');
+
+  expect(screen.getByText(/will owe the other \$15.00/)).toBeOnTheScreen();
 });
 
 it('keeps the reason when the server refuses a refund', async () => {

@@ -29,7 +29,7 @@ import { useSaveOnce } from '../useSaveOnce';
 
 interface RefundSheetProps {
   payment: Payment;
-  /** The payer's balance; undefined until it has loaded. */
+  /** The payer's balance; undefined if it could not be loaded. */
   balance: Money | undefined;
   onClose: () => void;
 }
@@ -74,9 +74,17 @@ export function RefundSheet({
   const saveOnce = useSaveOnce(form);
   const typedAmount = parseMoneyInput(useWatch({ control, name: 'amount' }));
   const firstName = getFirstName(payment.memberName);
-  const balanceNote = isNegativeMoney(balance)
-    ? `The refund comes out of ${firstName}’s credit of ${formatMoney(negateMoney(balance))}.`
-    : `${firstName} will owe this amount again. If they are leaving, cancel their plan too.`;
+
+  function describeBalanceChange(): string {
+    if (!isNegativeMoney(balance)) {
+      return `${firstName} will owe this amount again. If they are leaving, cancel their plan too.`;
+    }
+    const credit = negateMoney(balance);
+    const excess = subtractMoney(typedAmount ?? ZERO_MONEY, credit);
+    return isPositiveMoney(excess)
+      ? `${firstName} has ${formatMoney(credit)} of credit, and will owe the other ${formatMoney(excess)}.`
+      : `The refund comes out of ${firstName}’s credit of ${formatMoney(credit)}.`;
+  }
 
   return (
     <FormSheet
@@ -110,7 +118,7 @@ export function RefundSheet({
       <Banner
         tone="info"
         message="Hand the money back yourself"
-        detail={balanceNote}
+        detail={describeBalanceChange()}
       />
     </FormSheet>
   );

@@ -22,11 +22,12 @@ export function usePaymentActions(
   const isAdmin = useCurrentUser().role === 'admin';
   const [openSheet, setOpenSheet] = useState<'correct' | 'refund' | null>(null);
   const isRefundable = isAdmin && details?.payment.status === 'paid';
-  const payer = omitPlaceholder(
+  const payerQuery = omitPlaceholder(
     useGetMemberQuery(
       isRefundable ? { id: details.payment.memberId } : skipToken,
     ),
-  ).currentData;
+  );
+  const payer = payerQuery.currentData;
   if (!details) {
     return { actions: [], sheet: null };
   }
@@ -55,7 +56,11 @@ export function usePaymentActions(
   };
   const sheets = {
     correct: <CorrectPaymentSheet {...sheetProps} />,
-    refund: <RefundSheet {...sheetProps} balance={payer?.balance} />,
+    // The default amount depends on the balance, so the sheet waits for its request to settle.
+    refund:
+      payer || payerQuery.error ? (
+        <RefundSheet {...sheetProps} balance={payer?.balance} />
+      ) : null,
   };
   return { actions, sheet: openSheet && sheets[openSheet] };
 }
