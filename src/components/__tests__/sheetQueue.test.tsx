@@ -108,3 +108,16 @@ it('calls onHidden for a sheet that closes before its turn', async () => {
 
   expect(onHidden).toHaveBeenCalledTimes(1);
 });
+
+it('shows the later of two sheets that open in one render', async () => {
+  await renderWithProviders(
+    <>
+      <Sheet title="First" isVisible onClose={jest.fn()} />
+      <Sheet title="Second" isVisible onClose={jest.fn()} />
+    </>,
+  );
+
+  await finishAnimations();
+
+  expect(screen.getByText('Second')).toBeOnTheScreen();
+});

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
 import {
   Keyboard,
@@ -39,6 +39,15 @@ export function SheetModal({
   // Asked to dismiss a modal that presents another, iOS dismisses only the upper one.
   const hasChildModal =
     childQueue.mountedId !== undefined || childQueue.isDismissing;
+
+  // react-native-modal calls `onModalHide` only for a modal that it has shown. Of two sheets that
+  // open in one render, the first is mounted already replaced.
+  const [isMountedHidden] = useState(!isVisible);
+  useEffect(() => {
+    if (isMountedHidden) {
+      onHidden();
+    }
+  }, [isMountedHidden, onHidden]);
 
   // A tap beside the keyboard must not discard what was typed.
   function handleBackdropPress(): void {
