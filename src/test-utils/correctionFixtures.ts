@@ -1,4 +1,8 @@
-import type { MembershipDetails, PaymentDetails } from '../api';
+import type {
+  CancellationPreview,
+  MembershipDetails,
+  PaymentDetails,
+} from '../api';
 import { buildPayment } from './deskFixtures';
 import { buildMember } from './memberFixtures';
 import { buildId, TEST_BRANCH } from './sessionFixtures';
@@ -40,5 +44,23 @@ export function buildPaymentDetails(
     correctedPaymentId: null,
     isCorrectable: true,
     ...overrides,
+  };
+}
+
+export function buildCancellationPreview(): CancellationPreview {
+  return {
+    movedRenewals: [],
+    removedFreezes: [],
+    credit: {
+      defaultAmount: '44.52',
+      maxAmount: '60.00',
+      writtenOffAmount: '0.00',
+      hasAttendance: true,
+      unusedCount: 23,
+      totalCount: 31,
+    },
+    creditAmount: '44.52',
+    previousBalance: '60.00',
+    balance: '15.48',
   };
 }

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import {
   applySaveError,
+  omitPlaceholder,
   useCreateDeviceMutation,
   useRotateDeviceKeyMutation,
   useUpdateDeviceMutation,
@@ -28,6 +29,7 @@ import type { DeviceFormOutput } from './deviceFormSchema';
 import { DeviceKeySheet } from './DeviceKeySheet';
 import { DIRECTIONS } from './deviceLabels';
 import { DeviceQueryScreen } from './DeviceQueryScreen';
+import { useDevice } from './useDevices';
 
 const PROTOCOL_OPTIONS = [
   { value: 'adms', label: 'ZKTeco or eSSL' },
@@ -51,7 +53,13 @@ export function DeviceFormScreen({
   return deviceId === undefined ? (
     <DeviceForm />
   ) : (
-    <DeviceQueryScreen deviceId={deviceId}>
+    <EditDeviceScreen deviceId={deviceId} />
+  );
+}
+
+function EditDeviceScreen({ deviceId }: { deviceId: string }): ReactElement {
+  return (
+    <DeviceQueryScreen query={omitPlaceholder(useDevice(deviceId))}>
       {device => <DeviceForm device={device} />}
     </DeviceQueryScreen>
   );

@@ -7,19 +7,19 @@ import {
   ScreenHeader,
   ScrollScreen,
 } from '../../components';
-import { useDevice } from './useDevices';
+import type { QueryState } from '../../components';
 
 interface DeviceQueryScreenProps {
-  deviceId: string;
+  /** The result of `useDevice`. */
+  query: QueryState<Device | null>;
   children: (device: Device, refetch: () => unknown) => ReactElement;
 }
 
 /** Shows the loading, error and removed states of one device. */
 export function DeviceQueryScreen({
-  deviceId,
+  query,
   children,
 }: DeviceQueryScreenProps): ReactElement {
-  const query = useDevice(deviceId);
   const header = <ScreenHeader title="Terminal" />;
   return (
     <QueryScreen query={query} header={header}>

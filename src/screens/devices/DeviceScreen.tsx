@@ -20,12 +20,13 @@ import { DeviceQueryScreen } from './DeviceQueryScreen';
 import { DeviceStatusCard } from './DeviceStatusCard';
 import { SETUP_TITLE, SetupSteps } from './SetupSteps';
 import { SetupStepsRow } from './SetupStepsRow';
+import { useDevice } from './useDevices';
 
 export function DeviceScreen({
   route,
 }: RootScreenProps<'Device'>): ReactElement {
   return (
-    <DeviceQueryScreen deviceId={route.params.deviceId}>
+    <DeviceQueryScreen query={useDevice(route.params.deviceId)}>
       {(device, refetch) => (
         <DeviceDetails device={device} onRefresh={refetch} />
       )}

@@ -1,5 +1,9 @@
 import type { ReactElement } from 'react';
-import { useListPlansQuery, usePreviewCancellationQuery } from '../../api';
+import {
+  omitPlaceholder,
+  useListPlansQuery,
+  usePreviewCancellationQuery,
+} from '../../api';
 import {
   CardsSkeleton,
   QueryScreen,
@@ -14,7 +18,7 @@ export function ChangePlanScreen({
   route,
 }: RootScreenProps<'ChangePlan'>): ReactElement {
   const { membership } = route.params;
-  const plansQuery = useListPlansQuery();
+  const plansQuery = omitPlaceholder(useListPlansQuery());
   const creditQuery = usePreviewCancellationQuery({
     id: membership.id,
     cancellationPreviewRequest: {},

@@ -42,6 +42,8 @@ export function MembershipScreen({
         {() =>
           membership ? (
             <MembershipOverview
+              // A sheet opened on a placeholder must not pass to the membership that replaces it.
+              key={membership.id}
               membership={membership}
               isReadOnly={Boolean(member?.deletedAt)}
             />

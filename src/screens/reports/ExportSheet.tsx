@@ -3,7 +3,7 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useGetExportSummaryQuery } from '../../api';
+import { omitPlaceholder, useGetExportSummaryQuery } from '../../api';
 import type { ExportKind, ExportSummary } from '../../api';
 import {
   Button,
@@ -76,9 +76,11 @@ export function ExportSheet({
   const [kind, setKind] = useState(initialKind);
   const [isVisible, setIsVisible] = useState(true);
   const { shareExport, isSharing, errorMessage } = useShareExport(filter);
-  const query = useGetExportSummaryQuery(
-    { kind, ...filter },
-    { refetchOnMountOrArgChange: true },
+  const query = omitPlaceholder(
+    useGetExportSummaryQuery(
+      { kind, ...filter },
+      { refetchOnMountOrArgChange: true },
+    ),
   );
   const summary = query.currentData;
   const file = EXPORT_FILES[kind];

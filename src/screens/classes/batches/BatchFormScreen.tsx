@@ -13,7 +13,7 @@ export function BatchFormScreen({
   route,
 }: RootScreenProps<'BatchForm'>): ReactElement {
   const batchId = route.params?.batchId;
-  const trainersQuery = useListTrainersQuery();
+  const trainersQuery = omitPlaceholder(useListTrainersQuery());
   const batchQuery = omitPlaceholder(
     useGetBatchQuery(batchId ? { id: batchId } : skipToken),
   );

@@ -2,7 +2,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import { useCallback, useState } from 'react';
 import type { ReactElement } from 'react';
-import { useGetRosterQuery } from '../../../api';
+import { hasPlaceholder, useGetRosterQuery } from '../../../api';
 import type { BookingState, Roster, RosterEntry } from '../../../api';
 import {
   Banner,
@@ -123,11 +123,11 @@ function LoadedRoster({
           : 'Mark the rest present',
       onPress: () => markEntries(unmarked, 'attended'),
     };
+    // An entry that is unmarked in a placeholder may have been marked absent since.
+    const hasAction =
+      isMarkable && unmarked.length > 0 && !hasPlaceholder(query);
     return (
-      <SectionLabel
-        title={title}
-        action={isMarkable && unmarked.length > 0 ? action : undefined}
-      />
+      <SectionLabel title={title} action={hasAction ? action : undefined} />
     );
   }
 

@@ -13,7 +13,10 @@ import {
   TEST_NOW,
 } from '../../../test-utils';
 import type { FakeHandlers } from '../../../test-utils';
-import { buildMembership } from '../../../test-utils/correctionFixtures';
+import {
+  buildCancellationPreview,
+  buildMembership,
+} from '../../../test-utils/correctionFixtures';
 import { MembershipScreen } from '../MembershipScreen';
 
 const { id: membershipId, memberId } = buildMembership();
@@ -24,20 +27,6 @@ const FREEZE_PREVIEW = {
   lastDate: '2027-01-24',
   previousEndDate: '2027-02-02',
   endDate: '2027-02-16',
-};
-const CANCELLATION_PREVIEW = {
-  ...NO_SIDE_EFFECTS,
-  credit: {
-    defaultAmount: '44.52',
-    maxAmount: '60.00',
-    writtenOffAmount: '0.00',
-    hasAttendance: true,
-    unusedCount: 23,
-    totalCount: 31,
-  },
-  creditAmount: '44.52',
-  previousBalance: '60.00',
-  balance: '15.48',
 };
 const CURRENT_FREEZE = {
   id: buildId(7),
@@ -58,7 +47,7 @@ function renderMembership(
     listMemberships: buildPage([membership]),
     previewFreeze: FREEZE_PREVIEW,
     previewUnfreeze: FREEZE_PREVIEW,
-    previewCancellation: CANCELLATION_PREVIEW,
+    previewCancellation: buildCancellationPreview(),
     freezeMembership: membership,
     unfreezeMembership: membership,
     cancelMembership: membership,
