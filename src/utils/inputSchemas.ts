@@ -69,7 +69,7 @@ export function createIntegerInputSchema(
 
 // The limits of the API's `Name` and `Note` values.
 export const MAX_NAME_LENGTH = 100;
-export const MAX_REASON_LENGTH = 500;
+export const MAX_NOTE_LENGTH = 500;
 
 /** Trimmed, non-empty text of at most `maxLength` characters. */
 export function createTextInputSchema(

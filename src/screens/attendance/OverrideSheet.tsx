@@ -5,7 +5,7 @@ import { z } from 'zod/v3';
 import { applySaveError } from '../../api';
 import { Button, ChoiceGroup, Sheet, TextField } from '../../components';
 import type { SheetVisibilityProps } from '../../components';
-import { createTextInputSchema, MAX_REASON_LENGTH } from '../../utils';
+import { createTextInputSchema, MAX_NOTE_LENGTH } from '../../utils';
 import { MemberAvatar } from '../members/MemberAvatar';
 import type { CheckInCandidate } from './checkInCandidate';
 
@@ -13,7 +13,7 @@ const COMMON_REASONS = ['Will renew', 'Trial visit', 'Guest'];
 
 const overrideSchema = z.object({
   overrideReason: createTextInputSchema(
-    MAX_REASON_LENGTH,
+    MAX_NOTE_LENGTH,
     'Choose a reason or type one.',
   ),
 });
@@ -65,7 +65,7 @@ export function OverrideSheet({
         name="overrideReason"
         label="Reason"
         placeholder="Why are you letting them in?"
-        maxLength={MAX_REASON_LENGTH}
+        maxLength={MAX_NOTE_LENGTH}
       />
       <ChoiceGroup
         label="Common reasons"

@@ -17,6 +17,7 @@ import {
   addMoney,
   formatMoneyInput,
   joinDetails,
+  MAX_NOTE_LENGTH,
   moneyInputSchema,
   optionalMoneyInputSchema,
   parseMoneyInput,
@@ -25,8 +26,6 @@ import {
 } from '../../utils';
 import { useSaveOnce } from '../payments/useSaveOnce';
 import { describeDifference } from './describeDifference';
-
-const MAX_NOTE_LENGTH = 500;
 
 const countSchema = z.object({
   countedCash: moneyInputSchema,

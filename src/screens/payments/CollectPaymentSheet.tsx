@@ -18,6 +18,7 @@ import {
   formatMoneyInput,
   isNegativeMoney,
   isPositiveMoney,
+  MAX_NOTE_LENGTH,
   parseMoneyInput,
   positiveMoneyInputSchema,
   subtractMoney,
@@ -39,8 +40,6 @@ import { isPendingPayment, PendingPaymentSwitch } from './PendingPaymentSwitch';
 import { useOverpaymentPrompt } from './useOverpaymentPrompt';
 import { useRecordPayment } from './useRecordPayment';
 import type { Payer } from './useRecordPayment';
-
-const MAX_NOTE_LENGTH = 500;
 
 const paymentSchema = paymentMethodSchema.extend({
   amount: positiveMoneyInputSchema,

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import type { Control, FieldValues, Path } from 'react-hook-form';
 import { TextField } from '../../components';
-import { createTextInputSchema, MAX_REASON_LENGTH } from '../../utils';
+import { createTextInputSchema, MAX_NOTE_LENGTH } from '../../utils';
 
 export const reasonSchema = createTextInputSchema(
-  MAX_REASON_LENGTH,
+  MAX_NOTE_LENGTH,
   'Say why, for the record.',
 );
 
@@ -23,7 +23,7 @@ export function ReasonField<Values extends { reason: string }, Output>({
       {...fieldProps}
       name={'reason' as Path<Values>}
       label={label}
-      maxLength={MAX_REASON_LENGTH}
+      maxLength={MAX_NOTE_LENGTH}
     />
   );
 }

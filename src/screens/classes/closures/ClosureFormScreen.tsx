@@ -21,7 +21,7 @@ import {
 } from '../../../components';
 import type { RootScreenProps } from '../../../navigation/types';
 import { useBranches, useSelectedBranch } from '../../../store';
-import { createUuid, MAX_REASON_LENGTH, useFormatters } from '../../../utils';
+import { createUuid, MAX_NOTE_LENGTH, useFormatters } from '../../../utils';
 import { BranchField } from '../../branches/BranchField';
 import { closureFormSchema, countClosedDays } from './closureFormSchema';
 import type { ClosureFormOutput } from './closureFormSchema';
@@ -105,7 +105,7 @@ export function ClosureFormScreen({
         name="reason"
         label="Reason"
         placeholder="Public holiday"
-        maxLength={MAX_REASON_LENGTH}
+        maxLength={MAX_NOTE_LENGTH}
         hint="Members see this on the schedule."
       />
       <ListGroup>

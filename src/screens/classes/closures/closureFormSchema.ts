@@ -2,7 +2,7 @@ import { z } from 'zod/v3';
 import {
   countDaysBetween,
   createTextInputSchema,
-  MAX_REASON_LENGTH,
+  MAX_NOTE_LENGTH,
 } from '../../../utils';
 import type { CalendarDate } from '../../../utils';
 
@@ -23,7 +23,7 @@ export const closureFormSchema = z
     startDate: z.string().min(1, 'Choose a day.'),
     /** Empty for a closure of one day. */
     endDate: z.string(),
-    reason: createTextInputSchema(MAX_REASON_LENGTH, 'Enter a reason.'),
+    reason: createTextInputSchema(MAX_NOTE_LENGTH, 'Enter a reason.'),
     extendsPlans: z.boolean(),
   })
   .transform(values => ({

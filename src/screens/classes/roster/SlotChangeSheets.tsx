@@ -23,7 +23,7 @@ import {
   createTextInputSchema,
   formatCount,
   joinDetails,
-  MAX_REASON_LENGTH,
+  MAX_NOTE_LENGTH,
   useFormatters,
 } from '../../../utils';
 import { useSaveOnce } from '../../payments/useSaveOnce';
@@ -33,7 +33,7 @@ import { formatSlotTime } from '../slotStatus';
 import { buildTrainerOptions } from '../trainerOptions';
 
 const cancellationSchema = z.object({
-  reason: createTextInputSchema(MAX_REASON_LENGTH, 'Enter a reason.'),
+  reason: createTextInputSchema(MAX_NOTE_LENGTH, 'Enter a reason.'),
 });
 
 /** Each sheet opens when it is mounted. */
@@ -180,7 +180,7 @@ export function CancelSlotSheet({
         name="reason"
         label="Reason"
         placeholder="The trainer is unwell"
-        maxLength={MAX_REASON_LENGTH}
+        maxLength={MAX_NOTE_LENGTH}
         hint="Members see this on the schedule. A cancelled class can’t be brought back."
       />
     </FormSheet>
