@@ -11,9 +11,6 @@ use frontrack_server::jobs::{self, Trigger};
 use frontrack_server::{services, startup};
 use tracing_subscriber::EnvFilter;
 
-#[global_allocator]
-static ALLOCATOR: mimalloc::MiMalloc = mimalloc::MiMalloc;
-
 /// The Frontrack server. Settings come from environment variables.
 #[derive(Parser)]
 #[command(version)]
