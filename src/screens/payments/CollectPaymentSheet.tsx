@@ -4,7 +4,7 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod/v3';
-import { applySaveError, hasErrorCode, useListPaymentsQuery } from '../../api';
+import { applySaveError, hasErrorCode } from '../../api';
 import {
   AmountField,
   Button,
@@ -35,7 +35,7 @@ import {
   PaymentMethodFields,
   paymentMethodSchema,
 } from './PaymentMethodFields';
-import { PendingPaymentBanner } from './PendingPaymentBanner';
+import { PendingPaymentList } from './PendingPaymentList';
 import { isPendingPayment, PendingPaymentSwitch } from './PendingPaymentSwitch';
 import { useOverpaymentPrompt } from './useOverpaymentPrompt';
 import { useRecordPayment } from './useRecordPayment';
@@ -86,11 +86,6 @@ function PaymentForm({
   // Money in "Not saved" has been collected, although no balance counts it.
   const balance = subtractMoney(member.balance, useRejectedAmount(member.id));
   const hasDues = isPositiveMoney(balance);
-  // Offline this fails, and the sheet works without it.
-  const pendingPayments = useListPaymentsQuery({
-    memberId: member.id,
-    status: 'pending',
-  }).currentData?.items;
   const form = useForm({
     resolver: zodResolver(paymentSchema),
     defaultValues: {
@@ -180,15 +175,11 @@ function PaymentForm({
         memberId={member.id}
         excludedPaymentId={paymentId}
       />
-      {pendingPayments
-        ?.filter(({ id }) => id !== paymentId)
-        .map(({ id, amount }) => (
-          <PendingPaymentBanner
-            key={id}
-            amount={amount}
-            onPress={() => openPayment('PaymentDetails', id)}
-          />
-        ))}
+      <PendingPaymentList
+        memberId={member.id}
+        excludedPaymentId={paymentId}
+        onPress={id => openPayment('PaymentDetails', id)}
+      />
       <FormProvider {...form}>
         <AmountField
           control={control}

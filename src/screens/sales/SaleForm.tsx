@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import {
   FormProvider,
@@ -28,6 +29,7 @@ import {
   DEFAULT_PAYMENT_METHOD_VALUES,
   PaymentMethodFields,
 } from '../payments/PaymentMethodFields';
+import { PendingPaymentList } from '../payments/PendingPaymentList';
 import {
   isPendingPayment,
   PendingPaymentSwitch,
@@ -54,6 +56,7 @@ export function SaleForm({
   plans,
   onCollect,
 }: SaleFormProps): ReactElement {
+  const navigation = useNavigation();
   const { formatMoney } = useFormatters();
   const form = useForm({
     resolver: zodResolver(saleSchema),
@@ -139,6 +142,12 @@ export function SaleForm({
       }
     >
       <UnsentPaymentsBanner memberId={member.id} />
+      <PendingPaymentList
+        memberId={member.id}
+        onPress={paymentId =>
+          navigation.navigate('PaymentDetails', { paymentId })
+        }
+      />
       <PlanRadioGroup
         plans={plans}
         value={planField.value}

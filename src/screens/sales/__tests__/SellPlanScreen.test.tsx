@@ -89,6 +89,20 @@ async function typeAfterQuote(label: string, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);
 }
 
+it('leads to a transfer that is already pending', async () => {
+  const transfer = buildPayment({ status: 'pending', method: 'bank' });
+  const { onNavigate } = await renderSale({
+    listPayments: buildPage([transfer]),
+  });
+
+  await pressButton(/\$60.00 is pending/);
+
+  expect(onNavigate.mock.lastCall[0].payload).toMatchObject({
+    name: 'PaymentDetails',
+    params: { paymentId: transfer.id },
+  });
+});
+
 it('renews the current plan and collects the whole balance with one press', async () => {
   const { getSales, onNavigate } = await renderSale();
 
