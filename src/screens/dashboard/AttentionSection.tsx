@@ -27,7 +27,7 @@ export function AttentionSection({
           subtitle={
             overdueCount === 0
               ? 'Nobody is behind'
-              : `${formatShortMoney(overdueAmount)} to collect`
+              : `${formatShortMoney(overdueAmount)} past due`
           }
           leading={
             <IconTile
