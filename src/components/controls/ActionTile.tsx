@@ -30,7 +30,7 @@ export function ActionTile({
         variant="label"
         color="textSoft"
         align="center"
-        maxFontSizeMultiplier={1.25}
+        maxFontSizeMultiplier={1.15}
       >
         {label}
       </Text>

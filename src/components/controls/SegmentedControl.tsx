@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '../../theme';
 import { Text } from '../base/Text';
 import { Touchable } from '../base/Touchable';
+import { useIsNarrow } from '../layout/useIsNarrow';
 import { formatOptionLabel } from './Option';
 import type { SelectionProps } from './Option';
 
@@ -13,6 +14,8 @@ export function SegmentedControl<Value>({
   value,
   onChange,
 }: SelectionProps<Value>): ReactElement {
+  const isNarrow = useIsNarrow();
+  const hasTwoColumns = isNarrow && options.length === 4;
   return (
     <View role="tablist" aria-label={label} style={styles.track}>
       {options.map(option => {
@@ -23,11 +26,11 @@ export function SegmentedControl<Value>({
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, hasTwoColumns && styles.halfWidth]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <Text
-                variant="captionStrong"
+                variant={isNarrow ? 'label' : 'captionStrong'}
                 color={isSelected ? 'text' : 'textMuted'}
                 align="center"
               >
@@ -50,6 +53,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   target: { flexGrow: 1, minWidth: 64, paddingVertical: spacing.xs },
+  halfWidth: { minWidth: '45%' },
   segment: {
     minHeight: sizes.touchTarget - spacing.sm,
     justifyContent: 'center',

@@ -122,10 +122,10 @@ const styles = StyleSheet.create({
   full: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: spacing.xl,
+    paddingHorizontal: spacing.md,
     paddingTop: spacing.xl,
     paddingBottom: spacing.xxxl,
   },
   compact: { padding: spacing.xl },
-  actions: { alignSelf: 'stretch' },
+  actions: { alignSelf: 'stretch', marginHorizontal: spacing.md },
 });

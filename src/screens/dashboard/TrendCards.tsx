@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { Dashboard } from '../../api';
 import {
   DataCard,
@@ -15,6 +15,8 @@ import { useNavigateToTab } from '../../navigation/useNavigateToTab';
 import { useCurrentUser, useSelectedBranch } from '../../store';
 import { colors, sizes, spacing } from '../../theme';
 import { convertToCents, formatCount, useFormatters } from '../../utils';
+
+const MIN_CARD_WIDTH = 140;
 
 function calculateRunningTotals(values: readonly number[]): number[] {
   let total = 0;
@@ -45,7 +47,7 @@ export function TrendCards({
   }
 
   return (
-    <Row align="stretch">
+    <Row align="stretch" wrap>
       <TrendCard
         title="Revenue today"
         value={formatShortMoney(revenue)}
@@ -79,8 +81,9 @@ function TrendCard({
   trend,
   onPress,
 }: TrendCardProps): ReactElement {
+  const flexBasis = MIN_CARD_WIDTH * useWindowDimensions().fontScale;
   return (
-    <DataCard onPress={onPress} style={styles.card}>
+    <DataCard onPress={onPress} style={[styles.card, { flexBasis }]}>
       <Stack gap="xxs" style={styles.summary}>
         <Row gap="xxs" align="flex-start" style={styles.titleRow}>
           <Text
@@ -106,7 +109,7 @@ function TrendCard({
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, gap: spacing.xs },
+  card: { flexGrow: 1, flexShrink: 1, gap: spacing.xs },
   summary: { flexGrow: 1 },
   titleRow: { flexGrow: 1, marginBottom: spacing.xs },
   title: { flex: 1 },

@@ -95,7 +95,7 @@ export function GymSetupScreen(): ReactElement {
         control={control}
         name="name"
         label="Gym name"
-        placeholder="As it should appear on receipts"
+        placeholder="As shown on receipts"
         autoCapitalize="words"
         autoComplete="organization"
         onNext={() => form.setFocus('branchName')}

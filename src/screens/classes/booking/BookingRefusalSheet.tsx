@@ -2,8 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { getErrorMessage, isApiError, isConnectionError } from '../../../api';
 import { Button, IconHalo, Sheet, Stack, Text } from '../../../components';
+import { spacing } from '../../../theme';
 import { useIsDesk } from '../useIsDesk';
 import type { BookingAttempt, BookingRefusal } from './useBookSlot';
 
@@ -131,7 +133,7 @@ export function BookingRefusalSheet({
         </>
       }
     >
-      <Stack align="center" gap="sm">
+      <Stack align="center" gap="sm" style={styles.summary}>
         <IconHalo
           icon={isConnectionError(error) ? CloudOff : CalendarX}
           tone="warning"
@@ -147,3 +149,7 @@ export function BookingRefusalSheet({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  summary: { paddingHorizontal: spacing.base, paddingVertical: spacing.sm },
+});
