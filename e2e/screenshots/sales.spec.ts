@@ -18,6 +18,7 @@ import {
   test,
 } from '../support';
 import type { TestGym } from '../support';
+import { recordPendingPayment } from '../support/profileSteps';
 
 async function openSale(page: Page, gym: TestGym, memberName: string) {
   await openApp(page, gym.ownerEmail);
@@ -75,6 +76,7 @@ async function createExpiredMember(gym: TestGym) {
     startDate: getLocalDate(-40),
     paidAmount: '20.00',
   });
+  return member;
 }
 
 test('renewal and receipt', async ({ page, gym }) => {
@@ -90,6 +92,15 @@ test('renewal and receipt', async ({ page, gym }) => {
   await expect(page.getByText('received from Ben Okafor')).toBeVisible();
   await captureScreen(page, 'receipt');
   await printReceipt(page, 'receipt');
+});
+
+test('pending bank transfer', async ({ page, gym }) => {
+  const member = await createExpiredMember(gym);
+  await recordPendingPayment(gym, member, '40.00');
+  await openSale(page, gym, member.name);
+  await expect(page.getByText('$40.00 is pending')).toBeVisible();
+  await expect(page.getByText('Balance after payment')).toBeVisible();
+  await captureScreen(page, 'pending-transfer');
 });
 
 test('refused inputs', async ({ page, gym }) => {

@@ -23,6 +23,8 @@ interface DateFieldProps<
   /** Clearing sets the form value to an empty string. */
   isClearable?: boolean;
   isDisabled?: boolean;
+  /** An error that the form's schema cannot detect. */
+  externalError?: string;
 }
 
 const MODES = {
@@ -67,6 +69,7 @@ function DateTimeField<Values extends FieldValues, Output>({
   maximumDate,
   isClearable,
   isDisabled,
+  externalError,
   ...layoutProps
 }: DateFieldProps<Values, Output> & {
   mode: keyof typeof MODES;
@@ -80,14 +83,14 @@ function DateTimeField<Values extends FieldValues, Output>({
     <Field
       {...layoutProps}
       ref={field.ref}
-      errorMessage={fieldState.error?.message}
+      errorMessage={fieldState.error?.message ?? externalError}
     >
       <PickerBox
         label={layoutProps.label}
         text={field.value ? formatValue(field.value) : undefined}
         placeholder={placeholder}
         icon={icon}
-        isInvalid={fieldState.invalid}
+        isInvalid={fieldState.invalid || externalError !== undefined}
         isDisabled={isDisabled}
         onPress={() => setIsOpen(true)}
         onClear={isClearable ? () => field.onChange('') : undefined}

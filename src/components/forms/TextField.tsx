@@ -15,6 +15,8 @@ export interface TextFieldProps<Values extends FieldValues, Output>
     Omit<TextBoxProps, 'value' | 'ref' | 'isInvalid'> {
   /** Labels the return key "Next". Usually `() => form.setFocus('nextField')`. */
   onNext?: () => void;
+  /** An error that the form's schema cannot detect. */
+  externalError?: string;
 }
 
 /** A labelled text input whose form value is a string. */
@@ -25,6 +27,7 @@ export function TextField<Values extends FieldValues, Output>({
   isLabelHidden,
   hint,
   onNext,
+  externalError,
   onChangeText,
   onFocus,
   onBlur,
@@ -32,7 +35,7 @@ export function TextField<Values extends FieldValues, Output>({
 }: TextFieldProps<Values, Output>): ReactElement {
   const { field, fieldState } = useController({ control, name });
   const [isFocused, setIsFocused] = useState(false);
-  const errorMessage = fieldState.error?.message;
+  const errorMessage = fieldState.error?.message ?? externalError;
   return (
     <Field
       label={label}
@@ -53,7 +56,7 @@ export function TextField<Values extends FieldValues, Output>({
         {...inputProps}
         ref={field.ref}
         value={field.value}
-        isInvalid={fieldState.invalid}
+        isInvalid={fieldState.invalid || externalError !== undefined}
         onChangeText={text => {
           field.onChange(text);
           onChangeText?.(text);

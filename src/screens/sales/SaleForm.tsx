@@ -12,7 +12,6 @@ import {
   Button,
   CardsSkeleton,
   DateField,
-  FieldError,
   FieldRow,
   FormScreen,
   MoneyField,
@@ -154,16 +153,20 @@ export function SaleForm({
         onChange={planField.onChange}
       />
       <FieldRow>
-        <DateField control={control} name="startDate" label="Starts" />
+        <DateField
+          control={control}
+          name="startDate"
+          label="Starts"
+          externalError={startDateError}
+        />
         <MoneyField
           control={control}
           name="discount"
           label="Discount"
+          externalError={discountError}
           onNext={() => form.setFocus('amount')}
         />
       </FieldRow>
-      {startDateError && <FieldError message={startDateError} />}
-      {discountError && <FieldError message={discountError} />}
       <MoneyField control={control} name="amount" label="Paid now" />
       {hasPayment && (
         <FormProvider {...form}>
