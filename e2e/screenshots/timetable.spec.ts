@@ -27,7 +27,11 @@ test('batches', async ({ page }) => {
   await pressButton(page, 'Save changes');
   await page.getByText('HIIT Circuit is in this room at that time.').waitFor();
   await captureScreen(page, 'batch-form-clash');
-  await captureNarrowScreen(page, 'batch-form-clash');
+  await captureNarrowScreen(
+    page,
+    'batch-form-clash',
+    page.getByText('is in this room'),
+  );
 
   await page.getByRole('checkbox', { name: 'Tue' }).click();
   await pressButton(page, 'Save changes');

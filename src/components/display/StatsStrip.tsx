@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { colors, spacing } from '../../theme';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { colors, spacing, typography } from '../../theme';
 import { Stack } from '../base/Stack';
 import { Text } from '../base/Text';
 import { Card } from './Card';
@@ -17,6 +17,9 @@ export function StatsStrip({
 }: {
   stats: readonly Stat[];
 }): ReactElement {
+  // A long value steps down in size. The shared height keeps the labels aligned.
+  const minHeight =
+    typography.heading.lineHeight * useWindowDimensions().fontScale;
   return (
     <Card style={styles.strip}>
       {stats.map(({ label, value }, index) => (
@@ -28,9 +31,11 @@ export function StatsStrip({
           align="center"
           style={[styles.stat, index > 0 && styles.divided]}
         >
-          <Figure variant="heading" fitLength={8}>
-            {value}
-          </Figure>
+          <Stack justify="center" style={[styles.value, { minHeight }]}>
+            <Figure variant="heading" fitLength={8} align="center">
+              {value}
+            </Figure>
+          </Stack>
           <Text
             variant="overline"
             color="textMuted"
@@ -53,5 +58,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   stat: { paddingHorizontal: spacing.xs },
+  value: { alignSelf: 'stretch' },
   divided: { borderLeftWidth: 1, borderLeftColor: colors.border },
 });

@@ -91,5 +91,5 @@ const styles = StyleSheet.create({
     padding: 14,
     pointerEvents: 'none',
   },
-  message: { flex: 1 },
+  message: { flex: 1, minWidth: 0 },
 });

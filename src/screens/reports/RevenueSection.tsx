@@ -67,7 +67,10 @@ export function RevenueSection({
       {hasEntries && (
         <StatsStrip
           stats={[
-            { label: 'Payments', value: formatNumber(paymentCount) },
+            {
+              label: paymentCount === 1 ? 'Payment' : 'Payments',
+              value: formatNumber(paymentCount),
+            },
             {
               label: 'Average',
               value: formatShortMoney(convertFromCents(averageCents)),

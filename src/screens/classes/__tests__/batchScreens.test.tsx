@@ -107,7 +107,7 @@ it('saves nothing while the removal of a weekday is unconfirmed', async () => {
   await pressButton('Save changes');
 
   expect(
-    await screen.findByText(/leave the schedule: Wed\./),
+    await screen.findByText(/Classes on Wed leave the schedule\./),
   ).toBeOnTheScreen();
   expect(api.getRequests('updateBatch')).toHaveLength(0);
 });

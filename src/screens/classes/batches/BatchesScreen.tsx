@@ -143,7 +143,7 @@ function BatchRow({
         ? getFirstName(batch.trainerName)
         : branches.find(({ id }) => id === batch.branchId)?.name,
       batch.room,
-      formatCount(batch.capacity, 'spot'),
+      formatCount(batch.capacity, 'spot').replace(' ', '\u00a0'),
     ),
   ];
   return (

@@ -32,7 +32,7 @@ export function RemoveWeekdaysSheet({
       onHidden={handleHidden}
       illustration={<IconHalo icon={CalendarX} tone="danger" size={56} />}
       title={`Remove ${formatCount(weekdays.length, 'day')}?`}
-      message={`These classes leave the schedule: ${formatWeekdays(weekdays)}. Their bookings are cancelled for good, and the members are told.`}
+      message={`Classes on ${formatWeekdays(weekdays)} leave the schedule. Their bookings are cancelled for good, and the members are told.`}
       confirmLabel="Remove and save"
       cancelLabel="Go back"
       isDestructive

@@ -122,8 +122,7 @@ export function CorrectPaymentSheet({
       </FormProvider>
       <ListGroup>
         <ListRow
-          title={payer.name}
-          subtitle="Paid by"
+          title={`Paid by ${payer.name}`}
           action={
             <Button
               size="small"
