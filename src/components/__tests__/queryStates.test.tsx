@@ -55,6 +55,8 @@ describe('QueryView', () => {
 });
 
 describe('QueryList', () => {
+  const renderRow = (name: string) => <ListRow title={name} />;
+
   function renderList(list: Partial<ListState<string>>) {
     return renderWithProviders(
       <ErrorDescriberContext value={describeError}>
@@ -66,7 +68,7 @@ describe('QueryList', () => {
             ...list,
           }}
           getKey={name => name}
-          renderItem={name => <ListRow title={name} />}
+          renderItem={renderRow}
           getSectionKey={name => name[0]}
           renderSectionHeader={name => <Text role="heading">{name[0]}</Text>}
           empty={<Text>Nobody</Text>}
