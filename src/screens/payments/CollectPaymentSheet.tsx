@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod/v3';
@@ -38,6 +38,7 @@ import {
 import { PendingPaymentList } from './PendingPaymentList';
 import { isPendingPayment, PendingPaymentSwitch } from './PendingPaymentSwitch';
 import { useOverpaymentPrompt } from './useOverpaymentPrompt';
+import { usePendingPayments } from './usePendingPayments';
 import { useRecordPayment } from './useRecordPayment';
 import type { Payer } from './useRecordPayment';
 
@@ -86,16 +87,26 @@ function PaymentForm({
   // Money in "Not saved" has been collected, although no balance counts it.
   const balance = subtractMoney(member.balance, useRejectedAmount(member.id));
   const hasDues = isPositiveMoney(balance);
+  const pending = usePendingPayments(member.id, paymentId);
   const form = useForm({
     resolver: zodResolver(paymentSchema),
     defaultValues: {
       ...DEFAULT_PAYMENT_METHOD_VALUES,
-      amount: hasDues ? formatMoneyInput(balance) : '',
+      amount: formatSuggestedAmount(balance),
       note: '',
       isPending: false,
     },
   });
-  const { control, formState } = form;
+  const { control, formState, getFieldState, resetField } = form;
+  const hasSubmitted = formState.isSubmitting || formState.isSubmitted;
+  // The suggestion does not rise again when a transfer is confirmed, because `balance` is fixed.
+  useEffect(() => {
+    const isEdited = hasSubmitted || getFieldState('amount').isDirty;
+    if (isPositiveMoney(pending.total) && !isEdited) {
+      const amount = subtractMoney(balance, pending.total);
+      resetField('amount', { defaultValue: formatSuggestedAmount(amount) });
+    }
+  }, [balance, getFieldState, hasSubmitted, pending.total, resetField]);
   const typedAmount = parseMoneyInput(useWatch({ control, name: 'amount' }));
   const isPending = isPendingPayment({
     method: useWatch({ control, name: 'method' }),
@@ -176,8 +187,7 @@ function PaymentForm({
         excludedPaymentId={paymentId}
       />
       <PendingPaymentList
-        memberId={member.id}
-        excludedPaymentId={paymentId}
+        payments={pending.payments}
         onPress={id => openPayment('PaymentDetails', id)}
       />
       <FormProvider {...form}>
@@ -203,6 +213,10 @@ function PaymentForm({
       {overpayment.sheet}
     </Sheet>
   );
+}
+
+function formatSuggestedAmount(amount: Money): string {
+  return isPositiveMoney(amount) ? formatMoneyInput(amount) : '';
 }
 
 function describeRemainder(balance: Money, formatters: Formatters): string {

@@ -1,31 +1,25 @@
 import type { ReactElement } from 'react';
-import { useListPaymentsQuery } from '../../api';
+import type { Payment } from '../../api';
 import { PendingPaymentBanner } from './PendingPaymentBanner';
 
 interface PendingPaymentListProps {
-  memberId: string;
-  excludedPaymentId?: string;
+  payments: Payment[];
   onPress: (paymentId: string) => void;
 }
 
-/** A banner for each pending payment of the member. Offline it shows none. */
 export function PendingPaymentList({
-  memberId,
-  excludedPaymentId,
+  payments,
   onPress,
 }: PendingPaymentListProps): ReactElement {
-  const { currentData } = useListPaymentsQuery({ memberId, status: 'pending' });
   return (
     <>
-      {currentData?.items
-        .filter(({ id }) => id !== excludedPaymentId)
-        .map(({ id, amount }) => (
-          <PendingPaymentBanner
-            key={id}
-            amount={amount}
-            onPress={() => onPress(id)}
-          />
-        ))}
+      {payments.map(({ id, amount }) => (
+        <PendingPaymentBanner
+          key={id}
+          amount={amount}
+          onPress={() => onPress(id)}
+        />
+      ))}
     </>
   );
 }

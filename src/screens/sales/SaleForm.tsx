@@ -34,6 +34,7 @@ import {
   PendingPaymentSwitch,
 } from '../payments/PendingPaymentSwitch';
 import { useOverpaymentPrompt } from '../payments/useOverpaymentPrompt';
+import { usePendingPayments } from '../payments/usePendingPayments';
 import { PlanRadioGroup } from '../plans/PlanRadioGroup';
 import { QuoteCard } from './QuoteCard';
 import { SaleErrorState } from './SaleErrorState';
@@ -78,8 +79,9 @@ export function SaleForm({
     method: useWatch({ control, name: 'method' }),
     isPending: useWatch({ control, name: 'isPending' }),
   });
+  const pending = usePendingPayments(member.id);
   const { quote, displayedQuote, query, discountError, startDateError } =
-    useSaleQuote(form, member.id, selectedPlan);
+    useSaleQuote(form, member.id, selectedPlan, pending.total);
   const guard = useDiscardGuard(formState.isDirty);
   const overpayment = useOverpaymentPrompt();
   const submitSale = useSubmitSale(form, member.id, guard.allowLeave);
@@ -142,7 +144,7 @@ export function SaleForm({
     >
       <UnsentPaymentsBanner memberId={member.id} />
       <PendingPaymentList
-        memberId={member.id}
+        payments={pending.payments}
         onPress={paymentId =>
           navigation.navigate('PaymentDetails', { paymentId })
         }

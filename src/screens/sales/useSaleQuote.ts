@@ -43,11 +43,15 @@ function deductFromBalances(
   );
 }
 
-/** Requests the server's quote for `form`, and fills in the start date and amount from it. */
+/**
+ * Requests the server's quote for `form`, and fills in the start date and amount from it. The amount
+ * leaves out `pendingAmount`, the member's transfers that have not arrived.
+ */
 export function useSaleQuote(
   form: SaleFormHandle,
   memberId: string,
   plan: Plan | undefined,
+  pendingAmount: Money,
 ): SaleQuote {
   const { control, formState } = form;
   const { formatMoney } = useFormatters();
@@ -86,7 +90,11 @@ export function useSaleQuote(
     query.fulfilledTimeStamp,
   );
   const currentQuote = deductFromBalances(query.currentData, uncountedAmount);
-  useQuoteDefaults(form, currentQuote, JSON.stringify(quoteRequest));
+  useQuoteDefaults(
+    form,
+    deductFromBalances(currentQuote, pendingAmount),
+    JSON.stringify(quoteRequest),
+  );
 
   return {
     quote: discountText === debouncedDiscountText ? currentQuote : undefined,

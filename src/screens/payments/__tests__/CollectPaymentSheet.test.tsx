@@ -95,6 +95,37 @@ it('leads to a transfer that is already pending', async () => {
   });
 });
 
+it('leaves a pending transfer out of the suggested amount', async () => {
+  const transfer = buildPayment({ status: 'pending', amount: '40.00' });
+
+  await renderWithProviders(
+    <CollectPaymentSheet member={member} onClose={jest.fn()} />,
+    { api: createFakeApi({ listPayments: buildPage([transfer]) }) },
+  );
+
+  expect(
+    await screen.findByRole('button', { name: 'Collect $560.00' }),
+  ).toBeOnTheScreen();
+});
+
+it('keeps an amount that was typed before the pending transfers loaded', async () => {
+  const transfer = buildPayment({ status: 'pending', amount: '40.00' });
+  let resolvePage: (page: unknown) => void = jest.fn();
+  const page = new Promise(resolve => {
+    resolvePage = resolve;
+  });
+  await renderWithProviders(
+    <CollectPaymentSheet member={member} onClose={jest.fn()} />,
+    { api: createFakeApi({ listPayments: () => page }) },
+  );
+  typeAmount('25');
+
+  resolvePage(buildPage([transfer]));
+
+  await screen.findByText('$40.00 is pending');
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('25');
+});
+
 it('shows what remains due after a partial amount', async () => {
   await renderSheet();
 

@@ -103,6 +103,16 @@ it('leads to a transfer that is already pending', async () => {
   });
 });
 
+it('leaves a pending transfer out of the suggested amount', async () => {
+  const transfer = buildPayment({ status: 'pending', amount: '40.00' });
+
+  await renderSale({ listPayments: buildPage([transfer]) });
+
+  expect(
+    await screen.findByRole('button', { name: 'Renew and collect $60.00' }),
+  ).toBeOnTheScreen();
+});
+
 it('renews the current plan and collects the whole balance with one press', async () => {
   const { getSales, onNavigate } = await renderSale();
 
