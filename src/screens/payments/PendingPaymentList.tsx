@@ -3,7 +3,7 @@ import type { Payment } from '../../api';
 import { PendingPaymentBanner } from './PendingPaymentBanner';
 
 interface PendingPaymentListProps {
-  payments: Payment[];
+  payments: Pick<Payment, 'id' | 'amount'>[];
   onPress: (paymentId: string) => void;
 }
 

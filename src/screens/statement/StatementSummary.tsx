@@ -16,7 +16,7 @@ import {
   useFormatters,
 } from '../../utils';
 import { formatBalance } from '../payments/formatBalance';
-import { PendingPaymentBanner } from '../payments/PendingPaymentBanner';
+import { PendingPaymentList } from '../payments/PendingPaymentList';
 
 export function StatementSummary({
   statement,
@@ -50,15 +50,12 @@ export function StatementSummary({
         />
         <KeyValueRow label="Total paid" value={formatMoney(paidAmount)} />
       </DataCard>
-      {pendingPayments.map(({ id, amount }) => (
-        <PendingPaymentBanner
-          key={id}
-          amount={amount}
-          onPress={() =>
-            navigation.navigate('PaymentDetails', { paymentId: id })
-          }
-        />
-      ))}
+      <PendingPaymentList
+        payments={pendingPayments}
+        onPress={paymentId =>
+          navigation.navigate('PaymentDetails', { paymentId })
+        }
+      />
     </>
   );
 }
