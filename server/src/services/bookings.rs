@@ -130,12 +130,14 @@ async fn save_booking(
         booked_at: is_booked.then_some(now),
     };
     publish_schedule_change(transaction, gym_id, slot);
-    let (insertion, stored) = join!(db::bookings::insert_booking(transaction, &booking), async {
+    let insertion = db::bookings::insert_booking(transaction, &booking);
+    let stored = async {
         if !is_booked || !previous.is_empty() {
             db::slots::recount_bookings(transaction, gym_id, &[slot.id]).await?;
         }
         find_booking(transaction, &scope.gym, request.id, now).await
-    },);
+    };
+    let (insertion, stored) = join!(insertion, stored);
     insertion.and(stored)
 }
 
