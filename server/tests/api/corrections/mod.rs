@@ -16,4 +16,5 @@ mod refunds;
 mod revenue;
 mod statement;
 mod support;
+mod unfreezes;
 mod write_offs;

@@ -158,3 +158,11 @@ pub fn build_refund_request(amount: &str) -> Value {
 pub fn count_successes(replies: &[Reply]) -> usize {
     replies.iter().filter(|reply| reply.status == 200).count()
 }
+
+/// Sells 1 January to 30 June 2027.
+pub async fn sell_half_year(fixture: &Fixture) -> Value {
+    let sale = json!({"startDate": "2027-01-01"});
+    fixture
+        .sell_plan_with(json!({"durationValue": 6}), sale)
+        .await
+}
